@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { ROLES, STAFF } from '../rules/rights';
+import {
+  authorName,
+  byId,
+  chosenTime,
+  done,
+  flag,
+  id,
+  instant,
+  line,
+  optional,
+  pageOf,
+  paging,
+  prose,
+} from './fields';
+import type { RouteTable } from './route';
+
+export const announcementForm = z.object({
+  title: line(1, 120),
+  body: prose(1, 2_000),
+  /** Left out, the audience is the whole school. */
+  classId: optional(id),
+  sendAt: optional(chosenTime),
+});
+
+const announcement = z.object({
+  id,
+  schoolId: id,
+  classId: id.nullable(),
+  className: z.string().nullable(),
+  title: z.string(),
+  body: z.string(),
+  sendAt: instant,
+  sent: z.boolean(),
+  authorName,
+});
+export type Announcement = z.output<typeof announcement>;
+
+const deviceToken = z.object({ token: line(1, 1_000), platform: z.enum(['ios', 'android']) });
+export type DevicePlatform = z.output<typeof deviceToken>['platform'];
+
+export const announcementRoutes = {
+  listAnnouncements: {
+    method: 'GET',
+    path: '/announcements',
+    summary: "The caller's feed, newest first; or, for staff, those still to be sent",
+    who: ROLES,
+    query: z.object({ scheduled: flag.default('false'), ...paging }),
+    answer: pageOf(announcement),
+  },
+  getInbox: {
+    method: 'GET',
+    path: '/announcements/inbox',
+    summary: 'What was sent to the caller after a position. Without one, only the latest position.',
+    who: ROLES,
+    query: z.object({ after: z.coerce.number<number>().int().min(0).optional() }),
+    answer: z.object({
+      position: z.int(),
+      /** `relayed` is true where the operator's relay has taken the message for this phone. */
+      messages: z.array(
+        z.object({ id, title: z.string(), body: z.string(), relayed: z.boolean() }),
+      ),
+    }),
+  },
+  createAnnouncement: {
+    method: 'POST',
+    path: '/announcements',
+    summary: 'Sends or schedules an announcement, once for each id. A teacher needs a class.',
+    who: STAFF,
+    body: announcementForm.extend({ id: id.optional() }),
+    answer: announcement,
+  },
+  cancelAnnouncement: {
+    method: 'DELETE',
+    path: '/announcements/:id',
+    summary: 'Cancels an announcement that is not yet sent',
+    who: STAFF,
+    params: byId,
+    answer: done,
+  },
+  registerDevice: {
+    method: 'POST',
+    path: '/device-tokens',
+    summary: "Ties a phone's push token to the calling session",
+    who: ROLES,
+    body: deviceToken,
+    answer: deviceToken,
+  },
+  unregisterDevice: {
+    method: 'DELETE',
+    path: '/device-tokens',
+    summary: "Drops the calling session's push token",
+    who: 'account',
+    answer: done,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { LEADERS, ROLES, STAFF } from '../rules/rights';
+import { isEmptySpan } from '../rules/spans';
+import { problem } from '../text/problems';
+import { byId, day, done, flag, id, line, optional, pageOf, paging } from './fields';
+import type { RouteTable } from './route';
+
+export const schoolClass = z.object({
+  id,
+  schoolId: id,
+  name: z.string(),
+  ageGroup: z.string(),
+  room: z.string().nullable(),
+  archived: z.boolean(),
+  /** Students are sent no teachers and no count. */
+  teacherMembershipIds: z.array(id),
+  teacherNames: z.array(z.string()),
+  studentCount: z.int().optional(),
+});
+export type SchoolClass = z.output<typeof schoolClass>;
+
+export const classForm = z.object({
+  name: line(1, 80),
+  ageGroup: line(0, 40),
+  room: optional(line(1, 40)),
+  teacherMembershipIds: z.array(id).max(50).optional(),
+});
+
+export const enrollment = z.object({
+  id,
+  classId: id,
+  personId: id,
+  fullName: z.string(),
+  birthDate: day.nullable(),
+  /** Both ends count; null is an open end. */
+  since: day.nullable(),
+  until: day.nullable(),
+});
+export type Enrollment = z.output<typeof enrollment>;
+
+export const enrollmentDates = z
+  .object({ since: optional(day), until: optional(day) })
+  .refine(
+    ({ since = null, until = null }) => !isEmptySpan({ since, until }),
+    problem('endBeforeStart', { field: 'until' }),
+  );
+
+const personIds = z.array(id).min(1).max(LIMITS.peoplePerEnrolment);
+
+export const moveForm = z.object({ personIds, toClassId: id, date: day });
+
+export const classRoutes = {
+  listClasses: {
+    method: 'GET',
+    path: '/classes',
+    summary: 'The classes that the caller may see, by name',
+    who: ROLES,
+    query: z.object({
+      q: line(0, 80).optional(),
+      archived: z.enum([...flag.options, 'any']).default('false'),
+      ...paging,
+    }),
+    answer: pageOf(schoolClass),
+  },
+  getClass: {
+    method: 'GET',
+    path: '/classes/:id',
+    summary: 'One class',
+    who: ROLES,
+    params: byId,
+    answer: schoolClass,
+  },
+  createClass: {
+    method: 'POST',
+    path: '/classes',
+    summary: 'Adds a class, once for each id. A teacher who adds one becomes its teacher.',
+    who: STAFF,
+    body: classForm.extend({ id: id.optional() }),
+    answer: schoolClass,
+  },
+  updateClass: {
+    method: 'PATCH',
+    path: '/classes/:id',
+    summary: 'Edits, archives or restores a class. A teacher cannot change its teachers.',
+    who: STAFF,
+    params: byId,
+    body: classForm.extend({ archived: z.boolean() }).partial(),
+    answer: schoolClass,
+  },
+  listStaff: {
+    method: 'GET',
+    path: '/staff',
+    summary: 'The members who can be assigned to a class',
+    who: LEADERS,
+    query: z.object(paging),
+    answer: pageOf(z.object({ id, name: z.string(), role: z.enum(ROLES) })),
+  },
+  listEnrollments: {
+    method: 'GET',
+    path: '/classes/:id/enrollments',
+    summary: "A class's past, present and future enrolments, by name",
+    who: STAFF,
+    params: byId,
+    query: z.object(paging),
+    answer: pageOf(enrollment),
+  },
+  enroll: {
+    method: 'POST',
+    path: '/classes/:id/enrollments',
+    summary: 'Enrols people: by default from today or, until the class has a sheet, from any date',
+    who: STAFF,
+    params: byId,
+    body: enrollmentDates.safeExtend({ personIds }),
+    answer: pageOf(enrollment),
+  },
+  updateEnrollment: {
+    method: 'PATCH',
+    path: '/enrollments/:id',
+    summary: "Changes an enrolment's dates, and recounts the sheets that they cover",
+    who: STAFF,
+    params: byId,
+    body: enrollmentDates,
+    answer: enrollment,
+  },
+  deleteEnrollment: {
+    method: 'DELETE',
+    path: '/enrollments/:id',
+    summary: 'Takes back an enrolment made by mistake, and recounts',
+    who: STAFF,
+    params: byId,
+    answer: done,
+  },
+  moveStudents: {
+    method: 'POST',
+    path: '/classes/:id/moves',
+    summary: 'Moves students to another class from a date on; no earlier rate changes',
+    who: STAFF,
+    params: byId,
+    body: moveForm,
+    answer: pageOf(enrollment),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,204 @@
+import { z } from 'zod';
+import { REQUESTABLE_ROLES, ROLES, SECRETARY } from '../rules/rights';
+import { problem } from '../text/problems';
+import {
+  authorName,
+  byId,
+  day,
+  id,
+  instant,
+  line,
+  optional,
+  pageOf,
+  paging,
+  prose,
+} from './fields';
+import { personForm, personMatch } from './people';
+import type { RouteTable } from './route';
+
+const role = z.enum(ROLES);
+
+export const membershipStatus = z.enum(['pending', 'active', 'rejected', 'removed']);
+export type MembershipStatus = z.output<typeof membershipStatus>;
+
+export const membership = z.object({
+  id,
+  schoolId: id,
+  /** Null, like the name and the e-mail, once the account is erased. */
+  userId: id.nullable(),
+  /** The name and the e-mail are as the applicant typed them; nobody has checked either. */
+  displayName: z.string().nullable(),
+  email: z.string().nullable(),
+  personId: id.nullable(),
+  role,
+  status: membershipStatus,
+  rejectReason: z.string().nullable(),
+  requestedAt: instant,
+  birthDate: day.nullable(),
+  note: z.string().nullable(),
+});
+export type Membership = z.output<typeof membership>;
+
+export const DECISION_KINDS = [
+  'approved',
+  'rejected',
+  'cancelled',
+  'roleChanged',
+  'relinked',
+  'removed',
+  'left',
+  'passwordLink',
+  'merged',
+  'erased',
+] as const;
+
+/** A membership as the secretary sees it. */
+export const member = membership.extend({
+  personName: z.string().nullable(),
+  /** How the same account's previous request or membership in this school ended. */
+  earlier: z
+    .object({ kind: z.enum(DECISION_KINDS), reason: z.string().nullable(), at: instant })
+    .nullable(),
+});
+export type MemberRecord = z.output<typeof member>;
+
+const decision = z.object({
+  id: z.string(),
+  kind: z.enum(DECISION_KINDS),
+  at: instant,
+  by: authorName,
+  /** The member concerned or, for a merge, the person who was merged away. */
+  subject: z.string().nullable(),
+  role: role.nullable(),
+  personName: z.string().nullable(),
+  reason: z.string().nullable(),
+});
+export type Decision = z.output<typeof decision>;
+
+/** No 0, 1, I, L or O, which look alike. */
+export const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const JOIN_CODE_LENGTH = 6;
+
+export const joinForm = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+    .refine((code) => code.length === JOIN_CODE_LENGTH && /^\w+$/.test(code), problem('joinCode')),
+  role: z.enum(REQUESTABLE_ROLES),
+  birthDate: optional(day),
+  /** A line that helps the secretary recognise the applicant. */
+  note: optional(line(1, 200)),
+});
+
+export const rejectForm = z.object({ reason: prose(1, 500) });
+
+export const memberRoutes = {
+  joinSchool: {
+    method: 'POST',
+    path: '/schools/join',
+    summary: 'Asks to join a school; a repeat answers with the same membership',
+    who: 'account',
+    body: joinForm,
+    answer: membership,
+  },
+  listMemberships: {
+    method: 'GET',
+    path: '/memberships',
+    summary: 'Requests, oldest first, or members by name. q searches names and e-mails.',
+    who: SECRETARY,
+    query: z.object({
+      status: membershipStatus.optional(),
+      role: role.optional(),
+      q: line(0, 120).optional(),
+      ...paging,
+    }),
+    answer: pageOf(member),
+  },
+  countMemberships: {
+    method: 'GET',
+    path: '/memberships/counts',
+    summary: 'How many requests and members there are of each role',
+    who: SECRETARY,
+    answer: z.object({ pending: z.record(role, z.int()), active: z.record(role, z.int()) }),
+  },
+  listDecisions: {
+    method: 'GET',
+    path: '/memberships/history',
+    summary: 'Who decided what about members, newest first',
+    who: SECRETARY,
+    query: z.object(paging),
+    answer: pageOf(decision),
+  },
+  getMembership: {
+    method: 'GET',
+    path: '/memberships/:id',
+    summary: 'One request or member',
+    who: SECRETARY,
+    params: byId,
+    answer: member,
+  },
+  listSuggestions: {
+    method: 'GET',
+    path: '/memberships/:id/suggestions',
+    summary: 'The people whom an applicant may be, likeliest first',
+    who: SECRETARY,
+    params: byId,
+    answer: pageOf(personMatch),
+  },
+  approveMembership: {
+    method: 'POST',
+    path: '/memberships/:id/approve',
+    summary: 'Admits an applicant with a role, linked to an existing or a new person',
+    who: SECRETARY,
+    params: byId,
+    body: z
+      .object({
+        role,
+        personId: id.optional(),
+        newPerson: personForm.optional(),
+        /** Enrols a student in these classes, or assigns staff to them. */
+        classIds: z.array(id).max(100).optional(),
+        /** The person's present membership, which is removed so that this one takes its place. */
+        replacesMembershipId: id.optional(),
+      })
+      .refine(
+        ({ personId, newPerson }) => !personId !== !newPerson,
+        problem('required', { field: 'personId' }),
+      ),
+    answer: member,
+  },
+  rejectMembership: {
+    method: 'POST',
+    path: '/memberships/:id/reject',
+    summary: 'Turns an applicant down, with a reason that they will see',
+    who: SECRETARY,
+    params: byId,
+    body: rejectForm,
+    answer: member,
+  },
+  updateMembership: {
+    method: 'PATCH',
+    path: '/memberships/:id',
+    summary: "Changes an active member's role, or links them to another person",
+    who: SECRETARY,
+    params: byId,
+    body: z.object({ role: role.optional(), personId: id.optional() }),
+    answer: member,
+  },
+  endMembership: {
+    method: 'DELETE',
+    path: '/memberships/:id',
+    summary: "A secretary removes a member. On one's own: leaves, or cancels the request.",
+    who: 'account',
+    params: byId,
+    answer: membership,
+  },
+  issuePasswordLink: {
+    method: 'POST',
+    path: '/memberships/:id/password-link',
+    summary: 'A link with which an active member sets a new password, once, within a day',
+    who: SECRETARY,
+    params: byId,
+    answer: z.object({ url: z.string(), expiresAt: instant }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { STAFF } from '../rules/rights';
+import { saveId } from './attendance';
+import { authorName, byId, day, done, id, optional, pageOf, paging, prose } from './fields';
+import type { RouteTable } from './route';
+
+export const observation = z.object({
+  id,
+  classId: id,
+  personId: id.nullable(),
+  personName: z.string().nullable(),
+  date: day,
+  text: z.string(),
+  /** The author's membership. */
+  authorId: id,
+  authorName,
+});
+export type Observation = z.output<typeof observation>;
+
+export const observationForm = z.object({
+  date: day,
+  text: prose(1, LIMITS.observationLength),
+  personId: optional(id),
+});
+
+export const observationRoutes = {
+  listObservations: {
+    method: 'GET',
+    path: '/classes/:id/observations',
+    summary: "A class's observations, newest first",
+    who: STAFF,
+    params: byId,
+    query: z.object(paging),
+    answer: pageOf(observation),
+  },
+  addObservation: {
+    method: 'POST',
+    path: '/classes/:id/observations',
+    summary: 'Records an observation, once for each saveId',
+    who: STAFF,
+    params: byId,
+    body: observationForm.extend({ saveId: saveId.optional() }),
+    // A repeat that arrives after the observation was deleted has only its saveId to answer with.
+    answer: observation.partial().extend({ saveId }),
+  },
+  deleteObservation: {
+    method: 'DELETE',
+    path: '/observations/:id',
+    summary: 'Deletes an observation. A teacher may delete only their own.',
+    who: STAFF,
+    params: byId,
+    answer: done,
+  },
+} as const satisfies RouteTable;

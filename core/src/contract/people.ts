@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { MATCH_REASONS } from '../rules/matching';
+import { ROLES, SECRETARY, STAFF } from '../rules/rights';
+import { problem } from '../text/problems';
+import { byId, counts, day, flag, id, line, optional, pageOf, paging } from './fields';
+import type { RouteTable } from './route';
+
+export const person = z.object({
+  id,
+  schoolId: id,
+  fullName: z.string(),
+  birthDate: day.nullable(),
+  phone: z.string().nullable(),
+  archived: z.boolean(),
+  hasAccount: z.boolean(),
+});
+export type Person = z.output<typeof person>;
+
+/** Sent to secretaries only. */
+const account = z.object({ membershipId: id, email: z.string(), role: z.enum(ROLES) }).nullable();
+
+export const personMatch = person.extend({
+  account,
+  /** Their present classes, of those that the caller may see. */
+  classNames: z.array(z.string()),
+  reasons: z.array(z.enum(MATCH_REASONS)),
+});
+export type PersonMatch = z.output<typeof personMatch>;
+
+export const classAttendance = z.object({
+  classId: id,
+  name: z.string(),
+  enrolled: z.boolean(),
+  ...counts,
+  /** The latest marks, newest first. */
+  recent: z.array(z.object({ date: day, present: z.boolean() })),
+});
+export type ClassAttendance = z.output<typeof classAttendance>;
+
+export const fullName = line(1, 120);
+export const phoneNumber = line(1, 40).refine((phone) => /\d/.test(phone), problem('phone'));
+
+export const personForm = z.object({
+  fullName,
+  birthDate: optional(day),
+  phone: optional(phoneNumber),
+});
+export type PersonDetails = z.output<typeof personForm>;
+
+const mergeTarget = z.object({ intoPersonId: id });
+
+export const peopleRoutes = {
+  listPeople: {
+    method: 'GET',
+    path: '/people',
+    summary: 'People by name. Each word of q must start a word of the name, in any order.',
+    who: STAFF,
+    query: z.object({
+      q: line(0, 120).optional(),
+      archived: flag.default('false'),
+      hasAccount: flag.optional(),
+      ...paging,
+    }),
+    answer: pageOf(person),
+  },
+  listSimilarPeople: {
+    method: 'GET',
+    path: '/people/similar',
+    summary: 'The people whom a name may mean, likeliest first',
+    who: STAFF,
+    query: z.object({ name: fullName, birthDate: day.optional() }),
+    answer: pageOf(personMatch),
+  },
+  getPerson: {
+    method: 'GET',
+    path: '/people/:id',
+    summary: "A person with their classes and attendance. A merged person's id gives the survivor.",
+    who: STAFF,
+    params: byId,
+    answer: person.extend({
+      account,
+      classes: z.array(classAttendance),
+    }),
+  },
+  createPerson: {
+    method: 'POST',
+    path: '/people',
+    summary: 'Adds a person; a repeat with the same id adds nobody',
+    who: STAFF,
+    body: personForm.extend({ id: id.optional(), archived: z.boolean().optional() }),
+    answer: person,
+  },
+  updatePerson: {
+    method: 'PATCH',
+    path: '/people/:id',
+    summary: 'Edits, archives or restores a person',
+    who: STAFF,
+    params: byId,
+    body: personForm.extend({ archived: z.boolean() }).partial(),
+    answer: person,
+  },
+  previewMerge: {
+    method: 'GET',
+    path: '/people/:id/merge',
+    summary: 'What merging this person into another would move',
+    who: SECRETARY,
+    params: byId,
+    query: mergeTarget,
+    answer: z.object({
+      survivor: person,
+      classNames: z.array(z.string()),
+      presentMarks: z.int(),
+      /** Sheets that count both people today, and would count one. */
+      sharedSheets: z.int(),
+      observations: z.int(),
+      movesAccount: z.boolean(),
+    }),
+  },
+  mergePeople: {
+    method: 'POST',
+    path: '/people/:id/merge',
+    summary: 'Moves all that is recorded of this person to another, and answers with that one',
+    who: SECRETARY,
+    params: byId,
+    body: mergeTarget,
+    answer: person,
+  },
+  erasePerson: {
+    method: 'POST',
+    path: '/people/:id/erase',
+    summary: "Erases a person's name, birth date and phone, and archives them. Their marks count.",
+    who: SECRETARY,
+    params: byId,
+    answer: person,
+  },
+} as const satisfies RouteTable;

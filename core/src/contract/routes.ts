@@ -1,0 +1,37 @@
+import { accountRoutes } from './account';
+import { announcementRoutes } from './announcements';
+import { attendanceRoutes } from './attendance';
+import { authRoutes } from './auth';
+import { changeRoutes } from './changes';
+import { classRoutes } from './classes';
+import { financeRoutes } from './finance';
+import { memberRoutes } from './members';
+import { observationRoutes } from './observations';
+import { peopleRoutes } from './people';
+import { peopleFileRoutes } from './peopleFile';
+import { reportRoutes } from './reports';
+import { schoolRoutes } from './schools';
+import { testRoutes } from './tests';
+import { unitRoutes } from './units';
+
+/** The whole API, by operation name. */
+export const routes = {
+  ...authRoutes,
+  ...accountRoutes,
+  ...schoolRoutes,
+  ...memberRoutes,
+  ...peopleRoutes,
+  ...peopleFileRoutes,
+  ...classRoutes,
+  ...attendanceRoutes,
+  ...observationRoutes,
+  ...changeRoutes,
+  ...reportRoutes,
+  ...unitRoutes,
+  ...testRoutes,
+  ...financeRoutes,
+  ...announcementRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

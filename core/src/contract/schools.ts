@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { isTimeZone } from '../rules/dates';
+import { ROLES, SECRETARY } from '../rules/rights';
+import { problem } from '../text/problems';
+import { user } from './auth';
+import { byId, id, instant, line, pageOf, paging } from './fields';
+import { membership } from './members';
+import type { RouteTable } from './route';
+
+export const school = z.object({
+  id,
+  name: z.string(),
+  city: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  createdAt: instant,
+  /** Sent to secretaries and coordinators only. */
+  joinCode: z.string().optional(),
+});
+export type School = z.output<typeof school>;
+
+export const schoolForm = z.object({
+  name: line(3, 80),
+  city: line(1, 80),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, problem('timeZone')).optional(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((code) => /^[A-Z]{3}$/.test(code), problem('currency'))
+    .optional(),
+});
+
+export const me = z.object({
+  user,
+  membership: membership.nullable(),
+  /** Someone who is not an active member gets the name and the city alone. */
+  school: z.union([school, school.pick({ name: true, city: true })]).nullable(),
+});
+export type Me = z.output<typeof me>;
+
+export const schoolRoutes = {
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: "The caller's account, latest membership and school",
+    who: 'account',
+    answer: me,
+  },
+  listSchools: {
+    method: 'GET',
+    path: '/schools',
+    summary: "The caller's school, as a list of one",
+    who: ROLES,
+    query: z.object(paging),
+    answer: pageOf(school),
+  },
+  createSchool: {
+    method: 'POST',
+    path: '/schools',
+    summary: 'Creates a school, with the caller as its secretary',
+    who: 'account',
+    body: schoolForm,
+    answer: school,
+  },
+  updateSchool: {
+    method: 'PATCH',
+    path: '/schools/:id',
+    summary: "Changes the school's name, city, time zone or currency",
+    who: SECRETARY,
+    params: byId,
+    body: schoolForm.partial(),
+    answer: school,
+  },
+  replaceJoinCode: {
+    method: 'POST',
+    path: '/schools/:id/join-code',
+    summary: 'Replaces the join code. The old one stops working; waiting requests stay.',
+    who: SECRETARY,
+    params: byId,
+    answer: school,
+  },
+} as const satisfies RouteTable;

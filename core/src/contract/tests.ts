@@ -1,0 +1,191 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { ROLES, STAFF, STUDENT } from '../rules/rights';
+import { TEST_PHASES } from '../rules/scoring';
+import { problem } from '../text/problems';
+import { byId, chosenTime, done, id, instant, line, pageOf, paging, prose } from './fields';
+import type { RouteTable } from './route';
+
+export const CHOICE_OPTIONS = { fewest: 2, most: 6 } as const;
+export const ANSWER_LENGTH = 2_000;
+
+const asked = { prompt: prose(1, 1_000), points: z.int().min(1).max(100).default(1) };
+
+const questionForm = z.discriminatedUnion('kind', [
+  z
+    .object({
+      kind: z.literal('choice'),
+      ...asked,
+      options: z.array(line(1, 300)).min(CHOICE_OPTIONS.fewest).max(CHOICE_OPTIONS.most),
+      correctIndex: z.int(),
+    })
+    .refine(
+      ({ options, correctIndex }) => correctIndex >= 0 && correctIndex < options.length,
+      problem('oneCorrect', { field: 'correctIndex' }),
+    ),
+  z.object({ kind: z.literal('text'), ...asked }),
+]);
+export type QuestionDraft = z.output<typeof questionForm>;
+
+const testFields = z.object({
+  title: line(1, 120),
+  opensAt: chosenTime,
+  closesAt: chosenTime,
+  questions: z.array(questionForm).max(LIMITS.questionsPerTest),
+});
+
+export const testForm = testFields
+  .extend({ classId: id, id: id.optional() })
+  .refine(
+    ({ opensAt, closesAt }) => !(Date.parse(closesAt) <= Date.parse(opensAt)),
+    problem('endBeforeStart', { field: 'closesAt' }),
+  );
+
+const question = z.object({
+  id,
+  testId: id,
+  order: z.int(),
+  kind: z.enum(['choice', 'text']),
+  prompt: z.string(),
+  options: z.array(z.string()),
+  /** Never sent to students. */
+  correctIndex: z.int().nullable().optional(),
+  points: z.int(),
+});
+export type TestQuestion = z.output<typeof question>;
+
+const reply = z.object({
+  questionId: id,
+  choice: z.int().min(0).optional(),
+  text: prose(0, ANSWER_LENGTH).optional(),
+});
+
+const outcome = z.object({
+  id,
+  testId: id,
+  submittedAt: instant,
+  /** Null until every text answer is marked, and once the student's data is erased. */
+  score: z.number().nullable(),
+  maxScore: z.int(),
+  graded: z.boolean(),
+});
+export type TestOutcome = z.output<typeof outcome>;
+
+const submission = outcome.extend({
+  /** Null once the student's data is erased. */
+  answers: z.array(reply.extend({ awarded: z.number().optional() })).nullable(),
+});
+export type Submission = z.output<typeof submission>;
+
+const testSummary = z.object({
+  id,
+  classId: id,
+  className: z.string(),
+  title: z.string(),
+  opensAt: instant,
+  closesAt: instant,
+  status: z.enum(['draft', 'published', 'closed']),
+  /** By the server's clock. */
+  phase: z.enum(TEST_PHASES),
+  maxScore: z.int(),
+  /** For staff. */
+  submissionCount: z.int().optional(),
+  /** For a student: their own. */
+  submission: outcome.nullable().optional(),
+});
+export type TestSummary = z.output<typeof testSummary>;
+
+/** A student gets the questions only while the test is open. */
+const test = testSummary.extend({ questions: z.array(question) });
+export type Test = z.output<typeof test>;
+
+export const awardedPoints = z.number().min(0).max(100).multipleOf(0.25);
+
+const testAction = { method: 'POST', who: STAFF, params: byId, answer: test } as const;
+
+export const testRoutes = {
+  listTests: {
+    method: 'GET',
+    path: '/tests',
+    summary: "The tests of the caller's classes, latest first. Students get no drafts.",
+    who: ROLES,
+    query: z.object({ classId: id.optional(), ...paging }),
+    answer: pageOf(testSummary),
+  },
+  getTest: {
+    method: 'GET',
+    path: '/tests/:id',
+    summary: 'A test with its questions',
+    who: ROLES,
+    params: byId,
+    answer: test,
+  },
+  createTest: {
+    method: 'POST',
+    path: '/tests',
+    summary: 'Adds a draft, once for each id',
+    who: STAFF,
+    body: testForm,
+    answer: test,
+  },
+  updateTest: {
+    method: 'PATCH',
+    path: '/tests/:id',
+    summary: 'Edits a test. Its questions freeze at the first submission.',
+    who: STAFF,
+    params: byId,
+    body: testFields.partial(),
+    answer: test,
+  },
+  deleteTest: {
+    method: 'DELETE',
+    path: '/tests/:id',
+    summary: 'Deletes a test that nobody has submitted',
+    who: STAFF,
+    params: byId,
+    answer: done,
+  },
+  publishTest: {
+    ...testAction,
+    path: '/tests/:id/publish',
+    summary: 'Shows a test to its students, or reopens a closed one',
+  },
+  closeTest: { ...testAction, path: '/tests/:id/close', summary: 'Stops submissions now' },
+  submitTest: {
+    method: 'POST',
+    path: '/tests/:id/submissions',
+    summary: "A student's one submission; 409 when repeated or when the test is not open",
+    who: STUDENT,
+    params: byId,
+    body: z.object({
+      answers: z
+        .array(reply)
+        .max(LIMITS.questionsPerTest)
+        .refine(
+          (answers) => new Set(answers.map((answer) => answer.questionId)).size === answers.length,
+          problem('repeated'),
+        ),
+    }),
+    answer: outcome,
+  },
+  listTestResults: {
+    method: 'GET',
+    path: '/tests/:id/submissions',
+    summary: 'Each student of the class by name, with their submission if they made one',
+    who: STAFF,
+    params: byId,
+    query: z.object(paging),
+    answer: pageOf(
+      z.object({ personId: id, fullName: z.string(), submission: submission.nullable() }),
+    ),
+  },
+  markSubmission: {
+    method: 'PATCH',
+    path: '/submissions/:id',
+    summary: 'Gives points to text answers',
+    who: STAFF,
+    params: byId,
+    body: z.object({ points: z.record(id, awardedPoints) }),
+    answer: submission,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,31 @@
+import type { Language } from '../text/phrases';
+import { LIMITS } from './limits';
+
+export type AmountProblem = 'amountUnreadable' | 'amountAmbiguous' | 'amountTooLarge';
+export type AmountReading = { cents: number } | { problem: AmountProblem };
+
+const DECIMAL_MARK: Record<Language, string> = { en: '.', pt: ',' };
+
+// Whole units, plain or in groups of three, then an optional mark with up to two decimals.
+const AMOUNT = /^(\d*|[1-9]\d{0,2}(?:([., ])\d{3})(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
+
+/** Reads a typed amount in the user's language. One that can be read two ways is refused. */
+export function readAmount(typed: string, language: Language): AmountReading {
+  const text = typed
+    .replace(/^\s*(?:R\$|US\$|[$€£])|[$€£]\s*$/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const [, whole, groupMark, decimalMark, decimals = ''] = AMOUNT.exec(text) ?? [];
+  if (whole === undefined || !/\d/.test(text) || (groupMark && groupMark === decimalMark)) {
+    return { problem: 'amountUnreadable' };
+  }
+  // In English "1.234" is either three decimals or a foreign thousand.
+  if (groupMark === DECIMAL_MARK[language] && !decimalMark) return { problem: 'amountAmbiguous' };
+  const cents = Number(whole.replace(/\D/g, '')) * 100 + Number(decimals.padEnd(2, '0'));
+  return cents > LIMITS.amountCents ? { problem: 'amountTooLarge' } : { cents };
+}
+
+/** An amount as the user would type it, for filling a field. */
+export function writeAmount(cents: number, language: Language): string {
+  return `${Math.floor(cents / 100)}${DECIMAL_MARK[language]}${String(cents % 100).padStart(2, '0')}`;
+}

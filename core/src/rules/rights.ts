@@ -1,0 +1,20 @@
+export const ROLES = ['secretary', 'coordinator', 'teacher', 'student'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** Secretary is granted, never requested. */
+export const REQUESTABLE_ROLES = ['student', 'teacher', 'coordinator'] as const;
+
+/** Runs members, finance and the school's settings. */
+export const SECRETARY: readonly Role[] = ['secretary'];
+/** See every class, assign teachers and hold the join code. */
+export const LEADERS: readonly Role[] = ['secretary', 'coordinator'];
+/** Take the roll; a teacher, in their own classes only. */
+export const STAFF: readonly Role[] = ['secretary', 'coordinator', 'teacher'];
+export const STUDENT: readonly Role[] = ['student'];
+
+/** `account` is any signed-in user. A list of roles means active members who hold one of them. */
+export type Callers = 'anyone' | 'account' | readonly Role[];
+
+export function holds(role: Role | null | undefined, group: readonly Role[]): boolean {
+  return role != null && group.includes(role);
+}

@@ -1,0 +1,39 @@
+import type { RefusalTable } from './table';
+
+export const commonRefusals = {
+  invalid_input: [400, '{{field}}: {{problem}}', '{{field}}: {{problem}}'],
+  unreadable_request: [
+    400,
+    'The request could not be read. Send valid JSON, with its content type.',
+    'Não foi possível ler o pedido. Envie JSON válido, com o tipo de conteúdo.',
+  ],
+  signed_out: [401, 'Sign-in failed, try again', 'Falha ao entrar, tente novamente'],
+  forbidden: [403, 'You do not have permission for this', 'Você não tem permissão para isto'],
+  https_required: [
+    403,
+    'Use the https address of this server',
+    'Use o endereço https deste servidor',
+  ],
+  not_found: [404, 'There is nothing at this address', 'Não há nada neste endereço'],
+  too_large: [
+    413,
+    'This is larger than the limit of {{megabytes}} MB',
+    'Isto passa do limite de {{megabytes}} MB',
+  ],
+  too_many_tries: [
+    429,
+    'Too many tries. Wait {{minutes}} min and try again.',
+    'Muitas tentativas. Aguarde {{minutes}} min e tente novamente.',
+  ],
+  server_fault: [
+    500,
+    'The server could not finish this. Try again.',
+    'O servidor não conseguiu concluir. Tente novamente.',
+  ],
+  wrong_password: [401, 'Wrong e-mail or password', 'E-mail ou senha incorretos'],
+  email_taken: [
+    409,
+    'This e-mail already has an account. Sign in instead.',
+    'Este e-mail já tem uma conta. Entre com ela.',
+  ],
+} as const satisfies RefusalTable;

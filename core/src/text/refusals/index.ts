@@ -1,0 +1,25 @@
+import type { Phrase } from '../phrases';
+import { attendanceRefusals } from './attendance';
+import { commonRefusals } from './common';
+import { memberRefusals } from './members';
+import { peopleFileRefusals } from './peopleFile';
+import { teachingRefusals } from './teaching';
+
+const refusals = {
+  ...commonRefusals,
+  ...attendanceRefusals,
+  ...memberRefusals,
+  ...peopleFileRefusals,
+  ...teachingRefusals,
+};
+
+/** The `code` of an error answer. */
+export type RefusalCode = keyof typeof refusals;
+
+export function refusalStatus(code: RefusalCode): number {
+  return refusals[code][0];
+}
+
+export const refusalPhrases = Object.fromEntries(
+  Object.entries(refusals).map(([code, [, en, pt]]): [string, Phrase] => [code, [en, pt]]),
+) as Record<RefusalCode, Phrase>;

@@ -1,0 +1,44 @@
+import type { RefusalTable } from './table';
+
+export const peopleFileRefusals = {
+  file_unreadable: [
+    400,
+    'This file could not be read. Save it as CSV or XLSX, without a password.',
+    'Não foi possível ler este arquivo. Salve como CSV ou XLSX, sem senha.',
+  ],
+  file_open_quote: [
+    400,
+    'Line {{line}} has a quotation mark that is not closed',
+    'A linha {{line}} tem aspas que não foram fechadas',
+  ],
+  file_no_names: [
+    400,
+    'No column of names was found. Put a header such as "Name" above it.',
+    'Nenhuma coluna de nomes foi encontrada. Ponha um título como "Nome" acima dela.',
+  ],
+  file_unpacks_too_large: [
+    413,
+    'This workbook is larger than {{megabytes}} MB once unpacked',
+    'Esta planilha passa de {{megabytes}} MB depois de descompactada',
+  ],
+  file_too_many_rows: [
+    413,
+    'A file can have at most {{rows}} rows and {{columns}} columns',
+    'Um arquivo pode ter no máximo {{rows}} linhas e {{columns}} colunas',
+  ],
+  file_too_many_classes: [
+    413,
+    'A file can name at most {{limit}} classes',
+    'Um arquivo pode citar no máximo {{limit}} classes',
+  ],
+  ambiguous_dates: [
+    400,
+    'Line {{line}} has the date {{value}}. Does the day or the month come first?',
+    'A linha {{line}} tem a data {{value}}. O que vem primeiro, o dia ou o mês?',
+  ],
+  file_has_problems: [
+    400,
+    'Nothing was stored. Line {{line}}: {{cause}}',
+    'Nada foi gravado. Linha {{line}}: {{cause}}',
+  ],
+} as const satisfies RefusalTable;

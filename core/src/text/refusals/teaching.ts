@@ -1,0 +1,30 @@
+import type { RefusalTable } from './table';
+
+export const teachingRefusals = {
+  drops_done_lessons: [
+    409,
+    'This would delete lessons that are done: {{lessons}}',
+    'Isto apagaria lições já dadas: {{lessons}}',
+  ],
+  test_empty: [409, 'Add a question before publishing', 'Adicione uma pergunta antes de publicar'],
+  test_draft: [409, 'This test is not published yet', 'Esta prova ainda não foi publicada'],
+  test_frozen: [
+    409,
+    'A student has submitted this test, so its questions can no longer change',
+    'Um aluno já enviou esta prova, por isso as perguntas não podem mais mudar',
+  ],
+  test_not_open: [409, 'This test is not open yet', 'Esta prova ainda não abriu'],
+  test_closed: [409, 'This test is closed', 'Esta prova está encerrada'],
+  test_changed: [
+    409,
+    'The questions were changed. Go through them again before you submit.',
+    'As perguntas foram alteradas. Revise antes de enviar.',
+  ],
+  already_submitted: [409, 'You have already submitted this test', 'Você já enviou esta prova'],
+  answers_erased: [
+    409,
+    "These answers were erased at the student's request",
+    'Estas respostas foram apagadas a pedido do aluno',
+  ],
+  already_sent: [409, 'This announcement was already sent', 'Este aviso já foi enviado'],
+} as const satisfies RefusalTable;

@@ -1,0 +1,85 @@
+import js from '@eslint/js';
+import hooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+/** Each layer may import from those after it, and never from those before it. */
+function oneWay(root, layers, more = []) {
+  return layers.map((names, index) => {
+    const above = layers.slice(0, index).flat();
+    const upward = {
+      regex: `^(\\.\\./)+(${above.join('|')})(/|$)`,
+      message: 'Imports run one way.',
+    };
+    return {
+      files: [names].flat().map((name) => `${root}/${name}/**`),
+      rules: {
+        'no-restricted-imports': ['error', { patterns: [...more, ...(index ? [upward] : [])] }],
+      },
+    };
+  });
+}
+
+const not = (regex, message) => ({ regex, message });
+
+export default ts.config(
+  { ignores: ['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', '**/test-results/'] },
+  js.configs.recommended,
+  ts.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    files: ['{core,server,app}/src/**/*.{ts,tsx}', 'app/*.{ts,tsx}', '{scripts,bench}/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': hooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['app/*.js', 'app/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  ...oneWay(
+    'core/src',
+    ['contract', 'rules', 'text'],
+    [not('^node:|/(server|app)/', 'The core does no I/O.')],
+  ),
+  ...oneWay(
+    'server/src',
+    ['cli', 'http', 'features', 'access', 'db', 'support'],
+    [not('/app/src', 'Share code through the core.')],
+  ),
+  ...oneWay(
+    'app/src',
+    [
+      'navigation',
+      'screens',
+      'components',
+      'hooks',
+      'state',
+      ['api', 'kv', 'device'],
+      'utils',
+      'i18n',
+      ['constants', 'types'],
+    ],
+    [
+      not('/server/', 'Share code through the core.'),
+      not('^(date-fns|@expo/vector-icons)$', 'Import by deep path, to keep the bundle small.'),
+    ],
+  ),
+);
