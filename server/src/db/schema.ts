@@ -1,0 +1,248 @@
+import type {
+  Day,
+  Decision,
+  FinanceEntry,
+  Lesson,
+  MembershipStatus,
+  Role,
+  SheetEvent,
+  SheetFigure,
+  Test,
+  Topic,
+  DevicePlatform,
+} from '@sunday-school/core';
+import type { Generated, Kysely } from 'kysely';
+
+/*
+ * Rows have an integer `key`, which other tables refer to, and a uuid `id`, which the API shows.
+ * Instants are milliseconds and booleans are 0 or 1, which both engines treat alike.
+ */
+
+type Bit = 0 | 1;
+type Json = string;
+
+interface Keyed {
+  key: Generated<number>;
+  id: string;
+}
+
+interface OfSchool extends Keyed {
+  schoolKey: number;
+}
+
+interface OfClass extends OfSchool {
+  classKey: number;
+}
+
+export interface Tables {
+  users: Keyed & { email: string; displayName: string; passwordHash: string; createdAt: number };
+  sessions: { tokenHash: string; userKey: number; usedAt: number };
+  authCodes: { codeHash: string; userKey: number; challenge: string; expiresAt: number };
+  throttles: { bucket: string; tries: number; resetsAt: number };
+  /** Digests of what was erased, so that a restore can erase it again. */
+  erasures: {
+    id: string;
+    kind: 'user' | 'school' | 'person';
+    subjectHash: string;
+    erasedAt: number;
+  };
+  schools: Keyed & {
+    name: string;
+    city: string;
+    joinCode: string;
+    timeZone: string;
+    currency: string;
+    createdAt: number;
+    /** Rises with every write to the school. */
+    revision: number;
+  };
+  /** The revision at which each topic last changed. `scope` is a class's or a membership's id. */
+  changes: { schoolKey: number; topic: Topic; scope: string; revision: number };
+  /** Ids of creations already applied, kept after what they created is deleted. */
+  receipts: { schoolKey: number; saveId: string };
+  people: OfSchool & {
+    fullName: string;
+    nameKey: string;
+    birthDate: Day | null;
+    phone: string | null;
+    archived: Bit;
+    /** A merged person's row stays, so that their id leads to the survivor. */
+    mergedIntoKey: number | null;
+  };
+  memberships: OfSchool & {
+    userKey: number | null;
+    personKey: number | null;
+    role: Role;
+    status: MembershipStatus;
+    /** The one membership that its user is shown. Every pending or active one is. */
+    isCurrent: Bit;
+    /** The user's name and e-mail, folded. */
+    searchKey: string;
+    rejectReason: string | null;
+    birthDate: Day | null;
+    note: string | null;
+    requestedAt: number;
+  };
+  decisions: {
+    key: Generated<number>;
+    schoolKey: number;
+    kind: Decision['kind'];
+    byKey: number;
+    membershipKey: number | null;
+    role: Role | null;
+    personKey: number | null;
+    mergedPersonKey: number | null;
+    at: number;
+  };
+  passwordLinks: {
+    tokenHash: string;
+    userKey: number;
+    membershipKey: number | null;
+    expiresAt: number;
+  };
+  classes: OfSchool & {
+    name: string;
+    nameKey: string;
+    ageGroup: string;
+    room: string | null;
+    archivedOn: Day | null;
+  };
+  classTeachers: { membershipKey: number; classKey: number };
+  enrollments: Keyed & {
+    classKey: number;
+    personKey: number;
+    since: Day | null;
+    until: Day | null;
+    /** Ended by archiving the person. Restoring them enrols them again until `pausedUntil`. */
+    paused: Bit;
+    pausedUntil: Day | null;
+  };
+  sheets: OfClass &
+    Record<SheetFigure, number> & {
+      date: Day;
+      revision: number;
+      /** The revision that deleted it; null while it counts. */
+      deletedIn: number | null;
+      /** The revision that set each of the numbers. */
+      figureRevisions: Json;
+      takenByKey: number;
+      updatedAt: number;
+      /** Derived from marks and enrolments: the roster's person keys, negative where absent. */
+      roll: string;
+      present: number;
+      expected: number;
+    };
+  /** Only marks that somebody set. `revision` is the save that set it. */
+  marks: { sheetKey: number; personKey: number; present: Bit; revision: number };
+  sheetEvents: {
+    sheetKey: number;
+    revision: number;
+    kind: SheetEvent['kind'];
+    byKey: number;
+    saveId: string | null;
+    queueId: string | null;
+    sequence: number | null;
+    rank: number;
+    /** The highest rank up to this revision. */
+    peakRank: number;
+    receivedAt: number;
+    changes: Json;
+    skipped: Json;
+  };
+  /** Open disagreements. `personKey` is 0 for one of the sheet's numbers. */
+  disputes: {
+    sheetKey: number;
+    field: 'present' | SheetFigure;
+    personKey: number;
+    revision: number;
+    kept: number;
+    keptByKey: number;
+    other: number;
+    otherByKey: number;
+  };
+  observations: OfClass & {
+    saveId: string;
+    personKey: number | null;
+    date: Day;
+    text: string;
+    authorKey: number;
+  };
+  units: OfClass & { title: string; titleKey: string; startDate: Day };
+  lessons: Keyed & { unitKey: number } & Pick<Lesson, 'index' | 'title' | 'date' | 'status'>;
+  tests: OfClass & {
+    title: string;
+    opensAt: number;
+    closesAt: number;
+    status: Test['status'];
+    questions: Json;
+    maxScore: number;
+  };
+  submissions: Keyed & {
+    testKey: number;
+    personKey: number;
+    membershipKey: number | null;
+    answers: Json | null;
+    score: number | null;
+    submittedAt: number;
+  };
+  financeEntries: OfSchool &
+    Pick<FinanceEntry, 'type' | 'category' | 'amountCents' | 'date' | 'note'> & {
+      authorKey: number;
+    };
+  announcements: OfSchool & {
+    classKey: number | null;
+    title: string;
+    body: string;
+    authorKey: number;
+    sendAt: number;
+    /** The school's revision at sending; null until then. */
+    sentIn: number | null;
+    /** When to post it to the relay next; null where there is nothing to post. */
+    relayDueAt: number | null;
+    relayTries: number;
+    relayed: Bit;
+  };
+  recipients: { membershipKey: number; announcementKey: number };
+  deviceTokens: {
+    sessionHash: string;
+    membershipKey: number;
+    token: string;
+    platform: DevicePlatform;
+  };
+}
+
+export type Db = Kysely<Tables>;
+
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+/** Every table, each after those that it refers to. */
+export const TABLE_ORDER = Object.keys({
+  users: 0,
+  sessions: 0,
+  authCodes: 0,
+  throttles: 0,
+  erasures: 0,
+  schools: 0,
+  changes: 0,
+  receipts: 0,
+  people: 0,
+  memberships: 0,
+  decisions: 0,
+  passwordLinks: 0,
+  classes: 0,
+  classTeachers: 0,
+  enrollments: 0,
+  sheets: 0,
+  marks: 0,
+  sheetEvents: 0,
+  disputes: 0,
+  observations: 0,
+  units: 0,
+  lessons: 0,
+  tests: 0,
+  submissions: 0,
+  financeEntries: 0,
+  announcements: 0,
+  recipients: 0,
+  deviceTokens: 0,
+} satisfies Record<keyof Tables, 0>) as (keyof Tables)[];

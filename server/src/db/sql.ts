@@ -1,0 +1,59 @@
+import { wordsOf } from '@sunday-school/core';
+import { sql, type Expression, type InsertObject, type RawBuilder, type SqlBool } from 'kysely';
+import { chunks } from '../support/collections';
+import type { Db, Tables } from './schema';
+
+/** Both engines bind at least this many values to a statement. */
+const MOST_PARAMETERS = 30_000;
+
+export async function insertAll<T extends keyof Tables>(
+  db: Db,
+  table: T,
+  rows: readonly InsertObject<Tables, T>[],
+): Promise<void> {
+  const size = Math.floor(MOST_PARAMETERS / Object.keys(rows[0] ?? { none: 0 }).length);
+  for (const chunk of chunks(rows, size)) await db.insertInto(table).values(chunk).execute();
+}
+
+/** `column in (…)` for integer keys, of which there may be none or very many. */
+export function keyIn(column: string, keys: Iterable<number>): Expression<SqlBool> {
+  const list = Array.from(keys, Math.trunc);
+  if (list.length === 0) return sql`1 = 0`;
+  // Short lists are bound, so that their statement is prepared once.
+  const values = list.length <= 30 ? sql.join(list) : sql.raw(list.join(','));
+  return sql`${sql.ref(column)} in (${values})`;
+}
+
+const MOST_SEARCH_WORDS = 8;
+
+/** Each word of `query` starts a word of a folded column. Folding leaves no `%` or `_`. */
+export function matchesWords(column: string, query: string | undefined): Expression<SqlBool> {
+  const key = sql.ref(column);
+  const words = wordsOf(query ?? '').slice(0, MOST_SEARCH_WORDS);
+  const tests = words.map(
+    (word) => sql`(${key} like ${`${word}%`} or ${key} like ${`% ${word}%`})`,
+  );
+  return tests.length === 0 ? sql`1 = 1` : sql`(${sql.join(tests, sql` and `)})`;
+}
+
+/** The enrolment in scope covers a day from `from` to `to`, or from `from` on. */
+export function enrolledBetween(from: string, to = '9999-12-31'): Expression<SqlBool> {
+  return sql`(coalesce(enrollments.since, '') <= ${to}
+    and coalesce(enrollments.until, '9999-12-31') >= ${from}
+    and coalesce(enrollments.since, '') <= coalesce(enrollments.until, '9999-12-31'))`;
+}
+
+/** The name of the member whose key is in `column`; null once their account is erased. */
+export function memberName(column: string): RawBuilder<string | null> {
+  return sql`(select u."displayName" from memberships m join users u on u.key = m."userKey"
+    where m.key = ${sql.ref(column)})`;
+}
+
+export function membershipId(column: string): RawBuilder<string> {
+  return sql`(select m.id from memberships m where m.key = ${sql.ref(column)})`;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const { code } = error as { code?: string };
+  return code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE';
+}

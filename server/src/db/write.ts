@@ -1,0 +1,84 @@
+import type { Topic } from '@sunday-school/core';
+import { sql } from 'kysely';
+import { chunks } from '../support/collections';
+import { permitted } from '../support/refusal';
+import type { Connection } from './connection';
+import type { Db } from './schema';
+
+/** A transaction that holds one school's lock. Inside it, use its `db` and no other. */
+export interface Write {
+  db: Db;
+  schoolKey: number;
+  revision: number;
+  now: number;
+  /** Tells the school's open apps, once this commits. `scope` is a class's or a membership's id. */
+  changed(topic: Topic, scope?: string): void;
+}
+
+export interface TopicChange {
+  topic: Topic;
+  scope: string;
+}
+
+/** What a commit tells every server process. Without `changes`, anything may have changed. */
+export interface Notice {
+  schoolKey: number;
+  changes?: TopicChange[];
+}
+
+/** PostgreSQL carries 8,000 bytes in a notification. */
+const MOST_CHANGES_IN_NOTICE = 50;
+
+/**
+ * Every change to a school goes through here. Updating the school's row first puts its writes in
+ * one order on both engines, so a rule that is checked inside cannot be raced.
+ */
+export function writeToSchool<T>(
+  connection: Pick<Connection, 'transact'>,
+  schoolKey: number,
+  now: number,
+  work: (write: Write) => Promise<T>,
+): Promise<T> {
+  return connection.transact(async (db, announce) => {
+    // Revisions follow the clock, so none is given out twice after a backup is restored.
+    const { rows } = await sql<{ revision: number }>`update schools
+      set revision = case when revision < ${now} then ${now} else revision + 1 end
+      where key = ${schoolKey} returning revision`.execute(db);
+    const { revision } = permitted(rows[0]);
+    const changed = new Map<string, TopicChange>();
+    const result = await work({
+      db,
+      schoolKey,
+      revision,
+      now,
+      changed: (topic, scope = '') => changed.set(topic + scope, { topic, scope }),
+    });
+    const changes = [...changed.values()];
+    for (const chunk of chunks(changes, 1_000)) {
+      const values = chunk.map(
+        ({ topic, scope }) => sql`(${schoolKey}, ${topic}, ${scope}, ${revision})`,
+      );
+      await sql`insert into changes ("schoolKey", topic, scope, revision) values ${sql.join(values)}
+        on conflict ("schoolKey", topic, scope) do update set revision = excluded.revision`.execute(
+        db,
+      );
+    }
+    if (changes.length > 0) {
+      const notice: Notice =
+        changes.length > MOST_CHANGES_IN_NOTICE ? { schoolKey } : { schoolKey, changes };
+      announce(JSON.stringify(notice));
+    }
+    return result;
+  });
+}
+
+/** True the first time that the school sees `saveId`; false for a repeat. */
+export async function firstTime({ db, schoolKey }: Write, saveId: string): Promise<boolean> {
+  const fresh = await db
+    .insertInto('receipts')
+    .values({ schoolKey, saveId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('saveId')
+    .executeTakeFirst();
+  return fresh !== undefined;
+}

@@ -1,0 +1,65 @@
+import { dayIn } from '@sunday-school/core';
+import { sql } from 'kysely';
+import { enrolledBetween } from '../../db/sql';
+import type { Write } from '../../db/write';
+import type { Host } from '../feature';
+
+/**
+ * Sends an announcement: fixes its audience as it stands now, and tells their open apps. It does
+ * nothing to one that another process has sent.
+ */
+export async function send(
+  { db, schoolKey, revision, now, changed }: Write,
+  key: number,
+  relays: boolean,
+): Promise<void> {
+  const claimed = await db
+    .updateTable('announcements')
+    .set({ sentIn: revision, relayDueAt: relays ? now : null })
+    .where('key', '=', key)
+    .where('sentIn', 'is', null)
+    .returning('classKey')
+    .executeTakeFirst();
+  if (!claimed) return;
+  const { classKey } = claimed;
+  const { timeZone, classId } = await db
+    .selectFrom('schools')
+    .select([
+      'timeZone',
+      db.selectFrom('classes').select('id').where('key', '=', classKey).as('classId'),
+    ])
+    .where('key', '=', schoolKey)
+    .executeTakeFirstOrThrow();
+  const today = dayIn(timeZone, now);
+  const inClass = sql`and (key in (select "membershipKey" from "classTeachers" where "classKey" = ${classKey})
+    or "personKey" in (select "personKey" from enrollments
+      where "classKey" = ${classKey} and ${enrolledBetween(today, today)}))`;
+  await sql`insert into recipients ("announcementKey", "membershipKey")
+    select cast(${key} as integer), key from memberships
+    where "schoolKey" = ${schoolKey} and status = 'active' ${classKey ? inClass : sql``}`.execute(
+    db,
+  );
+  changed('announcements', classId ?? undefined);
+  // Staff may sit in a class as students, and hear by class only of those that they teach.
+  const guests = await db
+    .selectFrom('recipients')
+    .innerJoin('memberships', 'memberships.key', 'recipients.membershipKey')
+    .select('id')
+    .where('announcementKey', '=', classKey ? key : 0)
+    .where('role', '=', 'teacher')
+    .execute();
+  for (const { id } of guests) changed('inbox', id);
+}
+
+export async function sendDue({ db, write, settings }: Host, now: number): Promise<void> {
+  const due = await db
+    .selectFrom('announcements')
+    .select(['key', 'schoolKey'])
+    .where('sentIn', 'is', null)
+    .where('sendAt', '<=', now)
+    .orderBy('sendAt')
+    .limit(200)
+    .execute();
+  for (const announcement of due)
+    await write(announcement, (tx) => send(tx, announcement.key, !!settings.relay));
+}

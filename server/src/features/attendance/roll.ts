@@ -1,0 +1,93 @@
+import { isOnRoster, type Day, type Span } from '@sunday-school/core';
+import type { Db } from '../../db/schema';
+import { groupBy } from '../../support/collections';
+
+/**
+ * A sheet's roster with its marks, packed as "12,-13,14": person keys, negative where absent.
+ * It is derived from marks and enrolments, so that a report reads one short text for each sheet.
+ */
+export interface Roll {
+  roll: string;
+  present: number;
+  expected: number;
+}
+
+export interface Enrolled {
+  key: number;
+  spans: readonly Span[];
+}
+
+export function takeRoll(
+  students: readonly Enrolled[],
+  date: Day,
+  isPresent: (personKey: number) => boolean,
+): Roll {
+  const entries = students
+    .filter(({ key, spans }) => isOnRoster(spans, date, isPresent(key)))
+    .map(({ key }) => (isPresent(key) ? key : -key))
+    .sort((a, b) => Math.abs(a) - Math.abs(b));
+  return {
+    roll: entries.join(','),
+    present: entries.filter((entry) => entry > 0).length,
+    expected: entries.length,
+  };
+}
+
+const COMMA = 44;
+const MINUS = 45;
+const ZERO = 48;
+
+/** Visits each integer of a list separated by commas. A year's rolls hold a million of them. */
+export function forEachInteger(packed: string, visit: (value: number) => void): void {
+  let value = 0;
+  let sign = 1;
+  let digits = 0;
+  for (let at = 0; at <= packed.length; at++) {
+    const code = at < packed.length ? packed.charCodeAt(at) : COMMA;
+    if (code === MINUS) {
+      sign = -1;
+    } else if (code !== COMMA) {
+      value = value * 10 + code - ZERO;
+      digits++;
+    } else if (digits > 0) {
+      visit(sign * value);
+      value = digits = 0;
+      sign = 1;
+    }
+  }
+}
+
+/** Whether each person on a roll is present. */
+export function readRoll(roll: string): Map<number, boolean> {
+  const marks = new Map<number, boolean>();
+  forEachInteger(roll, (entry) => marks.set(Math.abs(entry), entry > 0));
+  return marks;
+}
+
+/** Derives again the rolls of a class's sheets from `from` on, after its enrolments changed. */
+export async function recountSheets(
+  db: Db,
+  classKey: number,
+  students: readonly Enrolled[],
+  from: Day | null,
+): Promise<void> {
+  const inRange = db
+    .selectFrom('sheets')
+    .where('classKey', '=', classKey)
+    .where('date', '>=', from ?? '');
+  const sheets = await inRange.select(['key', 'date', 'roll']).execute();
+  if (sheets.length === 0) return;
+  const marks = await inRange
+    .innerJoin('marks', 'marks.sheetKey', 'sheets.key')
+    .select(['sheetKey', 'personKey'])
+    .where('marks.present', '=', 1)
+    .execute();
+  const marksBySheet = groupBy(marks, (mark) => mark.sheetKey);
+  for (const sheet of sheets) {
+    const present = new Set(marksBySheet.get(sheet.key)?.map((mark) => mark.personKey));
+    const counted = takeRoll(students, sheet.date, (key) => present.has(key));
+    if (counted.roll !== sheet.roll) {
+      await db.updateTable('sheets').set(counted).where('key', '=', sheet.key).execute();
+    }
+  }
+}

@@ -1,0 +1,114 @@
+import {
+  APP_SCHEME,
+  check,
+  pickLanguage,
+  refusalStatus,
+  routes,
+  SIGNED_IN_PATH,
+  signInForm,
+  signUpForm,
+} from '@sunday-school/core';
+import { Refusal } from '../../support/refusal';
+import { digest, newSecret } from '../../support/secrets';
+import { MINUTE } from '../../support/time';
+import { speaker, wordProblems } from '../../support/words';
+import type { Feature } from '../feature';
+import { checkPassword, createAccount, readUser, startSession } from './accounts';
+import { linkEmail, redeemPasswordLink } from './passwordLinks';
+import { messageView, newPasswordView, signInView } from './views';
+
+const CODE_LIFETIME = 5 * MINUTE;
+
+export const auth: Feature = ({ serve, db, connection, settings }) => {
+  const leadsToApp = (uri: string, origin: string): boolean =>
+    uri === `${APP_SCHEME}://${SIGNED_IN_PATH}` ||
+    uri === `${origin}/${SIGNED_IN_PATH}` ||
+    uri === settings.phoneTrial?.redirectUri;
+
+  serve(routes.showSignInPage, async ({ query, origin, reply, ...call }) => {
+    const language = query.lang ? pickLanguage(query.lang) : call.language;
+    if (leadsToApp(query.redirect_uri, origin)) return signInView(language, query);
+    reply.code(400);
+    return messageView(language, 'badRedirect');
+  });
+
+  serve(routes.submitSignInPage, async ({ body, origin, address, now, reply, ...call }) => {
+    const language = body.lang ? pickLanguage(body.lang) : call.language;
+    const say = speaker(language);
+    const again = (status: number, errors: Record<string, string>): string => {
+      reply.code(status);
+      return signInView(language, body, {
+        email: body.email,
+        displayName: body.displayName,
+        errors,
+      });
+    };
+    if (!leadsToApp(body.redirect_uri, origin)) {
+      reply.code(400);
+      return messageView(language, 'badRedirect');
+    }
+    const { value, problems } = check(body.mode === 'signup' ? signUpForm : signInForm, body);
+    if (problems) return again(400, wordProblems(say, problems));
+    try {
+      const userKey =
+        body.mode === 'signup'
+          ? await createAccount(db, signUpForm.parse(body), address, now)
+          : await checkPassword(db, value, address, now);
+      const code = newSecret();
+      const issued = { codeHash: digest(code), userKey, challenge: body.code_challenge };
+      await db
+        .insertInto('authCodes')
+        .values({ ...issued, expiresAt: now + CODE_LIFETIME })
+        .execute();
+      const answer = new URLSearchParams({ code, state: body.state });
+      reply.code(303).header('location', `${body.redirect_uri}?${answer}`);
+      return '';
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const place = error.code === 'email_taken' ? 'email' : 'form';
+      return again(refusalStatus(error.code), {
+        [place]: say(`refusal.${error.code}`, error.values),
+      });
+    }
+  });
+
+  serve(routes.signIn, async ({ body, now }) => {
+    // Any try spends the code, so a verifier cannot be guessed.
+    const issued = await db
+      .deleteFrom('authCodes')
+      .where('codeHash', '=', digest(body.code))
+      .returningAll()
+      .executeTakeFirst();
+    if (!issued || issued.expiresAt < now || issued.challenge !== digest(body.codeVerifier)) {
+      throw new Refusal('signed_out');
+    }
+    const user = await readUser(db, issued.userKey);
+    return { token: await startSession(db, issued.userKey, now), user };
+  });
+
+  serve(routes.signOut, async ({ caller }) => {
+    await db.deleteFrom('sessions').where('tokenHash', '=', caller.sessionHash).execute();
+    return {};
+  });
+
+  serve(routes.showPasswordPage, async ({ query: { token }, language, now, reply }) => {
+    const email = await linkEmail(db, token, now);
+    if (email) return newPasswordView(language, token, email);
+    reply.code(404);
+    return messageView(language, 'deadLink');
+  });
+
+  serve(routes.submitPasswordPage, async ({ body, language, say, now, reply }) => {
+    const email = await linkEmail(db, body.token, now);
+    const { problems } = check(signUpForm.pick({ password: true }), body);
+    if (email && problems) {
+      reply.code(400);
+      return newPasswordView(language, body.token, email, wordProblems(say, problems).password);
+    }
+    if (email && (await redeemPasswordLink(connection, { ...body, email }))) {
+      return messageView(language, 'passwordSaved');
+    }
+    reply.code(404);
+    return messageView(language, 'deadLink');
+  });
+};

@@ -1,0 +1,93 @@
+import {
+  holds,
+  LEADERS,
+  routes,
+  TOPIC_AUDIENCE,
+  type Change,
+  type Topic,
+} from '@sunday-school/core';
+import { sql } from 'kysely';
+import { ownClasses } from '../../access/classes';
+import type { Member } from '../../access/gate';
+import type { Db } from '../../db/schema';
+import type { Notice, TopicChange } from '../../db/write';
+import type { Feature } from '../feature';
+
+interface Waiter {
+  hears(change: TopicChange): boolean;
+  wake(): void;
+}
+
+const isPersonal = (topic: Topic): boolean => TOPIC_AUDIENCE[topic].length === 0;
+
+async function hearingOf(db: Db, member: Member): Promise<Waiter['hears']> {
+  const active = member.status === 'active';
+  const classIds =
+    active && !holds(member.role, LEADERS)
+      ? new Set((await ownClasses(db, member)).map(({ id }) => id))
+      : undefined;
+  return ({ topic, scope }) => {
+    if (isPersonal(topic)) return scope === member.id;
+    if (!active || !holds(member.role, TOPIC_AUDIENCE[topic])) return false;
+    return scope === '' || !classIds || classIds.has(scope);
+  };
+}
+
+const toChange = ({ topic, scope }: TopicChange): Change =>
+  scope && !isPersonal(topic) ? { topic, classId: scope } : { topic };
+
+export const changes: Feature = async ({ serve, db, connection, closing }) => {
+  const waitersBySchool = new Map<number, Set<Waiter>>();
+  const wakeAll = (): void => waitersBySchool.forEach((all) => all.forEach(({ wake }) => wake()));
+  closing.addEventListener('abort', wakeAll);
+
+  await connection.listen((message) => {
+    if (message === null) return wakeAll();
+    const notice = JSON.parse(message) as Notice;
+    for (const { hears, wake } of waitersBySchool.get(notice.schoolKey) ?? []) {
+      if (notice.changes?.some(hears) ?? true) wake();
+    }
+  });
+
+  serve(routes.pollChanges, async ({ caller: { membership }, query, reply }) => {
+    // A cursor belongs to one membership. The app holds none when its user has no school.
+    const [holder, position] = query.cursor?.split(':') ?? [];
+    if (!membership) return { cursor: '', changes: holder ? [{ topic: 'me' as const }] : [] };
+    const resumes = holder === membership.id && /^\d{1,15}$/.test(position ?? '');
+    const since = resumes ? Number(position) : 0;
+    const hears = await hearingOf(db, membership);
+
+    async function read({
+      id,
+      schoolKey,
+      status,
+    }: Member): Promise<{ cursor: string; changes: Change[] }> {
+      const { rows } = await sql<TopicChange & { revision: number }>`
+        select topic, scope, revision from changes
+        where "schoolKey" = ${schoolKey} and revision > ${since}
+          and ${status === 'active' ? sql`(topic <> 'me' or scope = ${id})` : sql`topic = 'me' and scope = ${id}`}
+      `.execute(db);
+      const latest = rows.reduce((most, { revision }) => Math.max(most, revision), since);
+      return { cursor: `${id}:${latest}`, changes: rows.filter(hears).map(toChange) };
+    }
+
+    // Listening starts before the first read, so that nothing falls between the two.
+    let wake = (): void => undefined;
+    const woken = new Promise<void>((resolve) => (wake = resolve));
+    const waiter = { hears, wake };
+    const waiters = waitersBySchool.get(membership.schoolKey) ?? new Set();
+    waitersBySchool.set(membership.schoolKey, waiters.add(waiter));
+    const timer = setTimeout(wake, query.wait * 1000);
+    reply.raw.once('close', wake);
+    try {
+      const news = await read(membership);
+      if (!resumes || news.changes.length > 0 || closing.aborted) return news;
+      await woken;
+      return await read(membership);
+    } finally {
+      clearTimeout(timer);
+      waiters.delete(waiter);
+      if (waiters.size === 0) waitersBySchool.delete(membership.schoolKey);
+    }
+  });
+};

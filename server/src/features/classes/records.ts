@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { fold, STAFF, type SchoolClass } from '@sunday-school/core';
+import type { Selectable } from 'kysely';
+import { inOwnClasses } from '../../access/classes';
+import type { Member } from '../../access/gate';
+import type { Db, Tables } from '../../db/schema';
+import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
+import type { Write } from '../../db/write';
+import { groupBy } from '../../support/collections';
+import { permitted, Refusal } from '../../support/refusal';
+
+type ClassRow = Selectable<Tables['classes']>;
+
+async function staffDetails(
+  db: Db,
+  member: Member,
+  classKeys: number[],
+): Promise<
+  (key: number) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'studentCount'>
+> {
+  const teachers = await db
+    .selectFrom('classTeachers')
+    .innerJoin('memberships', 'memberships.key', 'classTeachers.membershipKey')
+    .innerJoin('users', 'users.key', 'memberships.userKey')
+    .select(['classKey', 'memberships.id', 'displayName'])
+    .where(keyIn('classKey', classKeys))
+    .orderBy('searchKey')
+    .execute();
+  const counts = await db
+    .selectFrom('enrollments')
+    .select(['classKey', db.fn.countAll<number>().as('count')])
+    .where(keyIn('classKey', classKeys))
+    .where(enrolledBetween(member.today, member.today))
+    .groupBy('classKey')
+    .execute();
+  const teachersOf = groupBy(teachers, (teacher) => teacher.classKey);
+  const countOf = new Map(counts.map(({ classKey, count }) => [classKey, count]));
+  return (key) => ({
+    teacherMembershipIds: teachersOf.get(key)?.map(({ id }) => id) ?? [],
+    teacherNames: teachersOf.get(key)?.map(({ displayName }) => displayName) ?? [],
+    studentCount: countOf.get(key) ?? 0,
+  });
+}
+
+export async function showClasses(
+  db: Db,
+  member: Member,
+  rows: ClassRow[],
+): Promise<SchoolClass[]> {
+  const details =
+    member.role === 'student'
+      ? undefined
+      : await staffDetails(
+          db,
+          member,
+          rows.map(({ key }) => key),
+        );
+  return rows.map(({ key, id, name, ageGroup, room, archivedOn }) => ({
+    id,
+    schoolId: member.schoolId,
+    name,
+    ageGroup,
+    room,
+    archived: archivedOn !== null,
+    ...(details?.(key) ?? { teacherMembershipIds: [], teacherNames: [] }),
+  }));
+}
+
+export async function readClass(db: Db, member: Member, id: string): Promise<SchoolClass> {
+  const rows = await db
+    .selectFrom('classes')
+    .selectAll()
+    .where('id', '=', id)
+    .where(inOwnClasses(member, 'classes'))
+    .execute();
+  return permitted((await showClasses(db, member, rows))[0]);
+}
+
+/** Undefined where a class with this id exists already. */
+export async function addClass(
+  { db, schoolKey, changed }: Write,
+  {
+    id = randomUUID(),
+    name,
+    ageGroup,
+    room,
+  }: { id?: string; name: string; ageGroup: string; room?: string | null },
+): Promise<Pick<ClassRow, 'key' | 'id'> | undefined> {
+  changed('classes');
+  return db
+    .insertInto('classes')
+    .values({ id, schoolKey, name, nameKey: fold(name), ageGroup, room })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning(['key', 'id'])
+    .executeTakeFirst();
+}
+
+export async function setTeachers(
+  { db, schoolKey, changed }: Write,
+  classKey: number,
+  membershipIds: readonly string[],
+): Promise<void> {
+  const ids = [...new Set(membershipIds)];
+  const members =
+    ids.length === 0
+      ? []
+      : await db
+          .selectFrom('memberships')
+          .select(['key', 'role', 'status'])
+          .where('schoolKey', '=', schoolKey)
+          .where('id', 'in', ids)
+          .execute();
+  permitted(members.length === ids.length);
+  if (members.some(({ role, status }) => status !== 'active' || !STAFF.includes(role))) {
+    throw new Refusal('not_a_teacher');
+  }
+  await db.deleteFrom('classTeachers').where('classKey', '=', classKey).execute();
+  await insertAll(
+    db,
+    'classTeachers',
+    members.map(({ key }) => ({ classKey, membershipKey: key })),
+  );
+  changed('classes');
+}

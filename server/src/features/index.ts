@@ -1,0 +1,40 @@
+import { account } from './account/routes';
+import { announcements } from './announcements/routes';
+import { attendance } from './attendance/routes';
+import { auth } from './auth/routes';
+import { changes } from './changes/routes';
+import { classes } from './classes/routes';
+import { enrollments } from './enrollments/routes';
+import type { Feature } from './feature';
+import { finance } from './finance/routes';
+import { members } from './members/routes';
+import { observations } from './observations/routes';
+import { people } from './people/routes';
+import { peopleFile } from './peopleFile/routes';
+import { reports } from './reports/routes';
+import { schools } from './schools/routes';
+import { tests } from './tests/routes';
+import { submissions } from './tests/submissions';
+import { units } from './units/routes';
+import { upkeep } from './upkeep/routes';
+
+export const features: Feature[] = [
+  auth,
+  account,
+  schools,
+  members,
+  people,
+  peopleFile,
+  classes,
+  enrollments,
+  attendance,
+  observations,
+  changes,
+  reports,
+  units,
+  tests,
+  submissions,
+  finance,
+  announcements,
+  upkeep,
+];

@@ -1,0 +1,104 @@
+import type { Received, routes } from '@sunday-school/core';
+import type { Member } from '../../access/gate';
+import { ownPerson, type PersonRow } from '../../access/people';
+import type { Write } from '../../db/write';
+import { Refusal } from '../../support/refusal';
+import type { Say } from '../../support/words';
+import { enrol, openClass, requireUnarchived } from '../enrollments/enrol';
+import { activeMembershipOf, addPerson } from '../people/records';
+import { listDecisions, recordDecision } from './decisions';
+import { ownMembership, type MembershipRow } from './records';
+import { changeMembership, endMembership } from './standing';
+
+/** A request that is still waiting. Of one that is not, the refusal says who decided what. */
+export async function pendingRequest(
+  { db, schoolKey }: Write,
+  id: string,
+  say: Say,
+): Promise<MembershipRow> {
+  const request = await ownMembership(db, schoolKey, id);
+  if (request.status === 'pending') return request;
+  if (request.status === 'removed') throw new Refusal('membership_ended');
+  // The oldest decision is the one that answered the request.
+  const decision = (await listDecisions(db, schoolKey, { limit: 500 }, request.key)).items.at(-1);
+  throw new Refusal(request.status === 'active' ? 'already_approved' : 'already_rejected', {
+    by: decision?.by ?? say('term.removedUser'),
+    role: say(`term.${decision?.role ?? request.role}`),
+    name: decision?.personName ?? '',
+    reason: request.rejectReason ?? '',
+  });
+}
+
+/** A person whom an account can be linked to. `replaces` names a present link that may go. */
+export async function linkablePerson(
+  { db, schoolKey }: Write,
+  id: string,
+  replaces?: string,
+): Promise<PersonRow & { holder?: MembershipRow }> {
+  const person = await ownPerson(db, schoolKey, id);
+  requireUnarchived(person);
+  const holder = await activeMembershipOf(db, person.key);
+  if (!holder) return person;
+  if (holder.id !== replaces) throw new Refusal('person_linked', { name: person.fullName });
+  return { ...person, holder: await ownMembership(db, schoolKey, holder.id) };
+}
+
+async function assign(
+  { db, changed }: Write,
+  membershipKey: number,
+  classKeys: number[],
+): Promise<void> {
+  for (const classKey of new Set(classKeys)) {
+    await db.insertInto('classTeachers').values({ membershipKey, classKey }).execute();
+    changed('classes');
+  }
+}
+
+export async function approve(
+  write: Write,
+  secretary: Member,
+  request: MembershipRow,
+  {
+    role,
+    personId = '',
+    newPerson,
+    classIds = [],
+    replacesMembershipId,
+  }: Received<typeof routes.approveMembership>['body'],
+): Promise<void> {
+  const { db } = write;
+  const person: Awaited<ReturnType<typeof linkablePerson>> = newPerson
+    ? await addPerson(write, newPerson, secretary.today)
+    : await linkablePerson(write, personId, replacesMembershipId);
+  const classes = [];
+  for (const id of classIds) classes.push(await openClass(db, secretary, id));
+  const taught = await db
+    .selectFrom('classTeachers')
+    .select('classKey')
+    .where('membershipKey', '=', person.holder?.key ?? 0)
+    .execute();
+
+  // The newcomer is admitted before the old account goes, so that a secretary can replace their own.
+  await changeMembership(write, request, { status: 'active', role });
+  if (person.holder) await endMembership(write, person.holder, secretary.key);
+  await db
+    .updateTable('memberships')
+    .set({ personKey: person.key })
+    .where('key', '=', request.key)
+    .execute();
+
+  if (role === 'student') {
+    for (const klass of classes) await enrol(write, klass, [person.key], secretary.today);
+  } else {
+    await assign(write, request.key, [
+      ...classes.map(({ key }) => key),
+      ...taught.map(({ classKey }) => classKey),
+    ]);
+  }
+  await recordDecision(write, secretary.key, {
+    kind: 'approved',
+    membershipKey: request.key,
+    role,
+    personKey: person.key,
+  });
+}

@@ -1,0 +1,137 @@
+import { dayIn, ROLES, routes, type Role } from '@sunday-school/core';
+import { refundTry, spendTry } from '../../access/throttle';
+import { wholeList } from '../../db/paging';
+import type { Write } from '../../db/write';
+import { permitted, Refusal } from '../../support/refusal';
+import { issuePasswordLink } from '../auth/passwordLinks';
+import type { Feature } from '../feature';
+import { findMatches } from '../people/matches';
+import { requirePastBirth } from '../people/records';
+import { approve, linkablePerson, pendingRequest } from './approval';
+import { listDecisions, recordDecision } from './decisions';
+import {
+  currentMembership,
+  isOpen,
+  listMembers,
+  openMembership,
+  ownMembership,
+  readMember,
+  readMembership,
+  type MembershipRow,
+} from './records';
+import { changeMembership, endMembership } from './standing';
+
+async function activeMember(
+  { db, schoolKey }: Write,
+  id: string,
+): Promise<MembershipRow & { userKey: number }> {
+  const { userKey, ...member } = await ownMembership(db, schoolKey, id);
+  if (member.status !== 'active' || userKey === null) throw new Refusal('not_active');
+  return { ...member, userKey };
+}
+
+export const members: Feature = ({ serve, write, db }) => {
+  serve(
+    routes.joinSchool,
+    async ({ caller: { userKey }, body: { code, ...request }, address, now }) => {
+      const buckets = { joinAccount: userKey, joinAddress: address };
+      await spendTry(db, buckets, now);
+      const school = await db
+        .selectFrom('schools')
+        .select(['key as schoolKey', 'timeZone'])
+        .where('joinCode', '=', code)
+        .executeTakeFirst();
+      if (!school) throw new Refusal('unknown_code');
+      await refundTry(db, buckets);
+      requirePastBirth(request.birthDate, dayIn(school.timeZone, now));
+      return write(school, async (tx) => {
+        const current = await currentMembership(tx.db, userKey);
+        const id =
+          current && isOpen(current) && current.schoolKey === tx.schoolKey
+            ? current.id
+            : await openMembership(tx, userKey, { ...request, status: 'pending' });
+        return readMembership(tx.db, tx.schoolKey, id);
+      });
+    },
+  );
+
+  serve(routes.listMemberships, ({ caller, query }) => listMembers(db, caller.schoolKey, query));
+  serve(routes.getMembership, ({ caller, params }) => readMember(db, caller.schoolKey, params.id));
+  serve(routes.listDecisions, ({ caller, query }) => listDecisions(db, caller.schoolKey, query));
+
+  serve(routes.countMemberships, async ({ caller }) => {
+    const rows = await db
+      .selectFrom('memberships')
+      .select(['status', 'role', db.fn.countAll<number>().as('count')])
+      .where('schoolKey', '=', caller.schoolKey)
+      .groupBy(['status', 'role'])
+      .execute();
+    const byRole = (status: string): Record<Role, number> => {
+      const count = (role: Role): number =>
+        rows.find((row) => row.status === status && row.role === role)?.count ?? 0;
+      return Object.fromEntries(ROLES.map((role) => [role, count(role)])) as Record<Role, number>;
+    };
+    return { pending: byRole('pending'), active: byRole('active') };
+  });
+
+  serve(routes.listSuggestions, async ({ caller, params }) => {
+    const { displayName, birthDate } = await readMember(db, caller.schoolKey, params.id);
+    return wholeList(await findMatches(db, caller, { name: displayName ?? '', birthDate }));
+  });
+
+  serve(routes.approveMembership, ({ caller, params, body, say }) =>
+    write(caller, async (tx) => {
+      await approve(tx, caller, await pendingRequest(tx, params.id, say), body);
+      return readMember(tx.db, tx.schoolKey, params.id);
+    }),
+  );
+
+  serve(routes.rejectMembership, ({ caller, params, body, say }) =>
+    write(caller, async (tx) => {
+      const request = await pendingRequest(tx, params.id, say);
+      await changeMembership(tx, request, { status: 'rejected', rejectReason: body.reason });
+      await recordDecision(tx, caller.key, {
+        kind: 'rejected',
+        membershipKey: request.key,
+        role: request.role,
+      });
+      return readMember(tx.db, tx.schoolKey, params.id);
+    }),
+  );
+
+  serve(routes.updateMembership, ({ caller, params, body: { role, personId } }) =>
+    write(caller, async (tx) => {
+      const member = await activeMember(tx, params.id);
+      const about = { membershipKey: member.key };
+      const person = personId ? await linkablePerson(tx, personId, member.id) : undefined;
+      if (person && person.key !== member.personKey) {
+        await changeMembership(tx, member, { personKey: person.key });
+        await recordDecision(tx, caller.key, { ...about, kind: 'relinked', personKey: person.key });
+      }
+      if (role && role !== member.role) {
+        await changeMembership(tx, member, { role });
+        await recordDecision(tx, caller.key, { ...about, kind: 'roleChanged', role });
+      }
+      return readMember(tx.db, tx.schoolKey, params.id);
+    }),
+  );
+
+  serve(routes.endMembership, async ({ caller, params }) => {
+    const own = permitted(caller.membership);
+    permitted(own.id === params.id || (own.status === 'active' && own.role === 'secretary'));
+    return write(own, async (tx) => {
+      const target = await ownMembership(tx.db, tx.schoolKey, params.id);
+      if (!isOpen(target)) throw new Refusal('membership_ended');
+      await endMembership(tx, target, own.key);
+      return readMembership(tx.db, tx.schoolKey, params.id);
+    });
+  });
+
+  serve(routes.issuePasswordLink, ({ caller, params, origin }) =>
+    write(caller, async (tx) => {
+      const { key: membershipKey, userKey } = await activeMember(tx, params.id);
+      await recordDecision(tx, caller.key, { kind: 'passwordLink', membershipKey });
+      return issuePasswordLink(tx.db, { userKey, membershipKey }, origin, tx.now);
+    }),
+  );
+};

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { fold, type Day, type Person, type PersonDetails } from '@sunday-school/core';
+import { sql } from 'kysely';
+import type { Member } from '../../access/gate';
+import { ownPerson, type PersonRow } from '../../access/people';
+import type { Db } from '../../db/schema';
+import type { Write } from '../../db/write';
+import { InvalidInput, Refusal } from '../../support/refusal';
+
+export const HAS_ACCOUNT = sql<boolean>`exists (select 1 from memberships
+  where memberships."personKey" = people.key and memberships.status = 'active')`;
+
+type Shown = Pick<PersonRow, 'id' | 'fullName' | 'birthDate' | 'phone' | 'archived'>;
+
+export function showPerson({ schoolId }: Member, row: Shown, hasAccount: boolean): Person {
+  const { id, fullName, birthDate, phone, archived } = row;
+  return { id, schoolId, fullName, birthDate, phone, archived: archived === 1, hasAccount };
+}
+
+export function activeMembershipOf(
+  db: Db,
+  personKey: number,
+): Promise<{ key: number; id: string } | undefined> {
+  return db
+    .selectFrom('memberships')
+    .select(['key', 'id'])
+    .where('personKey', '=', personKey)
+    .where('status', '=', sql.lit('active'))
+    .executeTakeFirst();
+}
+
+export async function readPerson(db: Db, member: Member, id: string): Promise<Person> {
+  const row = await ownPerson(db, member.schoolKey, id);
+  return showPerson(member, row, !!(await activeMembershipOf(db, row.key)));
+}
+
+export async function requireNoAccount(db: Db, person: PersonRow): Promise<void> {
+  if (await activeMembershipOf(db, person.key)) {
+    throw new Refusal('person_has_account', { name: person.fullName });
+  }
+}
+
+export function requirePastBirth(birthDate: Day | null | undefined, today: Day): void {
+  if (birthDate && birthDate > today) throw new InvalidInput({ birthDate: { key: 'future' } });
+}
+
+/** Adds a person or, where the id is one of the school's already, returns that one unchanged. */
+export async function addPerson(
+  { db, schoolKey, changed }: Write,
+  { id = randomUUID(), archived, ...details }: PersonDetails & { id?: string; archived?: boolean },
+  today: Day,
+): Promise<PersonRow> {
+  requirePastBirth(details.birthDate, today);
+  await db
+    .insertInto('people')
+    .values({
+      ...details,
+      id,
+      schoolKey,
+      nameKey: fold(details.fullName),
+      archived: archived ? 1 : 0,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+  changed('people');
+  return ownPerson(db, schoolKey, id);
+}

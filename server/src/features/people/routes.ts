@@ -1,0 +1,92 @@
+import { routes } from '@sunday-school/core';
+import { sql } from 'kysely';
+import { ownClasses } from '../../access/classes';
+import { ownPerson } from '../../access/people';
+import { readPage, wholeList } from '../../db/paging';
+import { bit } from '../../db/schema';
+import { matchesWords } from '../../db/sql';
+import { erasePerson } from '../account/erase';
+import type { Feature } from '../feature';
+import { recordDecision } from '../members/decisions';
+import { attendanceOf } from '../reports/person';
+import { editPerson, requireOnlyOwnClasses } from './edit';
+import { accountsOf, findMatches } from './matches';
+import { countMoved, mergePeople, planMerge } from './merge';
+import { addPerson, HAS_ACCOUNT, readPerson, showPerson } from './records';
+
+export const people: Feature = ({ serve, write, db }) => {
+  serve(routes.listPeople, ({ caller, query }) => {
+    let rows = db
+      .selectFrom('people')
+      .select(['id', 'fullName', 'birthDate', 'phone', 'archived', HAS_ACCOUNT.as('linked')])
+      .where('schoolKey', '=', caller.schoolKey)
+      .where('archived', '=', bit(query.archived === 'true'))
+      .where('mergedIntoKey', 'is', null)
+      .where(matchesWords('nameKey', query.q));
+    if (query.hasAccount) {
+      rows = rows.where(
+        query.hasAccount === 'true' ? HAS_ACCOUNT : sql<boolean>`not ${HAS_ACCOUNT}`,
+      );
+    }
+    return readPage(rows, query, { by: { nameKey: 'text', key: 'number' } }, (found) =>
+      found.map((row) => showPerson(caller, row, Boolean(row.linked))),
+    );
+  });
+
+  serve(routes.listSimilarPeople, async ({ caller, query }) =>
+    wholeList(await findMatches(db, caller, query)),
+  );
+
+  serve(routes.getPerson, async ({ caller, params }) => {
+    const row = await ownPerson(db, caller.schoolKey, params.id);
+    const { hasAccount, account } = (await accountsOf(db, caller, [row.key]))(row.key);
+    const visible = new Set((await ownClasses(db, caller)).map(({ id }) => id));
+    const classes = await attendanceOf(db, row.key, caller.today);
+    return {
+      ...showPerson(caller, row, hasAccount),
+      account,
+      classes: classes.filter(({ classId }) => visible.has(classId)),
+    };
+  });
+
+  serve(routes.createPerson, ({ caller, body }) =>
+    write(caller, async (tx) =>
+      readPerson(tx.db, caller, (await addPerson(tx, body, caller.today)).id),
+    ),
+  );
+
+  serve(routes.updatePerson, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      const person = await ownPerson(tx.db, tx.schoolKey, params.id);
+      if (body.archived === !person.archived) await requireOnlyOwnClasses(tx, caller, person);
+      await editPerson(tx, person, body, caller.today);
+      return readPerson(tx.db, caller, person.id);
+    }),
+  );
+
+  serve(routes.previewMerge, async ({ caller, params, query }) => {
+    const plan = await planMerge(db, caller, params.id, query.intoPersonId);
+    return {
+      ...(await countMoved(db, plan)),
+      survivor: showPerson(caller, { ...plan.survivor, ...plan.details }, plan.hasAccount),
+      classNames: plan.classes.map(({ name }) => name),
+      movesAccount: plan.movesAccount,
+    };
+  });
+
+  serve(routes.mergePeople, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      await mergePeople(tx, caller, await planMerge(tx.db, caller, params.id, body.intoPersonId));
+      return readPerson(tx.db, caller, body.intoPersonId);
+    }),
+  );
+
+  serve(routes.erasePerson, ({ caller, params, say }) =>
+    write(caller, async (tx) => {
+      const person = await ownPerson(tx.db, tx.schoolKey, params.id);
+      await erasePerson(tx, person, say('term.removedPerson'), caller.today);
+      await recordDecision(tx, caller.key, { kind: 'erased', personKey: person.key });
+      return readPerson(tx.db, caller, person.id);
+    }),
+  );
+};

@@ -1,0 +1,61 @@
+import type { Language } from '@sunday-school/core';
+import Papa from 'papaparse';
+import type { Member } from '../../access/gate';
+import type { Db } from '../../db/schema';
+import { enrolledBetween } from '../../db/sql';
+import { groupBy } from '../../support/collections';
+import { speaker } from '../../support/words';
+import { CLASS_SEPARATOR, guard, LIST_SEPARATOR } from './csv';
+
+/** Without it, Excel reads UTF-8 as the system's code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+export async function exportPeople(
+  db: Db,
+  { schoolKey, today }: Member,
+  language: Language,
+): Promise<string> {
+  const say = speaker(language);
+  const people = await db
+    .selectFrom('people')
+    .select(['key', 'id', 'fullName', 'birthDate', 'phone', 'archived'])
+    .where('schoolKey', '=', schoolKey)
+    .where('mergedIntoKey', 'is', null)
+    .orderBy('nameKey')
+    .orderBy('key')
+    .execute();
+  const enrolments = await db
+    .selectFrom('classes')
+    .innerJoin('enrollments', 'enrollments.classKey', 'classes.key')
+    .select(['personKey', 'name'])
+    .where('schoolKey', '=', schoolKey)
+    .where('archivedOn', 'is', null)
+    .where(enrolledBetween(today, today))
+    .orderBy('nameKey')
+    .execute();
+  const classesOf = groupBy(enrolments, ({ personKey }) => personKey);
+  const header = (['name', 'birthDate', 'phone', 'classes', 'archived'] as const).map((column) =>
+    say(`file.${column}`),
+  );
+  const rows = people.map((person) => [
+    guard(person.fullName),
+    person.birthDate ?? '',
+    guard(person.phone ?? ''),
+    guard(
+      classesOf
+        .get(person.key)
+        ?.map(({ name }) => name)
+        .join(CLASS_SEPARATOR) ?? '',
+    ),
+    person.archived ? say('file.yes') : '',
+    person.id,
+  ]);
+  // Quoted throughout, so that a spreadsheet that splits at the other separator starts no new cell.
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse([[...header, 'ID'], ...rows], {
+      delimiter: LIST_SEPARATOR[language],
+      quotes: true,
+    })
+  );
+}

@@ -1,0 +1,44 @@
+import { covers, isEmptySpan, withRate, type ClassAttendance, type Day } from '@sunday-school/core';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema';
+import { classesOf } from '../enrollments/enrol';
+
+const RECENT_MARKS = 8;
+
+/** A person's attendance in each class that they are in or have marks in. */
+export async function attendanceOf(
+  db: Db,
+  personKey: number,
+  today: Day,
+): Promise<ClassAttendance[]> {
+  const spans = await db
+    .selectFrom('enrollments')
+    .select(['classKey', 'since', 'until'])
+    .where('personKey', '=', personKey)
+    .execute();
+  const lists = (entry: number): unknown => sql`',' || roll || ',' like ${`%,${entry},%`}`;
+  const result: ClassAttendance[] = [];
+  for (const { key, id, name, archivedOn } of await classesOf(db, personKey)) {
+    const { rows } = await sql<{ date: Day; present: boolean | number }>`
+      select date, ${lists(personKey)} as present from sheets
+      where "classKey" = ${key} and "deletedIn" is null and (${lists(personKey)} or ${lists(-personKey)})
+      order by date desc`.execute(db);
+    const marks = rows.map(({ date, present }) => ({ date, present: Boolean(present) }));
+    const enrolled =
+      !archivedOn &&
+      spans.some(
+        (span) =>
+          span.classKey === key && !isEmptySpan(span) && covers({ ...span, since: null }, today),
+      );
+    if (!enrolled && marks.length === 0) continue;
+    const tally = { present: marks.filter((mark) => mark.present).length, expected: marks.length };
+    result.push({
+      classId: id,
+      name,
+      enrolled,
+      ...withRate(tally),
+      recent: marks.slice(0, RECENT_MARKS),
+    });
+  }
+  return result;
+}

@@ -1,0 +1,48 @@
+import { pickLanguage, refusalStatus, type ErrorAnswer } from '@sunday-school/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { InvalidInput, Refusal } from '../support/refusal';
+import { speaker, wordProblems } from '../support/words';
+
+/** What may be logged of an error. A database's message can quote a user's data; its code cannot. */
+export function loggable(error: unknown): object {
+  const { name, code, stack = '' } = error as NodeJS.ErrnoException;
+  return {
+    name,
+    code,
+    at: stack
+      .split('\n')
+      .filter((line) => /^ {4}at /.test(line))
+      .slice(0, 8),
+  };
+}
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413)
+    return new Refusal('too_large', { megabytes: request.routeOptions.bodyLimit / 1e6 });
+  if (statusCode === 403 || statusCode === 404) return new Refusal('not_found');
+  if (statusCode < 500) return new Refusal('unreadable_request');
+  request.log.error(
+    { route: request.routeOptions.url, error: loggable(error) },
+    'A request failed',
+  );
+  return new Refusal('server_fault');
+}
+
+/** The one error handler: every failure leaves as `{code, message}` in the caller's language. */
+export function answerError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const say = speaker(pickLanguage(request.headers['accept-language']));
+  const send = (status: number, answer: ErrorAnswer): void =>
+    void reply.code(status).type('application/json; charset=utf-8').send(answer);
+  if (error instanceof InvalidInput) {
+    const fields = wordProblems(say, error.problems);
+    const message = Object.entries(fields).map(([field, problem]) =>
+      say('refusal.invalid_input', { field, problem }),
+    );
+    return send(400, { code: 'invalid_input', message: message.join('; '), fields });
+  }
+  const { code, values } = asRefusal(error as FastifyError, request);
+  if (code === 'too_many_tries') reply.header('retry-after', Number(values.minutes) * 60);
+  send(refusalStatus(code), { code, message: say(`refusal.${code}`, values) });
+}

@@ -1,0 +1,38 @@
+import helmet from '@fastify/helmet';
+import { APP_SCHEME } from '@sunday-school/core';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../support/refusal';
+import { isLoopback, type Settings } from '../support/settings';
+
+/** Security headers, and no plain HTTP from another machine. */
+export async function guardTransit(
+  app: FastifyInstance,
+  { tls, trustedProxies, phoneTrial }: Settings,
+): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for Web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+        // The sign-in form ends in a redirect to the app, which this directive also governs.
+        formAction: ["'self'", `${APP_SCHEME}:`, ...(phoneTrial ? ['exp:'] : [])],
+      },
+    },
+    // The sign-in window hands its result to the window that opened it.
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: tls || trustedProxies ? { includeSubDomains: false } : false,
+  });
+
+  if (!trustedProxies) return;
+  app.addHook('onRequest', async (request) => {
+    if (request.protocol !== 'https' && !isLoopback(request.ip) && request.url !== '/api/health') {
+      throw new Refusal('https_required');
+    }
+  });
+}

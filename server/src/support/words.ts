@@ -1,0 +1,101 @@
+import {
+  problemPhrases,
+  refusalPhrases,
+  termPhrases,
+  translationOptions,
+  type Language,
+  type Phrases,
+  type Problem,
+} from '@sunday-school/core';
+import { createInstance } from 'i18next';
+
+const pagePhrases = {
+  signIn: ['Sign in', 'Entrar'],
+  signUp: ['Create account', 'Criar conta'],
+  displayName: ['Your full name', 'Seu nome completo'],
+  email: ['E-mail', 'E-mail'],
+  password: ['Password', 'Senha'],
+  passwordHint: ['At least 8 characters', 'Pelo menos 8 caracteres'],
+  forgot: [
+    "Forgot your password? Ask your school's secretary for a password link.",
+    'Esqueceu a senha? Peça um link de senha à secretaria da sua escola.',
+  ],
+  badRedirect: [
+    'This sign-in link does not lead back to the app. Open the app and try again.',
+    'Este link de entrada não volta para o aplicativo. Abra o aplicativo e tente novamente.',
+  ],
+  newPassword: ['New password', 'Nova senha'],
+  newPasswordFor: ['Choose a new password for {{email}}', 'Escolha uma nova senha para {{email}}'],
+  savePassword: ['Save password', 'Salvar senha'],
+  passwordSaved: [
+    'Your password is saved. Open the app and sign in with it.',
+    'Sua senha foi salva. Abra o aplicativo e entre com ela.',
+  ],
+  openApp: ['Open the app', 'Abrir o aplicativo'],
+  deadLink: [
+    'This link was used or has expired. Ask the secretary for a new one.',
+    'Este link já foi usado ou expirou. Peça outro à secretaria.',
+  ],
+} as const satisfies Phrases;
+
+const filePhrases = {
+  name: ['Name', 'Nome'],
+  birthDate: ['Birth date', 'Data de nascimento'],
+  phone: ['Phone', 'Telefone'],
+  classes: ['Classes', 'Classes'],
+  archived: ['Archived', 'Arquivado'],
+  yes: ['yes', 'sim'],
+  noName: ['The name is missing', 'Falta o nome'],
+  badCell: ['{{column}} "{{value}}": {{problem}}', '{{column}} "{{value}}": {{problem}}'],
+  badDate: [
+    '"{{value}}" is not a birth date. Write it as 2015-11-02.',
+    '"{{value}}" não é uma data de nascimento. Escreva como 2015-11-02.',
+  ],
+  noYear: [
+    'The birth date "{{value}}" has no known year, so it is left out',
+    'A data "{{value}}" não tem ano conhecido, por isso fica de fora',
+  ],
+  shortYear: [
+    'The year of "{{value}}" is read as {{year}}',
+    'O ano de "{{value}}" foi lido como {{year}}',
+  ],
+  roundedPhone: [
+    'A spreadsheet rounded the phone "{{value}}", so it is left out',
+    'Uma planilha arredondou o telefone "{{value}}", por isso ele fica de fora',
+  ],
+  extraCells: [
+    'The row has more cells than the header. Put quotation marks around a cell that holds the separator.',
+    'A linha tem mais células que o cabeçalho. Ponha entre aspas a célula que contém o separador.',
+  ],
+  sameAsLine: ['The same person as line {{line}}', 'A mesma pessoa da linha {{line}}'],
+  notEnrolled: ['Archived, so not enrolled', 'No arquivo, por isso sem matrícula'],
+} as const satisfies Phrases;
+
+const groups = {
+  refusal: refusalPhrases,
+  problem: problemPhrases,
+  term: termPhrases,
+  page: pagePhrases,
+  file: filePhrases,
+};
+
+type Groups = typeof groups;
+type Key = { [G in keyof Groups]: `${G}.${keyof Groups[G] & string}` }[keyof Groups];
+
+export type Say = (key: Key, values?: Record<string, unknown>) => string;
+
+const i18n = createInstance();
+void i18n.init(translationOptions(groups));
+
+export function speaker(language: Language): Say {
+  return (key, replace) => i18n.t(key, { lng: language, replace });
+}
+
+export function wordProblems(say: Say, problems: Record<string, Problem>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(problems).map(([field, { key, limit }]) => [
+      field,
+      say(`problem.${key}`, { limit }),
+    ]),
+  );
+}
