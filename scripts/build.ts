@@ -1,0 +1,117 @@
+// Builds dist/: the server as one command, and the app's web build beside it. Skips what is up to date.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { copyFile, cp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { EXPO_CLI, EXPO_ENV } from './expo';
+
+async function filesIn(path: string): Promise<string[]> {
+  if (!(await stat(path)).isDirectory()) return [path];
+  const entries = await readdir(path, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort();
+}
+
+async function step(name: string, sources: string[], build: () => Promise<void>): Promise<void> {
+  const hash = createHash('sha256');
+  for (const source of [
+    'package.json',
+    'package-lock.json',
+    'scripts/build.ts',
+    'core/src',
+    ...sources,
+  ]) {
+    for (const file of await filesIn(source)) hash.update(file).update(await readFile(file));
+  }
+  const [stampFile, stamp] = [`dist/.${name}-sources`, hash.digest('hex')];
+  if (existsSync(stampFile) && (await readFile(stampFile, 'utf8')) === stamp) return;
+  console.error(`Building the ${name}…`);
+  await rm(stampFile, { force: true });
+  await build();
+  await writeFile(stampFile, stamp);
+}
+
+await step('server', ['server/src'], async () => {
+  const { build } = await import('esbuild');
+  await rm('dist/parts', { recursive: true, force: true });
+  await build({
+    entryPoints: { cli: 'server/src/cli/main.ts' },
+    outdir: 'dist',
+    chunkNames: 'parts/[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as requireFrom } from 'node:module';",
+        'const require = requireFrom(import.meta.url);',
+      ].join('\n'),
+    },
+  });
+});
+
+const APP_SOURCES = [
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.js',
+  'assets',
+  'public',
+  'src',
+];
+
+await step(
+  'app',
+  APP_SOURCES.map((source) => `app/${source}`),
+  async () => {
+    const web = resolve('dist/web');
+    // Expo exports only into its own project's folder.
+    execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
+      cwd: 'app',
+      env: { ...EXPO_ENV, CI: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    await rm(web, { recursive: true, force: true });
+    await cp('app/dist', web, { recursive: true });
+    await rm('app/dist', { recursive: true });
+    const fredoka = createRequire(import.meta.url).resolve(
+      '@expo-google-fonts/fredoka/500Medium/Fredoka_500Medium.ttf',
+    );
+    await copyFile(fredoka, join(web, 'fredoka.ttf'));
+
+    const { generateSW } = await import('workbox-build');
+    await generateSW({
+      globDirectory: web,
+      globPatterns: ['**/*.{html,js,ttf,png,ico,webmanifest}'],
+      // Expo keeps fonts under assets/node_modules/, which Workbox would pass over.
+      globIgnores: [],
+      maximumFileSizeToCacheInBytes: 20_000_000,
+      swDest: join(web, 'sw.js'),
+      navigateFallback: '/index.html',
+      navigateFallbackDenylist: [/^\/api\//],
+      inlineWorkboxRuntime: true,
+      skipWaiting: true,
+      clientsClaim: true,
+      sourcemap: false,
+    });
+
+    const compressible = (await filesIn(web)).filter((file) => /\.(html|js|ttf)$/.test(file));
+    await Promise.all(
+      compressible.map(async (file) => {
+        const bytes = await readFile(file);
+        await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+        await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+      }),
+    );
+  },
+);

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { routes } from '@sunday-school/core';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { migrate } from '../../src/db/migrations';
+import { openPostgres } from '../../src/db/postgres';
+import { openSqlite } from '../../src/db/sqlite';
+import { startSession } from '../../src/features/auth/accounts';
+import { createApp } from '../../src/http/app';
+import { readSettings } from '../../src/support/settings';
+import { clientOver } from './client';
+import { scratchDatabase } from './database';
+import { foundSchool } from './school';
+
+/** Noon on a Sunday. */
+export const START = Date.parse('2027-03-07T12:00:00Z');
+export const TODAY = '2027-03-07';
+
+/** The real server, without a socket, on an empty database and a clock that tests set. */
+export async function createWorld(env = {}) {
+  const scratch = await scratchDatabase();
+  const connection = scratch.url ? openPostgres(scratch.url) : openSqlite(':memory:');
+  await migrate(connection);
+  const world = { now: START, connection, db: connection.db, log: [] };
+  const { app, jobs } = await createApp({
+    settings: readSettings({ LOG_LEVEL: 'error', ...env }),
+    connection,
+    clock: () => world.now,
+    logTo: { write: (line) => world.log.push(line) },
+  });
+
+  async function send(request, name) {
+    const response = await app.inject(request);
+    const isJson = response.headers['content-type']?.includes('json');
+    const body = isJson ? response.json() : response.body;
+    if (response.statusCode >= 500) console.error(world.log.at(-1));
+    // Parsing drops unknown fields, so this also catches an answer that says more than its schema.
+    if (response.statusCode === 200) expect(body).toEqual(routes[name].answer.parse(body));
+    return { status: response.statusCode, body, headers: response.headers };
+  }
+
+  const clientFor = (token) => clientOver(send, token);
+
+  /** The fake sign-in: an account and a session, without the page. */
+  async function signUp(displayName) {
+    const user = { id: randomUUID(), email: `${randomUUID()}@example.org`, displayName };
+    const { key } = await world.db
+      .insertInto('users')
+      .values({ ...user, passwordHash: '', createdAt: world.now })
+      .returning('key')
+      .executeTakeFirstOrThrow();
+    const newSession = () => startSession(world.db, key, world.now);
+    return Object.assign(clientFor(await newSession()), { user, newSession });
+  }
+
+  return Object.assign(world, {
+    app,
+    jobs,
+    signUp,
+    clientFor,
+    anyone: clientFor(),
+    school: (details) => foundSchool(signUp, details),
+    at: (offset = 0) => new Date(world.now + offset).toISOString(),
+    async close() {
+      await app.close();
+      await connection.close();
+      await scratch.drop();
+    },
+  });
+}
+
+/** One world for a test file. Each test makes its own school in it, and starts at the same time. */
+export function useWorld(env) {
+  let world;
+  beforeAll(
+    async () => void (world = await createWorld(typeof env === 'function' ? await env() : env)),
+  );
+  beforeEach(() => void (world.now = START));
+  afterAll(() => world.close());
+  return new Proxy(
+    {},
+    { get: (_, key) => world[key], set: (_, key, value) => Reflect.set(world, key, value) },
+  );
+}
+
+export const refusal = (status, code) =>
+  expect.objectContaining({ status, body: expect.objectContaining({ code }) });
