@@ -93,12 +93,11 @@ await step(
     await generateSW({
       globDirectory: web,
       globPatterns: ['**/*.{html,js,ttf,png,ico,webmanifest}'],
-      // Expo keeps fonts under assets/node_modules/, which Workbox would pass over.
-      globIgnores: [],
       maximumFileSizeToCacheInBytes: 20_000_000,
       swDest: join(web, 'sw.js'),
       navigateFallback: '/index.html',
       navigateFallbackDenylist: [/^\/api\//],
+      importScripts: ['/notification-taps.js'],
       inlineWorkboxRuntime: true,
       skipWaiting: true,
       clientsClaim: true,

@@ -7,6 +7,7 @@ import type { RouteTable } from './route';
 
 export const observation = z.object({
   id,
+  saveId,
   classId: id,
   personId: id.nullable(),
   personName: z.string().nullable(),

@@ -21,6 +21,7 @@ export const problemPhrases = {
   ],
   instant: ['Give a date and time with an offset', 'Informe data e hora com o fuso'],
   future: ['This date is in the future', 'Esta data está no futuro'],
+  past: ['This time has already passed', 'Este horário já passou'],
   endBeforeStart: ['The end is before the start', 'O fim é anterior ao início'],
   periodTooLong: ['Choose {{limit}} years or fewer', 'Escolha no máximo {{limit}} anos'],
   repeated: ['The same one is given twice', 'O mesmo item aparece duas vezes'],
@@ -71,6 +72,7 @@ function describe(issue: z.core.$ZodIssue): Problem {
       return key === 'tooShort' && limit === 1 ? { key: 'required' } : { key, limit };
     }
     case 'invalid_format': {
+      if (issue.input === '') return { key: 'required' };
       const formats: Record<string, Problem['key']> = {
         email: 'email',
         date: 'date',

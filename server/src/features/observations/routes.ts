@@ -18,7 +18,14 @@ function listObservations(
   let rows = db
     .selectFrom('observations')
     .leftJoin('people', 'people.key', 'observations.personKey')
-    .select(['observations.id', 'date', 'text', 'people.id as personId', 'fullName as personName'])
+    .select([
+      'observations.id',
+      'saveId',
+      'date',
+      'text',
+      'people.id as personId',
+      'fullName as personName',
+    ])
     .select([membershipId('authorKey').as('authorId'), memberName('authorKey').as('authorName')])
     .where('classKey', '=', klass.key);
   if (saveId) rows = rows.where('saveId', '=', saveId);

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Sunday School</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f8f5f2;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f1117;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Sunday School needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

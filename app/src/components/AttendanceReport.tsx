@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { sharePdf } from '../device/files';
+import { useSchool } from '../hooks/useAccount';
+import { useAction } from '../hooks/useAction';
+import { useRead } from '../hooks/useRead';
+import { useText } from '../hooks/useText';
+import { showPeriod } from '../utils/dates';
+import { reportPage } from '../utils/reportPage';
+import { dotted, showNumber, showRate } from '../utils/wording';
+import { RateBars } from './charts/RateBars';
+import { byId, List } from './List';
+import { usePeriodPicker } from './PeriodPicker';
+import { RateLine } from './RateLine';
+import { Button, Card, SummaryCard, type EmptyProps } from './UI';
+
+interface Props {
+  by: 'class' | 'student';
+  /** The one class that it covers. Without it, all of the user's. */
+  of?: { id: string; name: string };
+  /** More controls, above the period. */
+  controls?: ReactNode;
+  action: EmptyProps['action'];
+}
+
+/** A report's period, total, chart and table, with its export. */
+export function AttendanceReport({ by, of, controls, action }: Props): ReactElement {
+  const t = useText();
+  const { school } = useSchool();
+  const [period, periodPicker] = usePeriodPicker('quarter');
+  const report = useRead('getAttendanceReport', { query: { ...period, by, classId: of?.id } });
+  const exporting = useAction();
+  const { data } = report;
+  const title = t(by === 'class' ? 'report.byClass' : 'report.byStudent');
+
+  return (
+    <List
+      reading={{ ...report, data: data && (data.expected > 0 ? data.rows : []) }}
+      keyOf={byId}
+      renderItem={({ item }) => (
+        <Card>
+          <RateLine row={item} />
+        </Card>
+      )}
+      empty={{
+        icon: 'stats-chart',
+        title: t('report.noSheets'),
+        text: t('report.noSheetsText'),
+        action,
+      }}
+      header={
+        <>
+          {controls}
+          {periodPicker}
+          {data && data.expected > 0 && (
+            <>
+              <SummaryCard
+                figure={showRate(data.rate)}
+                counts={[
+                  { label: t('report.present'), value: showNumber(data.present), tone: 'success' },
+                  { label: t('report.expected'), value: showNumber(data.expected) },
+                ]}
+              />
+              <RateBars tabled title={title} rows={data.rows} />
+              <Button
+                icon="share-outline"
+                label={t('report.exportPdf')}
+                busy={exporting.busy}
+                onPress={() =>
+                  exporting.run(() => {
+                    const subtitle = dotted(school.name, of?.name, showPeriod(period));
+                    const nameHeading = t(by === 'class' ? 'class.one' : 'term.student');
+                    const page = reportPage({
+                      title: t('report.pdfTitle'),
+                      subtitle,
+                      nameHeading,
+                      rows: data.rows,
+                      total: data,
+                    });
+                    return sharePdf(`attendance-${period.from}-${period.to}.pdf`, page);
+                  })
+                }
+              />
+            </>
+          )}
+        </>
+      }
+    />
+  );
+}

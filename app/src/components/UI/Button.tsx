@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { DASHED, RADIUS, TARGET } from '../../constants/shape';
+import { paletteStyles, usePalette } from '../../hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Txt, type Tone } from './Txt';
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** `main` is the one action that a screen is for. */
+  kind?: 'main' | 'plain' | 'bare';
+  danger?: boolean;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a line's width with its neighbours. */
+  grow?: boolean;
+  /** A fuller name for a screen reader, where the label leans on what stands beside it. */
+  name?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'plain',
+  danger,
+  icon,
+  busy,
+  disabled,
+  grow,
+  name,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const tone = danger ? 'error' : 'primary';
+  return (
+    <Tap
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      aria-label={name}
+      style={[
+        styles.button,
+        styles[kind],
+        kind === 'main' && danger && styles.danger,
+        grow && styles.grow,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={palette[tone]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={20} />
+      )}
+      <Txt kind={kind === 'main' ? 'strong' : 'label'} tone={tone} centred style={styles.label}>
+        {label}
+      </Txt>
+    </Tap>
+  );
+}
+
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function IconButton({
+  icon,
+  label,
+  tone = 'primary',
+  ...tap
+}: IconButtonProps): ReactElement {
+  return (
+    <Tap {...tap} aria-label={label} style={useStyles().square}>
+      <Icon name={icon} tone={tone} size={24} />
+    </Tap>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  button: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+  },
+  main: {
+    ...DASHED,
+    minHeight: 52,
+    borderColor: palette.primary,
+    backgroundColor: palette.primaryTint,
+  },
+  danger: { borderColor: palette.error, backgroundColor: palette.errorTint },
+  plain: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  bare: {},
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+  square: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: TARGET / 2,
+  },
+}));

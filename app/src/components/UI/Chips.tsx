@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { DASHED, RADIUS, TARGET } from '../../constants/shape';
+import { paletteStyles } from '../../hooks/usePalette';
+import { Stack } from './Layout';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+export interface Chip<T> {
+  value: T;
+  label: string;
+  count?: number;
+}
+
+interface Props<T> {
+  label: string;
+  options: readonly Chip<T>[];
+  value: T | undefined;
+  onChange(value: T): void;
+  /** Shows the label above the chips, as a form's field. */
+  labelled?: boolean;
+  /** Keeps to one line that scrolls, where the others wrap. */
+  scrolls?: boolean;
+}
+
+export function Chips<T>({
+  label,
+  options,
+  value,
+  onChange,
+  labelled,
+  scrolls,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wraps]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, chosen && styles.chosen]}
+          >
+            <Txt kind="label" tone={chosen ? 'primary' : 'quiet'} centred>
+              {option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            </Txt>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+  return (
+    <Stack gap={6}>
+      {labelled && <Txt kind="label">{label}</Txt>}
+      {scrolls ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fill}
+        >
+          {group}
+        </ScrollView>
+      ) : (
+        group
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  fill: { flexGrow: 1 },
+  group: { flexGrow: 1, flexDirection: 'row', gap: 8 },
+  wraps: { flexWrap: 'wrap' },
+  chip: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.group,
+    borderWidth: DASHED.borderWidth,
+    borderColor: palette.surface,
+    backgroundColor: palette.surface,
+  },
+  chosen: { ...DASHED, borderColor: palette.primary, backgroundColor: palette.primaryTint },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useText } from '../../hooks/useText';
+import { IconButton } from './Button';
+import { FieldFrame, type FrameProps } from './FieldFrame';
+import { Picker } from './Picker';
+
+export { Picker };
+
+interface Props extends FrameProps {
+  value: string;
+  onChange(value: string): void;
+  max?: string;
+  /** Offers to empty it again. */
+  optional?: boolean;
+}
+
+export function DateField({ value, onChange, max, optional, ...frame }: Props): ReactElement {
+  const t = useText();
+  const { label } = frame;
+  return (
+    <FieldFrame {...frame}>
+      <Picker mode="date" {...{ label, value, onChange, max }} />
+      {optional && !!value && (
+        <IconButton
+          icon="close-circle"
+          tone="quiet"
+          label={t('common.clearField', { label })}
+          onPress={() => onChange('')}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+/** A date and a time of day on the phone's clock, as `YYYY-MM-DDTHH:mm`. */
+export function MomentField({
+  value,
+  onChange,
+  ...frame
+}: Omit<Props, 'max' | 'optional'>): ReactElement {
+  const t = useText();
+  const [date = '', time = ''] = value.split('T');
+  return (
+    <FieldFrame {...frame}>
+      <Picker
+        mode="date"
+        label={frame.label}
+        value={date}
+        onChange={(picked) => onChange(`${picked}T${time}`)}
+      />
+      <Picker
+        mode="time"
+        label={t('common.timeOf', { label: frame.label })}
+        value={time}
+        onChange={(picked) => onChange(`${date}T${picked}`)}
+      />
+    </FieldFrame>
+  );
+}

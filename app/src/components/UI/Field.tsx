@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { useText } from '../../hooks/useText';
+import { IconButton } from './Button';
+import { FieldFrame, useFieldStyles, type FrameProps } from './FieldFrame';
+
+interface Props extends FrameProps, Omit<TextInputProps, 'onChange'> {
+  value: string;
+  onChange(text: string): void;
+  trail?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  unlabelled,
+  icon,
+  hint,
+  error,
+  onChange,
+  trail,
+  ...input
+}: Props): ReactElement {
+  const styles = useFieldStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...{ label, unlabelled, icon, hint, error, focused }}>
+      <TextInput
+        {...input}
+        aria-label={label}
+        aria-invalid={!!error}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        placeholderTextColor={usePalette().quiet}
+        style={[styles.input, input.multiline && styles.tall]}
+      />
+      {trail}
+    </FieldFrame>
+  );
+}
+
+export function SearchField(props: Props): ReactElement {
+  const t = useText();
+  return (
+    <Field
+      unlabelled
+      icon="search"
+      placeholder={props.label}
+      autoCorrect={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      maxLength={80}
+      enterKeyHint="search"
+      trail={
+        props.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            tone="quiet"
+            label={t('common.clearSearch')}
+            onPress={() => props.onChange('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '../../constants/shape';
+import { usePalette } from '../../hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Txt, type Mood } from './Txt';
+
+const ICONS: Record<Mood, IconName> = {
+  primary: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+};
+
+interface Props {
+  text: string;
+  mood?: Mood;
+  icon?: IconName;
+  onPress?(): void;
+  /** Names what a tap does, in place of the arrow. */
+  action?: string;
+}
+
+/** A line in a tinted box: an error, a warning or a hint. */
+export function Notice({
+  text,
+  mood = 'primary',
+  icon = ICONS[mood],
+  onPress,
+  action,
+}: Props): ReactElement {
+  const box = [styles.box, { backgroundColor: usePalette()[`${mood}Tint`] }];
+  const content = (
+    <>
+      <Icon name={icon} tone={mood} size={18} />
+      <Txt
+        kind="small"
+        tone={mood}
+        style={styles.text}
+        aria-live="polite"
+        role={mood === 'error' ? 'alert' : undefined}
+      >
+        {text}
+      </Txt>
+    </>
+  );
+  if (!onPress) return <View style={box}>{content}</View>;
+  return (
+    <Tap onPress={onPress} style={[box, styles.tappable]}>
+      {content}
+      {action ? (
+        <Txt kind="label" tone={mood} style={styles.action}>
+          {action}
+        </Txt>
+      ) : (
+        <Icon name="chevron-forward" tone={mood} size={16} />
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 10,
+  },
+  tappable: { minHeight: TARGET },
+  text: { flex: 1 },
+  action: { maxWidth: '40%', textDecorationLine: 'underline' },
+});

@@ -1,0 +1,117 @@
+import { nameSearch } from '@sunday-school/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useText } from '../../hooks/useText';
+import { toggled } from '../../utils/sets';
+import { CheckRow } from './CheckRow';
+import { Dialog } from './Dialog';
+import { SearchField } from './Field';
+import { FieldFrame, useFieldStyles, type FrameProps } from './FieldFrame';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+export interface Option {
+  id: string;
+  name: string;
+  detail?: string;
+}
+
+interface Shared extends FrameProps {
+  options: readonly Option[];
+  /** What it says while nothing is chosen. */
+  placeholder: string;
+}
+
+const SEARCH_FROM = 8;
+const MOST_SHOWN = 40;
+
+interface ChoiceProps {
+  chosen: readonly string[];
+  onPick(id: string): void;
+  single?: boolean;
+}
+
+function Choices({ label, options, chosen, onPick, single }: Shared & ChoiceProps): ReactElement {
+  const t = useText();
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => nameSearch(options, ({ name }) => name), [options])(query);
+  return (
+    <Stack gap={8} role={single ? 'radiogroup' : 'group'} aria-label={label}>
+      {options.length >= SEARCH_FROM && (
+        <SearchField label={t('common.search')} value={query} onChange={setQuery} />
+      )}
+      {found.slice(0, MOST_SHOWN).map(({ id, name, detail }) => (
+        <CheckRow
+          key={id}
+          single={single}
+          title={name}
+          detail={detail}
+          checked={chosen.includes(id)}
+          onPress={() => onPick(id)}
+        />
+      ))}
+      {found.length === 0 && <Txt kind="small">{t('common.nothingFound')}</Txt>}
+      {found.length > MOST_SHOWN && (
+        <Txt kind="small">{t('common.searchForMore', { count: found.length - MOST_SHOWN })}</Txt>
+      )}
+    </Stack>
+  );
+}
+
+function Opener(props: Shared & ChoiceProps): ReactElement {
+  const t = useText();
+  const styles = useFieldStyles();
+  const [open, setOpen] = useState(false);
+  const { label, options, chosen, placeholder, single, onPick } = props;
+  const names = options
+    .filter(({ id }) => chosen.includes(id))
+    .map(({ name }) => name)
+    .join(', ');
+  return (
+    <FieldFrame {...props}>
+      <Tap
+        onPress={() => setOpen(true)}
+        aria-label={`${label}, ${names || placeholder}`}
+        style={styles.opener}
+      >
+        <Txt tone={names ? 'text' : 'quiet'} style={styles.value}>
+          {names || placeholder}
+        </Txt>
+        <Icon name="chevron-down" size={18} />
+      </Tap>
+      {open && (
+        <Dialog
+          title={label}
+          onClose={() => setOpen(false)}
+          closeLabel={t(single ? 'common.cancel' : 'common.done')}
+        >
+          <Choices {...props} onPick={(id) => (onPick(id), setOpen(!single))} />
+        </Dialog>
+      )}
+    </FieldFrame>
+  );
+}
+
+/** One of a list. With `optional`, the placeholder is itself a choice, whose value is empty. */
+export function SelectField({
+  value,
+  onChange,
+  optional,
+  ...rest
+}: Shared & { value: string; onChange(id: string): void; optional?: boolean }): ReactElement {
+  const { options: given, placeholder } = rest;
+  const options = useMemo(
+    () => (optional ? [{ id: '', name: placeholder }, ...given] : given),
+    [optional, placeholder, given],
+  );
+  return <Opener {...rest} single options={options} chosen={[value]} onPick={onChange} />;
+}
+
+export function MultiSelectField({
+  value,
+  onChange,
+  ...rest
+}: Shared & { value: string[]; onChange(ids: string[]): void }): ReactElement {
+  return <Opener {...rest} chosen={value} onPick={(id) => onChange(toggled(value, id))} />;
+}

@@ -1,0 +1,13 @@
+export const TITLE_FONT = 'Fredoka';
+
+export const GUTTER = 16;
+export const GAP = 12;
+/** The least that a thumb needs. */
+export const TARGET = 44;
+export const RADIUS = { card: 12, group: 16, summary: 20 } as const;
+/** On a wide screen, content keeps to a column. */
+export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+export const FLOATING_TABS_HEIGHT = 80;
+
+/** The app's signature: on the active tab, the active chip and the main button. */
+export const DASHED = { borderWidth: 1.5, borderStyle: 'dashed' } as const;

@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { PickedFile } from '../types/files';
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  // Android names a CSV by many types, so any file can be chosen and the server judges it.
+  const [asset] = (await getDocumentAsync()).assets ?? [];
+  return (
+    asset && { name: asset.name, size: asset.size ?? 0, bytes: () => new File(asset.uri).bytes() }
+  );
+}
+
+function emptyCacheFile(name: string): File {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+  return file;
+}
+
+export async function shareCsv(name: string, text: string): Promise<void> {
+  const file = emptyCacheFile(name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+export async function sharePdf(name: string, html: string): Promise<void> {
+  // iOS takes its margins from here, and Android from the page's own style.
+  const { uri } = await printToFileAsync({
+    html,
+    margins: { top: 50, right: 50, bottom: 50, left: 50 },
+  });
+  const file = emptyCacheFile(name);
+  await new File(uri).move(file);
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}

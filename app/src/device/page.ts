@@ -1,0 +1,5 @@
+// These concern the page that the web build lives in. A phone has none.
+
+export function keepAppOffline(_onNewRelease: (reload: () => void) => void): void {}
+
+export function describePage(_language: string, _isDark: boolean): void {}

@@ -1,0 +1,27 @@
+const CHECK_EVERY_MS = 60 * 60_000;
+
+/** Stores the app for starts without a network, and says when a new release is ready. */
+export function keepAppOffline(onNewRelease: (reload: () => void) => void): void {
+  // Asks the browser not to clear the queue when the disk runs low.
+  void navigator.storage?.persist?.();
+  const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  if (__DEV__ || !workers) return;
+  let controlled = workers.controller !== null;
+  workers.addEventListener('controllerchange', () => {
+    if (controlled) onNewRelease(() => window.location.reload());
+    controlled = true;
+  });
+  const check = (): void =>
+    void workers
+      .register('/sw.js')
+      .then((worker) => worker.update())
+      .catch(() => undefined);
+  check();
+  setInterval(check, CHECK_EVERY_MS);
+  document.addEventListener('visibilitychange', () => document.hidden || check());
+}
+
+export function describePage(language: string, isDark: boolean): void {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+}

@@ -1,0 +1,63 @@
+import { covers, nameSearch, type Day, type Register, type SchoolClass } from '@sunday-school/core';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import type { Output } from '../api/client';
+import { classesQuery, fetchRegisters, registerKey } from '../state/registers';
+import { usePages, useRead, type Reading } from './useRead';
+
+/** The user's classes, which the phone holds offline: those in use, or the archived ones. */
+export function useClasses({ archived } = { archived: false }): Reading<SchoolClass[]> {
+  const { data, error, refetch } = useQuery(classesQuery);
+  return {
+    data: useMemo(() => data?.filter((one) => one.archived === archived), [data, archived]),
+    error,
+    refetch,
+  };
+}
+
+/** One class. For one that is not among the user's, the server says why. */
+export function useClass(id: string | undefined): Reading<SchoolClass> {
+  const held = useQuery(classesQuery).data?.find((one) => one.id === id);
+  const asked = useRead('getClass', { params: { id: id ?? '' } }, { enabled: !!id && !held });
+  return held ? { ...asked, data: held, error: null } : asked;
+}
+
+export function useRegister(classId: string): Reading<Register> {
+  return useQuery({
+    queryKey: registerKey(classId),
+    queryFn: async ({ signal }) => (await fetchRegisters([classId], signal))[0] as Register,
+  });
+}
+
+/** Those who are enrolled in a class on a day. */
+export function useStudentsOn(classId: string, day: Day): Reading<Register['students']> {
+  const { data, error, refetch } = useRegister(classId);
+  return {
+    data: data?.students.filter(({ spans }) => spans.some((span) => covers(span, day))),
+    error,
+    refetch,
+  };
+}
+
+/** Searches classes by name, age group, room and teacher. */
+export function useClassSearch(
+  classes: SchoolClass[] | undefined,
+  query: string,
+): SchoolClass[] | undefined {
+  const search = useMemo(
+    () =>
+      classes &&
+      nameSearch(classes, (one) =>
+        [one.name, one.ageGroup, one.room, ...one.teacherNames].join(' '),
+      ),
+    [classes],
+  );
+  return useMemo(() => search && [...search(query)], [search, query]);
+}
+
+/** Everyone who can be assigned to a class. */
+export function useStaff(enabled: boolean): Output<'listStaff'>['items'] {
+  const { data = [], more } = usePages('listStaff', { query: { limit: 500 } }, { enabled });
+  useEffect(() => more?.(), [more, data.length]);
+  return data;
+}

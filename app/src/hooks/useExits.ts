@@ -1,0 +1,60 @@
+import { failedWith } from '../api/failure';
+import { useOutbox } from '../state/outbox';
+import { confirm, flash } from '../state/prompts';
+import { deleteAccount, signOut } from '../state/session';
+import { useAccount } from './useAccount';
+import { explain, useAction } from './useAction';
+import { useText } from './useText';
+
+export const countHeldChanges = (): number => {
+  const { entries, unreadable } = useOutbox.getState();
+  return entries.length + unreadable.length;
+};
+
+/** The two ways out that every signed-in user has. */
+export function useExits(): { signOut(): void; deleteData(): void } {
+  const t = useText();
+  const { session } = useAccount();
+  const { run } = useAction();
+
+  async function erase(): Promise<void> {
+    try {
+      await deleteAccount(session, false);
+    } catch (error) {
+      if (!failedWith(error, 'confirm_school_erasure')) throw error;
+      const question = {
+        title: t('profile.eraseSchoolTitle'),
+        message: explain(error),
+        action: t('profile.eraseSchool'),
+        danger: true,
+      };
+      if (!(await confirm(question))) return;
+      await deleteAccount(session, true);
+    }
+    flash(t('profile.deleted'));
+  }
+
+  return {
+    signOut() {
+      const count = countHeldChanges();
+      const warning = {
+        title: t('sync.signOutTitle', { count }),
+        message: t('sync.signOutText'),
+        action: t('profile.signOut'),
+      };
+      run(signOut, count > 0 ? warning : undefined);
+    },
+    deleteData() {
+      const count = countHeldChanges();
+      const message = [t('profile.deleteText'), count > 0 && t('sync.lostOnDelete', { count })]
+        .filter(Boolean)
+        .join('\n\n');
+      run(erase, {
+        title: t('profile.deleteTitle'),
+        message,
+        action: t('profile.deleteAction'),
+        danger: true,
+      });
+    },
+  };
+}

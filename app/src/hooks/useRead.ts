@@ -1,0 +1,62 @@
+import type { Page, RouteName } from '@sunday-school/core';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { call, type Input, type Output } from '../api/client';
+import type { ReadKey, ReadName } from '../state/reads';
+
+type Readable = ReadName & RouteName;
+
+/** An answer as a screen needs it. It may hold data and an error at once: the last copy, and why there is no newer. */
+export interface Reading<T> {
+  data: T | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+interface Options {
+  enabled?: boolean;
+  /** Shows the previous input's answer until the new one is there, as a search box should. */
+  steady?: boolean;
+}
+
+export function useRead<Name extends Readable>(
+  name: Name,
+  input?: Input<Name>,
+  { enabled, steady }: Options = {},
+): Reading<Output<Name>> {
+  const { data, error, refetch } = useQuery({
+    queryKey: (input ? [name, input] : [name]) as ReadKey,
+    queryFn: ({ signal }) => call(name, input, { signal }),
+    enabled,
+    placeholderData: steady ? keepPreviousData : undefined,
+  });
+  return { data: data as Output<Name> | undefined, error, refetch };
+}
+
+type ItemOf<Name extends RouteName> = Output<Name> extends Page<infer Item> ? Item : never;
+
+export interface PagedReading<T> extends Reading<T[]> {
+  /** Fetches the next page; undefined on the last. */
+  more?(): void;
+}
+
+export function usePages<Name extends Readable>(
+  name: Name,
+  input: Input<Name>,
+  { enabled, steady }: Options = {},
+): PagedReading<ItemOf<Name>> {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [name, input, 'paged'] as ReadKey,
+    async queryFn({ pageParam: cursor, signal }) {
+      const query = { ...(input as { query?: object }).query, cursor };
+      return (await call(name, { ...input, query }, { signal })) as Page<ItemOf<Name>>;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    enabled,
+    placeholderData: steady ? keepPreviousData : undefined,
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const more = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { data: items, error, refetch, more: hasNextPage ? more : undefined };
+}

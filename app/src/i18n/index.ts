@@ -1,0 +1,67 @@
+import {
+  problemPhrases,
+  refusalPhrases,
+  termPhrases,
+  translationOptions,
+  type Language,
+  type Problem,
+} from '@sunday-school/core';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { accessPhrases, profilePhrases } from './account';
+import { sheetPhrases, syncPhrases } from './attendance';
+import { classPhrases, reportPhrases } from './classes';
+import { commonPhrases } from './common';
+import { memberPhrases } from './members';
+import { financePhrases, newsPhrases } from './office';
+import { importPhrases, peoplePhrases } from './people';
+import { testPhrases, unitPhrases } from './teaching';
+
+const groups = {
+  term: termPhrases,
+  problem: problemPhrases,
+  refusal: refusalPhrases,
+  common: commonPhrases,
+  access: accessPhrases,
+  profile: profilePhrases,
+  sheet: sheetPhrases,
+  sync: syncPhrases,
+  class: classPhrases,
+  report: reportPhrases,
+  member: memberPhrases,
+  people: peoplePhrases,
+  import: importPhrases,
+  unit: unitPhrases,
+  test: testPhrases,
+  finance: financePhrases,
+  news: newsPhrases,
+};
+
+type Groups = typeof groups;
+type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+export type TextKey = {
+  [G in keyof Groups]: `${G}.${Singular<keyof Groups[G]> & string}`;
+}[keyof Groups];
+
+export type Translate = (
+  key: TextKey,
+  values?: Record<string, unknown> & { count?: number },
+) => string;
+
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: { value: Language; label: string }[] = [
+  { value: 'en', label: 'English' },
+  { value: 'pt', label: 'Português' },
+];
+
+export const i18n = createInstance().use(initReactI18next);
+void i18n.init({ ...translationOptions(groups), lng: 'en' });
+
+/** For code outside React. A component takes `useText`, which also follows a change of language. */
+export const translate: Translate = (key, values) =>
+  i18n.t(key, { count: values?.count, replace: values });
+
+export const currentLanguage = (): Language => i18n.language as Language;
+
+export const wordProblem = ({ key, limit }: Problem): string =>
+  translate(`problem.${key}`, { limit });

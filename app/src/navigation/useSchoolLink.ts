@@ -1,0 +1,51 @@
+import type { Membership } from '@sunday-school/core';
+import { useEffect } from 'react';
+import { notifier } from '../device/notifier';
+import { followChanges } from '../state/liveUpdates';
+import { flash } from '../state/prompts';
+import { startPush } from '../state/push';
+import { serverGateway } from '../state/push/inbox';
+import { persist } from '../state/persistence';
+import type { Session } from '../state/session';
+import { navigator } from './StageStack';
+
+function openAnnouncement(highlight: string): void {
+  if (navigator.isReady()) navigator.navigate('Announcements', { highlight });
+}
+
+/** What a user may see depends on this, and on nothing else of their membership. */
+export const standingOf = (membership?: Membership | null): string =>
+  membership
+    ? `${membership.id} ${membership.status} ${membership.role} ${membership.personId}`
+    : 'none';
+
+/** Keeps the app in touch with the server: live updates and, for an active member, push. */
+export function useSchoolLink(
+  { cache, account }: Session,
+  standing: string,
+  active: boolean,
+): void {
+  useEffect(() => {
+    if (!active) return followChanges(cache, () => undefined);
+    const gateway = serverGateway(account);
+    let live = false;
+    const inbox = persist(() => gateway.check({ live }).then(() => true));
+    const stops = [
+      inbox.stop,
+      startPush(gateway, ({ id, title, body }) =>
+        flash(title, {
+          tone: 'primary',
+          detail: body.slice(0, 120),
+          onPress: () => openAnnouncement(id),
+        }),
+      ),
+      notifier.onTap(openAnnouncement),
+      followChanges(cache, (changes, waited) => {
+        live = waited;
+        if (!waited || changes.some(({ topic }) => topic === 'announcements' || topic === 'inbox'))
+          inbox.nudge();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [cache, account, standing, active]);
+}

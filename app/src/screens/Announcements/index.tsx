@@ -1,0 +1,91 @@
+import { STAFF, type Announcement } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { byId, List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { Button, IconButton, ItemCard, Pill, Txt } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { usePages, useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { showMoment } from '../../utils/dates';
+import { dotted, showAuthor } from '../../utils/wording';
+
+function AnnouncementCard({
+  announcement,
+  opened,
+}: {
+  announcement: Announcement;
+  opened: boolean;
+}): ReactElement {
+  const t = useText();
+  const send = useSend();
+  const action = useAction();
+  const { id, title, body, className, authorName, sendAt, sent } = announcement;
+  const question = { title: t('news.cancelTitle'), action: t('news.cancel'), danger: true };
+  return (
+    <ItemCard
+      lead={sent ? 'megaphone' : 'time'}
+      mood={sent ? 'primary' : 'warning'}
+      title={title}
+      detail={dotted(
+        className ?? t('news.wholeSchool'),
+        showAuthor(authorName),
+        sent ? showMoment(sendAt) : t('news.scheduledFor', { time: showMoment(sendAt) }),
+      )}
+      trail={opened && <Pill mood="success" text={t('news.new')} />}
+    >
+      <Txt selectable>{body}</Txt>
+      {!sent && (
+        <Button
+          danger
+          kind="bare"
+          label={t('news.cancel')}
+          busy={action.busy}
+          onPress={() => action.run(() => send('cancelAnnouncement', { params: { id } }), question)}
+        />
+      )}
+    </ItemCard>
+  );
+}
+
+export function AnnouncementsScreen({
+  route: { params },
+}: ScreenProps<'Announcements'>): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const writes = useSchool().is(STAFF);
+  const feed = usePages('listAnnouncements', { query: { limit: 30 } });
+  const scheduled =
+    useRead('listAnnouncements', { query: { scheduled: 'true' } }, { enabled: writes }).data
+      ?.items ?? [];
+  const compose = writes
+    ? ({
+        label: t('news.compose'),
+        icon: 'add-circle',
+        onPress: () => go.navigate('Compose'),
+      } as const)
+    : undefined;
+  const isOpened = ({ id }: Announcement): boolean => id === params?.highlight;
+  // The one whose notification was tapped comes first.
+  const all = [
+    ...new Map([...scheduled, ...(feed.data ?? [])].map((one) => [one.id, one])).values(),
+  ];
+  all.sort((a, b) => Number(isOpened(b)) - Number(isOpened(a)));
+  return (
+    <Screen list title={t('news.title')} actions={compose && <IconButton {...compose} />}>
+      <List
+        reading={{ ...feed, data: feed.data && all }}
+        keyOf={byId}
+        empty={{
+          icon: 'megaphone',
+          title: t('news.none'),
+          text: writes ? undefined : t('news.noneText'),
+          action: compose && { ...compose, icon: 'add' },
+        }}
+        renderItem={({ item }) => <AnnouncementCard announcement={item} opened={isOpened(item)} />}
+      />
+    </Screen>
+  );
+}

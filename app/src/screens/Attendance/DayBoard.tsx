@@ -1,0 +1,117 @@
+import { pool, rateOf, type Day, type SchoolClass } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { DayChips } from '../../components/DayChips';
+import { byId, List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { isTaken, STATUS_LOOKS } from '../../components/sheetStatus';
+import { Badge, Chips, ItemCard, SearchField, SummaryCard, Txt } from '../../components/UI';
+import { UnsavedSheets } from '../../components/UnsavedSheets';
+import { useClassSearch } from '../../hooks/useClasses';
+import { useGo } from '../../hooks/useGo';
+import type { Reading } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { showDay } from '../../utils/dates';
+import { dotted, showRate } from '../../utils/wording';
+import { useDayStandings } from './useDayStandings';
+
+interface Props {
+  classes: Reading<SchoolClass[]>;
+  date: Day;
+  onDate(day: Day): void;
+}
+
+const SEARCH_FROM = 9;
+
+/** The day's classes, so that a secretary sees who has not reported. */
+export function DayBoard({ classes, date, onDate }: Props): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const [filter, setFilter] = useState<'all' | 'untaken' | 'taken'>('all');
+  const [query, setQuery] = useState('');
+  const { standings, recent } = useDayStandings(useClassSearch(classes.data, query), date);
+  const all = standings ?? [];
+  const groups = {
+    all,
+    untaken: all.filter(({ status }) => !isTaken(status)),
+    taken: all.filter(({ status }) => isTaken(status)),
+  };
+  const total = pool(groups.taken);
+  const count = classes.data?.length ?? 0;
+
+  return (
+    <Screen
+      list
+      title={t('sheet.title')}
+      subtitle={showDay(date, 'long')}
+      pinned={<DayChips value={date} onChange={onDate} recent={recent} />}
+    >
+      <List
+        reading={{ ...classes, data: standings && groups[filter] }}
+        keyOf={byId}
+        narrowed={query !== ''}
+        empty={
+          count > 0
+            ? {
+                icon: 'checkmark-done',
+                title: t(filter === 'untaken' ? 'sheet.allReported' : 'sheet.noneReported'),
+              }
+            : {
+                icon: 'school',
+                title: t('class.none'),
+                action: {
+                  label: t('class.add'),
+                  icon: 'add',
+                  onPress: () => go.navigate('ClassForm'),
+                },
+              }
+        }
+        header={
+          count > 0 && (
+            <>
+              <UnsavedSheets except={date} />
+              <SummaryCard
+                figure={showRate(rateOf(total))}
+                counts={[
+                  { label: t('sheet.present'), value: total.present, tone: 'success' },
+                  {
+                    label: t('sheet.absent'),
+                    value: total.expected - total.present,
+                    tone: 'error',
+                  },
+                ]}
+              />
+              {count >= SEARCH_FROM && (
+                <SearchField label={t('class.search')} value={query} onChange={setQuery} />
+              )}
+              <Chips
+                label={t('common.filter')}
+                options={(['all', 'untaken', 'taken'] as const).map((value) => ({
+                  value,
+                  label: t(`sheet.${value}`),
+                  count: groups[value].length,
+                }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </>
+          )
+        }
+        renderItem={({ item: { id, name, status, unsaved, teacherNames, present, expected } }) => (
+          <ItemCard
+            lead={<Badge {...STATUS_LOOKS[status]} />}
+            title={name}
+            detail={dotted(
+              t(`sheet.${status}`),
+              unsaved && t('sheet.unsaved'),
+              teacherNames.join(', '),
+            )}
+            {...(isTaken(status) && {
+              trail: <Txt kind="strong" tone="success">{`${present}/${expected}`}</Txt>,
+            })}
+            onPress={() => go.navigate('Sheet', { classId: id, date })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

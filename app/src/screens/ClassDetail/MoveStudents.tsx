@@ -1,0 +1,80 @@
+import { moveForm } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { FormScreen } from '../../components/FormScreen';
+import { List } from '../../components/List';
+import { Button, CheckRow, DateField, Notice, SelectField } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useSend } from '../../hooks/useAction';
+import { useClass, useClasses, useStudentsOn } from '../../hooks/useClasses';
+import { useForm } from '../../hooks/useForm';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { toggled } from '../../utils/sets';
+import { showAge } from '../../utils/wording';
+
+export function MoveStudentsScreen({
+  route: {
+    params: { classId },
+  },
+}: ScreenProps<'MoveStudents'>): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const { today } = useSchool();
+  const students = useStudentsOn(classId, today);
+  const others = useClasses().data?.filter(({ id }) => id !== classId) ?? [];
+  const form = useForm({
+    schema: moveForm,
+    initial: { personIds: [] as string[], toClassId: '', date: today },
+    onSubmit: (body) => send('moveStudents', { params: { id: classId }, body }).then(go.goBack),
+  });
+  const chosen = form.field('personIds');
+  const everyone = students.data?.map(({ personId }) => personId) ?? [];
+  const all = chosen.value.length === everyone.length;
+
+  return (
+    <FormScreen
+      list
+      form={form}
+      title={t('class.move')}
+      subtitle={useClass(classId).data?.name}
+      action={t('class.moveCount', { count: chosen.value.length })}
+    >
+      <List
+        reading={students}
+        keyOf={({ personId }) => personId}
+        header={
+          <>
+            <SelectField
+              label={t('class.moveTo')}
+              icon="school-outline"
+              placeholder={t('common.choose')}
+              options={others}
+              {...form.field('toClassId')}
+            />
+            <DateField
+              label={t('class.moveDay')}
+              hint={t('class.moveHint')}
+              {...form.field('date')}
+            />
+            <Button
+              kind="bare"
+              label={t(all ? 'common.selectNone' : 'common.selectAll')}
+              onPress={() => chosen.onChange(all ? [] : everyone)}
+            />
+            {!!chosen.error && <Notice mood="error" text={t('class.chooseStudents')} />}
+          </>
+        }
+        renderItem={({ item: { personId, fullName, birthDate } }) => (
+          <CheckRow
+            title={fullName}
+            detail={showAge(birthDate, today)}
+            checked={chosen.value.includes(personId)}
+            onPress={() => chosen.onChange(toggled(chosen.value, personId))}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { SchoolClass } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { byId, List } from '../../../components/List';
+import { TestCard } from '../../../components/TestCard';
+import { useGo } from '../../../hooks/useGo';
+import { usePages } from '../../../hooks/useRead';
+import { useText } from '../../../hooks/useText';
+
+export function TestsTab({ of: { id: classId } }: { of: SchoolClass }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  return (
+    <List
+      reading={usePages('listTests', { query: { classId } })}
+      keyOf={byId}
+      repeatsAction
+      empty={{
+        icon: 'document-text',
+        title: t('test.none'),
+        action: {
+          label: t('test.add'),
+          icon: 'add',
+          onPress: () => go.navigate('TestBuilder', { classId }),
+        },
+      }}
+      renderItem={({ item }) => (
+        <TestCard test={item} onPress={() => go.navigate('TestResults', { testId: item.id })} />
+      )}
+    />
+  );
+}

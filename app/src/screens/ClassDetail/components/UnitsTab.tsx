@@ -1,0 +1,31 @@
+import type { SchoolClass } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { byId, List } from '../../../components/List';
+import { UnitProgress } from '../../../components/UnitProgress';
+import { useGo } from '../../../hooks/useGo';
+import { usePages } from '../../../hooks/useRead';
+import { useText } from '../../../hooks/useText';
+
+export function UnitsTab({ of: { id: classId } }: { of: SchoolClass }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  return (
+    <List
+      reading={usePages('listUnits', { query: { classId } })}
+      keyOf={byId}
+      repeatsAction
+      empty={{
+        icon: 'book',
+        title: t('unit.none'),
+        action: {
+          label: t('unit.add'),
+          icon: 'add',
+          onPress: () => go.navigate('UnitForm', { classId }),
+        },
+      }}
+      renderItem={({ item }) => (
+        <UnitProgress unit={item} onPress={() => go.navigate('Unit', { unitId: item.id })} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { classForm, LEADERS, type SchoolClass } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { FormScreen } from '../../components/FormScreen';
+import { LoadedScreen } from '../../components/Loaded';
+import { Button, Field, MultiSelectField } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useClass, useStaff } from '../../hooks/useClasses';
+import { useForm } from '../../hooks/useForm';
+import { useGo } from '../../hooks/useGo';
+import { useNewId } from '../../hooks/useNewId';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+
+function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const archiving = useAction();
+  const leads = useSchool().is(LEADERS);
+  const staff = useStaff(leads);
+  const newId = useNewId();
+  const {
+    id = newId,
+    name = '',
+    ageGroup = '',
+    room,
+    teacherMembershipIds = [],
+    archived,
+  } = existing ?? {};
+  const form = useForm({
+    schema: leads ? classForm : classForm.omit({ teacherMembershipIds: true }),
+    initial: { name, ageGroup, room: room ?? '', teacherMembershipIds },
+    async onSubmit(body) {
+      if (existing) return send('updateClass', { params: { id }, body }).then(go.goBack);
+      await send('createClass', { body: { ...body, id } });
+      go.replace('ClassDetail', { classId: id });
+    },
+  });
+  const question = {
+    title: t('class.archiveTitle', { name }),
+    message: t('class.archiveText'),
+    action: t('common.archive'),
+    danger: true,
+  };
+  return (
+    <FormScreen form={form} title={t(existing ? 'class.edit' : 'class.add')}>
+      <Field
+        label={t('class.name')}
+        icon="school-outline"
+        autoCapitalize="words"
+        {...form.field('name')}
+      />
+      <Field label={t('class.ageGroup')} icon="people-outline" {...form.field('ageGroup')} />
+      <Field label={t('class.room')} icon="location-outline" {...form.field('room')} />
+      {leads && (
+        <MultiSelectField
+          label={t('class.teachers')}
+          icon="person-outline"
+          placeholder={t('class.noTeacher')}
+          options={staff.map(({ role, ...member }) => ({ ...member, detail: t(`term.${role}`) }))}
+          {...form.field('teacherMembershipIds')}
+        />
+      )}
+      {existing && (
+        <Button
+          danger={!archived}
+          icon="archive-outline"
+          label={t(archived ? 'common.restore' : 'common.archive')}
+          busy={archiving.busy}
+          onPress={() =>
+            archiving.run(
+              () =>
+                send('updateClass', { params: { id }, body: { archived: !archived } }).then(
+                  go.goBack,
+                ),
+              archived ? undefined : question,
+            )
+          }
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ClassFormScreen({ route: { params } }: ScreenProps<'ClassForm'>): ReactElement {
+  const t = useText();
+  const existing = useClass(params?.classId);
+  if (!params?.classId) return <ClassForm />;
+  return (
+    <LoadedScreen title={t('class.edit')} reading={existing}>
+      {(data) => <ClassForm existing={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { byId, List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { Chips, IconButton, ItemCard, SearchField } from '../../components/UI';
+import { useClasses, useClassSearch } from '../../hooks/useClasses';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../hooks/useText';
+import { dotted } from '../../utils/wording';
+
+export function ClassesScreen(): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const [query, setQuery] = useState('');
+  const [wantsArchived, setArchived] = useState(false);
+  const [inUse, shelved] = [useClasses(), useClasses({ archived: true })];
+  const hasArchived = !!shelved.data?.length;
+  const archived = wantsArchived && hasArchived;
+  const found = useClassSearch((archived ? shelved : inUse).data, query);
+  const add = {
+    label: t('class.add'),
+    icon: 'add-circle',
+    onPress: () => go.navigate('ClassForm'),
+  } as const;
+  return (
+    <Screen
+      list
+      title={t('class.title')}
+      actions={<IconButton {...add} />}
+      pinned={<SearchField label={t('class.search')} value={query} onChange={setQuery} />}
+    >
+      <List
+        reading={{ ...inUse, data: found }}
+        keyOf={byId}
+        narrowed={query !== ''}
+        empty={{ icon: 'school', title: t('class.none'), action: { ...add, icon: 'add' } }}
+        header={
+          hasArchived && (
+            <Chips
+              label={t('common.filter')}
+              options={[
+                { value: false, label: t('class.inUse'), count: inUse.data?.length },
+                { value: true, label: t('class.archivedOnes'), count: shelved.data?.length },
+              ]}
+              value={archived}
+              onChange={setArchived}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <ItemCard
+            lead="school"
+            title={item.name}
+            detail={dotted(
+              t('class.studentCount', { count: item.studentCount }),
+              item.ageGroup,
+              item.room,
+              item.teacherNames.join(', '),
+            )}
+            onPress={() => go.navigate('ClassDetail', { classId: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

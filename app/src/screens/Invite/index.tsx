@@ -1,0 +1,62 @@
+import { SECRETARY } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { QrCode } from '../../components/QrCode';
+import { Screen } from '../../components/Screen';
+import { ShareButtons } from '../../components/ShareButtons';
+import { Button, Card, Txt } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useText } from '../../hooks/useText';
+import { invitationLink } from '../../state/invitation';
+
+export function InviteScreen(): ReactElement {
+  const t = useText();
+  const send = useSend();
+  const replacing = useAction();
+  const {
+    school: { id, name, joinCode: code = '' },
+    is,
+  } = useSchool();
+  const link = invitationLink(code);
+  const question = {
+    title: t('member.replaceTitle'),
+    message: t('member.replaceText'),
+    action: t('member.replaceCode'),
+    danger: true,
+  };
+  return (
+    <Screen title={t('member.invite')} subtitle={name}>
+      <Card style={{ alignItems: 'center', borderRadius: 20 }}>
+        <Txt kind="overline">{t('member.joinCode')}</Txt>
+        <Txt
+          kind="brand"
+          tone="primary"
+          selectable
+          maxFontSizeMultiplier={1.1}
+          style={{ fontSize: 44, letterSpacing: 4 }}
+        >
+          {code}
+        </Txt>
+        <QrCode text={link} label={t('member.qrCode')} />
+        <Txt kind="small" centred>
+          {t('member.inviteText')}
+        </Txt>
+      </Card>
+      <ShareButtons
+        copy={{ label: t('member.copyCode'), text: code }}
+        link={link}
+        message={t('member.invitation', { name, code })}
+      />
+      {is(SECRETARY) && (
+        <Button
+          danger
+          kind="bare"
+          icon="refresh"
+          label={t('member.replaceCode')}
+          busy={replacing.busy}
+          onPress={() => replacing.run(() => send('replaceJoinCode', { params: { id } }), question)}
+        />
+      )}
+    </Screen>
+  );
+}

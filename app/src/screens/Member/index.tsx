@@ -1,0 +1,136 @@
+import { ROLES, type MemberRecord, type Person } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { LoadedScreen } from '../../components/Loaded';
+import { PeopleChooser } from '../../components/PeopleChooser';
+import { QrCode } from '../../components/QrCode';
+import { Screen } from '../../components/Screen';
+import { ShareButtons } from '../../components/ShareButtons';
+import {
+  Avatar,
+  Card,
+  Chips,
+  Group,
+  ItemCard,
+  MenuRow,
+  Notice,
+  Stack,
+  Txt,
+} from '../../components/UI';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { showAuthor } from '../../utils/wording';
+
+function MemberPage({ member }: { member: MemberRecord }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const { run } = useAction();
+  const [relinking, setRelinking] = useState(false);
+  const [link, setLink] = useState<string>();
+  const { id, email, role, status, personId, personName } = member;
+  const name = showAuthor(member.displayName);
+  const params = { id };
+
+  function changeRole(chosen: MemberRecord['role']): void {
+    if (chosen === role) return;
+    const title = t('member.roleTitle', { name, role: t(`term.${chosen}`) });
+    run(() => send('updateMembership', { params, body: { role: chosen } }), {
+      title,
+      message: t(`member.${chosen}Rights`),
+      action: t('member.changeRole'),
+    });
+  }
+
+  function relink(person: Person): void {
+    const question = {
+      title: t('member.relinkTitle', { name, person: person.fullName }),
+      message: t('member.relinkText'),
+      action: t('member.relinkAction'),
+    };
+    run(
+      () =>
+        send('updateMembership', { params, body: { personId: person.id } }).then(() =>
+          setRelinking(false),
+        ),
+      question,
+    );
+  }
+
+  function remove(): void {
+    const question = {
+      title: t('member.removeTitle', { name }),
+      message: t('member.removeText'),
+      action: t('member.remove'),
+      danger: true,
+    };
+    run(() => send('endMembership', { params }).then(go.goBack), question);
+  }
+
+  if (status !== 'active') {
+    return (
+      <Screen title={name}>
+        <Notice mood="warning" text={t('refusal.not_active')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen needsConnection title={name} subtitle={email ?? undefined}>
+      {!!personId && (
+        <ItemCard
+          lead={<Avatar name={personName ?? ''} />}
+          title={personName ?? ''}
+          detail={t('member.linkedPerson')}
+          onPress={() => go.navigate('Person', { personId })}
+        />
+      )}
+      <Chips
+        labelled
+        label={t('member.role')}
+        options={ROLES.map((value) => ({ value, label: t(`term.${value}`) })).reverse()}
+        value={role}
+        onChange={changeRole}
+      />
+      <Group>
+        <MenuRow lead="link" title={t('member.relink')} onPress={() => setRelinking(!relinking)} />
+        <MenuRow
+          lead="lock-open"
+          title={t('member.issueLink')}
+          detail={t('member.issueLinkText')}
+          onPress={() =>
+            run(async () => setLink((await send('issuePasswordLink', { params })).url))
+          }
+        />
+        <MenuRow lead="person-remove" mood="error" title={t('member.remove')} onPress={remove} />
+      </Group>
+      {relinking && <PeopleChooser exceptId={personId ?? undefined} onChoose={relink} />}
+      {!!link && (
+        <Card>
+          <Notice mood="warning" text={t('member.linkWarning', { name })} />
+          <ShareButtons
+            link={link}
+            message={t('member.linkMessage')}
+            copy={{ label: t('member.copyLink'), text: link }}
+          />
+          <Txt kind="small" selectable>
+            {link}
+          </Txt>
+          <Stack style={{ alignItems: 'center' }}>
+            <QrCode text={link} label={t('member.qrCode')} />
+          </Stack>
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export function MemberScreen({ route: { params } }: ScreenProps<'Member'>): ReactElement {
+  const member = useRead('getMembership', { params: { id: params.membershipId } });
+  return (
+    <LoadedScreen title={useText()('member.title')} reading={member}>
+      {(data) => <MemberPage member={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,158 @@
+import type { MemberRecord } from '@sunday-school/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { call } from '../../api/client';
+import { byId, List } from '../../components/List';
+import { Applicant } from '../../components/requests/Applicant';
+import { LinkChoices } from '../../components/requests/LinkChoices';
+import { proposeLink, useSuggestions, type Link } from '../../components/requests/links';
+import { RejectDialog } from '../../components/requests/RejectDialog';
+import { RightsNotice } from '../../components/requests/RightsNotice';
+import { Screen } from '../../components/Screen';
+import { Button, Card, CheckRow, Inline, Notice, Skeleton, Txt } from '../../components/UI';
+import { explain, useAction } from '../../hooks/useAction';
+import { usePages } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { confirm, flash } from '../../state/prompts';
+
+/** A request that the secretary has ticked, with the link that was on screen. */
+interface Ticked {
+  request: MemberRecord;
+  link?: Link;
+}
+
+function ReviewCard({
+  request,
+  ticked,
+  onChange,
+}: {
+  request: MemberRecord;
+  ticked?: Ticked;
+  onChange(ticked?: Ticked): void;
+}): ReactElement {
+  const t = useText();
+  const matches = useSuggestions(request).data;
+  const link = ticked ? ticked.link : matches && proposeLink(request, matches);
+  return (
+    <Card>
+      <Applicant request={request} />
+      {matches ? (
+        <LinkChoices
+          request={request}
+          matches={matches}
+          link={link}
+          onChange={(chosen) => onChange({ request, link: chosen })}
+        />
+      ) : (
+        <Skeleton cards={1} />
+      )}
+      <RightsNotice role={request.role} />
+      <CheckRow
+        title={t('member.include', { name: request.displayName })}
+        checked={!!ticked}
+        onPress={() => onChange(ticked ? undefined : { request, link })}
+      />
+    </Card>
+  );
+}
+
+/** Decides several requests at once. Each is ticked by itself, so that none gets in unseen. */
+export function ReviewRequestsScreen(): ReactElement {
+  const t = useText();
+  const client = useQueryClient();
+  const action = useAction();
+  const requests = usePages('listMemberships', { query: { status: 'pending' } });
+  const [ticked, setTicked] = useState<Record<string, Ticked | undefined>>({});
+  const [failures, setFailures] = useState<string[]>([]);
+  const [rejecting, setRejecting] = useState(false);
+  const chosen = Object.values(ticked).filter((one) => !!one);
+  const count = chosen.length;
+
+  /** One that fails does not stop the others. */
+  async function decideEach(decide: (one: Ticked) => Promise<unknown> | string): Promise<void> {
+    const failed: string[] = [];
+    for (const one of chosen) {
+      const outcome = decide(one);
+      const cause =
+        typeof outcome === 'string' ? outcome : await outcome.then(() => undefined, explain);
+      if (cause) failed.push(`${one.request.displayName}: ${cause}`);
+    }
+    await client.invalidateQueries();
+    setTicked({});
+    setFailures(failed);
+    if (failed.length < count) flash(t('member.decided', { count: count - failed.length }));
+  }
+
+  const approve = (): Promise<void> =>
+    decideEach(({ request: { id, role }, link }) =>
+      link
+        ? call('approveMembership', { params: { id }, body: { role, ...link } })
+        : t('member.chooseFirst'),
+    );
+
+  return (
+    <Screen
+      list
+      needsConnection
+      title={t('member.decideTogether')}
+      dock={
+        <>
+          {failures.length > 0 && (
+            <Notice
+              mood="error"
+              text={t('member.notDecided', { count: failures.length })}
+              onPress={() =>
+                void confirm({
+                  title: t('member.notDecided', { count: failures.length }),
+                  message: failures.join('\n\n'),
+                })
+              }
+            />
+          )}
+          <Inline wrap>
+            <Button
+              danger
+              label={t('member.rejectCount', { count })}
+              disabled={count === 0 || action.busy}
+              onPress={() => setRejecting(true)}
+            />
+            <Button
+              grow
+              kind="main"
+              label={t('member.approveCount', { count })}
+              disabled={count === 0}
+              busy={action.busy}
+              onPress={() => action.run(approve)}
+            />
+          </Inline>
+        </>
+      }
+    >
+      <List
+        reading={requests}
+        keyOf={byId}
+        windowSize={3}
+        header={<Txt kind="small">{`${t('member.reviewText')} ${t('member.unverified')}`}</Txt>}
+        empty={{ icon: 'checkmark-done', mood: 'success', title: t('member.noRequests') }}
+        renderItem={({ item }) => (
+          <ReviewCard
+            request={item}
+            ticked={ticked[item.id]}
+            onChange={(one) => setTicked((all) => ({ ...all, [item.id]: one }))}
+          />
+        )}
+      />
+      {rejecting && (
+        <RejectDialog
+          title={t('member.rejectCount', { count })}
+          onReject={(reason) =>
+            decideEach(({ request: { id } }) =>
+              call('rejectMembership', { params: { id }, body: { reason } }),
+            )
+          }
+          onClose={() => setRejecting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

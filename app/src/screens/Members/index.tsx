@@ -1,0 +1,149 @@
+import { REQUESTABLE_ROLES, ROLES, type MemberRecord, type Role } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { byId, List } from '../../components/List';
+import { RejectDialog } from '../../components/requests/RejectDialog';
+import { Screen } from '../../components/Screen';
+import { Avatar, Button, Chips, IconButton, ItemCard, SearchField, Txt } from '../../components/UI';
+import { useSend } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { sumOf } from '../../hooks/usePendingCount';
+import { usePages, useRead } from '../../hooks/useRead';
+import { useSettled } from '../../hooks/useSettled';
+import { useText } from '../../hooks/useText';
+import { dotted, showAuthor } from '../../utils/wording';
+import { DecisionList } from './components/DecisionList';
+import { RequestCard } from './components/RequestCard';
+
+function MemberList({
+  status,
+  counts,
+}: {
+  status: 'pending' | 'active';
+  counts?: Record<Role, number>;
+}): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const [query, setQuery] = useState('');
+  const [role, setRole] = useState<Role>();
+  // Held here and not in the card, which goes away when another secretary decides first.
+  const [rejecting, setRejecting] = useState<MemberRecord>();
+  const q = useSettled(query.trim()) || undefined;
+  const members = usePages('listMemberships', { query: { status, role, q } }, { steady: true });
+  const pending = status === 'pending';
+  const total = sumOf(counts);
+  const roles = (pending ? REQUESTABLE_ROLES : ROLES).map((value) => ({
+    value,
+    label: t(`term.${value}`),
+    count: counts?.[value],
+  }));
+
+  return (
+    <>
+      <List
+        reading={members}
+        keyOf={byId}
+        windowSize={3}
+        narrowed={total > 0 && !!(q || role)}
+        empty={{
+          icon: 'mail-open',
+          title: t('member.noRequests'),
+          text: t('member.noRequestsText'),
+          action: {
+            label: t('member.invite'),
+            icon: 'qr-code',
+            onPress: () => go.navigate('Invite'),
+          },
+        }}
+        header={
+          total > 0 && (
+            <>
+              <SearchField label={t('member.search')} value={query} onChange={setQuery} />
+              <Chips<Role | undefined>
+                scrolls
+                label={t('member.role')}
+                options={[{ value: undefined, label: t('sheet.all'), count: total }, ...roles]}
+                value={role}
+                onChange={setRole}
+              />
+              {pending && total > 1 && (
+                <Button
+                  icon="checkmark-done"
+                  label={t('member.decideTogether')}
+                  onPress={() => go.navigate('ReviewRequests')}
+                />
+              )}
+              {pending && <Txt kind="small">{t('member.unverified')}</Txt>}
+            </>
+          )
+        }
+        renderItem={({ item }) =>
+          pending ? (
+            <RequestCard request={item} onReject={() => setRejecting(item)} />
+          ) : (
+            <ItemCard
+              lead={<Avatar name={item.personName ?? ''} />}
+              title={item.personName ?? showAuthor(item.displayName)}
+              detail={dotted(t(`term.${item.role}`), item.email)}
+              onPress={() => go.navigate('Member', { membershipId: item.id })}
+            />
+          )
+        }
+      />
+      {rejecting && (
+        <RejectDialog
+          title={t('member.rejectTitle', { name: rejecting.displayName })}
+          onReject={(reason) =>
+            send('rejectMembership', { params: { id: rejecting.id }, body: { reason } })
+          }
+          onClose={() => setRejecting(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MembersScreen(): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const counts = useRead('countMemberships').data;
+  const [section, setSection] = useState<'pending' | 'active' | 'history'>('pending');
+  return (
+    <Screen
+      list
+      title={t('member.title')}
+      actions={
+        <IconButton
+          icon="qr-code-outline"
+          label={t('member.invite')}
+          onPress={() => go.navigate('Invite')}
+        />
+      }
+      pinned={
+        <Chips
+          label={t('member.title')}
+          options={
+            [
+              {
+                value: 'pending',
+                label: t('member.requests'),
+                count: counts && sumOf(counts.pending),
+              },
+              { value: 'active', label: t('member.active'), count: counts && sumOf(counts.active) },
+              { value: 'history', label: t('sheet.history') },
+            ] as const
+          }
+          value={section}
+          onChange={setSection}
+        />
+      }
+      needsConnection
+    >
+      {section === 'history' ? (
+        <DecisionList />
+      ) : (
+        <MemberList key={section} status={section} counts={counts?.[section]} />
+      )}
+    </Screen>
+  );
+}

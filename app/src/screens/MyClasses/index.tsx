@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/UI';
+import { UnitProgress } from '../../components/UnitProgress';
+import { useSchool } from '../../hooks/useAccount';
+import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { firstNameOf } from '../../utils/wording';
+
+export function MyClassesScreen(): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const { school, membership } = useSchool();
+  const classes = useRead('getMyAttendance');
+  const units = useRead('listUnits', { query: { limit: 500 } }).data?.items ?? [];
+  return (
+    <Screen
+      list
+      greeting
+      title={t('report.greeting', { name: firstNameOf(membership.displayName ?? '') })}
+      subtitle={school.name}
+    >
+      <List
+        reading={{ ...classes, data: classes.data?.items }}
+        keyOf={({ classId }) => classId}
+        empty={{ icon: 'school', title: t('class.noneOfMine'), text: t('class.noneOfMineText') }}
+        renderItem={({ item }) => (
+          <Stack gap={8} style={{ marginBottom: 12 }}>
+            <ClassAttendanceCard attendance={item} />
+            {units
+              .filter(({ classId }) => classId === item.classId)
+              .map((unit) => (
+                <UnitProgress
+                  key={unit.id}
+                  unit={unit}
+                  onPress={() => go.navigate('Unit', { unitId: unit.id })}
+                />
+              ))}
+          </Stack>
+        )}
+      />
+    </Screen>
+  );
+}

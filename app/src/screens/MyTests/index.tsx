@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { byId, List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { TestCard } from '../../components/TestCard';
+import { useGo } from '../../hooks/useGo';
+import { usePages } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+
+export function MyTestsScreen(): ReactElement {
+  const t = useText();
+  const go = useGo();
+  return (
+    <Screen list needsConnection title={t('test.title')}>
+      <List
+        reading={usePages('listTests', { query: {} })}
+        keyOf={byId}
+        empty={{
+          icon: 'document-text',
+          title: t('test.noneOfMine'),
+          text: t('test.noneOfMineText'),
+        }}
+        renderItem={({ item }) => (
+          <TestCard test={item} onPress={() => go.navigate('TakeTest', { testId: item.id })} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { personForm, type Person } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { FormScreen } from '../../components/FormScreen';
+import { LoadedScreen } from '../../components/Loaded';
+import { PersonFields } from '../../components/PersonFields';
+import { useSend } from '../../hooks/useAction';
+import { useClass } from '../../hooks/useClasses';
+import { useForm } from '../../hooks/useForm';
+import { useGo } from '../../hooks/useGo';
+import { useNewId } from '../../hooks/useNewId';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+
+/** With a `classId`, a new person is enrolled in that class too. */
+function PersonForm({ existing, classId }: { existing?: Person; classId?: string }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const newId = useNewId();
+  const form = useForm({
+    schema: personForm,
+    initial: {
+      fullName: existing?.fullName ?? '',
+      birthDate: existing?.birthDate ?? '',
+      phone: existing?.phone ?? '',
+    },
+    async onSubmit(body) {
+      await (existing
+        ? send('updatePerson', { params: { id: existing.id }, body })
+        : send('createPerson', { body: { ...body, id: newId } }));
+      if (classId) await send('enroll', { params: { id: classId }, body: { personIds: [newId] } });
+      go.goBack();
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t(existing ? 'people.edit' : 'people.add')}
+      subtitle={useClass(classId).data?.name}
+    >
+      <PersonFields
+        form={form}
+        onSimilar={existing ? undefined : ({ id }) => go.push('Person', { personId: id })}
+      />
+    </FormScreen>
+  );
+}
+
+export function PersonFormScreen({ route: { params } }: ScreenProps<'PersonForm'>): ReactElement {
+  const t = useText();
+  const id = params?.personId ?? '';
+  const existing = useRead('getPerson', { params: { id } }, { enabled: !!id });
+  if (!id) return <PersonForm classId={params?.classId} />;
+  return (
+    <LoadedScreen title={t('people.edit')} reading={existing}>
+      {(data) => <PersonForm existing={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,127 @@
+import { SECRETARY } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import type { Output } from '../../api/client';
+import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
+import { LoadedScreen } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import {
+  Card,
+  Group,
+  IconButton,
+  ItemCard,
+  Line,
+  MenuRow,
+  Notice,
+  SectionTitle,
+  Txt,
+} from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { showDay } from '../../utils/dates';
+import { showAge } from '../../utils/wording';
+
+function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const { run } = useAction();
+  const { today, is } = useSchool();
+  const { id, fullName: name, birthDate, phone, archived, account, hasAccount, classes } = person;
+  const params = { id };
+  const archiveQuestion = {
+    title: t('people.archiveTitle', { name }),
+    message: t('people.archiveText'),
+    action: t('common.archive'),
+    danger: true,
+  };
+  const eraseQuestion = {
+    title: t('people.eraseTitle', { name }),
+    message: t('people.eraseText'),
+    action: t('people.erase'),
+    danger: true,
+  };
+
+  return (
+    <Screen
+      title={name}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('people.edit')}
+          onPress={() => go.navigate('PersonForm', { personId: id })}
+        />
+      }
+    >
+      {archived && <Notice mood="warning" icon="archive" text={t('people.archivedText')} />}
+      {!!(birthDate || phone) && (
+        <Card>
+          {!!birthDate && (
+            <Line lead="gift" title={showDay(birthDate)} detail={showAge(birthDate, today)} />
+          )}
+          {!!phone && <Line lead="call" title={phone} />}
+        </Card>
+      )}
+      <SectionTitle>{t('profile.account')}</SectionTitle>
+      {account ? (
+        <ItemCard
+          lead="shield-checkmark"
+          mood="success"
+          title={account.email}
+          detail={t(`term.${account.role}`)}
+          onPress={() => go.navigate('Member', { membershipId: account.membershipId })}
+        />
+      ) : (
+        <ItemCard lead="person" title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')} />
+      )}
+      <SectionTitle>{t('class.title')}</SectionTitle>
+      {classes.length === 0 && <Txt kind="small">{t('people.noClasses')}</Txt>}
+      {classes.map((attendance) => (
+        <ClassAttendanceCard
+          key={attendance.classId}
+          attendance={attendance}
+          onPress={() => go.navigate('ClassDetail', { classId: attendance.classId })}
+        />
+      ))}
+      <Group title={t('people.record')}>
+        {is(SECRETARY) && (
+          <MenuRow
+            lead="git-merge"
+            title={t('people.merge')}
+            onPress={() => go.navigate('MergePeople', { personId: id })}
+          />
+        )}
+        <MenuRow
+          lead="archive"
+          title={t(archived ? 'common.restore' : 'common.archive')}
+          onPress={() =>
+            run(
+              () => send('updatePerson', { params, body: { archived: !archived } }),
+              archived ? undefined : archiveQuestion,
+            )
+          }
+        />
+        {is(SECRETARY) && (
+          <MenuRow
+            lead="trash"
+            mood="error"
+            title={t('people.erase')}
+            onPress={() => run(() => send('erasePerson', { params }), eraseQuestion)}
+          />
+        )}
+      </Group>
+    </Screen>
+  );
+}
+
+export function PersonScreen({ route: { params } }: ScreenProps<'Person'>): ReactElement {
+  const person = useRead('getPerson', { params: { id: params.personId } });
+  return (
+    <LoadedScreen title={useText()('people.one')} reading={person}>
+      {(data) => <PersonPage person={data} />}
+    </LoadedScreen>
+  );
+}

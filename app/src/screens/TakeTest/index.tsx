@@ -1,0 +1,51 @@
+import type { Test } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { LoadedScreen } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { showOutcome } from '../../components/TestCard';
+import { EmptyState, type EmptyProps } from '../../components/UI';
+import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { translate } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+import { showMoment } from '../../utils/dates';
+import { QuestionPages } from './QuestionPages';
+
+/** Why a test cannot be taken now, if it cannot. */
+function standingOf({ submission, phase, opensAt }: Test): EmptyProps | undefined {
+  if (submission) {
+    const title =
+      submission.score === null
+        ? showOutcome(submission)
+        : translate('test.score', { score: showOutcome(submission) });
+    return { icon: 'ribbon', mood: 'success', title, text: translate('refusal.already_submitted') };
+  }
+  if (phase === 'closed')
+    return { icon: 'lock-closed', mood: 'error', title: translate('refusal.test_closed') };
+  if (phase === 'open') return undefined;
+  return {
+    icon: 'time',
+    title: translate('refusal.test_not_open'),
+    text: translate('test.opensOn', { time: showMoment(opensAt) }),
+  };
+}
+
+export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const reading = useRead('getTest', { params: { id: params.testId } });
+  return (
+    <LoadedScreen title={t('test.one')} reading={reading}>
+      {(test) => {
+        const standing = standingOf(test);
+        if (!standing) return <QuestionPages test={test} onSubmitted={reading.refetch} />;
+        return (
+          <Screen title={test.title} subtitle={test.className}>
+            <EmptyState {...standing} action={{ label: t('common.done'), onPress: go.goBack }} />
+          </Screen>
+        );
+      }}
+    </LoadedScreen>
+  );
+}

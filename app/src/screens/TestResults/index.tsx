@@ -1,0 +1,111 @@
+import type { Test } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { List } from '../../components/List';
+import { LoadedScreen } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { showOutcome, TestCard } from '../../components/TestCard';
+import { Avatar, Button, IconButton, ItemCard, SectionTitle } from '../../components/UI';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { usePages, useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { MarkingDialog, type Handed } from './MarkingDialog';
+
+function Results({ test }: { test: Test }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const action = useAction();
+  const [marking, setMarking] = useState<Handed>();
+  const { id: testId, classId, status } = test;
+  const params = { id: testId };
+  const published = status === 'published';
+  const question = {
+    title: t('test.deleteTitle'),
+    message: t('common.cannotUndo'),
+    action: t('common.delete'),
+    danger: true,
+  };
+
+  return (
+    <Screen
+      list
+      needsConnection
+      title={t('test.one')}
+      actions={
+        <>
+          {!test.submissionCount && (
+            <IconButton
+              icon="trash-outline"
+              tone="quiet"
+              label={t('common.delete')}
+              onPress={() =>
+                action.run(() => send('deleteTest', { params }).then(go.goBack), question)
+              }
+            />
+          )}
+          <IconButton
+            icon="create-outline"
+            label={t('test.edit')}
+            onPress={() => go.navigate('TestBuilder', { classId, testId })}
+          />
+        </>
+      }
+      dock={
+        test.phase !== 'closed' || !published ? (
+          <Button
+            kind={published ? 'plain' : 'main'}
+            label={t(
+              published ? 'test.close' : status === 'draft' ? 'test.publish' : 'test.reopen',
+            )}
+            busy={action.busy}
+            onPress={() =>
+              action.run(() => send(published ? 'closeTest' : 'publishTest', { params }))
+            }
+          />
+        ) : undefined
+      }
+    >
+      <List
+        reading={usePages('listTestResults', { params, query: {} })}
+        keyOf={({ personId }) => personId}
+        header={
+          <>
+            <TestCard test={test} />
+            <SectionTitle>{t('test.results')}</SectionTitle>
+          </>
+        }
+        empty={{
+          icon: 'people',
+          title: t('class.noStudents'),
+          action: { label: t('class.enrol'), onPress: () => go.navigate('Enrol', { classId }) },
+        }}
+        renderItem={({ item: { fullName, submission } }) => (
+          <ItemCard
+            lead={<Avatar name={fullName} />}
+            title={fullName}
+            detail={submission ? showOutcome(submission) : t('test.notSubmitted')}
+            onPress={submission?.answers ? () => setMarking({ fullName, submission }) : undefined}
+          />
+        )}
+      />
+      {marking && (
+        <MarkingDialog
+          {...marking}
+          questions={test.questions}
+          onClose={() => setMarking(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TestResultsScreen({ route: { params } }: ScreenProps<'TestResults'>): ReactElement {
+  const test = useRead('getTest', { params: { id: params.testId } });
+  return (
+    <LoadedScreen title={useText()('test.one')} reading={test}>
+      {(data) => <Results test={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { addDays, typedCount, unitForm, weekdayOf, type Unit } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { failedWith } from '../../api/failure';
+import { FormScreen } from '../../components/FormScreen';
+import { LoadedScreen } from '../../components/Loaded';
+import { DateField, Field } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { explain, useSend } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { useGo } from '../../hooks/useGo';
+import { useNewId } from '../../hooks/useNewId';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { confirm } from '../../state/prompts';
+import type { ScreenProps } from '../../types/routes';
+
+const schema = unitForm.extend({ lessonCount: typedCount(unitForm.shape.lessonCount) });
+const QUARTER = 13;
+
+function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const newId = useNewId();
+  const { today } = useSchool();
+  const comingSunday = addDays(today, (7 - weekdayOf(today)) % 7);
+  const {
+    id = newId,
+    title = '',
+    startDate = comingSunday,
+    lessonCount = QUARTER,
+  } = existing ?? {};
+  const form = useForm({
+    schema,
+    initial: { title, startDate, lessonCount: String(lessonCount) },
+    async onSubmit(body) {
+      if (!existing)
+        return send('createUnit', { body: { ...body, id, classId } }).then(() =>
+          go.replace('Unit', { unitId: id }),
+        );
+      await send('updateUnit', { params: { id }, body }).catch(async (error: unknown) => {
+        const question = {
+          title: t('unit.dropTitle'),
+          message: explain(error),
+          action: t('common.delete'),
+          danger: true,
+        };
+        if (!failedWith(error, 'drops_done_lessons') || !(await confirm(question))) throw error;
+        await send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons: true } });
+      });
+      go.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={t(existing ? 'unit.edit' : 'unit.add')}>
+      <Field label={t('common.title')} icon="book-outline" {...form.field('title')} />
+      <DateField label={t('unit.startDate')} hint={t('unit.weekly')} {...form.field('startDate')} />
+      <Field
+        label={t('unit.lessonCount')}
+        icon="list-outline"
+        inputMode="numeric"
+        {...form.field('lessonCount')}
+      />
+    </FormScreen>
+  );
+}
+
+export function UnitFormScreen({
+  route: {
+    params: { classId, unitId: id = '' },
+  },
+}: ScreenProps<'UnitForm'>): ReactElement {
+  const t = useText();
+  const existing = useRead('getUnit', { params: { id } }, { enabled: !!id });
+  if (!id) return <UnitForm classId={classId} />;
+  return (
+    <LoadedScreen title={t('unit.edit')} reading={existing}>
+      {(data) => <UnitForm classId={classId} existing={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,111 @@
+import { LESSON_STATUSES, lessonForm, STAFF, type Lesson, type Unit } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { FormDialog } from '../../components/FormScreen';
+import { LoadedScreen } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Badge, Chips, DateField, Field, IconButton, ItemCard } from '../../components/UI';
+import { UnitProgress } from '../../components/UnitProgress';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import type { ScreenProps } from '../../types/routes';
+import { showDay } from '../../utils/dates';
+import { dotted } from '../../utils/wording';
+
+const LOOKS = {
+  planned: { icon: 'ellipse-outline', mood: 'primary' },
+  done: { icon: 'checkmark', mood: 'success' },
+  skipped: { icon: 'play-skip-forward', mood: 'warning' },
+} as const;
+
+function LessonDialog({
+  lesson: { id, index, title, date, status },
+  onClose,
+}: {
+  lesson: Lesson;
+  onClose(): void;
+}): ReactElement {
+  const t = useText();
+  const send = useSend();
+  const form = useForm({
+    schema: lessonForm,
+    initial: { title, date, status },
+    onSubmit: (body) => send('updateLesson', { params: { id }, body }).then(onClose),
+  });
+  return (
+    <FormDialog form={form} title={t('term.lesson', { number: index })} onClose={onClose}>
+      <Chips
+        label={t('unit.status')}
+        options={LESSON_STATUSES.map((value) => ({ value, label: t(`unit.${value}`) }))}
+        {...form.field('status')}
+      />
+      <Field label={t('common.title')} icon="book-outline" {...form.field('title')} />
+      <DateField label={t('common.date')} {...form.field('date')} />
+    </FormDialog>
+  );
+}
+
+function UnitPage({ unit }: { unit: Unit }): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const send = useSend();
+  const { run } = useAction();
+  const edits = useSchool().is(STAFF);
+  const [editing, setEditing] = useState<Lesson>();
+  const { id, classId } = unit;
+  const question = {
+    title: t('unit.deleteTitle'),
+    message: t('common.cannotUndo'),
+    action: t('common.delete'),
+    danger: true,
+  };
+  return (
+    <Screen
+      title={t('unit.one')}
+      subtitle={unit.className}
+      actions={
+        edits && (
+          <>
+            <IconButton
+              icon="trash-outline"
+              tone="quiet"
+              label={t('common.delete')}
+              onPress={() =>
+                run(() => send('deleteUnit', { params: { id } }).then(go.goBack), question)
+              }
+            />
+            <IconButton
+              icon="create-outline"
+              label={t('unit.edit')}
+              onPress={() => go.navigate('UnitForm', { classId, unitId: id })}
+            />
+          </>
+        )
+      }
+    >
+      <UnitProgress unit={unit} />
+      {unit.lessons.map((lesson) => (
+        <ItemCard
+          key={lesson.id}
+          lead={<Badge {...LOOKS[lesson.status]} />}
+          title={lesson.title}
+          detail={dotted(showDay(lesson.date, 'weekday'), t(`unit.${lesson.status}`))}
+          onPress={edits ? () => setEditing(lesson) : undefined}
+        />
+      ))}
+      {editing && <LessonDialog lesson={editing} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
+
+export function UnitScreen({ route: { params } }: ScreenProps<'Unit'>): ReactElement {
+  const unit = useRead('getUnit', { params: { id: params.unitId } });
+  return (
+    <LoadedScreen title={useText()('unit.one')} reading={unit}>
+      {(data) => <UnitPage unit={data} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Change } from '@sunday-school/core';
+import { AppState } from 'react-native';
+import { call } from '../api/client';
+import type { ServerCache } from './cache';
+import { inForeground, onBetterChance } from './contact';
+import { persist } from './persistence';
+import { isStaleAfter } from './reads';
+import { syncRegisters } from './registers';
+
+/** On a busy Sunday, changes that come this close together are fetched as one. */
+const BREATH_MS = 400;
+const LONGEST_REST_MS = 15_000;
+
+const rest = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+/**
+ * Follows the server's feed of changes while the app is in front, and fetches again what they make
+ * stale. Returns how to stop.
+ */
+export function followChanges(
+  cache: ServerCache,
+  onChanges: (changes: Change[], waited: boolean) => void,
+): () => void {
+  const { client } = cache;
+  const registers = persist(() => syncRegisters(cache).then(() => true));
+  let cursor: string | undefined;
+  let poll = new AbortController();
+
+  async function follow(): Promise<boolean> {
+    const { signal } = (poll = new AbortController());
+    try {
+      // The first poll does not wait, so that being back online shows at once.
+      for (let wait: number | undefined = 0; inForeground() && !signal.aborted; wait = undefined) {
+        const news = await call('pollChanges', { query: { cursor, wait } }, { signal });
+        const { changes } = news;
+        const breath = rest(BREATH_MS);
+        cursor = news.cursor;
+        const refetched = client.invalidateQueries({
+          predicate: ({ queryKey, state }) =>
+            state.status === 'error' || isStaleAfter(queryKey, changes),
+        });
+        if (
+          wait === 0 ||
+          changes.some(({ topic }) => ['me', 'classes', 'attendance'].includes(topic))
+        )
+          registers.nudge();
+        onChanges(changes, wait !== 0);
+        if (!cursor) return true;
+        // Slow requests get time to finish, since the next change starts them again.
+        if (changes.length > 0)
+          await Promise.all([breath, Promise.race([refetched, rest(5 * BREATH_MS)])]);
+      }
+    } catch {
+      return signal.aborted;
+    }
+    return true;
+  }
+
+  const feed = persist(follow, LONGEST_REST_MS);
+  // A poll that began on another network may never be answered, so it is given up.
+  const stopHints = onBetterChance(() => {
+    poll.abort();
+    feed.nudge();
+  });
+  const leaving = AppState.addEventListener(
+    'change',
+    (state) => state === 'background' && poll.abort(),
+  );
+  feed.nudge();
+
+  return () => {
+    stopHints();
+    leaving.remove();
+    feed.stop();
+    registers.stop();
+    poll.abort();
+  };
+}

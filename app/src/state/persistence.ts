@@ -1,0 +1,43 @@
+/** Runs a job until it works, resting longer after each failure. */
+export interface Persistence {
+  /** Tries now. During a try, it asks for one more after it. */
+  nudge(): void;
+  stop(): void;
+}
+
+const FIRST_REST_MS = 1_000;
+const LONGEST_REST_MS = 60_000;
+
+export function persist(
+  attempt: () => Promise<boolean>,
+  longestRest = LONGEST_REST_MS,
+): Persistence {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let busy = false;
+  let again = false;
+  let stopped = false;
+
+  async function run(): Promise<void> {
+    clearTimeout(timer);
+    if (stopped) return;
+    if (busy) return void (again = true);
+    [busy, again] = [true, false];
+    const worked = await attempt().catch(() => false);
+    busy = false;
+    failures = worked ? 0 : failures + 1;
+    if (again) return run();
+    // The spread keeps a congregation's phones from all coming back in the same second.
+    const rest =
+      Math.min(longestRest, FIRST_REST_MS * 2 ** (failures - 1)) * (0.8 + 0.2 * Math.random());
+    if (!worked && !stopped) timer = setTimeout(() => void run(), rest);
+  }
+
+  return {
+    nudge: () => void run(),
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

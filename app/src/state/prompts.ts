@@ -1,0 +1,47 @@
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  /** The label of the button that goes ahead. Without one, the dialog only informs. */
+  action?: string;
+  danger?: boolean;
+}
+
+export const useConfirmation = create<{ open?: Confirmation & { answer(yes: boolean): void } }>(
+  () => ({}),
+);
+
+/** Asks in the app's own dialog, which also works on the web. */
+export function confirm(question: Confirmation): Promise<boolean> {
+  useConfirmation.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useConfirmation.setState({ open: undefined });
+      resolve(yes);
+    };
+    useConfirmation.setState({ open: { ...question, answer } });
+  });
+}
+
+export interface Flash {
+  tone?: 'success' | 'error' | 'primary';
+  detail?: string;
+  onPress?(): void;
+  stays?: boolean;
+}
+
+export function flash(
+  text: string,
+  { tone = 'success', detail, onPress, stays }: Flash = {},
+): void {
+  Toast.show({
+    type: 'flash',
+    text1: text,
+    text2: detail,
+    props: { tone, onPress },
+    autoHide: !stays,
+    visibilityTime: tone === 'success' ? 2_500 : 6_000,
+  });
+}
