@@ -64,6 +64,7 @@ describe('likely people', () => {
 
   test('a shared surname alone is no match', () => {
     expect(match('Pedro Silva', 'Maria Silva')).toEqual([]);
+    expect(match('Ana Souza', 'Hannah Mensah')).toEqual([]);
   });
 
   test('among 2,000 generated people, the right one is in the top three for 98% of applicants', () => {

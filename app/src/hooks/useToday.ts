@@ -1,6 +1,6 @@
 import { dayIn, type Day } from '@sunday-school/core';
 import { useSyncExternalStore } from 'react';
-import { onBetterChance, trueNow } from '../state/contact';
+import { onBetterChance, trueNow, useContact } from '../state/contact';
 import { toDay } from '../utils/dates';
 
 function todayIn(timeZone: string | undefined): Day {
@@ -23,5 +23,6 @@ function subscribe(onChange: () => void): () => void {
 
 /** The date at the school. */
 export function useToday(timeZone: string | undefined): Day {
+  useContact((contact) => contact.clockError);
   return useSyncExternalStore(subscribe, () => todayIn(timeZone));
 }

@@ -142,6 +142,8 @@ export const syncPhrases = {
     'The server cannot be reached. Saved changes stay on this phone, and are sent by themselves when it can.',
     'O servidor está fora de alcance. As alterações salvas ficam neste celular e são enviadas sozinhas quando for possível.',
   ],
+  rightDate: ['The right date', 'A data certa'],
+  saveUnderDate: ['Save under this date', 'Salvar nesta data'],
   sendNow: ['Send now', 'Enviar agora'],
   sending_one: ['Sending {{count}} change…', 'Enviando {{count}} alteração…'],
   sending_other: ['Sending {{count}} changes…', 'Enviando {{count}} alterações…'],

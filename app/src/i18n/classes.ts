@@ -20,6 +20,11 @@ export const classPhrases = {
   edit: ['Edit class', 'Editar classe'],
   enrol: ['Enrol students', 'Matricular alunos'],
   enrolCount: ['Enrol {{count}}', 'Matricular {{count}}'],
+  enrolled: ['Enrolled: {{name}}', 'Matrícula feita: {{name}}'],
+  everyoneIn: [
+    'Nobody else to enrol – add a person',
+    'Ninguém mais para matricular – adicione uma pessoa',
+  ],
   firstDay: ['First day', 'Primeiro dia'],
   firstDayHint: ['Empty means from the very beginning.', 'Em branco significa desde o início.'],
   former: ['Former', 'Antigos'],

@@ -14,6 +14,10 @@ export const peoplePhrases = {
     'No arquivo: não aparece nas novas chamadas.',
   ],
   birthDate: ['Birth date (optional)', 'Data de nascimento (opcional)'],
+  bornApart: [
+    'Their birth dates differ. These may be two people.',
+    'As datas de nascimento são diferentes. Podem ser duas pessoas.',
+  ],
   edit: ['Edit person', 'Editar pessoa'],
   erase: ['Erase their details', 'Apagar os dados'],
   eraseText: [

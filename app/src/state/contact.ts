@@ -3,17 +3,26 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { wire } from '../api/client';
 
-/** `reachable` is whether the latest request reached the server. */
-export const useContact = create<{ reachable: boolean }>(() => ({ reachable: true }));
+interface Contact {
+  /** Whether the latest request reached the server. */
+  reachable: boolean;
+  /** How far this phone's clock is ahead of the server's. */
+  clockError: number;
+}
 
-let clockError = 0;
+export const useContact = create<Contact>(() => ({ reachable: true, clockError: 0 }));
+
+/** Less than this may be only the time that an answer took. */
+const NOTABLE_CLOCK_ERROR_MS = 30_000;
 
 /** The time by the server's clock, once it has answered; a cheap phone's own can be far off. */
-export const trueNow = (): number => Date.now() - clockError;
+export const trueNow = (): number => Date.now() - useContact.getState().clockError;
 
 wire({
   onContact(reachable, serverTime) {
-    if (serverTime) clockError = Date.now() - serverTime;
+    if (serverTime && Math.abs(trueNow() - serverTime) > NOTABLE_CLOCK_ERROR_MS) {
+      useContact.setState({ clockError: Date.now() - serverTime });
+    }
     if (reachable !== useContact.getState().reachable) useContact.setState({ reachable });
   },
 });

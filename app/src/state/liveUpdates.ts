@@ -31,7 +31,7 @@ export function followChanges(
     const { signal } = (poll = new AbortController());
     try {
       // The first poll does not wait, so that being back online shows at once.
-      for (let wait: number | undefined = 0; inForeground() && !signal.aborted; wait = undefined) {
+      for (let wait: number | undefined = 0; !signal.aborted && inForeground(); wait = undefined) {
         const news = await call('pollChanges', { query: { cursor, wait } }, { signal });
         const { changes } = news;
         const breath = rest(BREATH_MS);

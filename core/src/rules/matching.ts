@@ -49,7 +49,7 @@ function likeness(typed: string, typedSound: string, stored: string): number {
   const [short, long] = typed.length < stored.length ? [typed, stored] : [stored, typed];
   if (short.length === 1) return long.startsWith(short) ? 0.7 : 0;
   const faults = long.length - short.length > 2 ? 3 : distance(typed, stored);
-  if (faults <= 3 && typedSound === sound(stored)) return 0.92;
+  if (faults <= 2 && typedSound === sound(stored)) return 0.92;
   if (faults === 1 && long.length >= 4) return 0.82;
   if (faults === 2 && letters(typed) === letters(stored)) return 0.8;
   if (short.length >= 3 && long.startsWith(short)) return 0.72;

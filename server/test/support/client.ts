@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { pathOf, routes } from '@sunday-school/core';
+import { fold, pathOf, routes } from '@sunday-school/core';
 
 export const PASSWORD = 'a long sample password';
 
@@ -78,7 +78,7 @@ export async function throughSignInPage(anyone, fields) {
 }
 
 export async function signUpAt(origin, displayName) {
-  const email = `${randomUUID()}@example.org`;
+  const email = `${fold(displayName).split(' ')[0]}.${randomUUID().slice(0, 8)}@example.org`;
   const { token, user } = await throughSignInPage(httpClient(origin), {
     mode: 'signup',
     email,

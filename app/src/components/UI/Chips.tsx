@@ -21,6 +21,8 @@ interface Props<T> {
   labelled?: boolean;
   /** Keeps to one line that scrolls, where the others wrap. */
   scrolls?: boolean;
+  /** Sets them close, so that five fit on a phone. */
+  tight?: boolean;
 }
 
 export function Chips<T>({
@@ -30,10 +32,15 @@ export function Chips<T>({
   onChange,
   labelled,
   scrolls,
+  tight,
 }: Props<T>): ReactElement {
   const styles = useStyles();
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wraps]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !scrolls && styles.wraps, tight && { gap: 4 }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -42,7 +49,7 @@ export function Chips<T>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, chosen && styles.chosen]}
+            style={[styles.chip, tight && { paddingHorizontal: 5 }, chosen && styles.chosen]}
           >
             <Txt kind="label" tone={chosen ? 'primary' : 'quiet'} centred>
               {option.count === undefined ? option.label : `${option.label} ${option.count}`}

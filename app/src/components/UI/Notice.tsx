@@ -39,7 +39,7 @@ export function Notice({
         tone={mood}
         style={styles.text}
         aria-live="polite"
-        role={mood === 'error' ? 'alert' : undefined}
+        role={mood === 'error' && !onPress ? 'alert' : undefined}
       >
         {text}
       </Txt>

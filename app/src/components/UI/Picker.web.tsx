@@ -38,7 +38,7 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
               border: 0,
               background: 'none',
               color: palette.text,
-              font: '16px system-ui',
+              font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
             }
       }
     />

@@ -31,11 +31,15 @@ function Bars({ rows, width }: { rows: readonly ReportRow[]; width: number }): R
           <BarChart
             {...useRateAxis()}
             key={`${page} ${width}`}
-            data={shown.map(({ rate }) => ({ value: rate * 100 }))}
+            // On the web the library adds `initialSpacing` twice, so a bar of no width makes the margin.
+            data={[
+              { value: 0, barWidth: 0.01, spacing: (slot - BAR_WIDTH) / 2 },
+              ...shown.map(({ rate }) => ({ value: rate * 100 })),
+            ]}
             width={width}
             barWidth={BAR_WIDTH}
             spacing={slot - BAR_WIDTH}
-            initialSpacing={(slot - BAR_WIDTH) / 2}
+            initialSpacing={0}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}
             frontColor={usePalette().primaryFill}

@@ -26,6 +26,7 @@ export function EnrolScreen({
   const [personIds, setPersonIds] = useState<string[]>([]);
   const [since, setSince] = useState('');
   const enrolled = new Set(useStudentsOn(classId, today).data?.map(({ personId }) => personId));
+  const people = usePeopleSearch(query);
   const add = {
     label: t('people.add'),
     icon: 'person-add-outline',
@@ -58,7 +59,7 @@ export function EnrolScreen({
       }
     >
       <List
-        reading={usePeopleSearch(query)}
+        reading={{ ...people, data: people.data?.filter(({ id }) => query || !enrolled.has(id)) }}
         keyOf={byId}
         header={
           !query && (
@@ -73,7 +74,7 @@ export function EnrolScreen({
         }
         empty={{
           icon: 'people',
-          title: t(query ? 'common.nothingFound' : 'people.none'),
+          title: t(query ? 'common.nothingFound' : 'class.everyoneIn'),
           action: add,
         }}
         renderItem={({ item }) => (

@@ -58,6 +58,8 @@ export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetai
           }
           pinned={
             <Chips
+              scrolls
+              tight
               label={t('class.sections')}
               options={CLASS_TABS.map((value) => ({ value, label: t(`class.${value}`) }))}
               value={tab}

@@ -1,8 +1,8 @@
-import { SHEET_FIGURES } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { SHEET_FIGURES, type Day } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { Button, Inline, ItemCard, Notice, Txt } from '../../components/UI';
+import { Button, DateField, Inline, ItemCard, Notice, Txt } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
@@ -36,7 +36,11 @@ function describe(change: QueuedChange): string {
 /** An entry, or the key of one that cannot be read. */
 function EntryCard({ item }: { item: Entry | string }): ReactElement {
   const t = useText();
-  const { outbox } = useAccount().session;
+  const {
+    session: { outbox },
+    today,
+  } = useAccount();
+  const [rightDate, setRightDate] = useState(today);
   const { run } = useAction();
   const key = keyOf(item);
   const question = {
@@ -66,7 +70,15 @@ function EntryCard({ item }: { item: Entry | string }): ReactElement {
       </ItemCard>
     );
   }
-  const { change, className, parked } = item;
+  const { change, classId, className, parked } = item;
+
+  // A phone whose clock was wrong dated the sheet wrongly, and the roll itself is still good.
+  async function redate(date: Day): Promise<void> {
+    if (change.kind !== 'sheet') return;
+    await outbox.add({ classId, className, change: { ...change, date, baseRevision: 0 } });
+    await outbox.discard(key);
+  }
+
   return (
     <ItemCard
       lead={ICONS[change.kind]}
@@ -85,6 +97,21 @@ function EntryCard({ item }: { item: Entry | string }): ReactElement {
           mood="error"
           text={parked.code === SKIPPED_MARKS ? t('sync.skippedMarks') : parked.message}
         />
+      )}
+      {parked?.code === 'sheet_in_future' && (
+        <>
+          <DateField
+            label={t('sync.rightDate')}
+            max={today}
+            value={rightDate}
+            onChange={setRightDate}
+          />
+          <Button
+            label={t('sync.saveUnderDate')}
+            disabled={!rightDate}
+            onPress={() => run(() => redate(rightDate))}
+          />
+        </>
       )}
       <Inline wrap>
         {parked && (

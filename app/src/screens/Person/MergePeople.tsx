@@ -72,6 +72,9 @@ function Preview({
             title={t('people.movedObservations', { count: data.observations })}
           />
           {data.movesAccount && <Line lead="shield-checkmark" title={t('people.movedAccount')} />}
+          {!!gone.birthDate && gone.birthDate !== data.survivor.birthDate && (
+            <Notice mood="error" text={t('people.bornApart')} />
+          )}
           <Notice mood="warning" text={t('people.mergeWarning')} />
         </>
       )}

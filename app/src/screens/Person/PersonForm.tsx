@@ -10,6 +10,7 @@ import { useGo } from '../../hooks/useGo';
 import { useNewId } from '../../hooks/useNewId';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
+import { flash } from '../../state/prompts';
 import type { ScreenProps } from '../../types/routes';
 
 /** With a `classId`, a new person is enrolled in that class too. */
@@ -29,7 +30,10 @@ function PersonForm({ existing, classId }: { existing?: Person; classId?: string
       await (existing
         ? send('updatePerson', { params: { id: existing.id }, body })
         : send('createPerson', { body: { ...body, id: newId } }));
-      if (classId) await send('enroll', { params: { id: classId }, body: { personIds: [newId] } });
+      if (classId) {
+        await send('enroll', { params: { id: classId }, body: { personIds: [newId] } });
+        flash(t('class.enrolled', { name: body.fullName }));
+      }
       go.goBack();
     },
   });

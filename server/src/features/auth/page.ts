@@ -28,7 +28,7 @@ const STYLE = new Markup(`
 @media (prefers-color-scheme: dark) { :root { ${variables(darkPalette)} } }
 * { box-sizing: border-box }
 body { margin: 0; background: var(--background); color: var(--text);
-  font: 1rem/1.4 system-ui, sans-serif }
+  font: 1rem/1.4 -apple-system, "Segoe UI", Roboto, sans-serif }
 main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1.5rem; overflow-wrap: anywhere }
 h1 { font: 2rem Fredoka, ui-rounded, system-ui; color: var(--primary); text-align: center }
 a { color: var(--primary) }

@@ -81,12 +81,16 @@ export async function countMoved(
 async function moveMarks(db: Db, classKey: number, from: number, to: number): Promise<void> {
   const theirs = sql`"personKey" = ${from}
     and "sheetKey" in (select key from sheets where "classKey" = ${classKey})`;
+  const standing = (
+    mark: string,
+  ): unknown => sql`(${sql.ref(`${mark}.present`)}, (select rank from "sheetEvents" e
+    where e."sheetKey" = marks."sheetKey" and e.revision = ${sql.ref(`${mark}.revision`)}))`;
   // Present wins; of two equal marks, the one that was set later.
   await sql`insert into marks ("sheetKey", "personKey", present, revision)
     select "sheetKey", cast(${to} as integer), present, revision from marks where ${theirs}
     on conflict ("sheetKey", "personKey") do update
     set present = excluded.present, revision = excluded.revision
-    where (excluded.present, excluded.revision) > (marks.present, marks.revision)`.execute(db);
+    where ${standing('excluded')} > ${standing('marks')}`.execute(db);
   await sql`delete from marks where ${theirs}`.execute(db);
   await sql`delete from disputes where ${theirs}`.execute(db);
   await sql`delete from disputes where "personKey" = ${to} and kept = 0 and exists (

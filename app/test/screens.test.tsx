@@ -1,0 +1,190 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { PASSWORD } from '../../server/test/support/client';
+import { presentIn } from '../../server/test/support/school';
+import { navigator } from '../src/navigation/StageStack';
+import { MEMBER_SCREENS } from '../src/navigation/screens';
+import { useDrafts } from '../src/state/drafts';
+import { anyone, launch, newEmail, newSchool, press, sees, type } from './support/app';
+
+const today = () => new Date().toISOString().slice(0, 10);
+
+async function teacherWithClass(names = ['Ana Souza', 'Ben Okafor', 'João da Conceição']) {
+  const school = await newSchool();
+  const klass = await school.addClass('Juniors', names);
+  return { school, klass, teacher: await school.admit('Tom', 'teacher', { classIds: [klass.id] }) };
+}
+
+test("a user signs in through the server's page with the app's own scheme, and creates a school", async () => {
+  openAuthSessionAsync.mockResolvedValueOnce({
+    type: 'success',
+    url: 'sundayschool://signed-in?code=forged&state=other',
+  });
+  openAuthSessionAsync.mockImplementationOnce(async (url) => {
+    const asked = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
+    const page = await anyone.try('submitSignInPage', {
+      body: {
+        ...asked,
+        mode: 'signup',
+        email: newEmail(),
+        displayName: 'Sara Lima',
+        password: PASSWORD,
+      },
+    });
+    return { type: 'success', url: page.headers.location };
+  });
+  await launch();
+  await press('Sign in');
+  await sees('Sign-in failed, try again');
+  await press('Try again');
+  await press(/Create school/);
+  await type('School name', 'Central Church');
+  await type('City', 'Springfield');
+  await press('Create school');
+  await sees('No classes yet – add your first class');
+  await sees(/^[2-9A-Z]{6}$/);
+});
+
+test('a teacher lands on their sheet, finds a student despite a typo, and saves', async () => {
+  const { klass, teacher } = await teacherWithClass();
+  await launch(teacher);
+  await press('Ana Souza', 'checkbox');
+  expect(selectionAsync).toHaveBeenCalled();
+  await type('Find a student', 'concecao joao');
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
+  await press('João da Conceição', 'checkbox');
+  await sees('67%');
+  expect(screen.getByLabelText('Find a student').props.value).toBe('');
+  expect(screen.getByLabelText('Offering (USD)').props.inputMode).toBe('decimal');
+  await press('Save');
+  await sees('Saved and synced');
+  expect(presentIn(await klass.sheet(today()))).toEqual(['Ana Souza', 'João da Conceição']);
+});
+
+test("the system's picker opens another date's sheet, on that very day", async () => {
+  const { klass, teacher } = await teacherWithClass();
+  await klass.mark('2020-03-01', [klass.students[1]]);
+  const lateEvening = new Date(2020, 2, 1, 23, 30);
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange({}, lateEvening));
+  await launch(teacher);
+  await press('Another date');
+  if (Platform.OS === 'ios') {
+    fireEvent(
+      screen.UNSAFE_getAllByProps({ display: 'spinner' })[0],
+      'valueChange',
+      {},
+      lateEvening,
+    );
+    await press('Done');
+  }
+  await sees('Sunday, Mar 1, 2020');
+  expect(screen.getByRole('checkbox', { name: 'Ben Okafor' })).toBeChecked();
+});
+
+test('a secretary approves a request in two taps', async () => {
+  const { school, klass } = await teacherWithClass();
+  const ana = await school.apply('ana sousa');
+  await launch(school.secretary);
+  await press(/1 person is waiting/);
+  await press(/Ana Souza/, 'radio');
+  await press('Approve as Student');
+  await sees('No requests are waiting');
+  expect((await ana.getMe()).membership).toMatchObject({
+    status: 'active',
+    personId: klass.students[0],
+  });
+});
+
+test('a report is printed to a PDF with names as text, and shared', async () => {
+  const { school, klass } = await teacherWithClass(['<b>Zoë</b>']);
+  await klass.mark(today(), klass.students);
+  await launch(school.secretary);
+  await press('More', 'tab');
+  await press(/Reports/);
+  await press('By student', 'radio');
+  await sees('<b>Zoë</b>');
+  await press('Export as PDF');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/cache\/attendance-.*\.pdf$/),
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+  expect(printToFileAsync.mock.calls[0][0].html).toContain('<td>&#60;b&#62;Zoë&#60;/b&#62;</td>');
+});
+
+test('with notifications denied, the feed works and Profile gives a hint', async () => {
+  const school = await newSchool();
+  await launch(await school.admit('Ana', 'student'));
+  await press('Announcements', 'tab');
+  await sees('No announcements yet');
+  await school.secretary.createAnnouncement({ body: { title: 'Picnic', body: 'Bring a hat' } });
+  await sees(/Whole school/);
+  await press('Profile', 'tab');
+  await sees(/Notifications are blocked/);
+  await press('Português', 'radio');
+  await sees('Sair da escola');
+  fireEvent.press(screen.getAllByRole('radio', { name: 'Automático' })[0]);
+});
+
+test('a crash offers a way back, and leaves the queue alone', async () => {
+  const { klass, teacher } = await teacherWithClass();
+  const key = `outbox:${teacher.user.id}:entry:0000000001:kept`;
+  await AsyncStorage.setItem(key, 'not readable');
+  await launch(teacher);
+  await sees('Ana Souza');
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const drafts = Object.defineProperty({}, `sheet:${klass.id}:${today()}`, {
+    get: () => undefined.marks,
+  });
+  act(() => useDrafts.setState({ drafts }));
+  await sees('Something went wrong');
+  quiet.mockRestore();
+  useDrafts.setState({ drafts: {} });
+  await press('Back to the start');
+  await sees('1 change needs attention');
+  expect(await AsyncStorage.getItem(key)).toBe('not readable');
+});
+
+test('every screen of a secretary draws with its data', async () => {
+  const { school, klass, teacher } = await teacherWithClass();
+  const { secretary } = school;
+  const classId = klass.id;
+  await klass.mark(today(), klass.students);
+  const times = { opensAt: '2020-01-01T00:00:00Z', closesAt: '2120-01-01T00:00:00Z' };
+  const params = {
+    classId,
+    date: today(),
+    personId: klass.students[0],
+    unitId: (
+      await secretary.createUnit({
+        body: { classId, title: 'Acts', startDate: today(), lessonCount: 2 },
+      })
+    ).id,
+    testId: (
+      await secretary.createTest({
+        body: { classId, title: 'Quiz', ...times, questions: [{ kind: 'text', prompt: 'Why?' }] },
+      })
+    ).id,
+    membershipId: teacher.membership.id,
+  };
+  await launch(secretary);
+  await sees('Top 10 by attendance');
+  for (const name of Object.keys(MEMBER_SCREENS)) {
+    act(() => navigator.reset({ routes: [{ name, params }] }));
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    expect([
+      name,
+      screen.queryAllByRole('heading').length > 0,
+      screen.queryByText('Something went wrong'),
+    ]).toEqual([name, true, null]);
+  }
+});

@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { clientOver, throughSignInPage } from '../../../server/test/support/client';
+import { foundSchool } from '../../../server/test/support/school';
+import App from '../../App';
+import { resumeSession } from '../../src/state/session';
+
+const clientFor = (token?) =>
+  clientOver(async ({ body: data, ...request }) => {
+    const reply = await axios({
+      ...request,
+      data,
+      baseURL: process.env.TEST_SERVER_URL,
+      maxRedirects: 0,
+      validateStatus: null,
+      headers: { 'content-type': false, ...request.headers },
+    });
+    return { status: reply.status, body: reply.data, headers: reply.headers };
+  }, token);
+
+export const anyone = clientFor();
+export const newEmail = () => `${crypto.randomUUID()}@example.org`;
+
+export async function signUp(displayName) {
+  const { token, user } = await throughSignInPage(anyone, {
+    mode: 'signup',
+    email: newEmail(),
+    displayName,
+  });
+  return Object.assign(clientFor(token), { user });
+}
+
+export const newSchool = () => foundSchool(signUp);
+
+export const storeSession = (user) =>
+  AsyncStorage.setItem('session', JSON.stringify({ token: user.token, account: user.user.id }));
+
+/** Starts the whole app, signed in as an API client's user. */
+export async function launch(user?) {
+  if (user) await storeSession(user);
+  render(<App />);
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+afterEach(async () => {
+  await AsyncStorage.clear();
+  await resumeSession();
+});

@@ -1,0 +1,294 @@
+import { readFileSync } from 'node:fs';
+import { PASSWORD } from '../server/test/support/client';
+import { workbook } from '../server/test/support/workbook';
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  card,
+  chip,
+  dialog,
+  field,
+  readyForOffline,
+  row,
+  sees,
+  tab,
+  text,
+  today,
+} from './support/screen';
+
+const confirm = (page, label) => button(dialog(page), label).click();
+const statusOf = async (member) => (await member.getMe()).membership?.status;
+
+test('a rejected applicant reads the reason and asks again, and the secretary sees the earlier outcome', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const [applicant, secretary] = [
+    await phone(await school.apply('Ana Souza')),
+    await phone(school.secretary, '/members'),
+  ];
+  await button(secretary, 'Reject: Ana Souza').click();
+  await field(secretary, 'Reason').fill('Which Ana are you?');
+  await confirm(secretary, 'Reject');
+  await sees(applicant, 'Which Ana are you?');
+  await button(applicant, 'Make a new request').click();
+  await field(applicant, 'Join code').fill('000000');
+  await field(applicant, /How the secretary may know you/).fill("Mary's daughter");
+  await button(applicant, 'Ask to join').click();
+  await sees(applicant, /No school has this code/);
+  await field(applicant, 'Join code').fill(school.joinCode.toLowerCase());
+  await button(applicant, 'Ask to join').click();
+  await sees(applicant, 'Waiting for approval');
+  await sees(secretary, /Earlier: Rejected.*Which Ana are you\?/);
+  await sees(secretary, /Mary's daughter/);
+  await card(applicant, 'Cancel request').click();
+  await confirm(applicant, 'Cancel request');
+  await sees(applicant, 'Join with code');
+});
+
+test('one step approves a teacher as a new person, with a class, after saying what the role opens', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  await school.addClass('Juniors', ['Tom Berg']);
+  const tom = await school.apply('tom burg');
+  const page = await phone(school.secretary, '/members');
+  await button(page, 'More options: tom burg').click();
+  await chip(page, 'Teacher').click();
+  await sees(page, /^A teacher sees everyone's name/);
+  await button(page, /^Assign to classes/).click();
+  await row(page, 'Juniors').click();
+  await confirm(page, 'Done');
+  await row(page, 'New person').click();
+  await expect(card(dialog(page), /Tom Berg.*similar spelling/)).toBeVisible();
+  await confirm(page, 'Use this person');
+  await button(page, 'Approve as Teacher').click();
+  await sees(page, 'Approved: Tom Burg');
+  expect((await tom.listClasses()).items).toMatchObject([
+    { name: 'Juniors', teacherNames: ['tom burg'] },
+  ]);
+});
+
+test('several are decided together, and the one that another secretary took does not stop the rest', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const { students } = await school.addClass('Juniors', ['Ana Souza', 'Ben Okafor']);
+  const other = await school.admit('Olga Other', 'secretary');
+  const [ana, ben, cai, stranger] = [
+    await school.apply('Ana Souza'),
+    await school.apply('Okafor Ben'),
+    await school.apply('Cai Tran'),
+    await school.apply('Stranger'),
+  ];
+  const page = await phone(school.secretary, '/members');
+  await button(page, 'Decide several together').click();
+  await expect(chip(page, /^Ben Okafor/)).toBeChecked();
+  for (const name of ['Ana Souza', 'Okafor Ben', 'Cai Tran'])
+    await row(page, `Include ${name}`).click();
+  await other.rejectMembership({ params: ana.membership, body: { reason: 'Not ours' } });
+  await button(page, 'Approve 3').click();
+  await card(page, '1 request could not be decided').click();
+  await sees(page, 'Ana Souza: Olga Other already rejected this request: Not ours');
+  expect(await Promise.all([ana, ben, cai, stranger].map(statusOf))).toEqual([
+    'rejected',
+    'active',
+    'active',
+    'pending',
+  ]);
+  expect((await ben.getMe()).membership.personId).toBe(students[1]);
+});
+
+test('requests are searched and filtered, and offline the screen says that it needs a connection', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const ana = await school.apply('Ana Souza');
+  await school.apply('Tom Berg', 'teacher');
+  const page = await phone(school.secretary, '/members');
+  await chip(page, 'Teacher 1').click();
+  await expect(text(page, 'Ana Souza')).toBeHidden();
+  await chip(page, 'All 2').click();
+  await field(page, 'Search by name or e-mail').fill('souz');
+  await expect(button(page, /^Reject/)).toHaveCount(1);
+  await chip(page, /New person/).click();
+  await page.context().setOffline(true);
+  await sees(page, 'Connection needed');
+  await button(page, 'Approve as Student').click();
+  await sees(dialog(page), 'Connection needed');
+  expect(await statusOf(ana)).toBe('pending');
+});
+
+test('a person moves to a new account', async ({ server, phone }) => {
+  const school = await server.school();
+  const old = await school.admit('Ana Souza', 'student');
+  const fresh = await school.apply('Ana Souza');
+  const page = await phone(school.secretary, '/members');
+  await chip(page, /already linked to/).click();
+  await card(page, 'already has an account').click();
+  await sees(page, /Approving removes that account/);
+  await button(page, 'Approve as Student').click();
+  await confirm(page, 'Move and approve');
+  await sees(page, 'No requests are waiting');
+  expect([await statusOf(old), (await fresh.getMe()).membership.personId]).toEqual([
+    'removed',
+    old.membership.personId,
+  ]);
+});
+
+test('a change of role and a removal reach the open app, which drops what it may no longer see', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const klass = await school.addClass('Juniors', ['Hidden Child']);
+  const tom = await school.admit('Tom Berg', 'teacher', { classIds: [klass.id] });
+  const [member, page] = [
+    await phone(tom),
+    await phone(school.secretary, `/members/${tom.membership.id}`),
+  ];
+  await readyForOffline(member, klass);
+  await chip(page, 'Student').click();
+  await confirm(page, 'Change role');
+  await expect(tab(member, 'My classes')).toBeVisible();
+  await expect
+    .poll(() => member.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Hidden Child');
+  await card(page, 'Link to another person').click();
+  await field(page, 'Search everyone').fill('hiden child');
+  await chip(page, /Hidden Child/).click();
+  await confirm(page, 'Link');
+  await sees(member, 'Juniors');
+  await card(page, 'Remove from school').click();
+  await confirm(page, 'Remove from school');
+  await sees(member, 'You are no longer a member');
+});
+
+test("a password link from the secretary sets a new password, and signs the member's phone out", async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const ana = await school.admit('Ana Souza', 'student');
+  const [member, page] = [
+    await phone(ana),
+    await phone(school.secretary, `/members/${ana.membership.id}`, {
+      permissions: ['clipboard-read', 'clipboard-write'],
+    }),
+  ];
+  await card(page, 'Issue a password link').click();
+  await button(page, 'Copy link').click();
+  await sees(page, 'Copied');
+  const browser = await phone(undefined, await page.evaluate(() => navigator.clipboard.readText()));
+  await browser.getByLabel('New password').fill(`new ${PASSWORD}`);
+  await button(browser, 'Save password').click();
+  await sees(browser, /Your password is saved/);
+  await member.reload();
+  await sees(member, 'Sign-in failed, try again');
+});
+
+test('the join code is copied and replaced', async ({ server, phone }) => {
+  const school = await server.school();
+  const page = await phone(school.secretary, '/invite', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await button(page, 'Share link').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${server.origin}/join/${school.joinCode}`);
+  await button(page, 'Replace code').click();
+  await confirm(page, 'Replace code');
+  await expect(text(page, school.joinCode)).toBeHidden();
+  await sees(page, (await school.secretary.getMe()).school.joinCode);
+});
+
+test('two people are merged after a preview, and the survivor is archived and restored', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const klass = await school.addClass('Juniors', ['Ana Sousa', 'Ana Souza']);
+  await klass.mark(today(), [klass.students[0]]);
+  const page = await phone(school.secretary, '/people');
+  await card(page, 'Ana Sousa').click();
+  await card(page, 'Merge into another person').click();
+  await chip(page, /Ana Souza/).click();
+  await sees(page, '1 present mark moves');
+  await confirm(page, 'Merge');
+  await expect(page.getByRole('heading', { name: 'Ana Souza' })).toBeVisible();
+  await sees(page, '1 of 1 present');
+  await card(page, 'Archive').click();
+  await confirm(page, 'Archive');
+  await button(page, 'Back').click();
+  await chip(page, 'Archived').click();
+  await card(page, /Ana Souza/).click();
+  await card(page, 'Restore').click();
+  await expect(card(page, 'Archive')).toBeVisible();
+});
+
+test('people come in from a workbook or pasted names, and go out as a CSV', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const page = await phone(school.secretary, '/people');
+  await button(page, 'Import').click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
+  const buffer = Buffer.from(
+    workbook({
+      A1: 'Nome',
+      B1: 'Nascimento',
+      C1: 'Turma',
+      A2: 'Inês Simões',
+      B2: '02/11/2015',
+      C2: 'Juniores',
+    }),
+  );
+  await chooser.setFiles({ name: 'people.xlsx', mimeType: 'application/octet-stream', buffer });
+  await confirm(page, /^Day first/);
+  await sees(page, 'Classes that will be created: Juniores');
+  await sees(page, /Nov 2, 2015/);
+  await button(page, 'Import').click();
+  await sees(page, '1 person added');
+
+  await button(page, 'Import').click();
+  await field(page, 'Rows from a spreadsheet').fill('Rui Lima\ninês simões');
+  await button(page, 'Preview').click();
+  await button(page, 'Each line is just a name').click();
+  await expect(chip(page, 'Already here 1')).toBeVisible();
+  await button(page, 'Import').click();
+  await sees(page, 'Rui Lima');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export').click(),
+  ]);
+  expect(readFileSync(await download.path(), 'utf8')).toMatch(
+    /^\ufeff"Name",[^]*"Inês Simões","2015-11-02","","Juniores"/,
+  );
+});
+
+test('data is deleted from Waiting, and with the school by its only member', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  for (const [user, path, confirmations] of [
+    [await school.apply('Ana'), '/', ['Delete my data']],
+    [school.secretary, '/profile', ['Delete my data', 'Erase the school too']],
+  ]) {
+    const page = await phone(user, path);
+    await card(page, 'Request data deletion').click();
+    for (const label of confirmations) await confirm(page, label);
+    await sees(page, 'Your data was deleted');
+    await expect(button(page, 'Sign in')).toBeVisible();
+    expect((await user.try('getMe')).status).toBe(401);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.user.id);
+  }
+});

@@ -1,0 +1,251 @@
+import { button, card, chip, daysAgo, field, sheetPath, today } from './screen';
+
+/** A small made-up school with something on every screen, and the stops of a tour through them. */
+export async function tourOf(server) {
+  const school = await server.school({ name: 'Sample Church' });
+  const { secretary } = school;
+  const names = [
+    'Ana Souza',
+    'Ana Souza',
+    'Binh Nguyen',
+    'Grace Adeyemi',
+    'João da Conceição',
+    'Maria Aparecida Albuquerque dos Santos Vasconcelos',
+    'Peter Lindqvist',
+    'Ruth Okafor',
+  ];
+  const klass = await school.addClass('Juniors', names);
+  const others = [
+    await school.addClass('Adults', ['Luís Araújo', 'Mary Clark', 'Tom Berg']),
+    await school.addClass('Young adults and newlyweds', ['Mei Chen', 'Noah Kim']),
+  ];
+  const { id: classId, students } = klass;
+  for (const [index, birthDate] of ['2015-11-02', '2017-04-09'].entries())
+    await secretary.updatePerson({
+      params: { id: students[index] },
+      body: { birthDate, phone: '555-0101' },
+    });
+  const teacher = await school.admit('Hannah Mensah', 'teacher', { classIds: [classId] });
+  const student = await school.admit('Ruth Okafor', 'student', { personId: students[7] });
+  for (const week of [4, 3, 2, 1, 0]) {
+    for (const one of [klass, ...others].slice(0, week ? 3 : 2))
+      await one.mark(
+        daysAgo(7 * week),
+        one.students.filter((_, n) => n !== 6 && (n + week) % 4 !== 3),
+      );
+  }
+  await klass.save(
+    today(),
+    {
+      baseRevision: 0,
+      visitors: 2,
+      offeringCents: 2350,
+      marks: [{ personId: students[2], present: false }],
+    },
+    teacher,
+  );
+  const pending = await school.apply('ana souza', 'student', { note: "I am Mary's daughter" });
+  await school.apply('Samuel Wright', 'teacher');
+  const rejected = await school.apply('Someone Else');
+  await secretary.rejectMembership({
+    params: rejected.membership,
+    body: { reason: 'Please speak to the secretary.' },
+  });
+  const unit = await secretary.createUnit({
+    body: { classId, title: 'The parables', startDate: daysAgo(14), lessonCount: 4 },
+  });
+  await secretary.updateLesson({ params: unit.lessons[0], body: { status: 'done' } });
+  const questions = [
+    {
+      kind: 'choice',
+      prompt: 'Where was the traveller going?',
+      options: ['Jericho', 'Bethany'],
+      correctIndex: 0,
+    },
+    { kind: 'text', prompt: 'Who is your neighbour?' },
+  ];
+  const test = await secretary.createTest({
+    body: {
+      classId,
+      title: 'The Good Samaritan',
+      opensAt: `${daysAgo(1)}T09:00:00Z`,
+      closesAt: `${daysAgo(-6)}T21:00:00Z`,
+      questions,
+    },
+  });
+  await secretary.publishTest({ params: test });
+  const draft = await secretary.createTest({
+    body: { ...test, id: undefined, title: 'The lost sheep', questions },
+  });
+  const classmate = await school.admit('Grace Adeyemi', 'student', { personId: students[3] });
+  await classmate.submitTest({
+    params: test,
+    body: {
+      answers: [
+        { questionId: test.questions[0].id, choice: 0 },
+        { questionId: test.questions[1].id, text: 'Anyone who needs me.' },
+      ],
+    },
+  });
+  await teacher.addObservation({
+    params: klass,
+    body: { date: today(), text: 'Knew the whole verse by heart.', personId: students[3] },
+  });
+  await secretary.createFinanceEntry({
+    body: { type: 'income', category: 'offering', amountCents: 1_215_000, date: today() },
+  });
+  await secretary.createFinanceEntry({
+    body: {
+      type: 'expense',
+      category: 'material',
+      amountCents: 4_000,
+      date: today(),
+      note: 'Crayons',
+    },
+  });
+  await secretary.createAnnouncement({
+    body: { title: 'Picnic on Saturday', body: 'We meet at ten. Bring a hat.' },
+  });
+  await secretary.createAnnouncement({
+    body: {
+      title: 'Bring your Bible',
+      body: 'We start Luke 15.',
+      classId,
+      sendAt: `${daysAgo(-3)}T18:00:00Z`,
+    },
+  });
+  const newcomer = await server.signUp('Naomi Taylor');
+  const founder = (await server.school()).secretary;
+
+  const inClass = `/classes/${classId}`;
+  const tap = (find, name) => (page) => find(page, name).first().click();
+  const signInPage = `/api/auth/authorize?redirect_uri=sundayschool://signed-in&code_challenge=${'a'.repeat(43)}&state=x`;
+  const passwordPage = new URL(
+    (await secretary.issuePasswordLink({ params: student.membership })).url,
+  );
+
+  /** Each stop is a name, a path and, for a dialog or a state, what to do there. */
+  return new Map([
+    [
+      undefined,
+      [
+        ['sign-in', '/'],
+        ['sign-in-page', signInPage],
+        ['sign-up-page', `${signInPage}&mode=signup`],
+        ['password-page', passwordPage.pathname + passwordPage.search],
+      ],
+    ],
+    [
+      newcomer,
+      [
+        ['school-choice', '/'],
+        ['create-school', '/create-school', tap(button, /^(Create school|Criar escola)$/)],
+        ['join', '/join'],
+      ],
+    ],
+    [pending, [['waiting', '/']]],
+    [rejected, [['rejected', '/']]],
+    [
+      founder,
+      [
+        ['empty-dashboard', '/'],
+        ['empty-classes', '/classes'],
+        ['empty-members', '/members'],
+      ],
+    ],
+    [
+      teacher,
+      [
+        ['teacher-home', '/'],
+        ['sheet-search', '/', (page) => field(page, /Find a student|Buscar aluno/).fill('ana')],
+        [
+          'sheet-add',
+          '/',
+          async (page) => (
+            await field(page, /Find a student|Buscar aluno/).fill('mary clarke'),
+            tap(button, /mary clarke/)(page)
+          ),
+        ],
+        ['sheet-disagreement', '/', tap(button, /disagreed|divergiram/)],
+        ['no-access', '/finance'],
+      ],
+    ],
+    [
+      student,
+      [
+        ['my-classes', '/'],
+        ['my-tests', '/tests'],
+        ['take-test', `/tests/${test.id}`],
+        ['my-announcements', '/news'],
+        ['my-profile', '/me'],
+      ],
+    ],
+    [
+      secretary,
+      [
+        ['dashboard', '/'],
+        ['dashboard-custom', '/', tap(chip, /Custom|Outro/)],
+        ['classes', '/classes'],
+        ['attendance', '/attendance'],
+        ['more', '/more'],
+        ['sheet', sheetPath(others[1]), tap(button, /All present|Todos presentes/)],
+        ['sheet-history', `${sheetPath(klass)}/history`],
+        ['changes', '/changes'],
+        ['class-form', `/edit-class?classId=${classId}`],
+        [
+          'class-teachers',
+          `/edit-class?classId=${classId}`,
+          tap(button, /^(Teachers|Professores)/),
+        ],
+        ...['students', 'units', 'tests', 'observations', 'report'].map((name) => [
+          `class-${name}`,
+          `${inClass}?tab=${name}`,
+        ]),
+        ['enrolment', inClass, tap(card, 'Binh')],
+        ['enrol', `${inClass}/enrol`],
+        ['move', `${inClass}/move`],
+        ['observe', `${inClass}/observe`],
+        ['unit', `/units/${unit.id}`],
+        ['lesson', `/units/${unit.id}`, tap(card, 'Lesson 2')],
+        ['unit-form', `${inClass}/edit-unit`],
+        ['test-builder', `${inClass}/edit-test?testId=${draft.id}`],
+        ['test-results', `/tests/${test.id}/results`],
+        ['marking', `/tests/${test.id}/results`, tap(card, 'Grace')],
+        ['reports', '/reports'],
+        ['people', '/people'],
+        ['person', `/people/${students[0]}`],
+        [
+          'person-form',
+          '/edit-person',
+          (page) => field(page, /Full name|Nome completo/).fill('Ana Sousa'),
+        ],
+        ['merge', `/people/${students[0]}/merge`, tap(chip, /Ana Souza/)],
+        ['import', '/import-people'],
+        [
+          'import-preview',
+          '/import-people',
+          async (page) => (
+            await page
+              .getByRole('textbox')
+              .fill('Name,Birthdate,Class\nEva Reis,1885-01-02,Teens\nRui Lima,31/02/2010'),
+            tap(button, /Preview|Prévia/)(page)
+          ),
+        ],
+        ['requests', '/members', tap(chip, /Ana Souza/)],
+        ['members', '/members', tap(chip, /^(Members|Membros) \d/)],
+        ['member-history', '/members', tap(chip, /^Hist/)],
+        ['reject', '/members', tap(button, /^(Reject|Recusar)/)],
+        ['request', `/requests/${pending.membership.id}`],
+        ['review', '/review-requests'],
+        ['member', `/members/${teacher.membership.id}`],
+        ['invite', '/invite'],
+        ['finance', '/finance'],
+        ['finance-entry', '/finance', tap(card, 'Crayons')],
+        ['announcements', '/announcements'],
+        ['compose', '/announce', (page) => page.getByRole('checkbox').click()],
+        ['profile', '/profile'],
+        ['school-settings', '/school'],
+      ],
+    ],
+  ]);
+}
