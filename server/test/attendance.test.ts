@@ -221,6 +221,22 @@ describe('merging saves', () => {
     },
   );
 
+  test('of writes that arrive together, one that fails takes back only its own', async () => {
+    const { school, secretary, klass, ana, ben } = await setUp();
+    const { membership } = await school.apply('Eva');
+    const approval = {
+      params: membership,
+      body: { role: 'student', newPerson: { fullName: 'Eva' }, classIds: [randomUUID()] },
+    };
+    const [, refused] = await Promise.all([
+      klass.mark(TODAY, [ana]),
+      secretary.try('approveMembership', approval),
+      klass.mark(TODAY, [ben]),
+    ]);
+    expect([refused.status, presentIn(await klass.sheet(TODAY))]).toEqual([403, ['Ana', 'Ben']]);
+    expect((await secretary.listPeople({ query: { q: 'eva' } })).items).toEqual([]);
+  });
+
   test('a saveId applies once', async () => {
     const { klass, ana } = await setUp();
     await klass.save(TODAY, { saveId: 'first', ...set(true, ana) });

@@ -96,6 +96,9 @@ const sheetEvent = z.object({
 });
 export type SheetEvent = z.output<typeof sheetEvent>;
 
+/** Enough for a row's dots and for correcting the last two months offline. */
+export const SHEETS_IN_REGISTER = 8;
+
 /** Everything that a phone needs to take a class's roll without a network. */
 export const register = z.object({
   classId: id,

@@ -44,7 +44,10 @@ export function nameSearch<T>(
     for (const { item, words } of entries) {
       let cost = typed[0]?.has(words[0] ?? '') ? 0 : 1;
       for (const costs of typed) {
-        cost += Math.min(...words.map((word) => costs.get(word) ?? Infinity));
+        cost += words.reduce(
+          (least, word) => Math.min(least, costs.get(word) ?? Infinity),
+          Infinity,
+        );
       }
       if (cost < Infinity) found.push({ item, cost });
     }

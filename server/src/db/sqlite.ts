@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, type Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './connection';
+import { groupCommits } from './groupCommit';
 import type { Tables } from './schema';
 
 /** Longer statements carry lists that will not come again. */
@@ -44,6 +45,7 @@ export function openSqlite(
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
+    database.pragma('temp_store = MEMORY');
     database.pragma('cache_size = -32000');
   } catch (error) {
     database.close();
@@ -67,13 +69,14 @@ export function openSqlite(
     }),
   });
 
+  const inTransaction = groupCommits(db);
   const listeners: ((message: string) => void)[] = [];
   return {
     engine: 'sqlite',
     db,
     async transact(work) {
       let message: string | undefined;
-      const result = await db.transaction().execute((trx) => work(trx, (text) => (message = text)));
+      const result = await inTransaction((trx) => work(trx, (text) => (message = text)));
       for (const listener of listeners) if (message) listener(message);
       return result;
     },

@@ -102,7 +102,7 @@ export function firstRelease(engine: Engine): string[] {
       bibles integer not null, "offeringCents" integer not null, roll text not null,
       revision integer not null, "figureRevisions" text not null, "takenByKey" integer not null,
       "updatedAt" bigint not null, unique ("classKey", date))`,
-    `create index sheets_date on sheets ("schoolKey", date)`,
+    `create index sheets_date on sheets ("schoolKey", date, "classKey", "deletedIn", "offeringCents")`,
     `create table marks (${ofSheet}, "personKey" integer not null, present integer not null,
       revision integer not null, primary key ("sheetKey", "personKey")) ${clustered}`,
     `create table "sheetEvents" (${ofSheet}, revision integer not null, kind text not null,

@@ -1,12 +1,9 @@
-import type { Register } from '@sunday-school/core';
+import { SHEETS_IN_REGISTER, type Register } from '@sunday-school/core';
 import { inOwnClasses, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { readRoll } from './roll';
 import { loadStudents } from './sheets';
-
-/** Enough for a row's dots and for correcting the last two months offline. */
-const SHEETS_IN_REGISTER = 8;
 
 export type RegisterVersion = Pick<Register, 'classId' | 'version'>;
 

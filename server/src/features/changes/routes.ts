@@ -20,17 +20,11 @@ interface Waiter {
 
 const isPersonal = (topic: Topic): boolean => TOPIC_AUDIENCE[topic].length === 0;
 
-async function hearingOf(db: Db, member: Member): Promise<Waiter['hears']> {
-  const active = member.status === 'active';
-  const classIds =
-    active && !holds(member.role, LEADERS)
-      ? new Set((await ownClasses(db, member)).map(({ id }) => id))
-      : undefined;
-  return ({ topic, scope }) => {
-    if (isPersonal(topic)) return scope === member.id;
-    if (!active || !holds(member.role, TOPIC_AUDIENCE[topic])) return false;
-    return scope === '' || !classIds || classIds.has(scope);
-  };
+/** The scopes that a member hears of: their own, the school's and their classes'. A leader hears of every class. */
+async function scopesOf(db: Db, member: Member): Promise<string[] | 'every class'> {
+  if (member.status !== 'active') return [member.id];
+  if (holds(member.role, LEADERS)) return 'every class';
+  return [member.id, '', ...(await ownClasses(db, member)).map(({ id }) => id)];
 }
 
 const toChange = ({ topic, scope }: TopicChange): Change =>
@@ -55,18 +49,21 @@ export const changes: Feature = async ({ serve, db, connection, closing }) => {
     if (!membership) return { cursor: '', changes: holder ? [{ topic: 'me' as const }] : [] };
     const resumes = holder === membership.id && /^\d{1,15}$/.test(position ?? '');
     const since = resumes ? Number(position) : 0;
-    const hears = await hearingOf(db, membership);
+    const { id, role, schoolKey } = membership;
+    const scopes = await scopesOf(db, membership);
+    const hears = ({ topic, scope }: TopicChange): boolean =>
+      isPersonal(topic)
+        ? scope === id
+        : holds(role, TOPIC_AUDIENCE[topic]) &&
+          (scopes === 'every class' || scopes.includes(scope));
 
-    async function read({
-      id,
-      schoolKey,
-      status,
-    }: Member): Promise<{ cursor: string; changes: Change[] }> {
+    async function read(): Promise<{ cursor: string; changes: Change[] }> {
       const { rows } = await sql<TopicChange & { revision: number }>`
         select topic, scope, revision from changes
         where "schoolKey" = ${schoolKey} and revision > ${since}
-          and ${status === 'active' ? sql`(topic <> 'me' or scope = ${id})` : sql`topic = 'me' and scope = ${id}`}
-      `.execute(db);
+          ${scopes === 'every class' ? sql`` : sql`and scope in (${sql.join(scopes)})`}`.execute(
+        db,
+      );
       const latest = rows.reduce((most, { revision }) => Math.max(most, revision), since);
       return { cursor: `${id}:${latest}`, changes: rows.filter(hears).map(toChange) };
     }
@@ -75,19 +72,19 @@ export const changes: Feature = async ({ serve, db, connection, closing }) => {
     let wake = (): void => undefined;
     const woken = new Promise<void>((resolve) => (wake = resolve));
     const waiter = { hears, wake };
-    const waiters = waitersBySchool.get(membership.schoolKey) ?? new Set();
-    waitersBySchool.set(membership.schoolKey, waiters.add(waiter));
+    const waiters = waitersBySchool.get(schoolKey) ?? new Set();
+    waitersBySchool.set(schoolKey, waiters.add(waiter));
     const timer = setTimeout(wake, query.wait * 1000);
     reply.raw.once('close', wake);
     try {
-      const news = await read(membership);
+      const news = await read();
       if (!resumes || news.changes.length > 0 || closing.aborted) return news;
       await woken;
-      return await read(membership);
+      return await read();
     } finally {
       clearTimeout(timer);
       waiters.delete(waiter);
-      if (waiters.size === 0) waitersBySchool.delete(membership.schoolKey);
+      if (waiters.size === 0) waitersBySchool.delete(schoolKey);
     }
   });
 };
