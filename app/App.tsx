@@ -12,7 +12,9 @@ import { QuestionHost } from './src/components/QuestionHost';
 import { ToastHost } from './src/components/ToastHost';
 import { TITLE_FONT } from './src/constants/shape';
 import { reportError } from './src/device/crashReports';
+import { describePage } from './src/device/page';
 import { PaletteContext, paletteFor, useWantsDark } from './src/hooks/usePalette';
+import { LanguageContext, useLanguage } from './src/hooks/useText';
 import { Shell } from './src/navigation/Shell';
 import { loadPreferences } from './src/state/preferences';
 import { resumeSession } from './src/state/session';
@@ -23,6 +25,7 @@ export default function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Fredoka_500Medium, ...Ionicons.font });
   const [restored, setRestored] = useState(false);
   const isDark = useWantsDark();
+  const language = useLanguage();
   const palette = paletteFor(isDark);
   const { background } = palette;
   const ready = restored && (fontsLoaded || fontError !== null);
@@ -32,6 +35,7 @@ export default function App(): ReactElement | null {
       .catch(reportError)
       .then(() => setRestored(true));
   }, []);
+  useEffect(() => describePage(language, isDark), [language, isDark]);
   useEffect(() => void SystemUI.setBackgroundColorAsync(background), [background]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -43,9 +47,11 @@ export default function App(): ReactElement | null {
       <SafeAreaProvider>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <PaletteContext value={palette}>
-          <CrashGuard>{(recovered) => <Shell fromStart={recovered} />}</CrashGuard>
-          <QuestionHost />
-          <ToastHost />
+          <LanguageContext value={language}>
+            <CrashGuard>{(recovered) => <Shell fromStart={recovered} />}</CrashGuard>
+            <QuestionHost />
+            <ToastHost />
+          </LanguageContext>
         </PaletteContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

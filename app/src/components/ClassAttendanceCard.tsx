@@ -27,7 +27,7 @@ export function ClassAttendanceCard({
             marks={marks}
             label={t('sheet.lately', {
               present: marks.filter(Boolean).length,
-              count: marks.length,
+              total: marks.length,
             })}
           />
           {!attendance.enrolled && <Pill mood="warning" text={t('class.formerClass')} />}

@@ -51,8 +51,8 @@ export const sheetPhrases = {
   isItOneOf: ['Is it one of these people?', 'É uma destas pessoas?'],
   isPresent: ['Present', 'Presente'],
   lately: [
-    'present at {{present}} of the last {{count}}',
-    'presente em {{present}} das últimas {{count}}',
+    'present at {{present}} of the last {{total}}',
+    'presente em {{present}} das últimas {{total}}',
   ],
   latest: ['Latest', 'Últimas'],
   manyAbsent_one: ['{{count}} marked absent', '{{count}} falta marcada'],
@@ -90,6 +90,7 @@ export const sheetPhrases = {
   savedHere: ['Saved on this phone', 'Salva neste celular'],
   savedSynced: ['Saved and synced', 'Salva e enviada'],
   search: ['Find a student', 'Buscar aluno'],
+  showAll: ['Show all {{count}}', 'Mostrar os {{count}}'],
   synced: ['Synced', 'Enviada'],
   take: ['Take attendance', 'Fazer chamada'],
   taken: ['Taken', 'Feitas'],

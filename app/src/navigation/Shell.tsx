@@ -1,14 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { darkPalette, type Me } from '@sunday-school/core';
+import type { Me } from '@sunday-school/core';
 import { useLinkingURL } from 'expo-linking';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { describePage, keepAppOffline } from '../device/page';
+import { keepAppOffline } from '../device/page';
 import { AccountContext } from '../hooks/useAccount';
-import { usePalette } from '../hooks/usePalette';
 import { useRead } from '../hooks/useRead';
-import { useText } from '../hooks/useText';
 import { useToday } from '../hooks/useToday';
-import { currentLanguage, translate } from '../i18n';
+import { translate } from '../i18n';
 import { noteInvitation } from '../state/invitation';
 import { flash } from '../state/prompts';
 import { useSession, type Session } from '../state/session';
@@ -53,13 +51,9 @@ function SignedIn({ session, fromStart }: { session: Session; fromStart: boolean
 
 /** Chooses the screens by who the user is. */
 export function Shell({ fromStart }: { fromStart: boolean }): ReactElement {
-  useText();
-  const language = currentLanguage();
   const session = useSession((state) => state.session);
-  const isDark = usePalette() === darkPalette;
   const url = useLinkingURL();
   useEffect(() => noteInvitation(url), [url]);
-  useEffect(() => describePage(language, isDark), [language, isDark]);
   useEffect(() => {
     keepAppOffline((reload) =>
       flash(translate('common.newRelease'), { tone: 'primary', stays: true, onPress: reload }),

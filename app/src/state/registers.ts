@@ -1,6 +1,7 @@
 import {
   holds,
   LIMITS,
+  SHEETS_IN_REGISTER,
   STAFF,
   type Day,
   type Me,
@@ -15,6 +16,7 @@ import type { ServerCache } from './cache';
 import type { Entry } from './outbox/entries';
 import type { Receipt } from './outbox/requests';
 import { classOf, type ReadKey } from './reads';
+import { knowsDate } from './roll';
 
 /* What a phone holds so that it can take any of its user's rolls without a network. */
 
@@ -124,7 +126,10 @@ function withSheet(
   );
   const others = register.sheets.filter((sheet) => sheet.date !== date);
   const sheets = [...others, { date, revision, deleted, visitors, bibles, offeringCents, present }];
-  return { ...register, sheets: sheets.sort((a, b) => (a.date < b.date ? 1 : -1)) };
+  sheets.sort((a, b) => (a.date < b.date ? 1 : -1));
+  const dropped = sheets.splice(SHEETS_IN_REGISTER);
+  const completeFrom = dropped.length > 0 ? (sheets.at(-1)?.date ?? null) : register.completeFrom;
+  return { ...register, sheets, completeFrom };
 }
 
 /** Holds a sheet that the server has just answered with, in place of any that is still on its way. */
@@ -133,7 +138,7 @@ export async function keepSheet(client: QueryClient, sheet: Sheet): Promise<void
   await client.cancelQueries({ queryKey });
   client.setQueryData(queryKey, sheet);
   const register = heldRegister(client, sheet.classId);
-  if (register) keepRegister(client, withSheet(register, sheet));
+  if (register && knowsDate(register, sheet.date)) keepRegister(client, withSheet(register, sheet));
 }
 
 /** Holds what the server answered to a queued entry, so that nothing blinks when the entry goes. */

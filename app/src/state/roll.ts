@@ -4,6 +4,7 @@ import {
   fold,
   isOnRoster,
   layer,
+  SHEETS_IN_REGISTER,
   type Day,
   type Disagreement,
   type Register,
@@ -106,7 +107,10 @@ export function viewSheet(
   const earlierDays = sheetDates(register, entries).filter(
     (day) => day < date && knowsDate(register, day),
   );
-  const earlierSheets = earlierDays.reverse().map((day) => ({ day, marks: asOf(day).marks }));
+  const earlierSheets = earlierDays
+    .slice(0, SHEETS_IN_REGISTER)
+    .reverse()
+    .map((day) => ({ day, marks: asOf(day).marks }));
   const roster = studentsOf(register, waiting).filter(({ personId, spans }) =>
     isOnRoster(spans, date, !!marks[personId]),
   );

@@ -1,19 +1,35 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
-import { usePalette } from '../../hooks/usePalette';
-import type { Tone } from './Txt';
+import { memo } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { useTones, type Tone } from './Txt';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Always decoration: the control or the text beside it carries the name. */
-export function Icon({
+/**
+ * Always decoration: the control or the text beside it carries the name. The font is loaded at
+ * start, so this is one text, where the library's component is three and waits for its font.
+ */
+export const Icon = memo(function Icon({
   name,
   tone = 'quiet',
   size = 22,
+  style,
 }: {
   name: IconName;
   tone?: Tone;
   size?: number;
-}): ReactElement {
-  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+  style?: TextStyle;
+}) {
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, useTones()[tone], { fontSize: size }, style]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Object.keys(Ionicons.font)[0] } });

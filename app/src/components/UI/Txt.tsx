@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TITLE_FONT } from '../../constants/shape';
-import { usePalette } from '../../hooks/usePalette';
+import { paletteStyles } from '../../hooks/usePalette';
 
-export type Tone =
-  'text' | 'quiet' | 'primary' | 'secondary' | 'accent' | 'success' | 'warning' | 'error';
+const TONES = [
+  'text',
+  'quiet',
+  'primary',
+  'secondary',
+  'accent',
+  'success',
+  'warning',
+  'error',
+] as const;
+export type Tone = (typeof TONES)[number];
 /** The tones that have a tint to stand on. */
 export type Mood = 'primary' | 'success' | 'warning' | 'error';
 
@@ -15,10 +24,17 @@ interface Props extends TextProps {
 }
 
 export function Txt({ kind = 'body', tone, centred, style, ...rest }: Props): ReactElement {
-  const palette = usePalette();
-  const color = palette[tone ?? (kind === 'small' || kind === 'overline' ? 'quiet' : 'text')];
-  return <Text {...rest} style={[kinds[kind], { color }, centred && styles.centred, style]} />;
+  const colour = useTones()[tone ?? (kind === 'small' || kind === 'overline' ? 'quiet' : 'text')];
+  return <Text {...rest} style={[kinds[kind], colour, centred && styles.centred, style]} />;
 }
+
+export const useTones = paletteStyles(
+  (palette) =>
+    Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])) as Record<
+      Tone,
+      TextStyle
+    >,
+);
 
 const kinds = StyleSheet.create({
   brand: { fontFamily: TITLE_FONT, fontSize: 32, letterSpacing: 0.5 },

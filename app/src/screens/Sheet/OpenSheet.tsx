@@ -1,18 +1,10 @@
-import { nameSearch, type Day } from '@sunday-school/core';
-import {
-  useCallback,
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
-import type { FlatList, ListRenderItem, TextInput } from 'react-native';
+import type { Day } from '@sunday-school/core';
+import { memo, useCallback, useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { DayChips } from '../../components/DayChips';
-import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { Button, IconButton, SearchField } from '../../components/UI';
+import { IconButton, SearchField } from '../../components/UI';
 import { UnsavedSheets } from '../../components/UnsavedSheets';
 import { tick } from '../../device/haptics';
 import { useGo } from '../../hooks/useGo';
@@ -21,10 +13,9 @@ import type { RosterRow, SheetView } from '../../state/roll';
 import { showDay } from '../../utils/dates';
 import { AddStudent } from './components/AddStudent';
 import { Figures } from './components/Figures';
-import { FilterChips, useMarkFilter } from './components/FilterChips';
 import { LiveSummary } from './components/LiveSummary';
+import { Roster } from './components/Roster';
 import { SaveDock, type LastStep } from './components/SaveDock';
-import { StudentRow } from './components/StudentRow';
 import { useMarking } from './useMarking';
 
 interface Props {
@@ -36,48 +27,39 @@ interface Props {
   recent: Day[];
 }
 
-const keyOf = ({ personId }: RosterRow): string => personId;
-const nothingToFetch = { error: null, refetch: async () => undefined };
-
-export function OpenSheet({ classId, className, date, onDate, view, recent }: Props): ReactElement {
+export const OpenSheet = memo(function OpenSheet({
+  classId,
+  className,
+  date,
+  onDate,
+  view,
+  recent,
+}: Props) {
   const t = useText();
   const go = useGo();
   const { rows } = view;
   const marking = useMarking(classId, date, view.revision);
-  const filter = useMarkFilter(marking, rows);
-  const [typed, setTyped] = useState('');
+  // What is typed lives in a store, so that a key draws the field and the rows and nothing else.
+  const [search] = useState(() => createStore(() => ''));
   const [adding, setAdding] = useState<string>();
   const [lastStep, setLastStep] = useState<LastStep>();
   const field = useRef<TextInput>(null);
-  const list = useRef<FlatList<RosterRow>>(null);
+  const markOnlyResult = useRef<() => void>(null);
 
-  // The field shows a key at once; the rows follow as soon as they can.
-  const query = useDeferredValue(typed.trim());
-  const found = useMemo(() => nameSearch(rows, ({ fullName }) => fullName), [rows])(query);
-  const shown = filter.apply(found);
-  const searching = query !== '';
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-
-  const isSearching = useRef(false);
-  useLayoutEffect(() => void (isSearching.current = searching));
   const setMark = useCallback(
     ({ personId, fullName: name }: Pick<RosterRow, 'personId' | 'fullName'>, present: boolean) => {
       tick();
       const undo = marking.mark({ [personId]: present });
-      if (!isSearching.current) return;
+      if (search.getState() === '') return;
       // The row goes away with the search, so the dock says what was done.
       setLastStep({
         text: t(present ? 'sheet.markedPresent' : 'sheet.markedAbsent', { name }),
         undo,
       });
-      setTyped('');
+      search.setState('');
       field.current?.focus();
     },
-    [marking, t],
-  );
-  const renderItem = useCallback<ListRenderItem<RosterRow>>(
-    ({ item }) => <StudentRow row={item} draftId={marking.draftId} onMark={setMark} />,
-    [marking, setMark],
+    [marking, search, t],
   );
 
   function markEveryone(present: boolean): void {
@@ -93,18 +75,6 @@ export function OpenSheet({ classId, className, date, onDate, view, recent }: Pr
     });
   }
 
-  const [only, second] = shown;
-  const add = {
-    label: searching ? t('sheet.addNamed', { name: query }) : t('sheet.addStudent'),
-    icon: 'person-add-outline',
-    onPress: () => setAdding(query),
-  } as const;
-  const emptyTitle =
-    found.length > 0
-      ? 'sheet.noneInFilter'
-      : searching
-        ? 'sheet.nobodyMatches'
-        : 'sheet.noStudents';
   return (
     <Screen
       list
@@ -118,15 +88,7 @@ export function OpenSheet({ classId, className, date, onDate, view, recent }: Pr
         />
       }
       pinned={
-        <SearchField
-          ref={field}
-          label={t('sheet.search')}
-          value={typed}
-          onChange={setTyped}
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onSubmitEditing={() => searching && only && !second && setMark(only, true)}
-        />
+        <NameField search={search} field={field} onEnter={() => markOnlyResult.current?.()} />
       }
       dock={
         <SaveDock
@@ -135,33 +97,18 @@ export function OpenSheet({ classId, className, date, onDate, view, recent }: Pr
         />
       }
     >
-      <List
-        ref={list}
-        windowSize={3}
-        reading={{ ...nothingToFetch, data: shown as RosterRow[] }}
-        keyOf={keyOf}
-        renderItem={renderItem}
-        empty={{
-          icon: searching ? 'search' : 'people',
-          title: t(emptyTitle),
-          action: found.length === 0 ? add : undefined,
-        }}
-        header={
+      <Roster
+        {...{ rows, marking, search, markOnlyResult }}
+        onMark={setMark}
+        onAdd={setAdding}
+        above={
           <>
-            {!searching && <UnsavedSheets except={date} />}
-            {!searching && <DayChips value={date} onChange={onDate} recent={recent} />}
-            {!searching && (
-              <LiveSummary view={view} marking={marking} onMarkEveryone={markEveryone} />
-            )}
-            <FilterChips filter={filter} marking={marking} rows={found} />
+            <UnsavedSheets except={date} />
+            <DayChips value={date} onChange={onDate} recent={recent} />
+            <LiveSummary view={view} marking={marking} onMarkEveryone={markEveryone} />
           </>
         }
-        footer={
-          <>
-            {shown.length > 0 && <Button kind="bare" {...add} />}
-            {!searching && <Figures view={view} marking={marking} />}
-          </>
-        }
+        below={<Figures view={view} marking={marking} />}
       />
       {adding !== undefined && (
         <AddStudent
@@ -172,5 +119,27 @@ export function OpenSheet({ classId, className, date, onDate, view, recent }: Pr
         />
       )}
     </Screen>
+  );
+});
+
+function NameField({
+  search,
+  field,
+  onEnter,
+}: {
+  search: StoreApi<string>;
+  field: Ref<TextInput>;
+  onEnter(): void;
+}): ReactElement {
+  return (
+    <SearchField
+      ref={field}
+      label={useText()('sheet.search')}
+      value={useStore(search)}
+      onChange={(typed) => search.setState(typed)}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={onEnter}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { LoadedScreen } from '../../components/Loaded';
 import { useClass, useRegister } from '../../hooks/useClasses';
 import { useRead } from '../../hooks/useRead';
+import { useShared } from '../../hooks/useShared';
 import { useText } from '../../hooks/useText';
 import { useOutbox } from '../../state/outbox';
 import { sheetInput } from '../../state/registers';
@@ -23,18 +24,20 @@ export function RollCall({ classId, date, onDate }: Props): ReactElement {
   const fetched = useRead('getSheet', sheetInput(classId, date)).data;
   const entries = useOutbox((outbox) => outbox.entries);
   const held = register.data;
-  const data = useMemo(
+  const sheet = useMemo(
     () =>
       held && { view: viewSheet(held, date, fetched, entries), recent: sheetDates(held, entries) },
     [held, date, fetched, entries],
   );
+  // A colleague's save or a sent entry then draws only the rows that it changed.
+  const data = useShared(sheet);
   return (
     <LoadedScreen
       title={className}
       reading={{ data, error: register.error, refetch: register.refetch }}
     >
-      {(sheet) => (
-        <OpenSheet key={classId + date} {...sheet} {...{ classId, className, date, onDate }} />
+      {(shown) => (
+        <OpenSheet key={classId + date} {...shown} {...{ classId, className, date, onDate }} />
       )}
     </LoadedScreen>
   );

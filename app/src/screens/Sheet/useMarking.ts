@@ -1,5 +1,5 @@
 import type { Day, SheetFigure } from '@sunday-school/core';
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { sheetDraftId, useDrafts, type SheetDraft, type SheetDraftId } from '../../state/drafts';
 import type { RosterRow } from '../../state/roll';
@@ -56,12 +56,15 @@ export function useMarking(classId: string, date: Day, revision: number): Markin
   }, [classId, date, drafts]);
 }
 
-/** How many of these rows are present, unsaved taps included. */
-export function usePresentCount({ draftId }: Marking, rows: readonly RosterRow[]): number {
-  return useDrafts(({ drafts }) => {
-    const marks = drafts[draftId]?.marks;
-    return rows.reduce((count, row) => count + Number(marks?.[row.personId] ?? row.present), 0);
-  });
+/** How many of these rows are present, unsaved taps included. It follows a tap once the row is drawn. */
+export function usePresentCount({ draft }: Marking, rows: readonly RosterRow[]): number {
+  const [, follow] = useState(draft);
+  useEffect(
+    () => useDrafts.subscribe(() => requestAnimationFrame(() => setTimeout(() => follow(draft())))),
+    [draft],
+  );
+  const marks = draft()?.marks;
+  return rows.reduce((count, row) => count + Number(marks?.[row.personId] ?? row.present), 0);
 }
 
 export const useIsEdited = ({ draftId }: Marking): boolean =>

@@ -6,8 +6,10 @@ import { lock } from '../../kv/sharing';
 import type { ServerCache } from '../cache';
 import { persist } from '../persistence';
 import { keepReceipt } from '../registers';
-import type { Contents, NewEntry } from './entries';
+import { isWaiting, type Contents, type NewEntry } from './entries';
 import { createQueue, type Queue } from './queue';
+
+const BACKLOG_STEP = 10;
 
 const EMPTY: Contents = { entries: [], unreadable: [] };
 
@@ -26,6 +28,7 @@ export function openOutbox(
   cache: ServerCache,
 ): Outbox {
   let open = true;
+  let draining = false;
   const queue = createQueue({
     account,
     lock,
@@ -34,10 +37,20 @@ export function openOutbox(
     now: () => Date.now(),
     send: ({ name, input }) => call(name, input, { token }),
     keepReceipt: (entry, receipt) => keepReceipt(cache, entry, receipt),
-    show: (contents) => open && useOutbox.setState(contents),
+    show(contents) {
+      // A long backlog is counted down in steps: drawing after each entry would slow the sending.
+      const left = contents.entries.filter(isWaiting).length;
+      const shown = useOutbox.getState().entries.filter(isWaiting).length;
+      const inBetween =
+        draining && left > BACKLOG_STEP && left < shown && shown - left < BACKLOG_STEP;
+      if (open && !inBetween) useOutbox.setState(contents);
+    },
   });
   const sender = persist(async () => {
+    draining = true;
     const drained = await queue.drain();
+    draining = false;
+    if (!drained) await queue.load();
     if (open) useOutbox.setState({ stuck: !drained });
     return drained;
   });

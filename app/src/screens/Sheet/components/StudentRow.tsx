@@ -1,5 +1,5 @@
 import { ABSENCES_TO_FLAG } from '@sunday-school/core';
-import { memo } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MarkDots } from '../../../components/MarkDots';
 import { Icon, Tap, Txt } from '../../../components/UI';
@@ -30,33 +30,44 @@ function tellApart({ namesake, birthDate, spans: [span] }: RosterRow): string | 
   );
 }
 
-/** The whole row is the switch. It selects its own mark, so a tap renders no other row. */
-export const StudentRow = memo(function StudentRow({ row, draftId, onMark }: Props) {
-  const t = useText();
+/** The part that a tap changes. It selects its own mark, and changes only colours, so nothing is laid out again. */
+function MarkToggle({
+  row,
+  draftId,
+  onMark,
+  label,
+  children,
+}: Props & { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const present = useDrafts(({ drafts }) => drafts[draftId]?.marks[row.personId]) ?? row.present;
-  const dots = row.earlier.slice(-DOTS);
-  const hint = tellApart(row);
-  const flag =
-    row.absences >= ABSENCES_TO_FLAG && t('sheet.absencesInARow', { count: row.absences });
-  const lately =
-    dots.length > 0 &&
-    t('sheet.lately', { present: dots.filter(Boolean).length, count: dots.length });
   return (
     <Tap
       role="checkbox"
       aria-checked={present}
-      aria-label={[row.fullName, hint, flag || lately].filter(Boolean).join(', ')}
+      aria-label={label}
       onPress={() => onMark(row, !present)}
       style={[styles.row, present && styles.present]}
     >
-      <Icon
-        name={present ? 'checkmark-circle' : 'ellipse-outline'}
-        tone={present ? 'success' : 'quiet'}
-        size={30}
-      />
-      <View style={styles.text}>
-        <Txt kind="strong">{row.fullName}</Txt>
+      <Icon name="checkmark" size={20} style={present ? styles.ticked : styles.unticked} />
+      {children}
+    </Tap>
+  );
+}
+
+/** The whole row is the switch. */
+export const StudentRow = memo(function StudentRow(props: Props) {
+  const t = useText();
+  const { fullName, earlier, absences } = props.row;
+  const dots = earlier.slice(-DOTS);
+  const hint = tellApart(props.row);
+  const flag = absences >= ABSENCES_TO_FLAG && t('sheet.absencesInARow', { count: absences });
+  const lately =
+    dots.length > 0 &&
+    t('sheet.lately', { present: dots.filter(Boolean).length, total: dots.length });
+  return (
+    <MarkToggle {...props} label={[fullName, hint, flag || lately].filter(Boolean).join(', ')}>
+      <View style={useStyles().text}>
+        <Txt kind="strong">{fullName}</Txt>
         {hint && <Txt kind="small">{hint}</Txt>}
         {flag && (
           <Txt kind="small" tone="accent">
@@ -65,9 +76,19 @@ export const StudentRow = memo(function StudentRow({ row, draftId, onMark }: Pro
         )}
       </View>
       <MarkDots marks={dots} />
-    </Tap>
+    </MarkToggle>
   );
 });
+
+const CIRCLE = {
+  width: 28,
+  height: 28,
+  borderRadius: 14,
+  borderWidth: 2,
+  overflow: 'hidden',
+  lineHeight: 24,
+  textAlign: 'center',
+} as const;
 
 const useStyles = paletteStyles((palette) => ({
   row: {
@@ -83,5 +104,17 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   present: { borderColor: palette.successFill, backgroundColor: palette.successTint },
+  ticked: {
+    ...CIRCLE,
+    color: palette.surface,
+    borderColor: palette.success,
+    backgroundColor: palette.success,
+  },
+  unticked: {
+    ...CIRCLE,
+    color: palette.surface,
+    borderColor: palette.quiet,
+    backgroundColor: palette.surface,
+  },
   text: { flex: 1, minWidth: 0 },
 }));
