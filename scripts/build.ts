@@ -97,7 +97,7 @@ await step(
       swDest: join(web, 'sw.js'),
       navigateFallback: '/index.html',
       navigateFallbackDenylist: [/^\/api\//],
-      importScripts: ['/notification-taps.js'],
+      importScripts: ['/worker-extras.js'],
       inlineWorkboxRuntime: true,
       skipWaiting: true,
       clientsClaim: true,
