@@ -9,7 +9,8 @@ import { foundSchool } from '../../server/test/support/school';
 
 afterAll(cleanUp);
 
-const npm = (cwd, ...args) => promisify(execFile)('npm', [...args, '--loglevel=error'], { cwd, maxBuffer: 1e8 });
+const npm = (cwd, ...args) =>
+  promisify(execFile)('npm', [...args, '--loglevel=error'], { cwd, maxBuffer: 1e8 });
 
 const SOURCES = {
   async 'a tarball'(folder) {
@@ -20,16 +21,22 @@ const SOURCES = {
   'a git URL': async () => `git+file://${resolve('.')}`,
 };
 
-test.concurrent.each(Object.keys(SOURCES))('installed from %s, one command serves the app and saves a sheet', { timeout: 1_500_000 }, async (source) => {
-  const folder = scratchFolder();
-  writeFileSync(join(folder, 'package.json'), '{}');
-  await npm(folder, 'install', await SOURCES[source](folder));
-  const { origin } = await serve({ DATA_DIR: join(folder, 'data') }, [join(folder, 'node_modules/.bin/sunday-school')]);
-  const [, bundle] = /src="([^"]+\.js)"/.exec(await (await fetch(origin)).text());
-  expect((await fetch(origin + bundle)).status).toBe(200);
-  const school = await foundSchool((name) => signUpAt(origin, name));
-  const klass = await school.addClass('Juniors', ['Ana', 'Ben']);
-  await klass.mark('2020-03-01', [klass.students[0]]);
-  expect((await klass.report()).rate).toBe(0.5);
-  expect((await school.secretary.importPeople({ body: 'Name\nCai' })).counts.new).toBe(1);
-});
+test.concurrent.each(Object.keys(SOURCES))(
+  'installed from %s, one command serves the app and saves a sheet',
+  { timeout: 1_500_000 },
+  async (source) => {
+    const folder = scratchFolder();
+    writeFileSync(join(folder, 'package.json'), '{}');
+    await npm(folder, 'install', await SOURCES[source](folder));
+    const { origin } = await serve({ DATA_DIR: join(folder, 'data') }, [
+      join(folder, 'node_modules/.bin/sunday-school'),
+    ]);
+    const [, bundle] = /src="([^"]+\.js)"/.exec(await (await fetch(origin)).text());
+    expect((await fetch(origin + bundle)).status).toBe(200);
+    const school = await foundSchool((name) => signUpAt(origin, name));
+    const klass = await school.addClass('Juniors', ['Ana', 'Ben']);
+    await klass.mark('2020-03-01', [klass.students[0]]);
+    expect((await klass.report()).rate).toBe(0.5);
+    expect((await school.secretary.importPeople({ body: 'Name\nCai' })).counts.new).toBe(1);
+  },
+);

@@ -58,6 +58,23 @@ describe.each([
     'Nome;Sobrenome;Nascimento\nRui;Lima;5 de março de 1990',
     [['Rui Lima', '1990-03-05', null]],
   ],
+  [
+    'a Member column before the name, and a rule',
+    'Member,Name\n---,---\nyes,Rui Lima',
+    [['Rui Lima', null, null]],
+  ],
+  ['numbered lines left blank', 'No.,Name\n1,Rui Lima\n2,', [['Rui Lima', null, null]]],
+  [
+    'padding of 100,000 empty rows',
+    `Name;Phone\nRui Lima;\n${';\n'.repeat(1e5)}`,
+    [['Rui Lima', null, null]],
+  ],
+  [
+    'a workbook formatted down to row 200,000',
+    workbook({ A1: 'Name', A2: 'Rui Lima' }, {}, 200_000),
+    [['Rui Lima', null, null]],
+  ],
+  ['names under Aluno', 'Aluno;Telefone\nRui Lima;', [['Rui Lima', null, null]]],
   ['one column of names', 'Name\nLima, Rui\nLima, Rui', [['Lima, Rui', null, null]]],
   [
     'a workbook',
@@ -153,6 +170,14 @@ test.each(['en', 'pt'])('an export in %s runs no formula, and imports back', asy
 test.each([
   ['no header', 'Rui Lima,2010-01-01', 400, 'file_no_names'],
   ['an open quote', 'Name,Phone\n"Rui,1\nEva,2\n', 400, 'file_open_quote'],
+  ['a quote that another closes', 'Name,Phone\n"Rui,1\nEva "Evi" Reis,2\n', 400, 'file_open_quote'],
+  ['a million stray quotes', `Name\n"${'a"b'.repeat(1e6)}`, 413, 'file_long_row'],
+  [
+    'a cell three million rows down',
+    workbook({ A1: 'Name', A2900000: 'x' }),
+    413,
+    'file_too_many_rows',
+  ],
   ['a broken workbook', 'PK\x03\x04 not a zip', 400, 'file_unreadable'],
   ['over 5 MB', 'x'.repeat(5_000_001), 413, 'too_large'],
   ['over 25,000 rows', `Name\n${'Rui\n'.repeat(25_001)}`, 413, 'file_too_many_rows'],

@@ -5,7 +5,7 @@ const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"'
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 /** A small XLSX file. `cells` maps addresses to text, or to a number that is shown as a date. */
-export function workbook(cells, moreFiles = {}) {
+export function workbook(cells, moreFiles = {}, formattedRows = 0) {
   const rows = {};
   for (const [address, value] of Object.entries(cells)) {
     const cell =
@@ -17,6 +17,8 @@ export function workbook(cells, moreFiles = {}) {
   const data = Object.entries(rows).map(
     ([number, all]) => `<row r="${number}">${all.join('')}</row>`,
   );
+  for (let n = data.length + 1; n <= formattedRows; n++)
+    data.push(`<row r="${n}"><c r="A${n}" s="1"/></row>`);
   return zipSync({
     'xl/workbook.xml': xml(
       `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets><sheet name="People" sheetId="1" r:id="a"/></sheets></workbook>`,

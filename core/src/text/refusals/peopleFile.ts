@@ -11,6 +11,11 @@ export const peopleFileRefusals = {
     'Line {{line}} has a quotation mark that is not closed',
     'A linha {{line}} tem aspas que não foram fechadas',
   ],
+  file_long_row: [
+    413,
+    'Line {{line}} is far too long. It may have a quotation mark that is not closed.',
+    'A linha {{line}} é longa demais. Talvez tenha aspas que não foram fechadas.',
+  ],
   file_no_names: [
     400,
     'No column of names was found. Put a header such as "Name" above it.',

@@ -1,15 +1,12 @@
 import { fold, LIMITS } from '@sunday-school/core';
-
-export interface Row {
-  /** Its place in the file, from 1. */
-  line: number;
-  cells: string[];
-}
+import { HEADER_SEARCH_ROWS, type Row } from './rows';
 
 /** Headers by meaning, matched after folding and with the spaces taken out. */
 const HEADERS = {
   id: /^(person|pessoa)?id$/,
-  name: /^((full|display|students?|members?|childs?|persons?)?names?|student|person|member|nomes?(completo|d[oa](alun[oa]a?|membro|pessoa|crianca))?|alun[oa]a?|pessoa|membro)$/,
+  name: /^((full|display|students?|members?|childs?|persons?)?names?|nomes?(completo|d[oa](alun[oa]a?|membro|pessoa|crianca))?)$/,
+  /** Holds names only where no other column does: beside one, it is a yes or no. */
+  who: /^(student|person|member|alun[oa]a?|pessoa|membro)$/,
   first: /^(first(name)?|givenname|forename|primeironome|nomeproprio)$/,
   middle: /^(middle(name)?|additionalname|nomedomeio)$/,
   last: /^(last(name)?|surname|familyname|sobrenome|ultimonome)$/,
@@ -34,8 +31,6 @@ export interface Header {
   fit: number;
 }
 
-export const HEADER_SEARCH_ROWS = 30;
-
 function columnOf(cell: string): Column | undefined {
   const text = fold(cell.slice(0, 80)).replaceAll(' ', '');
   return (Object.keys(HEADERS) as Column[]).find((column) => HEADERS[column].test(text));
@@ -50,6 +45,10 @@ export function findHeader(rows: Row[]): Header | undefined {
       const column = columnOf(cell);
       if (column) (columns[column] ??= []).push(position);
     }
+    const name = columns.name ?? (columns.first ? undefined : columns.who);
+    delete columns.who;
+    // A second column of names is somebody else's, such as a parent's.
+    if (name) columns.name = name.slice(0, 1);
     const fit = Object.keys(columns).length + Math.min(cells.length, 99) / 100;
     if ((columns.name || columns.first) && fit > (best?.fit ?? 0))
       best = { index, cells, columns, fit };

@@ -12,7 +12,8 @@ import type { z } from 'zod';
 import { Refusal } from '../../support/refusal';
 import { wordProblems, type Say } from '../../support/words';
 import { BLANK, isAmbiguous, provenOrder, readBirthDate } from './birthDates';
-import { findHeader, type Column, type Header, type Row } from './columns';
+import { findHeader, type Column, type Header } from './columns';
+import type { Row } from './rows';
 import { CLASS_SEPARATOR, unguard } from './csv';
 
 /** A row of a file, read as a person. */
@@ -45,6 +46,8 @@ function nameOf(header: Header, row: Row): string {
   if (name && (header.columns.first || fold(name).endsWith(fold(last ?? '')))) return name;
   return [first || name, middle, last].filter(Boolean).join(' ');
 }
+
+const MOST_CLASSES_IN_CELL = 100;
 
 const FOOTER = /^(sub ?|grand )?total( geral| de [a-z]+| [a-z]+s)?( \d+( [a-z]+)?)?$/;
 
@@ -92,7 +95,11 @@ function readEntry(header: Header, row: Row, { order, today, say, knownClasses }
   }
 
   const classes = cell('classes');
-  const classNames = knownClasses.has(fold(classes)) ? [classes] : classes.split(CLASS_SEPARATOR);
+  const classNames = knownClasses.has(fold(classes))
+    ? [classes]
+    : classes.split(CLASS_SEPARATOR, MOST_CLASSES_IN_CELL + 1);
+  if (classNames.length > MOST_CLASSES_IN_CELL)
+    problems.push(say('problem.tooMany', { limit: MOST_CLASSES_IN_CELL }));
   const read = {
     fullName: name && checked(fullName, 'name', name),
     phone: phone ? checked(phoneNumber, 'phone', phone) : null,
@@ -117,10 +124,14 @@ export function readEntries(
 ): { entries: Entry[]; ignoredColumns: string[] } {
   const header = findHeader(rows);
   if (!header) throw new Refusal('file_no_names');
-  // A printed list repeats its header on each page.
+  const used = new Set(Object.values(header.columns).flat());
+  // A printed list repeats its header on each page, and numbers the lines that nobody filled in.
   const body = rows
     .slice(header.index + 1)
-    .filter(({ cells }) => cells.join() !== header.cells.join());
+    .filter(({ cells }) => cells.join() !== header.cells.join())
+    .filter(({ cells }) =>
+      cells.some((cell, position) => (used.has(position) ? cell : /\p{L}/u.test(cell))),
+    );
   const births = body.map((row) => cellOf(header, row, 'birth').slice(0, 60));
   const order = reading.order ?? provenOrder(births);
   const unsure = order ? -1 : births.findIndex(isAmbiguous);
@@ -129,7 +140,6 @@ export function readEntries(
       line: body[unsure]?.line ?? 0,
       value: births[unsure] ?? '',
     });
-  const used = new Set(Object.values(header.columns).flat());
   return {
     entries: body.map((row) => readEntry(header, row, { ...reading, order })),
     ignoredColumns: header.cells.filter((cell, position) => cell && !used.has(position)),

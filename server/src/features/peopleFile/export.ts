@@ -1,14 +1,11 @@
 import type { Language } from '@sunday-school/core';
-import Papa from 'papaparse';
+import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import { groupBy } from '../../support/collections';
 import { speaker } from '../../support/words';
 import { CLASS_SEPARATOR, guard, LIST_SEPARATOR } from './csv';
-
-/** Without it, Excel reads UTF-8 as the system's code page. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 export async function exportPeople(
   db: Db,
@@ -51,11 +48,12 @@ export async function exportPeople(
     person.id,
   ]);
   // Quoted throughout, so that a spreadsheet that splits at the other separator starts no new cell.
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse([[...header, 'ID'], ...rows], {
-      delimiter: LIST_SEPARATOR[language],
-      quotes: true,
-    })
-  );
+  return stringify([[...header, 'ID'], ...rows], {
+    delimiter: LIST_SEPARATOR[language],
+    record_delimiter: 'windows',
+    quoted: true,
+    quoted_empty: true,
+    // Without the mark, Excel reads UTF-8 as the system's code page.
+    bom: true,
+  });
 }

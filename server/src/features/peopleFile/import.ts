@@ -10,7 +10,7 @@ import { permitted, Refusal } from '../../support/refusal';
 import type { Say } from '../../support/words';
 import { addClass } from '../classes/records';
 import { enrol } from '../enrollments/enrol';
-import type { Row } from './columns';
+import type { Row } from './rows';
 import { readEntries, type Entry } from './entries';
 
 /** One person of a file, who may stand on several rows. */
