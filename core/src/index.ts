@@ -1,3 +1,4 @@
+export * from './collections';
 export * from './contract/account';
 export * from './contract/announcements';
 export * from './contract/attendance';
@@ -29,6 +30,8 @@ export * from './rules/rights';
 export * from './rules/scoring';
 export * from './rules/search';
 export * from './rules/spans';
+export * from './text/escape';
 export * from './text/phrases';
 export * from './text/problems';
 export * from './text/refusals';
+export * from './time';

@@ -7,7 +7,7 @@ import { foundSchool } from '../../server/test/support/school';
 
 export { expect };
 
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
 
 /** The built server in a process of its own. `restart` brings it back on the same port and data. */
 async function startServer() {

@@ -3,13 +3,12 @@ import { rmSync } from 'node:fs';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { addDays, routes } from '@sunday-school/core';
+import { addDays, DAY, routes, toInstant } from '@sunday-school/core';
 import { startServer, type Running } from '../../server/src/cli/serve';
 import { openDatabase } from '../../server/src/db/open';
 import { writeToSchool } from '../../server/src/db/write';
 import { addPerson } from '../../server/src/features/people/records';
 import { readSettings, type Settings } from '../../server/src/support/settings';
-import { DAY, toInstant } from '../../server/src/support/time';
 import { callerFor, type Caller } from './client';
 import { generateSchool, type SampleClass, type SampleSchool } from './school';
 

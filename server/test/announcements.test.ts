@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@sunday-school/core';
 import { beforeEach, expect, test } from 'vitest';
-import { HOUR } from '../src/support/time';
 import { mockRelay } from './support/relay';
 import { refusal, useWorld } from './support/world';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE } from '@sunday-school/core';
 import { describe, expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../src/support/time';
 import { presentIn } from './support/school';
 import { refusal, TODAY, useWorld } from './support/world';
 

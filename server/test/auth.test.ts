@@ -1,7 +1,7 @@
+import { DAY, MINUTE } from '@sunday-school/core';
 import Fastify from 'fastify';
 import { describe, expect, test } from 'vitest';
 import { requireDeclaredCallers } from '../src/http/api';
-import { DAY, MINUTE } from '../src/support/time';
 import { PASSWORD, pkce, throughSignInPage } from './support/client';
 import { refusal, useWorld } from './support/world';
 

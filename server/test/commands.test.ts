@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY, HOUR } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { keepDailyBackup, listAutomaticBackups, saveAutomaticBackup } from '../src/db/backups';
@@ -7,7 +8,6 @@ import { appliedMigrations, migrate, MIGRATIONS } from '../src/db/migrations';
 import { databaseFile } from '../src/db/open';
 import { openPostgres } from '../src/db/postgres';
 import { openSqlite } from '../src/db/sqlite';
-import { DAY, HOUR } from '../src/support/time';
 import { httpClient, PASSWORD, signUpAt } from './support/client';
 import { postgresUrl, scratchDatabase } from './support/database';
 import { cleanUp, command, scratchFolder, serve } from './support/process';

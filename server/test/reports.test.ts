@@ -1,7 +1,6 @@
-import { addDays } from '@sunday-school/core';
+import { addDays, DAY } from '@sunday-school/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAY } from '../src/support/time';
 import { START, TODAY, useWorld } from './support/world';
 
 const world = useWorld();

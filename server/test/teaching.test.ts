@@ -1,5 +1,5 @@
+import { HOUR } from '@sunday-school/core';
 import { describe, expect, test } from 'vitest';
-import { HOUR } from '../src/support/time';
 import { refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld();

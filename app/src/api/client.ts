@@ -37,9 +37,9 @@ export function wire(given: Partial<Wiring>): void {
   wiring = { ...wiring, ...given };
 }
 
-export const API_URL = `${SERVER_URL}/api`;
+export const API_ROOT = `${SERVER_URL}/api`;
 
-const http = axios.create({ baseURL: API_URL, timeout: SILENCE_MS, validateStatus: null });
+const http = axios.create({ baseURL: API_ROOT, timeout: SILENCE_MS, validateStatus: null });
 
 export interface CallOptions {
   signal?: AbortSignal;

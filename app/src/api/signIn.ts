@@ -2,7 +2,7 @@ import { routes } from '@sunday-school/core';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openSignInWindow, returnAddress } from '../device/signInWindow';
 import { currentLanguage } from '../i18n';
-import { API_URL, call, type Output } from './client';
+import { API_ROOT, call, type Output } from './client';
 
 const base64url = (base64: string): string =>
   base64.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
@@ -21,7 +21,7 @@ export async function signInOnServerPage(): Promise<Output<'signIn'> | undefined
     lang: currentLanguage(),
   });
   const returned = await openSignInWindow(
-    `${API_URL}${routes.showSignInPage.path}?${query.toString()}`,
+    `${API_ROOT}${routes.showSignInPage.path}?${query.toString()}`,
     call('health'),
   );
   if (!returned) return undefined;

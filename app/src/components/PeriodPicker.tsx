@@ -24,7 +24,7 @@ export function usePeriodPicker(initial: Exclude<PeriodKind, 'custom'>): [Period
   }
 
   const picker = (
-    <Stack gap={4}>
+    <Stack gap={kind === 'custom' ? 12 : 4}>
       <Chips
         label={t('report.period')}
         options={PERIOD_KINDS.map((value) => ({ value, label: t(`report.${value}`) }))}

@@ -1,7 +1,7 @@
 import { failedWith } from '../api/failure';
 import { useOutbox } from '../state/outbox';
 import { confirm, flash } from '../state/prompts';
-import { deleteAccount, signOut } from '../state/session';
+import { eraseAccount, signOut } from '../state/session';
 import { useAccount } from './useAccount';
 import { explain, useAction } from './useAction';
 import { useText } from './useText';
@@ -19,7 +19,7 @@ export function useExits(): { signOut(): void; deleteData(): void } {
 
   async function erase(): Promise<void> {
     try {
-      await deleteAccount(session, false);
+      await eraseAccount(session, false);
     } catch (error) {
       if (!failedWith(error, 'confirm_school_erasure')) throw error;
       const question = {
@@ -29,7 +29,7 @@ export function useExits(): { signOut(): void; deleteData(): void } {
         danger: true,
       };
       if (!(await confirm(question))) return;
-      await deleteAccount(session, true);
+      await eraseAccount(session, true);
     }
     flash(t('profile.deleted'));
   }

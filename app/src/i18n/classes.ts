@@ -119,7 +119,10 @@ export const reportPhrases = {
   pdfTitle: ['Attendance report', 'Relatório de frequência'],
   period: ['Period', 'Período'],
   present: ['Present', 'Presenças'],
-  presentOf: ['{{present}} of {{expected}} present', '{{present}} de {{expected}} presenças'],
+  presentOf: [
+    '{{present, number}} of {{expected, number}} present',
+    '{{present, number}} de {{expected, number}} presenças',
+  ],
   previousBars: ['Previous bars', 'Barras anteriores'],
   quarter: ['Quarter', 'Trimestre'],
   rate: ['Rate', 'Frequência'],

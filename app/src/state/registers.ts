@@ -1,4 +1,5 @@
 import {
+  chunks,
   holds,
   LIMITS,
   SHEETS_IN_REGISTER,
@@ -73,9 +74,8 @@ function keepRegister(client: QueryClient, register: Register): void {
   client.setQueryData(registerKey(register.classId), register);
 }
 
-export async function refreshRegisters(client: QueryClient, classIds: string[]): Promise<void> {
-  for (let start = 0; start < classIds.length; start += LIMITS.registersPerRequest) {
-    const ids = classIds.slice(start, start + LIMITS.registersPerRequest);
+async function refreshRegisters(client: QueryClient, classIds: string[]): Promise<void> {
+  for (const ids of chunks(classIds, LIMITS.registersPerRequest)) {
     const before = ids.map((id) => heldRegister(client, id));
     for (const register of await fetchRegisters(ids)) {
       // One that changed while this was on its way came with a receipt, and may be the newer.
@@ -86,7 +86,7 @@ export async function refreshRegisters(client: QueryClient, classIds: string[]):
   }
 }
 
-export function takesRolls(client: QueryClient): boolean {
+function takesRolls(client: QueryClient): boolean {
   const membership = client.getQueryData<Me>(['getMe'])?.membership;
   return membership?.status === 'active' && holds(membership.role, STAFF);
 }

@@ -98,7 +98,7 @@ export async function signOut(): Promise<void> {
 }
 
 /** Erases the account on the server, and then all that this phone holds for it. */
-export async function deleteAccount({ account }: Session, eraseSchool: boolean): Promise<void> {
+export async function eraseAccount({ account }: Session, eraseSchool: boolean): Promise<void> {
   await call('requestDeletion', { body: { eraseSchool } });
   await signOut();
   useSession.setState({ failed: false });

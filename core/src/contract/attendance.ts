@@ -21,7 +21,7 @@ export const saveId = line(1, 100);
 
 const mark = z.object({ personId: id, present: z.boolean() });
 
-export const sheetSave = z.object({
+const sheetSave = z.object({
   updatedAt: instant,
   marks: z
     .array(mark)

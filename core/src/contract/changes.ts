@@ -34,7 +34,7 @@ const change = z.object({
 export type Change = z.output<typeof change>;
 
 /** How long the server holds a poll that has nothing to say: under the client's 15 s. */
-export const POLL_SECONDS = 12;
+const POLL_SECONDS = 12;
 
 export const changeRoutes = {
   pollChanges: {

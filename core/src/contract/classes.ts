@@ -6,7 +6,7 @@ import { problem } from '../text/problems';
 import { byId, day, done, flag, id, line, optional, pageOf, paging } from './fields';
 import type { RouteTable } from './route';
 
-export const schoolClass = z.object({
+const schoolClass = z.object({
   id,
   schoolId: id,
   name: z.string(),

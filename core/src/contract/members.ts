@@ -18,7 +18,7 @@ import type { RouteTable } from './route';
 
 const role = z.enum(ROLES);
 
-export const membershipStatus = z.enum(['pending', 'active', 'rejected', 'removed']);
+const membershipStatus = z.enum(['pending', 'active', 'rejected', 'removed']);
 export type MembershipStatus = z.output<typeof membershipStatus>;
 
 export const membership = z.object({
@@ -39,7 +39,7 @@ export const membership = z.object({
 });
 export type Membership = z.output<typeof membership>;
 
-export const DECISION_KINDS = [
+const DECISION_KINDS = [
   'approved',
   'rejected',
   'cancelled',

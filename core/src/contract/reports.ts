@@ -4,7 +4,7 @@ import { counts, day, id, pageOf, period } from './fields';
 import { classAttendance } from './people';
 import type { RouteTable } from './route';
 
-export const reportRow = z.object({ id, name: z.string(), ...counts });
+const reportRow = z.object({ id, name: z.string(), ...counts });
 export type ReportRow = z.output<typeof reportRow>;
 
 export const reportRoutes = {

@@ -1,13 +1,13 @@
+import { DAY } from '../time';
+
 /** A calendar date, `YYYY-MM-DD`. It names a day on the wall, so it never passes through UTC. */
 export type Day = string;
 
-const DAY_MS = 86_400_000;
-
 // Arithmetic counts whole days on a line without zones; no instant is ever read from it.
-const dayNumber = (day: Day): number => Date.parse(`${day}T00:00:00Z`) / DAY_MS;
+const dayNumber = (day: Day): number => Date.parse(`${day}T00:00:00Z`) / DAY;
 
 export function addDays(day: Day, count: number): Day {
-  return new Date((dayNumber(day) + count) * DAY_MS).toISOString().slice(0, 10);
+  return new Date((dayNumber(day) + count) * DAY).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -16,7 +16,7 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return new Date(dayNumber(day) * DAY_MS).getUTCDay();
+  return new Date(dayNumber(day) * DAY).getUTCDay();
 }
 
 export function monthStart(day: Day): Day {

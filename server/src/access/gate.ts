@@ -1,4 +1,5 @@
 import {
+  DAY,
   dayIn,
   holds,
   type Callers,
@@ -10,7 +11,6 @@ import { sql } from 'kysely';
 import type { Db } from '../db/schema';
 import { Refusal } from '../support/refusal';
 import { digest } from '../support/secrets';
-import { DAY } from '../support/time';
 
 /** A session ends after this long without use: more than any summer break. */
 export const SESSION_IDLE_LIMIT = 400 * DAY;

@@ -1,8 +1,8 @@
+import { MINUTE } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema';
 import { Refusal } from '../support/refusal';
 import { digest } from '../support/secrets';
-import { MINUTE } from '../support/time';
 
 const WINDOW = 15 * MINUTE;
 

@@ -1,7 +1,7 @@
 import { chmod, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY } from '@sunday-school/core';
 import type { Settings } from '../support/settings';
-import { DAY } from '../support/time';
 import type { Connection } from './connection';
 import { openSqlite } from './sqlite';
 

@@ -1,6 +1,5 @@
-import { wordsOf } from '@sunday-school/core';
+import { chunks, wordsOf } from '@sunday-school/core';
 import { sql, type Expression, type InsertObject, type RawBuilder, type SqlBool } from 'kysely';
-import { chunks } from '../support/collections';
 import type { Db, Tables } from './schema';
 
 /** Both engines bind at least this many values to a statement. */

@@ -1,6 +1,5 @@
-import type { Topic } from '@sunday-school/core';
+import { chunks, type Topic } from '@sunday-school/core';
 import { sql } from 'kysely';
-import { chunks } from '../support/collections';
 import { permitted } from '../support/refusal';
 import type { Connection } from './connection';
 import type { Db } from './schema';

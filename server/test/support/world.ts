@@ -15,10 +15,11 @@ import { foundSchool } from './school';
 export const START = Date.parse('2027-03-07T12:00:00Z');
 export const TODAY = '2027-03-07';
 
-/** The real server, without a socket, on an empty database and a clock that tests set. */
-export async function createWorld(env = {}) {
+/** The real server, without a socket, on an empty database or a given file, and a clock that tests set. */
+export async function createWorld(env = {}, file = undefined) {
   const scratch = await scratchDatabase();
-  const connection = scratch.url ? openPostgres(scratch.url) : openSqlite(':memory:');
+  const connection =
+    scratch.url && !file ? openPostgres(scratch.url) : openSqlite(file ?? ':memory:');
   await migrate(connection);
   const world = { now: START, connection, db: connection.db, log: [] };
   const { app, jobs } = await createApp({

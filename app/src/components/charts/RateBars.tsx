@@ -9,7 +9,7 @@ import { IconButton, Inline, Txt } from '../UI';
 import { AXIS_WIDTH, ChartCard, useRateAxis } from './ChartCard';
 
 /** Wide enough for a short name on two lines. */
-const NARROWEST_SLOT = 58;
+const NARROWEST_SLOT = 56;
 const BAR_WIDTH = 28;
 
 function Bars({ rows, width }: { rows: readonly ReportRow[]; width: number }): ReactElement {

@@ -1,4 +1,11 @@
-import { announcementForm, chosenTime, id as anId, LEADERS, problem } from '@sunday-school/core';
+import {
+  announcementForm,
+  chosenTime,
+  HOUR,
+  id as anId,
+  LEADERS,
+  problem,
+} from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { CheckRow, Field, MomentField, SelectField } from '../../components/UI';
@@ -12,7 +19,6 @@ import { useText } from '../../hooks/useText';
 import { trueNow } from '../../state/contact';
 import { fromWallTime, toWallTime } from '../../utils/dates';
 
-const HOUR = 3_600_000;
 const later = chosenTime
   .refine((time) => !(Date.parse(time) < trueNow()), problem('past'))
   .optional();

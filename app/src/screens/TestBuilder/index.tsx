@@ -1,4 +1,4 @@
-import { LIMITS, testForm, type Test } from '@sunday-school/core';
+import { DAY, LIMITS, testForm, type Test } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/Loaded';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../types/routes';
 import { fromWallTime, toWallTime } from '../../utils/dates';
 import { blankQuestion, QuestionEditor, type QuestionValues } from './QuestionEditor';
 
-const WEEK = 7 * 86_400_000;
+const WEEK = 7 * DAY;
 
 function Builder({ classId, existing }: { classId: string; existing?: Test }): ReactElement {
   const t = useText();

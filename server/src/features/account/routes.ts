@@ -1,7 +1,6 @@
-import { routes } from '@sunday-school/core';
+import { routes, toInstant } from '@sunday-school/core';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { toInstant } from '../../support/time';
 import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
 import { currentMembership, isOpen, searchKeyOf } from '../members/records';

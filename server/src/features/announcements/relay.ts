@@ -1,6 +1,6 @@
+import { HOUR } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Settings } from '../../support/settings';
-import { HOUR } from '../../support/time';
 import type { Host } from '../feature';
 
 const TIMEOUT_MS = 10_000;

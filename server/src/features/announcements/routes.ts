@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { holds, LEADERS, routes, STAFF, type Announcement, type Page } from '@sunday-school/core';
+import {
+  holds,
+  LEADERS,
+  routes,
+  STAFF,
+  toInstant,
+  type Announcement,
+  type Page,
+} from '@sunday-school/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { inOwnClasses, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
@@ -7,7 +15,6 @@ import { readPage, type PageRequest } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { memberName } from '../../db/sql';
 import { permitted, Refusal } from '../../support/refusal';
-import { toInstant } from '../../support/time';
 import type { Feature } from '../feature';
 import { send, sendDue } from './delivery';
 import { relayDue } from './relay';

@@ -1,4 +1,4 @@
-import type { Day, Page, SheetEvent } from '@sunday-school/core';
+import { toInstant, type Day, type Page, type SheetEvent } from '@sunday-school/core';
 import type { ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
@@ -6,7 +6,6 @@ import type { Db, Tables } from '../../db/schema';
 import { keyIn, memberName } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { toInstant } from '../../support/time';
 import { findSheet } from './sheets';
 
 export type Field = Tables['disputes']['field'];

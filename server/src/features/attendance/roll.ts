@@ -1,6 +1,5 @@
-import { isOnRoster, type Day, type Span } from '@sunday-school/core';
+import { groupBy, isOnRoster, type Day, type Span } from '@sunday-school/core';
 import type { Db } from '../../db/schema';
-import { groupBy } from '../../support/collections';
 
 /**
  * A sheet's roster with its marks, packed as "12,-13,14": person keys, negative where absent.

@@ -1,5 +1,6 @@
 import {
   isOnRoster,
+  toInstant,
   type Day,
   type Disagreement,
   type Sheet,
@@ -9,7 +10,6 @@ import { sql, type Selectable } from 'kysely';
 import type { ClassRef } from '../../access/classes';
 import type { Db, Tables } from '../../db/schema';
 import { memberName, membershipId } from '../../db/sql';
-import { toInstant } from '../../support/time';
 import { readRoll } from './roll';
 
 export interface Student {

@@ -1,4 +1,10 @@
-import { darkPalette, lightPalette, type Language, type Palette } from '@sunday-school/core';
+import {
+  darkPalette,
+  escapeHtml,
+  lightPalette,
+  type Language,
+  type Palette,
+} from '@sunday-school/core';
 import { speaker } from '../../support/words';
 
 /** Markup that is safe to send. Anything else that is put into `html` is escaped. */
@@ -9,9 +15,7 @@ class Markup {
 type Part = Markup | string | false | undefined;
 
 const escape = (part: Part): string =>
-  part instanceof Markup
-    ? part.text
-    : (part || '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  part instanceof Markup ? part.text : escapeHtml(part || '');
 
 export function html(strings: TemplateStringsArray, ...parts: Part[]): Markup {
   return new Markup(String.raw({ raw: strings }, ...parts.map(escape)));

@@ -1,9 +1,8 @@
-import { routes } from '@sunday-school/core';
+import { DAY, routes, toInstant } from '@sunday-school/core';
 import { forgetTries } from '../../access/throttle';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
 import { digest, newSecret } from '../../support/secrets';
-import { DAY, toInstant } from '../../support/time';
 import { hashPassword } from './accounts';
 
 /** Issues a link, and ends any earlier one. With a membership, the link dies when that ends. */

@@ -1,6 +1,7 @@
 import {
   APP_SCHEME,
   check,
+  MINUTE,
   pickLanguage,
   refusalStatus,
   routes,
@@ -10,7 +11,6 @@ import {
 } from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
 import { digest, newSecret } from '../../support/secrets';
-import { MINUTE } from '../../support/time';
 import { speaker, wordProblems } from '../../support/words';
 import type { Feature } from '../feature';
 import { checkPassword, createAccount, readUser, startSession } from './accounts';

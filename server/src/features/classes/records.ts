@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { fold, STAFF, type SchoolClass } from '@sunday-school/core';
+import { fold, groupBy, STAFF, type SchoolClass } from '@sunday-school/core';
 import type { Selectable } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
 import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { groupBy } from '../../support/collections';
 import { permitted, Refusal } from '../../support/refusal';
 
 type ClassRow = Selectable<Tables['classes']>;

@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { isEmptySpan, joinSpans, LIMITS, touches, type Day, type Span } from '@sunday-school/core';
+import {
+  chunks,
+  groupBy,
+  isEmptySpan,
+  joinSpans,
+  LIMITS,
+  touches,
+  type Day,
+  type Span,
+} from '@sunday-school/core';
 import type { ClassRef } from '../../access/classes';
 import type { Tables } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { chunks, groupBy } from '../../support/collections';
 import { Refusal } from '../../support/refusal';
 import { recountSheets } from '../attendance/roll';
 

@@ -1,9 +1,8 @@
-import type { Decision, Page } from '@sunday-school/core';
+import { toInstant, type Decision, type Page } from '@sunday-school/core';
 import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
 import { memberName } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { toInstant } from '../../support/time';
 
 type Details = Pick<
   Tables['decisions'],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   fold,
+  toInstant,
   type MemberRecord,
   type Membership,
   type MembershipStatus,
@@ -13,7 +14,6 @@ import type { Db, Tables } from '../../db/schema';
 import { isUniqueViolation, keyIn, matchesWords } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted, Refusal } from '../../support/refusal';
-import { toInstant } from '../../support/time';
 import { readUser } from '../auth/accounts';
 
 export type MembershipRow = Selectable<Tables['memberships']>;

@@ -1,10 +1,9 @@
-import { likeliest, type Day, type PersonMatch } from '@sunday-school/core';
+import { groupBy, likeliest, type Day, type PersonMatch } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
-import { groupBy } from '../../support/collections';
 import { showPerson } from './records';
 
 const MOST_MATCHES = 6;

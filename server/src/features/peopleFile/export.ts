@@ -1,9 +1,8 @@
-import type { Language } from '@sunday-school/core';
+import { groupBy, type Language } from '@sunday-school/core';
 import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
-import { groupBy } from '../../support/collections';
 import { speaker } from '../../support/words';
 import { CLASS_SEPARATOR, guard, LIST_SEPARATOR } from './csv';
 

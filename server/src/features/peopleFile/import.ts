@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { fold, LIMITS, type DateOrder, type ImportResult } from '@sunday-school/core';
+import {
+  chunks,
+  fold,
+  groupBy,
+  LIMITS,
+  type DateOrder,
+  type ImportResult,
+} from '@sunday-school/core';
 import { ownClasses, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
 import { bit, type Db } from '../../db/schema';
 import type { Write } from '../../db/write';
-import { chunks, groupBy } from '../../support/collections';
 import { permitted, Refusal } from '../../support/refusal';
 import type { Say } from '../../support/words';
 import { addClass } from '../classes/records';

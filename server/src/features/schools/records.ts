@@ -5,13 +5,13 @@ import {
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
   LEADERS,
+  toInstant,
   type Role,
   type School,
 } from '@sunday-school/core';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
 import { writeToSchool } from '../../db/write';
-import { toInstant } from '../../support/time';
 import { readUser } from '../auth/accounts';
 import { openMembership } from '../members/records';
 import { addPerson } from '../people/records';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   maxScoreOf,
   phaseOf,
+  toInstant,
   type Page,
   type QuestionDraft,
   type Submission,
@@ -17,7 +18,6 @@ import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import { permitted } from '../../support/refusal';
-import { toInstant } from '../../support/time';
 
 type SubmissionRow = Selectable<Tables['submissions']>;
 

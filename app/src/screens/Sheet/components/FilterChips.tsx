@@ -51,6 +51,7 @@ export function FilterChips({
   const counts = { all: rows.length, present, absent: rows.length - present };
   return (
     <Chips
+      scrolls
       label={t('common.filter')}
       options={KINDS.map((value) => ({ value, label: t(`sheet.${value}`), count: counts[value] }))}
       value={filter.kind}

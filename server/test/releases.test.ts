@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { afterAll, expect, test } from 'vitest';
+import { createLock } from '../../app/src/kv/turns';
+import { createQueue } from '../../app/src/state/outbox/queue';
+import { cleanUp, scratchFolder } from './support/process';
+import { presentIn } from './support/school';
+import { createWorld } from './support/world';
+
+afterAll(cleanUp);
+
+const FIXTURES = join(import.meta.dirname, 'fixtures');
+
+test.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))(
+  'the database and the queue of %s open whole',
+  async (release) => {
+    const read = (name) => readFileSync(join(FIXTURES, release, name));
+    const file = join(scratchFolder(), 'school.sqlite');
+    writeFileSync(file, gunzipSync(read('school.sqlite.gz')));
+    const world = await createWorld({}, file);
+    for (const { name, token, input, answer } of JSON.parse(read('answers.json'))) {
+      expect({ [name]: await world.clientFor(token)[name](input) }).toMatchObject({
+        [name]: answer,
+      });
+    }
+
+    const { account, token, classId: id, storage } = JSON.parse(read('phone.json'));
+    const teacher = world.clientFor(token);
+    const queue = createQueue({
+      account,
+      storage: {
+        read: async (key) => storage[key] ?? null,
+        write: async (key, text) => void (storage[key] = text),
+        remove: async (key) => void delete storage[key],
+        keys: async (prefix) => Object.keys(storage).filter((key) => key.startsWith(prefix)),
+      },
+      lock: createLock(),
+      newId: randomUUID,
+      now: () => world.now,
+      send: ({ name, input }) => teacher[name](input),
+      keepReceipt: async () => {},
+      show() {},
+    });
+    const { entries } = await queue.load();
+    expect(entries.map(({ parked }) => !!parked)).toEqual([true, false, false]);
+    await queue.retry(entries[0].key);
+    expect([await queue.drain(), await queue.load()]).toEqual([
+      true,
+      { entries: [], unreadable: [] },
+    ]);
+    const sheet = await teacher.getSheet({ params: { id, date: '2027-02-28' } });
+    expect([presentIn(sheet), sheet.session]).toMatchObject([
+      ['Ben', 'Eva'],
+      { visitors: 1, bibles: 2, offeringCents: 300 },
+    ]);
+    expect((await teacher.listObservations({ params: { id } })).items.at(-1).text).toBe(
+      'Written offline',
+    );
+    await world.close();
+  },
+);
