@@ -58,7 +58,6 @@ export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetai
           }
           pinned={
             <Chips
-              scrolls
               tight
               label={t('class.sections')}
               options={CLASS_TABS.map((value) => ({ value, label: t(`class.${value}`) }))}

@@ -19,7 +19,8 @@ export function MoreScreen(): ReactElement {
           <MenuRow
             lead="shield-checkmark"
             title={t('member.title')}
-            trail={count > 0 && <Pill mood="warning" text={t('member.waitingCount', { count })} />}
+            detail={count > 0 ? t('member.waitingCount', { count }) : undefined}
+            trail={count > 0 && <Pill mood="warning" text={String(count)} />}
             onPress={() => go.navigate('Members')}
           />
         )}

@@ -30,7 +30,7 @@ export function LiveSummary({ view: { rows }, marking, onMarkEveryone }: Props):
           label={t('sheet.allPresent')}
           onPress={() => onMarkEveryone(true)}
         />
-        <Button grow icon="close" label={t('sheet.clear')} onPress={() => onMarkEveryone(false)} />
+        <Button grow label={t('sheet.clear')} onPress={() => onMarkEveryone(false)} />
       </Inline>
     </SummaryCard>
   );
