@@ -15,12 +15,7 @@ export function JoinCodeCard(): ReactElement | null {
       title={t('member.joinCode')}
       detail={t('member.tapToInvite')}
       trail={
-        <Txt
-          kind="greeting"
-          tone="primary"
-          maxFontSizeMultiplier={1.2}
-          style={{ letterSpacing: 1.5 }}
-        >
+        <Txt kind="title" tone="primary" maxFontSizeMultiplier={1.2} style={{ letterSpacing: 1.5 }}>
           {joinCode}
         </Txt>
       }

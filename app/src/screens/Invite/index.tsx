@@ -29,11 +29,11 @@ export function InviteScreen(): ReactElement {
       <Card style={{ alignItems: 'center', borderRadius: 20 }}>
         <Txt kind="overline">{t('member.joinCode')}</Txt>
         <Txt
-          kind="brand"
+          kind="figure"
           tone="primary"
           selectable
           maxFontSizeMultiplier={1.1}
-          style={{ fontSize: 44, letterSpacing: 4 }}
+          style={{ fontSize: 40, letterSpacing: 4 }}
         >
           {code}
         </Txt>
