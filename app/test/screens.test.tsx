@@ -75,6 +75,8 @@ test("the system's picker opens another date's sheet, on that very day", async (
     .spyOn(DateTimePickerAndroid, 'open')
     .mockImplementation(({ onValueChange }) => onValueChange({}, lateEvening));
   await launch(teacher);
+  // Until the classes arrive, the tab shows the day's board, whose picker goes away with it.
+  await sees('Ben Okafor');
   await press('Another date');
   if (Platform.OS === 'ios') {
     fireEvent(
