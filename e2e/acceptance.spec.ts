@@ -6,6 +6,7 @@ import {
   button,
   card,
   chip,
+  confirm,
   dialog,
   field,
   readyForOffline,
@@ -204,7 +205,7 @@ test('a test that a teacher builds scores 1/2 at once, and takes no second submi
     times: 1,
   });
   await button(student, 'Submit').click();
-  await button(dialog(student), 'Submit').click();
+  await confirm(student, 'Submit');
   await sees(student, 'Score 1/2');
   await expect(button(student, 'Submit')).toBeHidden();
   const [quiz] = (await ana.listTests()).items;
@@ -305,7 +306,7 @@ test('the only secretary cannot leave, and is told how to hand over', async ({ p
   const { secretary } = await server.school();
   const page = await phone(secretary, '/profile');
   await card(page, 'Leave school').click();
-  await button(dialog(page), 'Leave school').click();
+  await confirm(page, 'Leave school');
   await sees(page, /A school needs at least one secretary\. To hand over/);
   expect((await secretary.getMe()).membership.status).toBe('active');
 });

@@ -5,6 +5,7 @@ import {
   button,
   card,
   chip,
+  confirm,
   daysAgo,
   dialog,
   field,
@@ -135,7 +136,7 @@ test.describe('the sheet', () => {
     await sees(page, 'Saved and synced');
     await button(page, 'History').click();
     await button(page, 'Delete sheet').click();
-    await button(dialog(page), 'Delete sheet').click();
+    await confirm(page, 'Delete sheet');
     await sees(page, 'Deleted by Tom Teacher');
     expect((await klass.report()).expected).toBe(12);
     await button(page, 'Restore sheet').click();
@@ -377,7 +378,7 @@ test.describe('when a save cannot go through', () => {
     await expect.poll(stored).toEqual(['Ana Souza']);
     await expect.poll(() => queued(page)).toHaveLength(1);
     await button(page, 'Discard').click();
-    await button(dialog(page), 'Discard').click();
+    await confirm(page, 'Discard');
     await sees(page, 'Everything is on the server');
   });
 
@@ -427,7 +428,7 @@ test.describe('when a save cannot go through', () => {
     await page.goto('/profile');
     await card(page, 'Sign out').click();
     await sees(page, '1 change has not synced');
-    await button(dialog(page), 'Sign out').click();
+    await confirm(page, 'Sign out');
     await page.context().unrouteAll();
     await throughSignIn(page, teacher.user.email);
     await expect.poll(stored).toEqual(['Ana Souza']);

@@ -6,8 +6,8 @@ import {
   button,
   card,
   chip,
+  confirm,
   daysAgo,
-  dialog,
   field,
   row,
   sees,
@@ -41,7 +41,7 @@ test('a class is given a teacher, searched for and archived, and typing is not l
   await button(page, 'Add class').click();
   await field(page, 'Class name').fill('Primários');
   await button(page, 'Back').click();
-  await button(dialog(page), 'Cancel').click();
+  await confirm(page, 'Cancel');
   await button(page, /^Teachers/).click();
   await row(page, 'Tom Berg').click();
   await button(page, 'Done').click();
@@ -54,7 +54,7 @@ test('a class is given a teacher, searched for and archived, and typing is not l
   await card(page, 'Primários').click();
   await button(page, 'Edit class').click();
   await button(page, 'Archive').click();
-  await button(dialog(page), 'Archive').click();
+  await confirm(page, 'Archive');
   await sees(page, /^Archived/);
 });
 
@@ -102,7 +102,7 @@ test("a unit's progress reaches its students, and a done lesson is not dropped u
   await field(page, /Number of lessons/).fill('2');
   await button(page, 'Save').click();
   await sees(page, 'This would delete lessons that are done: Lesson 3');
-  await button(dialog(page), 'Delete').click();
+  await confirm(page, 'Delete');
   await sees(student, '0 of 2 lessons done');
 });
 
@@ -130,7 +130,7 @@ test('a text answer outlives a failed submit, waits for marking, and gets its sc
   for (const isOffline of [true, false]) {
     await student.context().setOffline(isOffline);
     await button(student, 'Submit').first().click();
-    await button(dialog(student), 'Submit').click();
+    await confirm(student, 'Submit');
     await sees(student, isOffline ? 'Connection needed' : 'Pending marking');
   }
   const page = await phone(school.secretary, `/tests/${quiz.id}/results`);
@@ -191,7 +191,7 @@ test('an entry is corrected and deleted, and Finance needs a connection', async 
   await button(page, 'Save').click();
   await card(page, '+$19.99').click();
   await button(page, 'Delete').click();
-  await button(dialog(page), 'Delete').click();
+  await confirm(page, 'Delete');
   await sees(page, /^No entries in this period/);
   await page.context().setOffline(true);
   await sees(page, 'Connection needed');
@@ -211,7 +211,7 @@ test('an announcement is scheduled and cancelled', async ({ server, phone }) => 
   await tab(page, 'More').click();
   await card(page, 'Announcements').click();
   await button(page, 'Cancel announcement').click();
-  await button(dialog(page), 'Cancel announcement').click();
+  await confirm(page, 'Cancel announcement');
   await sees(page, 'No announcements yet');
 });
 

@@ -6,6 +6,7 @@ import {
   button,
   card,
   chip,
+  confirm,
   dialog,
   field,
   readyForOffline,
@@ -16,7 +17,6 @@ import {
   today,
 } from './support/screen';
 
-const confirm = (page, label) => button(dialog(page), label).click();
 const statusOf = async (member) => (await member.getMe()).membership?.status;
 
 test('a rejected applicant reads the reason and asks again, and the secretary sees the earlier outcome', async ({

@@ -16,6 +16,7 @@ export const text = (page, words) =>
     .filter({ visible: true })
     .first();
 export const dialog = (page) => page.getByRole('dialog');
+export const confirm = (page, label) => button(dialog(page), label).click();
 export const row = (page, name) => page.getByRole('checkbox', { name });
 export const card = (page, name) => page.getByRole('button', { name });
 
