@@ -1,5 +1,5 @@
 import type { ClassAttendance } from '@sunday-school/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useText } from '../hooks/useText';
 import { MarkDots } from './MarkDots';
 import { RateLine } from './RateLine';
@@ -9,11 +9,9 @@ import { Card, Inline, Pill, Txt } from './UI';
 export function ClassAttendanceCard({
   attendance,
   onPress,
-  children,
 }: {
   attendance: ClassAttendance;
   onPress?(): void;
-  children?: ReactNode;
 }): ReactElement {
   const t = useText();
   const marks = attendance.recent.map(({ present }) => present).reverse();
@@ -33,7 +31,6 @@ export function ClassAttendanceCard({
           {!attendance.enrolled && <Pill mood="warning" text={t('class.formerClass')} />}
         </Inline>
       )}
-      {children}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
-import { addDays, lastSheetDay, weekdayOf, type Day } from '@sunday-school/core';
+import { lastSheetDay, type Day } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { useSchool } from '../hooks/useAccount';
 import { useText } from '../hooks/useText';
-import { showDay } from '../utils/dates';
+import { periodAround, showDay } from '../utils/dates';
 import { Chips, Inline, Picker, Stack } from './UI';
 
 interface Props {
@@ -18,7 +18,7 @@ const MOST_RECENT = 6;
 export function DayChips({ value, onChange, recent }: Props): ReactElement {
   const t = useText();
   const { today } = useSchool();
-  const lastSunday = addDays(today, -weekdayOf(today));
+  const lastSunday = periodAround('week', today).from;
   const usual = [...new Set([today, lastSunday, ...recent.slice(0, MOST_RECENT)])].sort().reverse();
   const days = usual.includes(value) ? usual : [value, ...usual];
   return (

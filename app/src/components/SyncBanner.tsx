@@ -6,7 +6,7 @@ import { useSettled } from '../hooks/useSettled';
 import { useText } from '../hooks/useText';
 import { useContact } from '../state/contact';
 import { useOutbox } from '../state/outbox';
-import { isWaiting } from '../state/outbox/entries';
+import { countHeld, isWaiting } from '../state/outbox/entries';
 import { dotted } from '../utils/wording';
 import { Notice, type IconName, type Mood } from './UI';
 
@@ -25,8 +25,7 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const reachable = useContact((contact) => contact.reachable);
   const stuck = useOutbox((outbox) => outbox.stuck);
   const count = useOutbox(({ entries }) => entries.filter(isWaiting).length);
-  const troubled =
-    useOutbox(({ entries, unreadable }) => entries.length + unreadable.length) - count;
+  const troubled = useOutbox(countHeld) - count;
   const slow = useSettled(count > 0, QUICK_MS);
   const { name } = useRoute();
   if (!useContext(AccountContext)?.me || name === 'Outbox') return undefined;

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { Flash } from '../state/prompts';
 import { Badge, Card, Line, Stack } from './UI';
 
-const ICONS = { success: 'checkmark', error: 'alert', primary: 'notifications' } as const;
+const ICONS = { success: 'checkmark', primary: 'notifications' } as const;
 
 function FlashCard({
   text1 = '',

@@ -1,4 +1,11 @@
-import { covers, nameSearch, type Day, type Register, type SchoolClass } from '@sunday-school/core';
+import {
+  covers,
+  LIMITS,
+  nameSearch,
+  type Day,
+  type Register,
+  type SchoolClass,
+} from '@sunday-school/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { Output } from '../api/client';
@@ -57,7 +64,11 @@ export function useClassSearch(
 
 /** Everyone who can be assigned to a class. */
 export function useStaff(enabled: boolean): Output<'listStaff'>['items'] {
-  const { data = [], more } = usePages('listStaff', { query: { limit: 500 } }, { enabled });
+  const { data = [], more } = usePages(
+    'listStaff',
+    { query: { limit: LIMITS.pageSize } },
+    { enabled },
+  );
   useEffect(() => more?.(), [more, data.length]);
   return data;
 }

@@ -1,15 +1,13 @@
 import { failedWith } from '../api/failure';
 import { useOutbox } from '../state/outbox';
+import { countHeld } from '../state/outbox/entries';
 import { confirm, flash } from '../state/prompts';
 import { eraseAccount, signOut } from '../state/session';
 import { useAccount } from './useAccount';
 import { explain, useAction } from './useAction';
 import { useText } from './useText';
 
-export const countHeldChanges = (): number => {
-  const { entries, unreadable } = useOutbox.getState();
-  return entries.length + unreadable.length;
-};
+export const countHeldChanges = (): number => countHeld(useOutbox.getState());
 
 /** The two ways out that every signed-in user has. */
 export function useExits(): { signOut(): void; deleteData(): void } {

@@ -13,6 +13,13 @@ export interface Reading<T> {
   refetch(): Promise<unknown>;
 }
 
+/** For data that needs no request. */
+export const atHand = <T>(data: T): Reading<T> => ({
+  data,
+  error: null,
+  refetch: async () => undefined,
+});
+
 interface Options {
   enabled?: boolean;
   /** Shows the previous input's answer until the new one is there, as a search box should. */

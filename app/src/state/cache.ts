@@ -65,7 +65,6 @@ export async function openCache(account: string): Promise<ServerCache> {
         gcTime: MEMORY_MS,
         refetchOnWindowFocus: false,
       },
-      mutations: { networkMode: 'always' },
     },
   });
   for (const name of Object.keys(READS)) {

@@ -26,7 +26,7 @@ export function confirm(question: Confirmation): Promise<boolean> {
 }
 
 export interface Flash {
-  tone?: 'success' | 'error' | 'primary';
+  tone?: 'success' | 'primary';
   detail?: string;
   onPress?(): void;
   stays?: boolean;

@@ -76,6 +76,9 @@ const editsOn = (date: Day, waiting: Entry[]): SheetEdits[] =>
     change.kind === 'sheet' && change.date === date ? [change.edits] : [],
   );
 
+export const hasWaitingSave = (classId: string, date: Day, entries: Entry[]): boolean =>
+  editsOn(date, waitingIn(classId, entries)).length > 0;
+
 /** The dates on which a class has a sheet, here or on the server, newest first. */
 export function sheetDates(register: Register, entries: Entry[]): Day[] {
   const stored = register.sheets.filter(({ deleted }) => !deleted).map(({ date }) => date);

@@ -10,6 +10,10 @@ export function covers({ since, until }: Span, day: Day): boolean {
   return (since === null || since <= day) && (until === null || day <= until);
 }
 
+export function endedBefore({ until }: Span, day: Day): boolean {
+  return until !== null && until < day;
+}
+
 /** True of an enrolment that was ended before it began. It covers no day. */
 export function isEmptySpan({ since, until }: Span): boolean {
   return since !== null && until !== null && until < since;

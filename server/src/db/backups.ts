@@ -1,6 +1,6 @@
 import { chmod, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY } from '@sunday-school/core';
+import { DAY, toInstant } from '@sunday-school/core';
 import type { Settings } from '../support/settings';
 import type { Connection } from './connection';
 import { openSqlite } from './sqlite';
@@ -14,7 +14,7 @@ type Place = Pick<Settings, 'backupDir'>;
 const BACKUP_NAME = /^(daily|upgrade|restore)-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)\.sqlite/;
 
 export function automaticBackupFile({ backupDir }: Place, occasion: Occasion, now: number): string {
-  return join(backupDir, `${occasion}-${new Date(now).toISOString().replaceAll(':', '')}.sqlite`);
+  return join(backupDir, `${occasion}-${toInstant(now).replaceAll(':', '')}.sqlite`);
 }
 
 /** Writes a copy that stands alone. It gets its name only once it is whole and on disk. */

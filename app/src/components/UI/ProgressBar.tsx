@@ -7,7 +7,7 @@ interface Props {
   share: number;
   /** Without one, it is decoration for a figure that stands beside it. */
   label?: string;
-  fill?: 'primaryFill' | 'secondaryFill' | 'successFill';
+  fill?: 'primaryFill' | 'secondaryFill';
 }
 
 export function ProgressBar({ share, label, fill = 'primaryFill' }: Props): ReactElement {

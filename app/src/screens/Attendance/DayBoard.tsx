@@ -1,17 +1,18 @@
-import { pool, rateOf, type Day, type SchoolClass } from '@sunday-school/core';
+import { pool, type Day, type SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { DayChips } from '../../components/DayChips';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { TallyCard } from '../../components/TallyCard';
 import { isTaken, STATUS_LOOKS } from '../../components/sheetStatus';
-import { Badge, Chips, ItemCard, SearchField, SummaryCard, Txt } from '../../components/UI';
+import { Badge, Chips, ItemCard, SearchField, Txt } from '../../components/UI';
 import { UnsavedSheets } from '../../components/UnsavedSheets';
 import { useClassSearch } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
-import { dotted, showRate } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { useDayStandings } from './useDayStandings';
 
 interface Props {
@@ -35,7 +36,6 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
     untaken: all.filter(({ status }) => !isTaken(status)),
     taken: all.filter(({ status }) => isTaken(status)),
   };
-  const total = pool(groups.taken);
   const count = classes.data?.length ?? 0;
 
   return (
@@ -69,17 +69,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
           count > 0 && (
             <>
               <UnsavedSheets except={date} />
-              <SummaryCard
-                figure={showRate(rateOf(total))}
-                counts={[
-                  { label: t('sheet.present'), value: total.present, tone: 'success' },
-                  {
-                    label: t('sheet.absent'),
-                    value: total.expected - total.present,
-                    tone: 'error',
-                  },
-                ]}
-              />
+              <TallyCard tally={pool(groups.taken)} />
               {count >= SEARCH_FROM && (
                 <SearchField label={t('class.search')} value={query} onChange={setQuery} />
               )}

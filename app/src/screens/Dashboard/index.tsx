@@ -1,4 +1,4 @@
-import { pool, rateOf } from '@sunday-school/core';
+import { LIMITS, pool, rateOf } from '@sunday-school/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Output } from '../../api/client';
@@ -79,7 +79,8 @@ export function DashboardScreen(): ReactElement {
   const [chosenUnit, setUnitId] = useState('');
   // Out of sight, it does not fetch at every save in the school.
   const enabled = useIsFocused();
-  const units = useRead('listUnits', { query: { limit: 500 } }, { enabled }).data?.items ?? [];
+  const units =
+    useRead('listUnits', { query: { limit: LIMITS.pageSize } }, { enabled }).data?.items ?? [];
   const unitId = units.find(({ id }) => id === chosenUnit)?.id;
   const dashboard = useRead('getDashboard', { query: { ...period, unitId } }, { enabled });
   const count = usePendingCount();

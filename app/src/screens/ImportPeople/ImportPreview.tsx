@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Button, Chips, IconButton, ItemCard, Notice } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
+import { atHand } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
 import { showDay } from '../../utils/dates';
@@ -76,7 +77,7 @@ export function ImportPreview({
       }
     >
       <List
-        reading={{ data: shown, error: null, refetch: store }}
+        reading={atHand(shown)}
         keyOf={({ line }) => String(line)}
         empty={{ icon: 'checkmark-done', title: t('import.noRows') }}
         header={

@@ -1,21 +1,12 @@
-import { ROLES, type MemberRecord, type Person } from '@sunday-school/core';
+import { type MemberRecord, type Person } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { LoadedScreen } from '../../components/Loaded';
 import { PeopleChooser } from '../../components/PeopleChooser';
 import { QrCode } from '../../components/QrCode';
 import { Screen } from '../../components/Screen';
 import { ShareButtons } from '../../components/ShareButtons';
-import {
-  Avatar,
-  Card,
-  Chips,
-  Group,
-  ItemCard,
-  MenuRow,
-  Notice,
-  Stack,
-  Txt,
-} from '../../components/UI';
+import { Avatar, Card, Group, ItemCard, MenuRow, Notice, Stack, Txt } from '../../components/UI';
+import { RoleChips } from '../../components/requests/RoleChips';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
@@ -86,13 +77,7 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
           onPress={() => go.navigate('Person', { personId })}
         />
       )}
-      <Chips
-        labelled
-        label={t('member.role')}
-        options={ROLES.map((value) => ({ value, label: t(`term.${value}`) })).reverse()}
-        value={role}
-        onChange={changeRole}
-      />
+      <RoleChips value={role} onChange={changeRole} />
       <Group>
         <MenuRow lead="link" title={t('member.relink')} onPress={() => setRelinking(!relinking)} />
         <MenuRow

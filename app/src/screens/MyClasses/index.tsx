@@ -1,3 +1,4 @@
+import { LIMITS } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
 import { List } from '../../components/List';
@@ -15,7 +16,7 @@ export function MyClassesScreen(): ReactElement {
   const go = useGo();
   const { school, membership } = useSchool();
   const classes = useRead('getMyAttendance');
-  const units = useRead('listUnits', { query: { limit: 500 } }).data?.items ?? [];
+  const units = useRead('listUnits', { query: { limit: LIMITS.pageSize } }).data?.items ?? [];
   return (
     <Screen
       list

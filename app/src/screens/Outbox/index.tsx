@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Button, DateField, Inline, ItemCard, Notice, Txt } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { atHand } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { translate } from '../../i18n';
 import { useContact } from '../../state/contact';
@@ -153,7 +154,7 @@ export function OutboxScreen(): ReactElement {
       }
     >
       <List
-        reading={{ data, error: null, refetch: outbox.load }}
+        reading={atHand(data)}
         keyOf={keyOf}
         renderItem={({ item }) => <EntryCard item={item} />}
         header={

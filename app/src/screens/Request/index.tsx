@@ -1,9 +1,10 @@
-import { ROLES, type MemberRecord, type Role } from '@sunday-school/core';
+import { type MemberRecord, type Role } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { LoadedScreen } from '../../components/Loaded';
 import { MatchRows } from '../../components/MatchRows';
 import { PeopleChooser } from '../../components/PeopleChooser';
 import { Applicant } from '../../components/requests/Applicant';
+import { RoleChips } from '../../components/requests/RoleChips';
 import { linkTo, newPersonFrom, useSuggestions, type Link } from '../../components/requests/links';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { RightsNotice } from '../../components/requests/RightsNotice';
@@ -12,7 +13,6 @@ import {
   Button,
   Card,
   CheckRow,
-  Chips,
   Inline,
   MultiSelectField,
   Notice,
@@ -98,13 +98,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
         <Applicant request={request} />
         <Txt kind="small">{t('member.unverified')}</Txt>
       </Card>
-      <Chips
-        labelled
-        label={t('member.role')}
-        options={ROLES.map((value) => ({ value, label: t(`term.${value}`) })).reverse()}
-        value={role}
-        onChange={setRole}
-      />
+      <RoleChips value={role} onChange={setRole} />
       <RightsNotice role={role} />
       <MultiSelectField
         label={t(role === 'student' ? 'member.enrolIn' : 'member.assignTo')}

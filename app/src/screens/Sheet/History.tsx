@@ -11,6 +11,7 @@ import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { useOutbox } from '../../state/outbox';
 import { keepSheet, sheetInput } from '../../state/registers';
+import { hasWaitingSave } from '../../state/roll';
 import type { ScreenProps } from '../../types/routes';
 import { showDay, showMoment } from '../../utils/dates';
 import { showSubject, showValue } from '../../utils/sheetValues';
@@ -88,12 +89,7 @@ export function SheetHistoryScreen({
   const input = sheetInput(classId, date);
   const sheet = useRead('getSheet', input).data;
   const history = usePages('listSheetHistory', { ...input, query: { limit: 20 } });
-  const waiting = useOutbox(({ entries }) =>
-    entries.some(
-      ({ classId: id, change, parked }) =>
-        id === classId && change.kind === 'sheet' && change.date === date && !parked,
-    ),
-  );
+  const waiting = useOutbox(({ entries }) => hasWaitingSave(classId, date, entries));
   const change = (route: 'deleteSheet' | 'restoreSheet') => async (): Promise<void> =>
     keepSheet(client, await send(route, input));
   const question = {

@@ -63,3 +63,7 @@ export interface Contents {
 }
 
 export const isWaiting = (entry: Entry): boolean => !entry.parked;
+
+/** Every change on the phone: waiting, parked or unreadable. */
+export const countHeld = ({ entries, unreadable }: Contents): number =>
+  entries.length + unreadable.length;

@@ -1,3 +1,4 @@
+import { toInstant } from '@sunday-school/core';
 import type { z } from 'zod';
 import { Failure } from '../../api/failure';
 import type { Storage } from '../../kv';
@@ -65,7 +66,7 @@ export function createQueue({
 
   const editing = <T>(work: () => Promise<T>): Promise<T> =>
     lock(`${queuePrefix(account)}edit`, work);
-  const instant = (): string => new Date(now()).toISOString();
+  const instant = (): string => toInstant(now());
 
   async function read(key: string): Promise<Entry | 'gone' | 'unreadable'> {
     const text = await storage.read(key).catch(() => '');

@@ -1,5 +1,6 @@
 import { HOUR } from '@sunday-school/core';
 import { sql } from 'kysely';
+import { bit } from '../../db/schema';
 import type { Settings } from '../../support/settings';
 import type { Host } from '../feature';
 
@@ -65,7 +66,7 @@ export async function relayDue(
       await db
         .updateTable('announcements')
         .set({
-          relayed: taken && tokens.length > 0 ? 1 : 0,
+          relayed: bit(taken && tokens.length > 0),
           relayDueAt: taken || relayTries >= MOST_TRIES ? null : retryAt,
         })
         .where('key', '=', key)

@@ -3,7 +3,7 @@ import { fold, type Day, type Person, type PersonDetails } from '@sunday-school/
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import { ownPerson, type PersonRow } from '../../access/people';
-import type { Db } from '../../db/schema';
+import { bit, type Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { InvalidInput, Refusal } from '../../support/refusal';
 
@@ -47,7 +47,11 @@ export function requirePastBirth(birthDate: Day | null | undefined, today: Day):
 /** Adds a person or, where the id is one of the school's already, returns that one unchanged. */
 export async function addPerson(
   { db, schoolKey, changed }: Write,
-  { id = randomUUID(), archived, ...details }: PersonDetails & { id?: string; archived?: boolean },
+  {
+    id = randomUUID(),
+    archived = false,
+    ...details
+  }: PersonDetails & { id?: string; archived?: boolean },
   today: Day,
 ): Promise<PersonRow> {
   requirePastBirth(details.birthDate, today);
@@ -58,7 +62,7 @@ export async function addPerson(
       id,
       schoolKey,
       nameKey: fold(details.fullName),
-      archived: archived ? 1 : 0,
+      archived: bit(archived),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();

@@ -1,4 +1,10 @@
-import { covers, isEmptySpan, withRate, type ClassAttendance, type Day } from '@sunday-school/core';
+import {
+  endedBefore,
+  isEmptySpan,
+  withRate,
+  type ClassAttendance,
+  type Day,
+} from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { classesOf } from '../enrollments/enrol';
@@ -27,8 +33,7 @@ export async function attendanceOf(
     const enrolled =
       !archivedOn &&
       spans.some(
-        (span) =>
-          span.classKey === key && !isEmptySpan(span) && covers({ ...span, since: null }, today),
+        (span) => span.classKey === key && !isEmptySpan(span) && !endedBefore(span, today),
       );
     if (!enrolled && marks.length === 0) continue;
     const tally = { present: marks.filter((mark) => mark.present).length, expected: marks.length };

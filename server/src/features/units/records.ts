@@ -58,14 +58,17 @@ export async function ownUnit(db: Db, member: Member, id: string): Promise<UnitR
 }
 
 export async function readUnit(db: Db, member: Member, id: string): Promise<Unit> {
-  const { key, ...unit } = await ownUnit(db, member, id);
+  return withLessons(db, await ownUnit(db, member, id));
+}
+
+export async function withLessons(db: Db, { key, ...unit }: UnitRow): Promise<Unit> {
   const lessons = await db
     .selectFrom('lessons')
     .select(['id', 'index', 'title', 'date', 'status'])
     .where('unitKey', '=', key)
     .orderBy('index')
     .execute();
-  return { ...unit, lessons: lessons.map((lesson): Lesson => ({ ...lesson, unitId: id })) };
+  return { ...unit, lessons: lessons.map((lesson): Lesson => ({ ...lesson, unitId: unit.id })) };
 }
 
 /** The part of a period from a unit's first lesson to its last. It may end before it starts. */

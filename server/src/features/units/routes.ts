@@ -3,7 +3,7 @@ import { addDays, daysBetween, fold, routes } from '@sunday-school/core';
 import { inOwnClasses, ownClass } from '../../access/classes';
 import { permitted, Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { addLessons, lessonDay, listUnits, ownUnit, readUnit } from './records';
+import { addLessons, lessonDay, listUnits, ownUnit, readUnit, withLessons } from './records';
 
 export const units: Feature = ({ serve, write, db }) => {
   serve(routes.listUnits, async ({ caller, query }) => {
@@ -46,8 +46,9 @@ export const units: Feature = ({ serve, write, db }) => {
 
   serve(routes.updateUnit, ({ caller, params, body, say }) =>
     write(caller, async (tx) => {
-      const { key } = await ownUnit(tx.db, caller, params.id);
-      const before = await readUnit(tx.db, caller, params.id);
+      const unit = await ownUnit(tx.db, caller, params.id);
+      const { key } = unit;
+      const before = await withLessons(tx.db, unit);
       const { title, startDate, lessonCount } = { ...before, ...body };
       const lost = before.lessons.slice(lessonCount).filter(({ status }) => status === 'done');
       if (lost.length > 0 && !body.dropDoneLessons) {

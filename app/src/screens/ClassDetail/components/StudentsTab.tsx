@@ -1,4 +1,4 @@
-import { covers, type Enrollment, type SchoolClass } from '@sunday-school/core';
+import { endedBefore, LIMITS, type Enrollment, type SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { byId, List } from '../../../components/List';
 import { Avatar, Button, Chips, Inline, ItemCard } from '../../../components/UI';
@@ -16,11 +16,11 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
   const { today } = useSchool();
   const enrolments = usePages('listEnrollments', {
     params: { id: classId },
-    query: { limit: 500 },
+    query: { limit: LIMITS.pageSize },
   });
   const [wantsFormer, setFormer] = useState(false);
   const [editing, setEditing] = useState<Enrollment>();
-  const hasLeft = (one: Enrollment): boolean => !covers({ ...one, since: null }, today);
+  const hasLeft = (one: Enrollment): boolean => endedBefore(one, today);
   const former = enrolments.data?.filter(hasLeft) ?? [];
   const current = enrolments.data?.filter((one) => !hasLeft(one));
   const showsFormer = wantsFormer && former.length > 0;

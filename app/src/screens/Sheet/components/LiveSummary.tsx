@@ -1,9 +1,8 @@
-import { rateOf } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { Button, Inline, SummaryCard } from '../../../components/UI';
+import { TallyCard } from '../../../components/TallyCard';
+import { Button, Inline } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import type { SheetView } from '../../../state/roll';
-import { showRate } from '../../../utils/wording';
 import { usePresentCount, type Marking } from '../useMarking';
 
 interface Props {
@@ -16,13 +15,7 @@ export function LiveSummary({ view: { rows }, marking, onMarkEveryone }: Props):
   const t = useText();
   const present = usePresentCount(marking, rows);
   return (
-    <SummaryCard
-      figure={showRate(rateOf({ present, expected: rows.length }))}
-      counts={[
-        { label: t('sheet.present'), value: present, tone: 'success' },
-        { label: t('sheet.absent'), value: rows.length - present, tone: 'error' },
-      ]}
-    >
+    <TallyCard tally={{ present, expected: rows.length }}>
       <Inline wrap>
         <Button
           grow
@@ -32,6 +25,6 @@ export function LiveSummary({ view: { rows }, marking, onMarkEveryone }: Props):
         />
         <Button grow label={t('sheet.clear')} onPress={() => onMarkEveryone(false)} />
       </Inline>
-    </SummaryCard>
+    </TallyCard>
   );
 }

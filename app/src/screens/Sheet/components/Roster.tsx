@@ -14,6 +14,7 @@ import type { FlatList, ListRenderItem } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { List } from '../../../components/List';
 import { Button, Stack } from '../../../components/UI';
+import { atHand } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import type { RosterRow } from '../../../state/roll';
 import type { Marking } from '../useMarking';
@@ -87,11 +88,7 @@ export function Roster({
     <List
       ref={list}
       windowSize={3}
-      reading={{
-        data: first ? NO_ROWS : (fitting as RosterRow[]),
-        error: null,
-        refetch: async () => undefined,
-      }}
+      reading={atHand(first ? NO_ROWS : (fitting as RosterRow[]))}
       keyOf={byPerson}
       renderItem={renderItem}
       empty={
