@@ -271,13 +271,23 @@ test("a class's announcement is pushed to its members, once, and not to another 
         navigator.serviceWorker.controller &&
         Object.keys(localStorage).some((key) => key.startsWith('inbox:')),
     );
+    await page.evaluate(() => {
+      const { prototype } = ServiceWorkerRegistration;
+      const show = prototype.showNotification;
+      prototype.showNotification = async function (...given) {
+        await show.apply(this, given);
+        window.raised = (window.raised ?? 0) + 1;
+      };
+    });
+    // The browser's list is read only afterwards, so that reading it cannot race with showing.
+    const raised = (count) => expect.poll(() => page.evaluate(() => window.raised)).toBe(count);
     const notifications = () =>
       page.evaluate(async () =>
         (await (await navigator.serviceWorker.ready).getNotifications())
           .map(({ title }) => title)
           .sort(),
       );
-    return { page, notifications };
+    return { page, raised, notifications };
   }
   const [a, b] = [await studentOf('Class A'), await studentOf('Class B')];
   const page = await phone(school.secretary, '/announcements');
@@ -288,6 +298,7 @@ test("a class's announcement is pushed to its members, once, and not to another 
   await field(page, 'Message').fill('Bring a hat');
   await button(page, 'Send').click();
   await sees(a.page, 'Bring a hat');
+  await a.raised(1);
   await expect.poll(a.notifications).toEqual(['Picnic']);
   await expect
     .poll(() =>
@@ -297,6 +308,7 @@ test("a class's announcement is pushed to its members, once, and not to another 
 
   // Class B's app is listening: it gets the next message, and has had no other.
   await school.secretary.createAnnouncement({ body: { title: 'To all', body: 'Welcome' } });
+  await Promise.all([a.raised(2), b.raised(1)]);
   await expect.poll(b.notifications).toEqual(['To all']);
   await expect.poll(a.notifications).toEqual(['Picnic', 'To all']);
   await expect(b.page.getByText('Picnic')).toHaveCount(0);
