@@ -210,7 +210,8 @@ test.describe('without a network', () => {
     ]) {
       await field(page, 'Find a student').fill(typed);
       await button(page, `Add "${typed}" to the class`).click();
-      await button(dialog(page), choice).click();
+      await confirm(page, choice);
+      await expect(dialog(page)).toBeHidden();
     }
     await markAndSave(page);
     await button(page, 'Back').click();
@@ -270,6 +271,8 @@ test.describe('without a network', () => {
     await Promise.all([offline(page), offline(other)]);
     await markAndSave(page, 'Ana Souza', 'Ben Okafor');
     await sees(page, 'Saved on this phone');
+    // That save is then a minute old, so no delay in transit can make it the later one.
+    await page.clock.setSystemTime(Date.now() + 60_000);
     await markAndSave(other, 'Cai Tran', 'Ben Okafor', 'Ben Okafor');
     await Promise.all([offline(page, false), offline(other, false)]);
     await card(page, 'Two people disagreed on 1 item').click();

@@ -127,12 +127,17 @@ test('a text answer outlives a failed submit, waits for marking, and gets its sc
     `/tests/${quiz.id}`,
   );
   await field(student, 'Your answer').fill('Because');
-  for (const isOffline of [true, false]) {
-    await student.context().setOffline(isOffline);
-    await button(student, 'Submit').first().click();
+  async function submit() {
+    await button(student, 'Submit').click();
     await confirm(student, 'Submit');
-    await sees(student, isOffline ? 'Connection needed' : 'Pending marking');
   }
+  await student.context().setOffline(true);
+  await submit();
+  // The offline banner has the same words before any try. Only a failed submit is an alert.
+  await expect(student.getByRole('alert')).toHaveText('Connection needed');
+  await student.context().setOffline(false);
+  await submit();
+  await sees(student, 'Pending marking');
   const page = await phone(school.secretary, `/tests/${quiz.id}/results`);
   await card(page, /Ana.*Pending marking/).click();
   await sees(page, 'Because');

@@ -4,6 +4,7 @@ import { scratchDatabase } from '../../server/test/support/database';
 import { cleanUp, scratchFolder, serve } from '../../server/test/support/process';
 import { mockRelay } from '../../server/test/support/relay';
 import { foundSchool } from '../../server/test/support/school';
+import { jitter } from './jitter';
 
 export { expect };
 
@@ -60,6 +61,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', (error) => crashes.push(error.error().stack));
+      if (process.env.JITTER_MS) await context.addInitScript(jitter, Number(process.env.JITTER_MS));
       const page = await context.newPage();
       await page.goto(path);
       return page;
