@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { catchUpInBackground } from '../src/state/background';
 import { prefer } from '../src/state/preferences';
 import { startPush } from '../src/state/push';
+import { serverGateway } from '../src/state/push/inbox';
 import { launch, newSchool, sees, storeSession } from './support/app';
 import { localGateway } from './support/localGateway';
 
@@ -56,6 +57,21 @@ test('a build that gets no device token still shows messages', async () => {
   await gateway.fire(MESSAGE);
   expect([gateway.device, shownTitles()]).toEqual([undefined, ['Picnic']]);
   stop();
+});
+
+test('a message that comes as the app stops listening waits for the next listener', async () => {
+  const school = await newSchool();
+  const ana = await school.admit('Ana', 'student');
+  await storeSession(ana);
+  await catchUpInBackground();
+  await school.secretary.createAnnouncement({ body: { title: 'Picnic', body: 'Bring a hat' } });
+  const gateway = serverGateway(ana.user.id);
+  const stop = gateway.onMessage(jest.fn());
+  const checked = gateway.check({ live: true });
+  stop();
+  await checked;
+  await catchUpInBackground();
+  expect(shownTitles()).toEqual(['Picnic']);
 });
 
 test('a closed app catches up in the background, shows each message once, and a tap opens it', async () => {

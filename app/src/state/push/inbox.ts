@@ -26,6 +26,8 @@ export function serverGateway(account: string): ServerGateway {
       lock(key, async () => {
         const after = await readJson<number>(key);
         const { position, messages } = await call('getInbox', { query: { after } });
+        // The user left meanwhile, or their role changed. The messages wait for the next listener.
+        if (handlers.size === 0) return;
         if (position !== after) await writeJson(key, position);
         // The system showed the relay's copy only if the app was closed when it came.
         for (const message of messages.filter(({ relayed }) => live || !relayed)) {
