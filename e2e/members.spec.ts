@@ -102,6 +102,41 @@ test('several are decided together, and the one that another secretary took does
   expect((await ben.getMe()).membership.personId).toBe(students[1]);
 });
 
+test('nobody is included or approved before their suggestions are on screen', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  const old = await school.admit('Ana Souza', 'student');
+  const { membership } = await school.apply('Ana Souza');
+  const page = await phone(school.secretary, '/more');
+  /** Holds back the answers to these requests. Returns what lets them fail, or go on. */
+  async function hold(pattern) {
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await page.context().route(pattern, async (route) => route[await released]().catch(() => {}));
+    return release;
+  }
+
+  const suggestions = await hold('**/suggestions');
+  await page.goto('/review-requests');
+  await sees(page, 'Ana Souza');
+  await expect(row(page, 'Include Ana Souza')).toHaveCount(0);
+  suggestions('abort');
+  await expect(row(page, 'Include Ana Souza')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.goto(`/requests/${membership.id}`);
+  await expect(button(page, 'Try again')).toBeVisible();
+
+  await page.context().unrouteAll();
+  const person = await hold(`**/people/${old.membership.personId}`);
+  await chip(page, /already linked to/).click();
+  await expect(button(page, 'Approve as Student')).toBeDisabled();
+  person('continue');
+  await button(page, 'Approve as Student').click();
+  await sees(dialog(page), 'Move and approve');
+});
+
 test('requests are searched and filtered, and offline the screen says that it needs a connection', async ({
   server,
   phone,

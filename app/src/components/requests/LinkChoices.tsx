@@ -1,13 +1,15 @@
 import { isCloseMatch, type MemberRecord, type PersonMatch } from '@sunday-school/core';
 import type { ReactElement } from 'react';
+import { explain } from '../../hooks/useAction';
+import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { MatchRows } from '../MatchRows';
-import { CheckRow, Notice, Stack } from '../UI';
+import { CheckRow, Notice, Skeleton, Stack } from '../UI';
 import { linkTo, newPersonFrom, type Link } from './links';
 
 interface Props {
   request: MemberRecord;
-  matches: PersonMatch[];
+  suggestions: Reading<PersonMatch[]>;
   link?: Link;
   onChange(link: Link): void;
 }
@@ -15,8 +17,15 @@ interface Props {
 const MOST_OFFERED = 3;
 
 /** The likeliest people for an applicant, and a new person. */
-export function LinkChoices({ request, matches, link, onChange }: Props): ReactElement {
+export function LinkChoices({
+  request,
+  suggestions: { data: matches, error },
+  link,
+  onChange,
+}: Props): ReactElement {
   const t = useText();
+  if (!matches)
+    return error ? <Notice mood="warning" text={explain(error)} /> : <Skeleton cards={1} />;
   const newPerson = link?.newPerson ?? newPersonFrom(request);
   return (
     <Stack gap={8} role="radiogroup" aria-label={t('member.whoIsIt')}>

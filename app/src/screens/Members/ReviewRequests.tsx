@@ -9,7 +9,7 @@ import { proposeLink, useSuggestions, type Link } from '../../components/request
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { RightsNotice } from '../../components/requests/RightsNotice';
 import { Screen } from '../../components/Screen';
-import { Button, Card, CheckRow, Inline, Notice, Skeleton, Txt } from '../../components/UI';
+import { Button, Card, CheckRow, Inline, Notice, Txt } from '../../components/UI';
 import { explain, useAction } from '../../hooks/useAction';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -31,27 +31,25 @@ function ReviewCard({
   onChange(ticked?: Ticked): void;
 }): ReactElement {
   const t = useText();
-  const matches = useSuggestions(request).data;
+  const suggestions = useSuggestions(request);
+  const { data: matches, error } = suggestions;
   const link = ticked ? ticked.link : matches && proposeLink(request, matches);
   return (
     <Card>
       <Applicant request={request} />
-      {matches ? (
-        <LinkChoices
-          request={request}
-          matches={matches}
-          link={link}
-          onChange={(chosen) => onChange({ request, link: chosen })}
-        />
-      ) : (
-        <Skeleton cards={1} />
-      )}
-      <RightsNotice role={request.role} />
-      <CheckRow
-        title={t('member.include', { name: request.displayName })}
-        checked={!!ticked}
-        onPress={() => onChange(ticked ? undefined : { request, link })}
+      <LinkChoices
+        {...{ request, suggestions, link }}
+        onChange={(chosen) => onChange({ request, link: chosen })}
       />
+      <RightsNotice role={request.role} />
+      {/* A tick keeps the link on screen, so there is none to give while the link is on its way. */}
+      {(matches || error || ticked) && (
+        <CheckRow
+          title={t('member.include', { name: request.displayName })}
+          checked={!!ticked}
+          onPress={() => onChange(ticked ? undefined : { request, link })}
+        />
+      )}
     </Card>
   );
 }

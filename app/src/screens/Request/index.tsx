@@ -1,6 +1,6 @@
 import { type MemberRecord, type Role } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { LoadedScreen } from '../../components/Loaded';
+import { LoadedScreen, Unanswered } from '../../components/Loaded';
 import { MatchRows } from '../../components/MatchRows';
 import { PeopleChooser } from '../../components/PeopleChooser';
 import { Applicant } from '../../components/requests/Applicant';
@@ -34,16 +34,18 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
   const send = useSend();
   const action = useAction();
   const classes = useClasses().data ?? [];
-  const matches = useSuggestions(request).data ?? [];
+  const suggestions = useSuggestions(request);
   const [role, setRole] = useState<Role>(request.role);
   const [link, setLink] = useState<Link | undefined>(personId ? { personId } : undefined);
   const [classIds, setClassIds] = useState<string[]>([]);
   const [dialog, setDialog] = useState<'person' | 'reject'>();
-  const person = useRead(
+  const { data: person, error: personError } = useRead(
     'getPerson',
     { params: { id: link?.personId ?? '' } },
     { enabled: !!link?.personId },
-  ).data;
+  );
+  // The person's record says whether approving takes over an account or restores them.
+  const isReady = !!link && (!link.personId || !!person || !!personError);
   const holder = request.status === 'pending' ? person?.account : undefined;
   const params = { id: request.id };
 
@@ -64,7 +66,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
     action: t('member.moveAction'),
     danger: true,
   };
-  const unlisted = person && !matches.some(({ id }) => id === person.id) ? [person] : [];
+  const unlisted = person && !suggestions.data?.some(({ id }) => id === person.id) ? [person] : [];
   return (
     <Screen
       needsConnection
@@ -86,7 +88,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
               label={
                 link ? t('member.approveAs', { role: t(`term.${role}`) }) : t('member.chooseFirst')
               }
-              disabled={!link}
+              disabled={!isReady}
               busy={action.busy}
               onPress={() => action.run(approve, takeOver || undefined)}
             />
@@ -111,10 +113,11 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
       <SectionTitle>{t('member.whoIsIt')}</SectionTitle>
       <PeopleChooser chosenId={link?.personId} onChoose={(chosen) => setLink(linkTo(chosen))}>
         <MatchRows
-          matches={[...unlisted, ...matches]}
+          matches={[...unlisted, ...(suggestions.data ?? [])]}
           chosenId={link?.personId}
           onChoose={(chosen) => setLink(linkTo(chosen))}
         />
+        {!suggestions.data && <Unanswered reading={suggestions} />}
       </PeopleChooser>
       <CheckRow
         title={t('member.newPerson')}

@@ -4,8 +4,8 @@ import { Applicant } from '../../../components/requests/Applicant';
 import { LinkChoices } from '../../../components/requests/LinkChoices';
 import { isFree, useSuggestions, type Link } from '../../../components/requests/links';
 import { RightsNotice } from '../../../components/requests/RightsNotice';
-import { Button, Card, Inline, Notice, Skeleton } from '../../../components/UI';
-import { explain, useAction, useSend } from '../../../hooks/useAction';
+import { Button, Card, Inline, Notice } from '../../../components/UI';
+import { useAction, useSend } from '../../../hooks/useAction';
 import { useGo } from '../../../hooks/useGo';
 import { useText } from '../../../hooks/useText';
 import { flash } from '../../../state/prompts';
@@ -23,9 +23,9 @@ export function RequestCard({
   const send = useSend();
   const action = useAction();
   const [link, setLink] = useState<Link>();
-  const { data: matches, error } = useSuggestions(request);
+  const suggestions = useSuggestions(request);
   const { id, role, displayName: name } = request;
-  const chosen = matches?.find((match) => match.id === link?.personId);
+  const chosen = suggestions.data?.find((match) => match.id === link?.personId);
   const open = (): void => go.navigate('Request', { membershipId: id, personId: link?.personId });
 
   async function approve(): Promise<void> {
@@ -39,13 +39,7 @@ export function RequestCard({
   return (
     <Card>
       <Applicant request={request} />
-      {matches ? (
-        <LinkChoices request={request} matches={matches} link={link} onChange={setLink} />
-      ) : error ? (
-        <Notice mood="warning" text={explain(error)} />
-      ) : (
-        <Skeleton cards={1} />
-      )}
+      <LinkChoices {...{ request, suggestions, link }} onChange={setLink} />
       {link && <RightsNotice role={role} />}
       {chosen && !isFree(chosen) && !action.busy ? (
         <Notice
