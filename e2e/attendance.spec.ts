@@ -314,6 +314,33 @@ test.describe('without a network', () => {
     await expect.poll(stored, { timeout: 30_000 }).toEqual(['Ana Souza']);
   });
 
+  test('while a backlog is sent the banner says so, and a new save stays on screen', async ({
+    server,
+    phone,
+  }) => {
+    const { page, stored } = await setUp({ server, phone });
+    await offline(page);
+    for (let count = 1; count <= 15; count++) {
+      await markAndSave(page, 'Ana Souza');
+      await sees(page, new RegExp(`^Offline – ${count} changes? pending`));
+      await sees(page, 'Saved on this phone');
+    }
+    const held = [];
+    await page.route('**/attendance/*', (route) =>
+      route.request().method() === 'PUT' && route.request().postDataJSON().sequence === 4
+        ? held.push(route)
+        : route.continue(),
+    );
+    await offline(page, false);
+    await expect.poll(() => held).toHaveLength(1);
+    await sees(page, /^Sending \d+ changes/);
+    await markAndSave(page, 'Ben Okafor');
+    await sees(page, 'Sending 13 changes…');
+    await expect(ticked(page)).toHaveCount(2);
+    await held[0].continue();
+    await expect.poll(stored, { timeout: 60_000 }).toEqual(['Ana Souza', 'Ben Okafor']);
+  });
+
   test('two tabs share one queue', async ({ server, phone }) => {
     const { page, klass, stored } = await setUp({ server, phone });
     await offline(page);

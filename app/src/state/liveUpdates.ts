@@ -3,12 +3,15 @@ import { AppState } from 'react-native';
 import { call } from '../api/client';
 import type { ServerCache } from './cache';
 import { inForeground, onBetterChance } from './contact';
+import { isSendingBacklog } from './outbox';
 import { persist } from './persistence';
 import { isStaleAfter } from './reads';
 import { syncRegisters } from './registers';
 
 /** On a busy Sunday, changes that come this close together are fetched as one. */
 const BREATH_MS = 400;
+/** Each entry that this phone sends comes back as a change, and fetching those slows the sending. */
+const BACKLOG_BREATH_MS = 3_000;
 const LONGEST_REST_MS = 15_000;
 
 const rest = (milliseconds: number): Promise<void> =>
@@ -34,7 +37,7 @@ export function followChanges(
       for (let wait: number | undefined = 0; !signal.aborted && inForeground(); wait = undefined) {
         const news = await call('pollChanges', { query: { cursor, wait } }, { signal });
         const { changes } = news;
-        const breath = rest(BREATH_MS);
+        const breath = rest(isSendingBacklog() ? BACKLOG_BREATH_MS : BREATH_MS);
         cursor = news.cursor;
         const refetched = client.invalidateQueries({
           predicate: ({ queryKey, state }) =>

@@ -9,12 +9,26 @@ import { keepReceipt } from '../registers';
 import { isWaiting, type Contents, type NewEntry } from './entries';
 import { createQueue, type Queue } from './queue';
 
-const BACKLOG_STEP = 10;
+/** More waiting entries than this are a backlog, whose sending comes before drawing and fetching. */
+const BACKLOG = 10;
+const COUNTDOWN_MS = 1_000;
 
 const EMPTY: Contents = { entries: [], unreadable: [] };
 
 /** A mirror of the signed-in account's queue. Storage owns the queue; this only shows it. */
 export const useOutbox = create<Contents & { stuck: boolean }>(() => ({ ...EMPTY, stuck: false }));
+
+const isBacklog = ({ entries }: Contents): boolean => entries.filter(isWaiting).length > BACKLOG;
+
+export function isSendingBacklog(): boolean {
+  const outbox = useOutbox.getState();
+  return !outbox.stuck && isBacklog(outbox);
+}
+
+function hasOnlyShrunk({ entries }: Contents): boolean {
+  const shown = new Set(useOutbox.getState().entries);
+  return entries.every((entry) => shown.has(entry));
+}
 
 export interface Outbox extends Queue {
   /** Tries to send now, and keeps trying for as long as something waits. */
@@ -29,6 +43,7 @@ export function openOutbox(
 ): Outbox {
   let open = true;
   let draining = false;
+  let shownAt = 0;
   const queue = createQueue({
     account,
     lock,
@@ -36,14 +51,16 @@ export function openOutbox(
     newId: randomUUID,
     now: () => Date.now(),
     send: ({ name, input }) => call(name, input, { token }),
-    keepReceipt: (entry, receipt) => keepReceipt(cache, entry, receipt),
+    keepReceipt(entry, receipt) {
+      if (open && useOutbox.getState().stuck) useOutbox.setState({ stuck: false });
+      return keepReceipt(cache, entry, receipt);
+    },
     show(contents) {
-      // A long backlog is counted down in steps: drawing after each entry would slow the sending.
-      const left = contents.entries.filter(isWaiting).length;
-      const shown = useOutbox.getState().entries.filter(isWaiting).length;
-      const inBetween =
-        draining && left > BACKLOG_STEP && left < shown && shown - left < BACKLOG_STEP;
-      if (open && !inBetween) useOutbox.setState(contents);
+      // A backlog is counted down once a second. A new save or a refusal shows at once.
+      const canWait = draining && isBacklog(contents) && hasOnlyShrunk(contents);
+      if (!open || (canWait && performance.now() < shownAt + COUNTDOWN_MS)) return;
+      shownAt = performance.now();
+      useOutbox.setState(contents);
     },
   });
   const sender = persist(async () => {
