@@ -32,7 +32,8 @@ export function useClass(id: string | undefined): Reading<SchoolClass> {
 export function useRegister(classId: string): Reading<Register> {
   return useQuery({
     queryKey: registerKey(classId),
-    queryFn: async ({ signal }) => (await fetchRegisters([classId], signal))[0] as Register,
+    queryFn: async ({ client, signal }) =>
+      (await fetchRegisters(client, [classId], signal))[0] as Register,
   });
 }
 

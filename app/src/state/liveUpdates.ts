@@ -1,4 +1,5 @@
 import type { Change } from '@sunday-school/core';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { call } from '../api/client';
 import type { ServerCache } from './cache';
@@ -16,6 +17,22 @@ const LONGEST_REST_MS = 15_000;
 
 const rest = (milliseconds: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+/**
+ * Invalidating restarts a request only where a screen shows earlier data. Any other that is under way
+ * goes on, with an answer that may be from before the change, so it is followed by another.
+ */
+function fetchAgain(client: QueryClient, predicate: (query: Query) => boolean): Promise<unknown> {
+  const followUps = client
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined || !query.isActive())
+    .map(async (query) => {
+      await query.fetch().catch(() => undefined);
+      await client.invalidateQueries({ predicate: (other) => other === query });
+    });
+  return Promise.all([client.invalidateQueries({ predicate }), ...followUps]);
+}
 
 /**
  * Follows the server's feed of changes while the app is in front, and fetches again what they make
@@ -39,10 +56,10 @@ export function followChanges(
         const { changes } = news;
         const breath = rest(isSendingBacklog() ? BACKLOG_BREATH_MS : BREATH_MS);
         cursor = news.cursor;
-        const refetched = client.invalidateQueries({
-          predicate: ({ queryKey, state }) =>
-            state.status === 'error' || isStaleAfter(queryKey, changes),
-        });
+        const refetched = fetchAgain(
+          client,
+          ({ queryKey, state }) => state.status === 'error' || isStaleAfter(queryKey, changes),
+        );
         if (
           wait === 0 ||
           changes.some(({ topic }) => ['me', 'classes', 'attendance'].includes(topic))

@@ -2,22 +2,17 @@ import {
   chunks,
   holds,
   LIMITS,
-  SHEETS_IN_REGISTER,
   STAFF,
   type Day,
   type Me,
   type Page,
   type Register,
   type SchoolClass,
-  type Sheet,
 } from '@sunday-school/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { call, type Input } from '../api/client';
 import type { ServerCache } from './cache';
-import type { Entry } from './outbox/entries';
-import type { Receipt } from './outbox/requests';
 import { classOf, type ReadKey } from './reads';
-import { knowsDate } from './roll';
 
 /* What a phone holds so that it can take any of its user's rolls without a network. */
 
@@ -63,30 +58,30 @@ export const sheetInput = (id: string, date: Day): Input<'getSheet'> => ({ param
 export const heldRegister = (client: QueryClient, classId: string): Register | undefined =>
   client.getQueryData(registerKey(classId));
 
+/** The newest copy of each. One that changed on this phone while the request was under way may be it. */
 export async function fetchRegisters(
+  client: QueryClient,
   classIds: string[],
   signal?: AbortSignal,
 ): Promise<Register[]> {
-  return (await call('listRegisters', { query: { classIds: classIds.join() } }, { signal })).items;
+  const before = new Set(classIds.map((id) => heldRegister(client, id)));
+  const { items } = await call(
+    'listRegisters',
+    { query: { classIds: classIds.join() } },
+    { signal },
+  );
+  return items.map((fetched) => {
+    const held = heldRegister(client, fetched.classId);
+    return held && !before.has(held) && held.version >= fetched.version ? held : fetched;
+  });
 }
 
-function keepRegister(client: QueryClient, register: Register): void {
+export function keepRegister(client: QueryClient, register: Register): void {
   client.setQueryData(registerKey(register.classId), register);
 }
 
-async function refreshRegisters(client: QueryClient, classIds: string[]): Promise<void> {
-  for (const ids of chunks(classIds, LIMITS.registersPerRequest)) {
-    const before = ids.map((id) => heldRegister(client, id));
-    for (const register of await fetchRegisters(ids)) {
-      // One that changed while this was on its way came with a receipt, and may be the newer.
-      const held = heldRegister(client, register.classId);
-      if (held === before[ids.indexOf(register.classId)] || register.version > (held?.version ?? 0))
-        keepRegister(client, register);
-    }
-  }
-}
-
-function takesRolls(client: QueryClient): boolean {
+/** Asked again after each request: the user's role may have changed while it was under way. */
+export function takesRolls(client: QueryClient): boolean {
   const membership = client.getQueryData<Me>(['getMe'])?.membership;
   return membership?.status === 'active' && holds(membership.role, STAFF);
 }
@@ -107,54 +102,11 @@ export async function syncRegisters(cache: ServerCache): Promise<void> {
   const old = items.filter(
     ({ classId, version }) => heldRegister(client, classId)?.version !== version,
   );
-  await refreshRegisters(
-    client,
-    old.map(({ classId }) => classId),
-  );
-  await client.fetchQuery(directoryQuery);
-}
-
-/** Puts a sheet into its register, whose other sheets and version stay as they are. */
-function withSheet(
-  register: Register,
-  { date, revision, deleted, session, students }: Sheet,
-): Register {
-  const came = new Set(students.filter(({ present }) => present).map(({ personId }) => personId));
-  const { visitors = 0, bibles = 0, offeringCents = 0 } = session ?? {};
-  const present = register.students.flatMap(({ personId }, index) =>
-    came.has(personId) ? [index] : [],
-  );
-  const others = register.sheets.filter((sheet) => sheet.date !== date);
-  const sheets = [...others, { date, revision, deleted, visitors, bibles, offeringCents, present }];
-  sheets.sort((a, b) => (a.date < b.date ? 1 : -1));
-  const dropped = sheets.splice(SHEETS_IN_REGISTER);
-  const completeFrom = dropped.length > 0 ? (sheets.at(-1)?.date ?? null) : register.completeFrom;
-  return { ...register, sheets, completeFrom };
-}
-
-/** Holds a sheet that the server has just answered with, in place of any that is still on its way. */
-export async function keepSheet(client: QueryClient, sheet: Sheet): Promise<void> {
-  const queryKey: ReadKey = ['getSheet', sheetInput(sheet.classId, sheet.date)];
-  await client.cancelQueries({ queryKey });
-  client.setQueryData(queryKey, sheet);
-  const register = heldRegister(client, sheet.classId);
-  if (register && knowsDate(register, sheet.date)) keepRegister(client, withSheet(register, sheet));
-}
-
-/** Holds what the server answered to a queued entry, so that nothing blinks when the entry goes. */
-export async function keepReceipt(
-  { client, flushed }: ServerCache,
-  entry: Entry,
-  receipt: Receipt,
-): Promise<void> {
-  if ('session' in receipt) {
-    await keepSheet(client, receipt);
-  } else if ('sheets' in receipt) {
-    keepRegister(client, receipt);
-  } else {
-    await client.invalidateQueries({
-      queryKey: ['listObservations', { params: { id: entry.classId } }],
-    });
+  const oldIds = old.map(({ classId }) => classId);
+  for (const ids of chunks(oldIds, LIMITS.registersPerRequest)) {
+    const registers = await fetchRegisters(client, ids);
+    if (!takesRolls(client)) return;
+    for (const register of registers) keepRegister(client, register);
   }
-  await flushed();
+  await client.fetchQuery(directoryQuery);
 }

@@ -5,7 +5,7 @@ import { storage } from '../../kv';
 import { lock } from '../../kv/sharing';
 import type { ServerCache } from '../cache';
 import { persist } from '../persistence';
-import { keepReceipt } from '../registers';
+import { keepReceipt } from '../receipts';
 import { isWaiting, type Contents, type NewEntry } from './entries';
 import { createQueue, type Queue } from './queue';
 
