@@ -36,8 +36,8 @@ const COMMA = 44;
 const MINUS = 45;
 const ZERO = 48;
 
-/** Visits each integer of a list separated by commas. A year's rolls hold a million of them. */
-export function forEachInteger(packed: string, visit: (value: number) => void): void {
+/** Visits each integer of a list separated by commas. */
+function forEachInteger(packed: string, visit: (value: number) => void): void {
   let value = 0;
   let sign = 1;
   let digits = 0;

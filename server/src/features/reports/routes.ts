@@ -17,7 +17,7 @@ import { enrolledBetween, keyIn } from '../../db/sql';
 import type { Feature } from '../feature';
 import { ownUnit, unitPeriod } from '../units/records';
 import { attendanceOf } from './person';
-import { tallySheets, type Tallies } from './tally';
+import { tallyClasses, tallySheets, type Tallies } from './tally';
 
 const NOTHING: Tally = { present: 0, expected: 0 };
 
@@ -34,7 +34,7 @@ async function coverage(db: Db, member: Member, classId?: string): Promise<Cover
   return { classes: [klass], sheets: sql`"classKey" = ${klass.key}` };
 }
 
-function classRows(classes: ClassRef[], { byClass }: Tallies): ReportRow[] {
+function classRows(classes: ClassRef[], byClass: Tallies['byClass']): ReportRow[] {
   return classes
     .filter(({ key, archivedOn }) => !archivedOn || byClass.has(key))
     .map(({ key, id, name }) => ({ id, name, ...withRate(byClass.get(key) ?? NOTHING) }));
@@ -82,9 +82,11 @@ async function ranking(db: Db, { byPerson }: Tallies): Promise<ReportRow[]> {
 export const reports: Feature = ({ serve, db }) => {
   serve(routes.getAttendanceReport, async ({ caller, query }) => {
     const { classes, sheets } = await coverage(db, caller, query.classId);
-    const tallies = await tallySheets(db, sheets, query, { people: query.by === 'student' });
-    const total = withRate(pool(tallies.byDate));
-    if (query.by === 'class') return { rows: classRows(classes, tallies), ...total };
+    if (query.by === 'class') {
+      const byClass = await tallyClasses(db, sheets, query);
+      return { rows: classRows(classes, byClass), ...withRate(pool([...byClass.values()])) };
+    }
+    const tallies = await tallySheets(db, sheets, query);
     const people = byKey(tallies.byPerson);
     const enrolled = await db
       .selectFrom('enrollments')
@@ -93,14 +95,14 @@ export const reports: Feature = ({ serve, db }) => {
       .execute();
     for (const { personKey } of enrolled)
       if (!people.has(personKey)) people.set(personKey, NOTHING);
-    return { rows: await personRows(db, people), ...total };
+    return { rows: await personRows(db, people), ...withRate(pool(tallies.byDate)) };
   });
 
   serve(routes.getDashboard, async ({ caller, query }) => {
     const unit = query.unitId ? await ownUnit(db, caller, query.unitId) : undefined;
     const period = unit ? await unitPeriod(db, unit.key, query) : query;
     const { classes, sheets } = await coverage(db, caller, unit?.classId);
-    const tallies = await tallySheets(db, sheets, period, { people: true });
+    const tallies = await tallySheets(db, sheets, period);
     const { enrolled } = await db
       .selectFrom('enrollments')
       .select(db.fn.count<number>('personKey').distinct().as('enrolled'))
@@ -109,7 +111,7 @@ export const reports: Feature = ({ serve, db }) => {
     const sum = (figure: 'visitors' | 'offeringCents'): number =>
       tallies.byDate.reduce((total, row) => total + row[figure], 0);
     return {
-      byClass: classRows(classes, tallies),
+      byClass: classRows(classes, tallies.byClass),
       byDate: tallies.byDate.map(({ date, present, expected }) =>
         withRate({ date, present, expected }),
       ),
