@@ -128,7 +128,7 @@ test('nobody is included or approved before their suggestions are on screen', as
   await page.goto(`/requests/${membership.id}`);
   await expect(button(page, 'Try again')).toBeVisible();
 
-  await page.context().unrouteAll();
+  await page.context().unroute('**/suggestions');
   const person = await hold(`**/people/${old.membership.personId}`);
   await chip(page, /already linked to/).click();
   await expect(button(page, 'Approve as Student')).toBeDisabled();

@@ -62,6 +62,8 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (error) => crashes.push(error.error().stack));
       if (process.env.JITTER_MS) await context.addInitScript(jitter, Number(process.env.JITTER_MS));
+      // This keeps interception on from the start, so that a flow's own route misses no request.
+      await context.route('**/never-requested', (route) => route.abort());
       const page = await context.newPage();
       await page.goto(path);
       return page;
