@@ -32,35 +32,10 @@ export function takeRoll(
   };
 }
 
-const COMMA = 44;
-const MINUS = 45;
-const ZERO = 48;
-
-/** Visits each integer of a list separated by commas. */
-function forEachInteger(packed: string, visit: (value: number) => void): void {
-  let value = 0;
-  let sign = 1;
-  let digits = 0;
-  for (let at = 0; at <= packed.length; at++) {
-    const code = at < packed.length ? packed.charCodeAt(at) : COMMA;
-    if (code === MINUS) {
-      sign = -1;
-    } else if (code !== COMMA) {
-      value = value * 10 + code - ZERO;
-      digits++;
-    } else if (digits > 0) {
-      visit(sign * value);
-      value = digits = 0;
-      sign = 1;
-    }
-  }
-}
-
 /** Whether each person on a roll is present. */
 export function readRoll(roll: string): Map<number, boolean> {
-  const marks = new Map<number, boolean>();
-  forEachInteger(roll, (entry) => marks.set(Math.abs(entry), entry > 0));
-  return marks;
+  const entries = JSON.parse(`[${roll}]`) as number[];
+  return new Map(entries.map((entry) => [Math.abs(entry), entry > 0]));
 }
 
 /** Derives again the rolls of a class's sheets from `from` on, after its enrolments changed. */
