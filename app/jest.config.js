@@ -14,7 +14,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/device.ts', '<rootDir>/test/support/links.ts'],
   // Node has no XMLHttpRequest, so axios runs its Node build against the real server.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],

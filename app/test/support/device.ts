@@ -8,7 +8,6 @@ const logError = console.error;
 console.error = (message, ...rest) =>
   /not wrapped in act|act\(\.\.\.\)/.test(String(message)) || logError(message, ...rest);
 
-jest.mock('../../src/constants/server', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -22,10 +21,8 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
-jest.mock('expo-linking', () => ({ useLinkingURL: () => null }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })),
 }));
