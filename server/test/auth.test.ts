@@ -82,6 +82,17 @@ describe('signing in', () => {
     expect([page.status, page.headers.location]).toEqual([400, undefined]);
   });
 
+  test('the redirect names this server, whatever the form says', async () => {
+    const { email } = await newAccount();
+    const state = 'a&iss=https://other.example';
+    const { headers } = await submit(
+      { email, password: PASSWORD, state, iss: 'https://other.example' },
+      { host: 'church.example', 'x-forwarded-host': 'other.example' },
+    );
+    const answer = new URL(headers.location).searchParams;
+    expect([answer.getAll('iss'), answer.get('state')]).toEqual([['http://church.example'], state]);
+  });
+
   test('the page keeps what was typed, as text, with each problem in the language asked for', async () => {
     const { status, body } = await submit({
       mode: 'signup',
@@ -176,6 +187,13 @@ test('a route that does not say who may call it stops the start', () => {
   const app = Fastify();
   requireDeclaredCallers(app);
   expect(() => app.get('/open', async () => ({}))).toThrow('does not say who may call it');
+});
+
+test('the server says which levels of app it serves', async () => {
+  expect(await world.anyone.health()).toEqual({
+    status: 'ok',
+    apiLevels: { oldest: 1, newest: 2 },
+  });
 });
 
 test('the OpenAPI document describes the routes', async () => {

@@ -34,20 +34,6 @@ export type Authorization = z.output<typeof authorization>;
 const passwordLink = z.object({ token: z.string().max(200).default('') });
 
 export const authRoutes = {
-  health: {
-    method: 'GET',
-    path: '/health',
-    summary: 'Whether the server and its database answer',
-    who: 'anyone',
-    answer: z.object({ status: z.literal('ok') }),
-  },
-  getOpenApi: {
-    method: 'GET',
-    path: '/openapi.json',
-    summary: 'This document',
-    who: 'anyone',
-    answer: z.unknown(),
-  },
   showSignInPage: {
     method: 'GET',
     path: '/auth/authorize',
@@ -60,7 +46,8 @@ export const authRoutes = {
   submitSignInPage: {
     method: 'POST',
     path: '/auth/authorize',
-    summary: 'Redirects (303) to redirect_uri with a code, or shows the page with the error',
+    summary:
+      'Redirects (303) to redirect_uri with code, state and iss, or shows the page with the error',
     who: 'anyone',
     // What the user typed is checked by the page, which shows each problem beside its field.
     body: authorization.extend({

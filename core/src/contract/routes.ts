@@ -11,11 +11,13 @@ import { peopleRoutes } from './people';
 import { peopleFileRoutes } from './peopleFile';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './schools';
+import { serverRoutes } from './server';
 import { testRoutes } from './tests';
 import { unitRoutes } from './units';
 
 /** The whole API, by operation name. */
 export const routes = {
+  ...serverRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...schoolRoutes,

@@ -11,6 +11,7 @@ import { members } from './members/routes';
 import { observations } from './observations/routes';
 import { people } from './people/routes';
 import { peopleFile } from './peopleFile/routes';
+import { privacy } from './privacy/routes';
 import { reports } from './reports/routes';
 import { schools } from './schools/routes';
 import { tests } from './tests/routes';
@@ -21,6 +22,7 @@ import { upkeep } from './upkeep/routes';
 export const features: Feature[] = [
   auth,
   account,
+  privacy,
   schools,
   members,
   people,

@@ -31,6 +31,11 @@ const pagePhrases = {
     'Your password is saved. Open the app and sign in with it.',
     'Sua senha foi salva. Abra o aplicativo e entre com ela.',
   ],
+  privacy: ['Privacy', 'Privacidade'],
+  askSecretary: [
+    "With a question about your data, ask your school's secretary.",
+    'Se tiver dúvidas sobre seus dados, fale com a secretaria da sua escola.',
+  ],
   openApp: ['Open the app', 'Abrir o aplicativo'],
   deadLink: [
     'This link was used or has expired. Ask the secretary for a new one.',

@@ -80,6 +80,7 @@ export async function furnishedSchool(world) {
   const table = {
     health: [ANYONE],
     getOpenApi: [ANYONE],
+    showPrivacyPage: [ANYONE, { query: { lang: 'pt' } }],
     showSignInPage: [ANYONE, { query: form }],
     submitSignInPage: [ANYONE, { body: { ...form, email: 'x', password: 'y' } }],
     showPasswordPage: [ANYONE, { query: { token: 'x' } }],

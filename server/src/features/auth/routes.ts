@@ -60,7 +60,9 @@ export const auth: Feature = ({ serve, db, connection, settings }) => {
         .insertInto('authCodes')
         .values({ ...issued, expiresAt: now + CODE_LIFETIME })
         .execute();
-      const answer = new URLSearchParams({ code, state: body.state });
+      // Another server can send a phone here with its own challenge. By `iss` (RFC 9207), which no
+      // field of the form can set, the app knows not to hand the code to that server.
+      const answer = new URLSearchParams({ code, state: body.state, iss: origin });
       reply.code(303).header('location', `${body.redirect_uri}?${answer}`);
       return '';
     } catch (error) {

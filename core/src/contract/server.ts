@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { RouteTable } from './route';
+
+/** Rises when the app comes to need something that an earlier server lacks. 0.1.0 is level 1. */
+export const API_LEVEL = 2;
+
+export const serverRoutes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server and its database answer, and which levels of app it serves',
+    who: 'anyone',
+    answer: z.object({
+      status: z.literal('ok'),
+      apiLevels: z.object({ oldest: z.int(), newest: z.int() }),
+    }),
+  },
+  getOpenApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This document',
+    who: 'anyone',
+    answer: z.unknown(),
+  },
+  showPrivacyPage: {
+    method: 'GET',
+    path: '/privacy',
+    summary: 'What is stored, who sees it, for how long, and how to delete it',
+    who: 'anyone',
+    query: z.object({ lang: z.string().max(35).optional() }),
+    answer: z.string(),
+    produces: 'text/html',
+  },
+} as const satisfies RouteTable;
