@@ -73,7 +73,7 @@ describe('signing in', () => {
 
   test.each([
     'https://evil.example/signed-in',
-    'http://localhost:80/signed-in/x',
+    'http://localhost/signed-in/x',
     'sundayschool://other',
     'exp://127.0.0.1:8081/--/signed-in',
   ])('never redirects to %s', async (redirect_uri) => {
@@ -87,7 +87,7 @@ describe('signing in', () => {
     const state = 'a&iss=https://other.example';
     const { headers } = await submit(
       { email, password: PASSWORD, state, iss: 'https://other.example' },
-      { host: 'church.example', 'x-forwarded-host': 'other.example' },
+      { host: 'Church.example:80', 'x-forwarded-host': 'other.example' },
     );
     const answer = new URL(headers.location).searchParams;
     expect([answer.getAll('iss'), answer.get('state')]).toEqual([['http://church.example'], state]);
@@ -108,11 +108,24 @@ describe('signing in', () => {
     expect(body).not.toMatch(/<[bi]>|short/);
   });
 
-  test('an e-mail gets one account', async () => {
+  test('a second tap on Create account signs the new user in, at once or later', async () => {
+    const fields = { mode: 'signup', email: 'twice@example.org', displayName: 'Ana Souza' };
+    const tap = (more) => throughSignInPage(world.anyone, { ...fields, ...more });
+    const [first, second] = await Promise.all([tap(), tap()]);
+    const later = await tap({ displayName: 'Other' });
+    expect(first.user.displayName).toBe('Ana Souza');
+    expect([second.user, later.user]).toEqual([first.user, first.user]);
+  });
+
+  test('Create account with another password is refused, and counts as a guess', async () => {
     const { email } = await newAccount();
-    expect(
-      (await submit({ mode: 'signup', email, displayName: 'Other', password: PASSWORD })).status,
-    ).toBe(409);
+    const signUp = (password) => submit({ mode: 'signup', email, displayName: 'Other', password });
+    const tries = await Promise.all(Array.from({ length: 14 }, () => signUp('another password')));
+    const refused = tries.filter(({ status }) => status === 409);
+    expect(refused).toHaveLength(10);
+    expect(refused[0].body).toContain('already has an account');
+    expect((await signUp(PASSWORD)).status).toBe(429);
+    expect((await submit({ email, password: PASSWORD })).status).toBe(429);
   });
 
   test('ten wrong passwords lock that account for a while, and nobody else at the address', async () => {

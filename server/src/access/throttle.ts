@@ -4,7 +4,7 @@ import type { Db } from '../db/schema';
 import { Refusal } from '../support/refusal';
 import { digest } from '../support/secrets';
 
-const WINDOW = 15 * MINUTE;
+export const THROTTLE_WINDOW = 15 * MINUTE;
 
 /** Tries in one window. An address gets many, since a whole congregation may share it. */
 const ALLOWANCE = {
@@ -33,7 +33,7 @@ export async function spendTry(db: Db, buckets: Buckets, now: number): Promise<v
     const expired = sql`throttles."resetsAt" <= ${now}`;
     const { tries, resetsAt } = await db
       .insertInto('throttles')
-      .values({ bucket, tries: 1, resetsAt: now + WINDOW })
+      .values({ bucket, tries: 1, resetsAt: now + THROTTLE_WINDOW })
       .onConflict((conflict) =>
         conflict.column('bucket').doUpdateSet({
           tries: sql`case when ${expired} then 1 else throttles.tries + 1 end`,

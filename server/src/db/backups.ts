@@ -6,7 +6,7 @@ import type { Connection } from './connection';
 import { openSqlite } from './sqlite';
 
 /** A day short of 30, so that no hourly sweep lets erased data outlive that promise. */
-const KEPT_FOR = 29 * DAY;
+export const BACKUPS_KEPT_FOR = 29 * DAY;
 
 type Occasion = 'daily' | 'upgrade' | 'restore';
 type Place = Pick<Settings, 'backupDir'>;
@@ -73,7 +73,7 @@ export async function keepDailyBackup(
 ): Promise<void> {
   let due = true;
   for (const { file, occasion, madeAt } of await listAutomaticBackups(place)) {
-    if (now - madeAt > KEPT_FOR) await rm(file, { force: true });
+    if (now - madeAt > BACKUPS_KEPT_FOR) await rm(file, { force: true });
     else if (occasion === 'daily' && file.endsWith('.sqlite') && now - madeAt < DAY) due = false;
   }
   if (due) await saveAutomaticBackup(connection, place, 'daily', now);

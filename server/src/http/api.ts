@@ -1,13 +1,6 @@
 import formbody from '@fastify/formbody';
 import swagger from '@fastify/swagger';
-import {
-  check,
-  errorAnswer,
-  pickLanguage,
-  routes,
-  type Callers,
-  type Route,
-} from '@sunday-school/core';
+import { check, errorAnswer, pickLanguage, routes, type Route } from '@sunday-school/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -20,7 +13,7 @@ import { speaker } from '../support/words';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    who?: Callers;
+    route?: Route;
   }
   interface FastifyRequest {
     caller: unknown;
@@ -52,7 +45,8 @@ function schemaOf(route: Route): FastifySchema {
 /** Makes an app refuse to start with a route that does not say who may call it. */
 export function requireDeclaredCallers(app: FastifyInstance): void {
   app.addHook('onRoute', ({ method, url, config }) => {
-    if (!config?.who) throw new Error(`${String(method)} ${url} does not say who may call it`);
+    if (!config?.route?.who)
+      throw new Error(`${String(method)} ${url} does not say who may call it`);
   });
 }
 
@@ -95,12 +89,14 @@ export async function apiRoutes(
   // The gate comes before the body is read, so a stranger cannot make the server parse one.
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { who = [] } = request.routeOptions.config;
+    const who = request.routeOptions.config.route?.who ?? [];
     request.caller = await admit(connection.db, who, request.headers.authorization, clock());
   });
 
+  // The app compares this with its own, so it is spelt as a browser does: a proxy may add ":443".
   const originOf = ({ protocol, host }: FastifyRequest): string =>
-    settings.publicUrl ?? `${protocol}://${host}`;
+    settings.publicUrl ??
+    `${protocol}://${host.replace(protocol === 'https' ? /:443$/ : /:80$/, '').toLowerCase()}`;
   const unserved = new Set(OPERATION_NAMES.keys());
   const host: Host = {
     ...given,
@@ -111,7 +107,7 @@ export async function apiRoutes(
       api.route({
         method: route.method,
         url: route.path,
-        config: { who: route.who },
+        config: { route },
         schema: schemaOf(route),
         bodyLimit: route.bodyBytes,
         async handler(request, reply) {

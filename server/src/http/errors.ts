@@ -1,7 +1,13 @@
-import { pickLanguage, refusalStatus, type ErrorAnswer } from '@sunday-school/core';
+import {
+  pickLanguage,
+  refusalStatus,
+  type ErrorAnswer,
+  type RefusalCode,
+} from '@sunday-school/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { InvalidInput, Refusal } from '../support/refusal';
 import { speaker, wordProblems } from '../support/words';
+import { failurePage } from './failurePage';
 
 /** What may be logged of an error. A database's message can quote a user's data; its code cannot. */
 export function loggable(error: unknown): object {
@@ -30,11 +36,20 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   return new Refusal('server_fault');
 }
 
-/** The one error handler: every failure leaves as `{code, message}` in the caller's language. */
+/**
+ * The one error handler. Every failure leaves in the caller's language: as a page where the route
+ * answers with one, and otherwise as `{code, message}`.
+ */
 export function answerError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const say = speaker(pickLanguage(request.headers['accept-language']));
-  const send = (status: number, answer: ErrorAnswer): void =>
-    void reply.code(status).type('application/json; charset=utf-8').send(answer);
+  const route = request.routeOptions.config?.route;
+  const send = (status: number, answer: ErrorAnswer & { code: RefusalCode }): void => {
+    const [type, body] =
+      route?.produces === 'text/html'
+        ? [route.produces, failurePage(route, request, answer.code)]
+        : ['application/json', answer];
+    void reply.code(status).type(`${type}; charset=utf-8`).send(body);
+  };
   if (error instanceof InvalidInput) {
     const fields = wordProblems(say, error.problems);
     const message = Object.entries(fields).map(([field, problem]) =>

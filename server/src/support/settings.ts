@@ -15,6 +15,7 @@ export interface Settings {
   trustedProxies?: string[];
   publicUrl?: string;
   relay?: { url: string; secret?: string };
+  operatorContact?: string;
   logLevel: string;
   /** Only `npm run phone` sets this: plain HTTP on the local network, and Expo Go's address. */
   phoneTrial?: { redirectUri: string };
@@ -71,6 +72,11 @@ export const environment = z.object({
   PUBLIC_URL: secureUrl.optional().describe("The server's address as users see it"),
   PUSH_RELAY_URL: secureUrl.optional().describe('Your own push relay (off)'),
   PUSH_RELAY_SECRET: z.string().optional().describe('Sent to the relay as a bearer token'),
+  OPERATOR_CONTACT: z
+    .string()
+    .trim()
+    .optional()
+    .describe('How to reach you, shown on the privacy page'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info')
@@ -115,6 +121,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     relay: env.PUSH_RELAY_URL
       ? { url: env.PUSH_RELAY_URL, secret: env.PUSH_RELAY_SECRET }
       : undefined,
+    operatorContact: env.OPERATOR_CONTACT,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -8,6 +8,7 @@ import {
   type Problem,
 } from '@sunday-school/core';
 import { createInstance } from 'i18next';
+import { privacyPhrases } from './privacyPhrases';
 
 const pagePhrases = {
   signIn: ['Sign in', 'Entrar'],
@@ -32,10 +33,9 @@ const pagePhrases = {
     'Sua senha foi salva. Abra o aplicativo e entre com ela.',
   ],
   privacy: ['Privacy', 'Privacidade'],
-  askSecretary: [
-    "With a question about your data, ask your school's secretary.",
-    'Se tiver dúvidas sobre seus dados, fale com a secretaria da sua escola.',
-  ],
+  signInFailed: ['Sign-in failed, try again', 'Falha ao entrar, tente novamente'],
+  failed: ['The server could not finish this', 'O servidor não conseguiu concluir'],
+  tryAgain: ['Try again', 'Tentar novamente'],
   openApp: ['Open the app', 'Abrir o aplicativo'],
   deadLink: [
     'This link was used or has expired. Ask the secretary for a new one.',
@@ -81,6 +81,7 @@ const groups = {
   problem: problemPhrases,
   term: termPhrases,
   page: pagePhrases,
+  privacy: privacyPhrases,
   file: filePhrases,
 };
 

@@ -14,6 +14,7 @@ interface Credentials {
 /** The library's default is argon2id with 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> => hash(password.normalize());
 
+/** A repeat with the same password, such as a second tap, signs in, and is throttled as a sign-in. */
 export async function createAccount(
   db: Db,
   { email, password, displayName }: Credentials & { displayName: string },
@@ -28,8 +29,11 @@ export async function createAccount(
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('key')
     .executeTakeFirst();
-  if (!created) throw new Refusal('email_taken');
-  return created.key;
+  if (created) return created.key;
+  return checkPassword(db, { email, password }, address, now).catch((error: unknown) => {
+    const isOther = error instanceof Refusal && error.code === 'wrong_password';
+    throw isOther ? new Refusal('email_taken') : error;
+  });
 }
 
 export async function checkPassword(

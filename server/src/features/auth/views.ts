@@ -1,6 +1,6 @@
 import type { Authorization, Language } from '@sunday-school/core';
+import { errorBox, field, hidden, html, page, type Markup } from '../../support/page';
 import { speaker } from '../../support/words';
-import { errorBox, field, hidden, html, page } from './page';
 
 export interface Attempt {
   email?: string;
@@ -19,24 +19,16 @@ export function signInView(
   const { errors = {} } = attempt;
   const title = (of: Authorization['mode']): string =>
     say(of === 'signup' ? 'page.signUp' : 'page.signIn');
-  const tab = (to: Authorization['mode']): ReturnType<typeof html> => {
-    const query = new URLSearchParams({
-      redirect_uri,
-      code_challenge,
-      state,
-      lang: language,
-      mode: to,
-    });
-    return html`<a href="?${query.toString()}" ${to === mode && html`aria-current="page"`}
-      >${title(to)}</a
-    >`;
-  };
+  const address = (to: Authorization['mode']): string =>
+    `?${new URLSearchParams({ redirect_uri, code_challenge, state, lang: language, mode: to })}`;
+  const tab = (to: Authorization['mode']): Markup =>
+    html`<a href="${address(to)}" ${to === mode && html`aria-current="page"`}>${title(to)}</a>`;
   const isNew = mode === 'signup';
   return page(
     language,
     title(mode),
     html`<nav>${tab('signin')}${tab('signup')}</nav>
-      <form method="post" action="authorize" novalidate>
+      <form method="post" action="${address(mode)}" novalidate>
         ${hidden('redirect_uri', redirect_uri)} ${hidden('code_challenge', code_challenge)}
         ${hidden('state', state)} ${hidden('mode', mode)} ${hidden('lang', language)}
         ${errorBox(errors.form)}
@@ -69,7 +61,8 @@ export function signInView(
         })}
         <button>${title(mode)}</button>
       </form>
-      ${!isNew && html`<p class="hint">${say('page.forgot')}</p>`}`,
+      ${!isNew && html`<p class="hint">${say('page.forgot')}</p>`}
+      <footer><a href="../privacy?lang=${language}">${say('page.privacy')}</a></footer>`,
   );
 }
 
@@ -84,7 +77,7 @@ export function newPasswordView(
     language,
     say('page.newPassword'),
     html`<p>${say('page.newPasswordFor', { email })}</p>
-      <form method="post" action="password" novalidate>
+      <form method="post" action="?token=${encodeURIComponent(token)}" novalidate>
         ${hidden('token', token)}
         ${field({
           name: 'password',

@@ -5,17 +5,19 @@ import {
   type Language,
   type Palette,
 } from '@sunday-school/core';
-import { speaker } from '../../support/words';
+import { speaker } from './words';
 
 /** Markup that is safe to send. Anything else that is put into `html` is escaped. */
-class Markup {
+export class Markup {
   constructor(readonly text: string) {}
 }
 
-type Part = Markup | string | false | undefined;
+type Part = Markup | Markup[] | string | false | undefined;
 
-const escape = (part: Part): string =>
-  part instanceof Markup ? part.text : escapeHtml(part || '');
+function escape(part: Part): string {
+  if (Array.isArray(part)) return part.map(escape).join('');
+  return part instanceof Markup ? part.text : escapeHtml(part || '');
+}
 
 export function html(strings: TemplateStringsArray, ...parts: Part[]): Markup {
   return new Markup(String.raw({ raw: strings }, ...parts.map(escape)));
@@ -35,9 +37,15 @@ body { margin: 0; background: var(--background); color: var(--text);
   font: 1rem/1.4 -apple-system, "Segoe UI", Roboto, sans-serif }
 main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1.5rem; overflow-wrap: anywhere }
 h1 { font: 2rem Fredoka, ui-rounded, system-ui; color: var(--primary); text-align: center }
-a { color: var(--primary) }
+h2 { margin: 0; font-size: 1.5rem }
+h3 { margin: 1.5rem 0 .5rem; font-size: 1.125rem }
+header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between }
+ul { margin: 0; padding-left: 1.25rem }
+li + li { margin-top: .5rem }
+a { display: inline-grid; align-items: center; min-height: 44px; color: var(--primary) }
+footer { margin-top: .5rem; text-align: center; font-size: .875rem }
 nav { display: flex; gap: .5rem; margin: 1.5rem 0 }
-nav a { flex: 1; display: grid; place-items: center; min-height: 44px; border-radius: 16px;
+nav a { flex: 1; display: grid; place-items: center; border-radius: 16px;
   border: 1.5px solid transparent; background: var(--surface); color: var(--quiet);
   text-decoration: none; font-weight: 600 }
 nav a[aria-current] { border: 1.5px dashed var(--primary); background: none; color: var(--primary) }

@@ -1,0 +1,52 @@
+import { DAY, MINUTE, type Language } from '@sunday-school/core';
+import { SESSION_IDLE_LIMIT } from '../../access/gate';
+import { THROTTLE_WINDOW } from '../../access/throttle';
+import { BACKUPS_KEPT_FOR } from '../../db/backups';
+import { html, page, type Markup } from '../../support/page';
+import type { privacyPhrases } from '../../support/privacyPhrases';
+import type { Settings } from '../../support/settings';
+import { speaker } from '../../support/words';
+
+type Topic = keyof typeof privacyPhrases;
+
+/** Says only what holds for this server: its database, its relay and its operator. */
+export function privacyView(
+  language: Language,
+  { databaseUrl, relay, operatorContact }: Settings,
+): string {
+  const say = speaker(language);
+  const figures = {
+    sessionDays: SESSION_IDLE_LIMIT / DAY,
+    backupDays: BACKUPS_KEPT_FOR / DAY,
+    throttleMinutes: THROTTLE_WINDOW / MINUTE,
+    removedUser: say('term.removedUser'),
+  };
+  const word = (topic: Topic): string => say(`privacy.${topic}`, figures);
+  const section = (heading: Topic, ...topics: Topic[]): Markup =>
+    html`<h3>${word(heading)}</h3>
+      <ul>
+        ${topics.map((topic) => html`<li>${word(topic)}</li>`)}
+      </ul>`;
+  const other = language === 'en' ? 'pt' : 'en';
+  return page(
+    language,
+    say('page.privacy'),
+    html`<header>
+        <h2>${say('page.privacy')}</h2>
+        <a href="?lang=${other}" lang="${other}" hreflang="${other}"
+          >${speaker(other)('privacy.language')}</a
+        >
+      </header>
+      ${[
+        section('onServer', 'account', 'membership', 'people', 'records', 'technical'),
+        section('onPhone', 'phoneCopy', 'phoneSignOut'),
+        section('whoSees', 'secretaries', 'leaders', 'teachers', 'students', 'operator'),
+        section('thirdParties', 'noTracking', 'crashReports', relay ? 'relay' : 'noRelay'),
+        section('howLong', 'kept', 'sessions', databaseUrl ? 'operatorBackups' : 'backups'),
+        section('howToDelete', 'deleteAccount', 'whatStays', 'deletePerson', 'deleteSchool'),
+      ]}
+      <h3>${word('contact')}</h3>
+      <p>${word(operatorContact ? 'askOperator' : 'askSecretary')}</p>
+      ${operatorContact && html`<p><strong>${operatorContact}</strong></p>`}`,
+  );
+}
