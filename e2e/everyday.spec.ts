@@ -26,7 +26,7 @@ for (const [cause, handle] of [
     await button(page, 'Sign in').click();
     await expect(text(page, 'Sign-in failed, try again')).toBeVisible({ timeout: 30_000 });
     await expect(button(page, 'Try again')).toBeEnabled();
-    await expect.poll(() => page.context().pages().length).toBe(1);
+    expect(new URL(page.url()).pathname).toBe('/');
   });
 }
 

@@ -48,11 +48,13 @@ export const test = base.extend({
     const contexts = [];
     const crashes = [];
     await provide(async (user, path = '/', options = {}) => {
-      const { origin = server.origin, ...rest } = options;
-      const session = user && [
-        { name: 'session', value: JSON.stringify({ token: user.token, account: user.user.id }) },
-      ];
-      const storageState = { cookies: [], origins: [{ origin, localStorage: session ?? [] }] };
+      const { origin = server.origin, stored, ...rest } = options;
+      const localStorage = Object.entries({
+        session: user && { token: user.token, account: user.user.id },
+        preferences: { offersInstall: false },
+        ...stored,
+      }).flatMap(([name, value]) => (value ? [{ name, value: JSON.stringify(value) }] : []));
+      const storageState = { cookies: [], origins: [{ origin, localStorage }] };
       const context = await browser.newContext({
         ...PHONE,
         baseURL: origin,

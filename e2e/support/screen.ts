@@ -28,17 +28,15 @@ export const sheetPath = (klass, date = today()) => `/classes/${klass.id}/attend
 
 /** Signs in on the server's own page. With a name, it creates the account. */
 export async function throughSignIn(page, email, name) {
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    button(page, /^(Sign in|Try again)$/).click(),
-  ]);
+  await button(page, /^(Sign in|Try again)$/).click();
+  await page.waitForURL(/authorize/);
   if (name) {
-    await popup.getByRole('link', { name: 'Create account' }).click();
-    await popup.getByLabel('Your full name').fill(name);
+    await page.getByRole('link', { name: 'Create account' }).click();
+    await page.getByLabel('Your full name').fill(name);
   }
-  await popup.getByLabel('E-mail').fill(email);
-  await popup.getByLabel('Password').fill(PASSWORD);
-  await popup.getByRole('button').click();
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByRole('button').click();
 }
 
 /** Waits until the app itself and the registers of these classes are stored for use offline. */

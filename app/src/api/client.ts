@@ -1,4 +1,5 @@
 import {
+  API_LEVEL,
   pathOf,
   routes,
   type Answer,
@@ -8,8 +9,7 @@ import {
   type Sent,
 } from '@sunday-school/core';
 import axios from 'axios';
-import { SERVER_URL } from '../constants/server';
-import { currentLanguage } from '../i18n';
+import { currentLanguage, translate } from '../i18n';
 import { Failure, readReply } from './failure';
 
 export type Input<Name extends RouteName> = Sent<Routes[Name]>;
@@ -18,48 +18,63 @@ export type Output<Name extends RouteName> = Answer<Routes[Name]>;
 const SILENCE_MS = 15_000;
 const FILE_UPLOAD_MS = 120_000;
 
+/** A token never travels without its server, so it cannot reach another. */
+export interface Caller {
+  server: string;
+  token?: string;
+}
+
+/** Why this app and a server cannot work together. */
+export type Misfit = 'serverTooOld' | 'serverTooNew';
+
 /** What `state` hands this module, so that it imports no store. */
 export interface Wiring {
-  token(): string | undefined;
+  /** The signed-in user. */
+  caller(): Caller | undefined;
   /** The server refused this token. */
   onSignedOut(token: string): void;
-  /** Whether the latest request reached the server. */
+  /** Whether the latest request reached the signed-in user's server. */
   onContact(reached: boolean, serverTime?: number): void;
+  onChecked(server: string, misfit: Misfit | undefined): void;
 }
 
 let wiring: Wiring = {
-  token: () => undefined,
+  caller: () => undefined,
   onSignedOut: () => undefined,
   onContact: () => undefined,
+  onChecked: () => undefined,
 };
 
 export function wire(given: Partial<Wiring>): void {
   wiring = { ...wiring, ...given };
 }
 
-export const API_ROOT = `${SERVER_URL}/api`;
+export const addressOf = (server: string, route: Route, params?: unknown): string =>
+  `${server}/api${pathOf(route, params)}`;
 
-const http = axios.create({ baseURL: API_ROOT, timeout: SILENCE_MS, validateStatus: null });
+const http = axios.create({ timeout: SILENCE_MS, validateStatus: null });
 
-export interface CallOptions {
-  signal?: AbortSignal;
-  /** In place of the signed-in user's. */
-  token?: string;
-}
+/** Whether each server serves this app. One that was out of reach may have been upgraded since. */
+const fits = new Map<string, boolean>();
 
-/** Calls a route of the contract. It throws only a `Failure`. */
-export async function call<Name extends RouteName>(
-  name: Name,
-  input?: Input<Name>,
-  { signal, token = wiring.token() }: CallOptions = {},
-): Promise<Output<Name>> {
-  const route: Route = routes[name];
+async function request(
+  route: Route,
+  input: unknown,
+  { server, token }: Caller,
+  signal?: AbortSignal,
+): Promise<unknown> {
   const { params, query, body } = (input ?? {}) as Record<string, unknown>;
+  function report(reached: boolean, serverTime?: number): void {
+    if (!reached) fits.delete(server);
+    // A check that works while the request behind it fails would have that retried without a rest.
+    if (server === wiring.caller()?.server && !(reached && route === routes.health))
+      wiring.onContact(reached, serverTime);
+  }
   try {
     const { status, headers, data } = await http
       .request({
         method: route.method,
-        url: pathOf(route, params),
+        url: addressOf(server, route, params),
         params: query,
         data: body,
         signal,
@@ -75,12 +90,47 @@ export async function call<Name extends RouteName>(
       { status, contentType: String(headers['content-type']), data },
       route.produces,
     );
-    wiring.onContact(true, Date.parse(String(headers.date)) || undefined);
-    return answer as Output<Name>;
+    report(true, Date.parse(String(headers.date)) || undefined);
+    return answer;
   } catch (error) {
     const { kind } = error as Failure;
-    if (!signal?.aborted) wiring.onContact(kind !== 'offline');
+    if (!signal?.aborted) report(kind !== 'offline');
     if (kind === 'signedOut' && token) wiring.onSignedOut(token);
     throw error;
   }
+}
+
+/** Throws a `Failure` unless the server answers, and serves this release of the app. */
+export async function checkServer(server: string, signal?: AbortSignal): Promise<void> {
+  const health = (await request(routes.health, {}, { server }, signal)) as Partial<
+    Output<'health'>
+  >;
+  if (health.status !== 'ok') throw new Failure('offline');
+  // The first release names no levels.
+  const { oldest, newest } = health.apiLevels ?? { oldest: 1, newest: 1 };
+  const misfit =
+    API_LEVEL > newest ? 'serverTooOld' : API_LEVEL < oldest ? 'serverTooNew' : undefined;
+  fits.set(server, !misfit);
+  wiring.onChecked(server, misfit);
+  if (misfit) throw new Failure('busy', { code: misfit, message: translate(`access.${misfit}`) });
+}
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  /** In place of the signed-in user. */
+  caller?: Caller;
+}
+
+/** Calls a route of the contract. It throws only a `Failure`. */
+export async function call<Name extends RouteName>(
+  name: Name,
+  input?: Input<Name>,
+  { signal, caller = wiring.caller() }: CallOptions = {},
+): Promise<Output<Name>> {
+  const route: Route = routes[name];
+  if (!caller) throw new Failure('signedOut');
+  // A server of another release could take a change wrongly, so a change waits for the check.
+  const mayGo = fits.get(caller.server) ?? route.method === 'GET';
+  if (!mayGo) await checkServer(caller.server, signal);
+  return (await request(route, input, caller, signal)) as Output<Name>;
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAccount } from '../hooks/useAccount';
 import { useExits } from '../hooks/useExits';
+import { usePrivacyPage } from '../hooks/usePrivacyPage';
 import { useText } from '../hooks/useText';
 import { Group, MenuRow } from './UI';
 
-/** Signing out and deleting one's data, which every signed-in user can reach. */
+/** Signing out, the privacy page and deleting one's data, which every signed-in user can reach. */
 export function ExitRows({ children }: { children?: ReactNode }): ReactElement {
   const t = useText();
   const { signOut, deleteData } = useExits();
@@ -16,6 +17,7 @@ export function ExitRows({ children }: { children?: ReactNode }): ReactElement {
         detail={useAccount().me?.user.email}
         onPress={signOut}
       />
+      <MenuRow lead="shield-outline" title={t('profile.privacy')} onPress={usePrivacyPage()} />
       {children}
       <MenuRow
         lead="trash-outline"

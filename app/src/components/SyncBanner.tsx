@@ -1,20 +1,23 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useRoute } from '@react-navigation/native';
+import { addDays } from '@sunday-school/core';
 import { useContext, type ReactElement } from 'react';
 import { AccountContext } from '../hooks/useAccount';
 import { useGo } from '../hooks/useGo';
 import { useSettled } from '../hooks/useSettled';
 import { useText } from '../hooks/useText';
+import { SAFE_DAYS, useBrowserStorage } from '../state/browserStorage';
 import { useContact } from '../state/contact';
 import { useOutbox } from '../state/outbox';
 import { countHeld, isWaiting } from '../state/outbox/entries';
+import { usePreferences } from '../state/preferences';
+import { useServer } from '../state/server';
+import { showDay } from '../utils/dates';
 import { dotted } from '../utils/wording';
+import { InstallOffer, useMayInstall } from './InstallOffer';
 import { Notice, type IconName, type Mood } from './UI';
 
-interface SyncLine {
-  text: string;
-  mood: Mood;
-  icon: IconName;
-}
+type SyncLine = { text: string; mood: Mood; icon: IconName } | { offersInstall: true };
 
 /** A save that goes through within this time needs no banner. */
 const QUICK_MS = 1_200;
@@ -28,7 +31,17 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const troubled = useOutbox(countHeld) - count;
   const slow = useSettled(count > 0, QUICK_MS);
   const { name } = useRoute();
-  if (!useContext(AccountContext)?.me || name === 'Outbox') return undefined;
+  const expires = useBrowserStorage((storage) => storage.expires);
+  const misfit = useServer((choice) => choice.misfit);
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const mayInstall = useMayInstall();
+  const offersInstall = usePreferences((preferences) => preferences.offersInstall);
+  const account = useContext(AccountContext);
+  if (!account?.me || name === 'Outbox') return undefined;
+  if (misfit) {
+    const text = dotted(t(`access.${misfit}`), count > 0 && t('sync.kept', { count }));
+    return { text, mood: 'error', icon: 'alert-circle' };
+  }
 
   const offline = !reachable || (stuck && count > 0);
   const waiting =
@@ -39,14 +52,20 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
       ? t('common.connectionNeeded')
       : offline && !waiting && t('sync.offline'),
     waiting,
+    offline &&
+      expires &&
+      count > 0 &&
+      t('sync.connectBy', { date: showDay(addDays(account.today, SAFE_DAYS), 'weekday') }),
     troubled > 0 && t('sync.needAttention', { count: troubled }),
   );
   if (troubled > 0) return { text, mood: 'error', icon: 'alert-circle' };
   if (offline) return { text, mood: 'warning', icon: 'cloud-offline' };
-  return text ? { text, mood: 'primary', icon: 'cloud-upload' } : undefined;
+  if (text) return { text, mood: 'primary', icon: 'cloud-upload' };
+  return inTabs && mayInstall && offersInstall ? { offersInstall } : undefined;
 }
 
 export function SyncBanner(line: SyncLine): ReactElement {
   const go = useGo();
+  if ('offersInstall' in line) return <InstallOffer closable />;
   return <Notice {...line} onPress={() => go.navigate('Outbox')} />;
 }

@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
 
-const configured = (Constants.expoConfig?.extra?.serverUrl as string | undefined) ?? '';
+const configured = Constants.expoConfig?.extra?.serverUrl as string | undefined;
 
-/** Empty where the build names no server or, in a release, one without https. */
-export const SERVER_URL =
-  __DEV__ || configured.startsWith('https://') ? configured.replace(/\/+$/, '') : '';
+/** The server that the build names, if any. Only a development build may name one without https. */
+export const PRESET_SERVER: string | undefined =
+  typeof configured === 'string' && (configured.startsWith('https://') || (configured && __DEV__))
+    ? new URL(configured).origin
+    : undefined;

@@ -1,2 +1,2 @@
 /** The web app talks to the server that served it. */
-export const SERVER_URL = window.location.origin;
+export const PRESET_SERVER: string | undefined = window.location.origin;

@@ -2,8 +2,6 @@ const CHECK_EVERY_MS = 60 * 60_000;
 
 /** Stores the app for starts without a network, and says when a new release is ready. */
 export function keepAppOffline(onNewRelease: (reload: () => void) => void): void {
-  // Asks the browser not to clear the queue when the disk runs low.
-  void navigator.storage?.persist?.();
   const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
   if (__DEV__ || !workers) return;
   let controlled = workers.controller !== null;
@@ -16,7 +14,9 @@ export function keepAppOffline(onNewRelease: (reload: () => void) => void): void
       .register('/sw.js')
       .then((worker) => worker.update())
       .catch(() => undefined);
-  check();
+  // The first screen comes before all that is stored behind it.
+  if (document.readyState === 'complete') check();
+  else window.addEventListener('load', check);
   setInterval(check, CHECK_EVERY_MS);
   document.addEventListener('visibilitychange', () => document.hidden || check());
 }

@@ -7,13 +7,13 @@ export function returnAddress(): string {
   return isRunningInExpoGo() ? createURL(SIGNED_IN_PATH) : `${APP_SCHEME}://${SIGNED_IN_PATH}`;
 }
 
-/** The address that the page returned to; undefined where the user closed it. Throws if `serverUp` does. */
-export async function openSignInWindow(
-  url: string,
-  serverUp: Promise<unknown>,
-): Promise<string | undefined> {
-  // Android cannot close the browser again, so it opens only once the server has answered.
-  await serverUp;
+/** Gives the address that the page returned to. Without one, it may still arrive as a link. */
+export async function openSignInPage(url: string): Promise<string | undefined> {
   const result = await openAuthSessionAsync(url, returnAddress());
   return result.type === 'success' ? result.url : undefined;
 }
+
+/** The address to come back to. A phone's app stays where it is. */
+export const openedAddress = (): string | undefined => undefined;
+
+export function restoreAddress(_address: string | undefined): void {}

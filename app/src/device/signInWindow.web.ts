@@ -1,23 +1,29 @@
 import { SIGNED_IN_PATH } from '@sunday-school/core';
-import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+
+const SILENCE_MS = 15_000;
 
 export function returnAddress(): string {
   return `${window.location.origin}/${SIGNED_IN_PATH}`;
 }
 
-export async function openSignInWindow(
-  url: string,
-  serverUp: Promise<unknown>,
-): Promise<string | undefined> {
-  // A browser opens a window only right after a tap, so this cannot wait for the server first.
-  const opened = openAuthSessionAsync(url, returnAddress());
-  try {
-    const result = await Promise.race([opened, serverUp.then(() => opened)]);
-    return result.type === 'success' ? result.url : undefined;
-  } catch (error) {
-    dismissAuthSession();
-    // The library can close its window only once it has finished opening it.
-    setTimeout(dismissAuthSession, 200);
-    throw error;
-  }
+/**
+ * Sends this very page there, since Safari blocks a second window. The answer comes as the address of
+ * the next start, so this settles only if the user comes back without one, or the page does not load.
+ */
+export function openSignInPage(url: string): Promise<string | undefined> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      window.stop();
+      reject(new Error('The sign-in page did not load'));
+    }, SILENCE_MS);
+    window.addEventListener('pagehide', () => clearTimeout(timer), { once: true });
+    window.addEventListener('pageshow', ({ persisted }) => persisted && resolve(undefined));
+    window.location.assign(url);
+  });
+}
+
+export const openedAddress = (): string | undefined => window.location.href;
+
+export function restoreAddress(address: string | undefined): void {
+  window.history.replaceState(null, '', address ?? '/');
 }

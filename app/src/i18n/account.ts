@@ -3,6 +3,7 @@ import type { Phrases } from '@sunday-school/core';
 export const accessPhrases = {
   askAgain: ['Make a new request', 'Fazer novo pedido'],
   askToJoin: ['Ask to join', 'Pedir para entrar'],
+  badLink: ['This link cannot be opened', 'Não é possível abrir este link'],
   cancelRequest: ['Cancel request', 'Cancelar pedido'],
   cancelTitle: ['Cancel your request?', 'Cancelar seu pedido?'],
   chooseSchool: ['Join your school, or start one.', 'Entre na sua escola ou crie uma.'],
@@ -11,12 +12,30 @@ export const accessPhrases = {
     "Six letters and digits, from your school's secretary.",
     'Seis letras e números, fornecidos pela secretaria.',
   ],
+  continue: ['Continue', 'Continuar'],
   create: ['Create school', 'Criar escola'],
   createHint: [
     'You become its secretary. The time zone and the currency are taken from this phone, and can be changed in School settings.',
     'Você ficará com a secretaria. O fuso e a moeda vêm deste celular e podem ser alterados em Ajustes da escola.',
   ],
   createText: ['For the secretary who sets it up', 'Para quem vai organizar a escola'],
+  insecure: [
+    'This address is not secure. It must start with https://',
+    'Este endereço não é seguro. Ele deve começar com https://',
+  ],
+  install: ['Install', 'Instalar'],
+  installFromMenu: [
+    "To keep offline rolls safe, choose Install or Add to Home screen in the browser's menu.",
+    'Para proteger as chamadas offline, escolha Instalar ou Adicionar à tela inicial no menu do navegador.',
+  ],
+  installOnApple: [
+    'Safari erases unsent rolls after 7 days. To keep them, tap Share, then Add to Home Screen, and sign in there.',
+    'O Safari apaga chamadas não enviadas após 7 dias. Para evitar, toque em Compartilhar, Adicionar à Tela de Início e entre por lá.',
+  ],
+  installWhy: [
+    'Install the app, so that rolls taken offline stay safe.',
+    'Instale o aplicativo para que as chamadas feitas offline fiquem seguras.',
+  ],
   invited: [
     'Sign in first. Your join code will be filled in.',
     'Entre primeiro. Seu código já estará preenchido.',
@@ -24,6 +43,16 @@ export const accessPhrases = {
   join: ['Join with code', 'Entrar com código'],
   joinAs: ['I am joining as', 'Estou entrando como'],
   joinText: ['For teachers and students', 'Para professores e alunos'],
+  linkHint: [
+    "Paste the link from your school's secretary, or scan its code with your camera.",
+    'Cole o link enviado pela secretaria ou leia o código dele com a câmera.',
+  ],
+  linkOrAddress: ['Invitation link or server address', 'Link do convite ou endereço do servidor'],
+  noServerAt: [
+    'No Sunday School server answers at {{host}}. Check the address and your connection.',
+    'Nenhum servidor da Escola Dominical responde em {{host}}. Confira o endereço e sua conexão.',
+  ],
+  notNow: ['Not now', 'Agora não'],
   note: [
     'How the secretary may know you (optional)',
     'Como a secretaria reconhece você (opcional)',
@@ -32,18 +61,58 @@ export const accessPhrases = {
     "For example, your class or a parent's name.",
     'Por exemplo, sua classe ou o nome de um dos pais.',
   ],
+  openInApp: ['Open in the app', 'Abrir no aplicativo'],
+  openInAppHint: [
+    'If the app is installed on this phone.',
+    'Se o aplicativo estiver instalado neste celular.',
+  ],
+  otherIssuer: [
+    'The sign-in page belonged to another address. Use the link from your secretary.',
+    'A página de entrada era de outro endereço. Use o link enviado pela secretaria.',
+  ],
+  otherServer: ['Use another server', 'Usar outro servidor'],
   refresh: ['Refresh', 'Atualizar'],
   rejected: ['Your request was not approved', 'Seu pedido não foi aprovado'],
   removed: ['You are no longer a member', 'Você não é mais membro'],
   schoolName: ['School name', 'Nome da escola'],
+  serverTooNew: [
+    'This app is too old for the server. Update the app.',
+    'Este aplicativo é antigo demais para o servidor. Atualize o aplicativo.',
+  ],
+  serverTooOld: [
+    'The server is too old for this app. Ask your school to update it.',
+    'O servidor é antigo demais para este aplicativo. Peça à escola que o atualize.',
+  ],
   signIn: ['Sign in', 'Entrar'],
   signInHint: [
     'New here? You can create an account on the next page.',
     'Primeira vez? Você cria sua conta na próxima página.',
   ],
+  switch: ['Switch', 'Trocar'],
+  switchSignsOut: [
+    'You will be signed out of {{from}}. Go on only if you trust the new address.',
+    'Você sairá da sua conta em {{from}}. Continue só se confiar no novo endereço.',
+  ],
+  switchText: [
+    'This app is set to {{from}}. Go on only if you trust the new address.',
+    'Este aplicativo usa {{from}}. Continue só se confiar no novo endereço.',
+  ],
+  switchTitle: ['Switch to {{to}}?', 'Trocar para {{to}}?'],
+  switchUnsent_one: [
+    '{{count}} change has not been sent to {{from}}. It stays on this phone until you sign in there again.',
+    '{{count}} alteração não foi enviada para {{from}}. Ela fica neste celular até você entrar lá de novo.',
+  ],
+  switchUnsent_other: [
+    '{{count}} changes have not been sent to {{from}}. They stay on this phone until you sign in there again.',
+    '{{count}} alterações não foram enviadas para {{from}}. Elas ficam neste celular até você entrar lá de novo.',
+  ],
   tagline: [
     'Take the roll in seconds, with or without a signal.',
     'Faça a chamada em segundos, com ou sem sinal.',
+  ],
+  unreadable: [
+    'Give the whole invitation link, or an address such as school.example.org',
+    'Informe o link do convite inteiro ou um endereço como escola.example.org',
   ],
   waiting: ['Waiting for approval', 'Aguardando aprovação'],
   waitingText: [
@@ -90,6 +159,7 @@ export const profilePhrases = {
     'Announcements can be shown as notifications.',
     'Os avisos podem aparecer como notificações.',
   ],
+  privacy: ['Privacy', 'Privacidade'],
   requestDeletion: ['Request data deletion', 'Solicitar exclusão de dados'],
   schoolSettings: ['School settings', 'Ajustes da escola'],
   settings: ['Settings', 'Ajustes'],

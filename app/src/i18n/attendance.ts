@@ -110,11 +110,23 @@ export const sheetPhrases = {
 
 export const syncPhrases = {
   allSent: ['Everything is on the server', 'Tudo já está no servidor'],
+  connectBy: [
+    'Connect by {{date}}, or this browser may erase what waits',
+    'Conecte-se até {{date}}, ou este navegador pode apagar o que está pendente',
+  ],
   discardText: [
     'It will not reach the server, and cannot be brought back.',
     'Ela não chegará ao servidor e não poderá ser recuperada.',
   ],
   discardTitle: ['Discard this change?', 'Descartar esta alteração?'],
+  kept_one: [
+    '{{count}} change is kept on this phone',
+    '{{count}} alteração está guardada neste celular',
+  ],
+  kept_other: [
+    '{{count}} changes are kept on this phone',
+    '{{count}} alterações estão guardadas neste celular',
+  ],
   lostOnDelete_one: [
     '{{count}} change on this phone has not synced, and will be lost.',
     '{{count}} alteração deste celular não foi enviada e será perdida.',

@@ -1,17 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { Me } from '@sunday-school/core';
-import { useLinkingURL } from 'expo-linking';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { keepAppOffline } from '../device/page';
 import { AccountContext } from '../hooks/useAccount';
 import { useRead } from '../hooks/useRead';
 import { useToday } from '../hooks/useToday';
 import { translate } from '../i18n';
-import { noteInvitation } from '../state/invitation';
+import { askToKeepStorage } from '../state/browserStorage';
 import { flash } from '../state/prompts';
 import { useSession, type Session } from '../state/session';
 import type { Stage } from './linking';
 import { StageStack } from './StageStack';
+import { useIncomingLinks } from './useIncomingLinks';
 import { standingOf, useSchoolLink } from './useSchoolLink';
 
 function stageOf(me: Me | undefined): Stage {
@@ -35,6 +35,9 @@ function SignedIn({ session, fromStart }: { session: Session; fromStart: boolean
     if (me) known.current = standing;
   });
   useSchoolLink(session, standing, stage === 'Home');
+  useEffect(() => {
+    if (stage === 'Home') void askToKeepStorage();
+  }, [stage]);
 
   const role = me?.membership?.role;
   return (
@@ -52,8 +55,7 @@ function SignedIn({ session, fromStart }: { session: Session; fromStart: boolean
 /** Chooses the screens by who the user is. */
 export function Shell({ fromStart }: { fromStart: boolean }): ReactElement {
   const session = useSession((state) => state.session);
-  const url = useLinkingURL();
-  useEffect(() => noteInvitation(url), [url]);
+  useIncomingLinks();
   useEffect(() => {
     keepAppOffline((reload) =>
       flash(translate('common.newRelease'), { tone: 'primary', stays: true, onPress: reload }),

@@ -1,13 +1,38 @@
-import { joinForm } from '@sunday-school/core';
 import { create } from 'zustand';
-import { SERVER_URL } from '../constants/server';
+import { translate as t } from '../i18n';
+import { hostOf, type Invitation } from '../utils/links';
+import { countUnsent } from './accounts';
+import { confirm } from './prompts';
+import { chooseServer, useServer } from './server';
+import { signOut, useSession } from './session';
 
-/** The join code of a link that opened the app. It waits here while the user signs in. */
+/** The join code of the link that opened the app. It waits here while the user signs in. */
 export const useInvitation = create<{ code?: string }>(() => ({}));
 
-export const invitationLink = (code: string): string => `${SERVER_URL}/join/${code}`;
+async function mayLeave(from: string, to: string): Promise<boolean> {
+  const count = await countUnsent(from);
+  const names = { from: hostOf(from), to: hostOf(to) };
+  return confirm({
+    title: t('access.switchTitle', names),
+    message: [
+      t(useSession.getState().session ? 'access.switchSignsOut' : 'access.switchText', names),
+      count > 0 && t('access.switchUnsent', { ...names, count }),
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    action: t('access.switch'),
+  });
+}
 
-export function noteInvitation(url: string | null): void {
-  const { data: code } = joinForm.shape.code.safeParse(/\/join\/(\w+)/.exec(url ?? '')?.[1]);
-  if (code) useInvitation.setState({ code });
+/** False where the invitation is to another server, and the user chose to stay. */
+export async function acceptInvitation({ server, code }: Invitation): Promise<boolean> {
+  const present = useServer.getState().server;
+  if (server !== present) {
+    if (present && !(await mayLeave(present, server))) return false;
+    await signOut();
+    await chooseServer(server);
+    useSession.setState({ failed: false });
+  }
+  if (code || server !== present) useInvitation.setState({ code });
+  return true;
 }

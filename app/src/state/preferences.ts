@@ -9,6 +9,8 @@ export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | Language;
   notifications: boolean;
+  /** In a browser, until the user turns the offer down. */
+  offersInstall: boolean;
 }
 
 const KEY = 'preferences';
@@ -17,6 +19,7 @@ export const usePreferences = create<Preferences>(() => ({
   appearance: 'system',
   language: 'system',
   notifications: true,
+  offersInstall: true,
 }));
 
 function apply(change?: Partial<Preferences>): void {

@@ -1,21 +1,24 @@
 import { create } from 'zustand';
-import { call, wire } from '../api/client';
+import { call, checkServer, wire } from '../api/client';
 import { Failure } from '../api/failure';
-import { signInOnServerPage } from '../api/signIn';
+import { PRESET_SERVER } from '../constants/server';
 import { reportError } from '../device/crashReports';
-import { readJson, removeAll, storage, writeJson } from '../kv';
+import { readJson, storage, writeJson } from '../kv';
 import { onOutsideChange } from '../kv/sharing';
 import { createLock } from '../kv/turns';
+import { isTrusted } from '../utils/links';
+import { accountOf, forgetAccount, giveUnownedToPreset } from './accounts';
 import { openCache, type ServerCache } from './cache';
 import { onBetterChance } from './contact';
-import { draftPrefix, openDrafts, type DraftKeeper } from './drafts';
+import { openDrafts, type DraftKeeper } from './drafts';
 import { openOutbox, type Outbox } from './outbox';
 import { queuePrefix } from './outbox/queue';
-import { inboxPrefix } from './push/inbox';
+import { loadServer } from './server';
 
 interface Credentials {
+  server: string;
   token: string;
-  /** The user's id, under which their queue, drafts and cache are stored. */
+  /** The name under which the user's queue, drafts and cache are stored. */
   account: string;
 }
 
@@ -43,57 +46,84 @@ async function open(credentials: Credentials): Promise<void> {
     outbox.load().catch(reportError),
   ]);
   useSession.setState({ session: { ...credentials, cache, outbox, drafts }, failed: false });
-  outbox.nudge();
+  keepInTouch();
 }
 
 /** Ends the session and drops the school's data. The queue and the drafts stay for that account. */
 async function close(failed: boolean): Promise<void> {
   const session = current();
+  if (!session) return;
   useSession.setState({ session: undefined, failed });
-  session?.outbox.close();
-  await session?.cache.wipe().catch(reportError);
+  session.outbox.close();
+  await session.cache.wipe().catch(reportError);
 }
 
-/** Tells the server of sign-outs that were made without a network. */
+function keepInTouch(): void {
+  const session = current();
+  if (!session) return;
+  session.outbox.nudge();
+  // The banner shows what this finds.
+  checkServer(session.server).catch(() => undefined);
+}
+
+/** Tells each server of sign-outs that were made without a network. */
 async function revokeOldTokens(): Promise<void> {
   for (const key of await storage.keys(REVOKED_PREFIX)) {
     const token = key.slice(REVOKED_PREFIX.length);
-    const gone = await call('signOut', {}, { token }).then(
-      () => true,
-      (error: unknown) => error instanceof Failure && error.kind === 'signedOut',
-    );
+    const server = (await storage.read(key)) || PRESET_SERVER;
+    const gone =
+      !server ||
+      (await call('signOut', {}, { caller: { server, token } }).then(
+        () => true,
+        (error: unknown) => error instanceof Failure && error.kind === 'signedOut',
+      ));
     if (gone) await storage.remove(key);
   }
+}
+
+/** A token whose server is not known, or no longer trusted, is dropped with the school's data. */
+async function readCredentials(): Promise<Credentials | undefined> {
+  const stored = await readJson<Omit<Credentials, 'server'> & { server?: string }>(KEY);
+  if (!stored) return undefined;
+  const { server = PRESET_SERVER } = stored;
+  if (!server || !isTrusted(server)) {
+    await (await openCache(stored.account)).wipe();
+    await storage.remove(KEY);
+    return undefined;
+  }
+  const credentials = { ...stored, server };
+  // Release 0.1.0 named no server. On a full disk this is tried again at the next start.
+  if (!stored.server) {
+    await accountOf({ server, userId: stored.account })
+      .then(() => writeJson(KEY, credentials))
+      .catch(reportError);
+  }
+  return credentials;
 }
 
 /** Makes the session the one that storage holds: at start, and when another tab changes it. */
 export function resumeSession(): Promise<void> {
   return inTurn('session', async () => {
-    const stored = await readJson<Credentials>(KEY);
-    if (stored?.token !== current()?.token) {
-      await close(false);
-      if (stored) await open(stored);
-    }
+    await giveUnownedToPreset().catch(reportError);
+    const stored = await readCredentials();
+    const isOther = stored?.token !== current()?.token;
+    if (isOther) await close(false);
+    await loadServer(stored?.server);
+    if (isOther && stored) await open(stored);
     revokeOldTokens().catch(reportError);
   });
 }
 
-export async function signIn(): Promise<void> {
-  useSession.setState({ failed: false });
-  try {
-    const answer = await signInOnServerPage();
-    if (!answer) return;
-    await writeJson(KEY, { token: answer.token, account: answer.user.id });
-    await resumeSession();
-  } catch {
-    useSession.setState({ failed: true });
-  }
+export async function startSession(server: string, token: string, userId: string): Promise<void> {
+  await writeJson(KEY, { server, token, account: await accountOf({ server, userId }) });
+  await resumeSession();
 }
 
 export async function signOut(): Promise<void> {
-  const token = current()?.token;
+  const session = current();
   await storage.remove(KEY);
-  if (token) await storage.write(REVOKED_PREFIX + token, '').catch(reportError);
+  if (session)
+    await storage.write(REVOKED_PREFIX + session.token, session.server).catch(reportError);
   await resumeSession();
 }
 
@@ -102,13 +132,11 @@ export async function eraseAccount({ account }: Session, eraseSchool: boolean): 
   await call('requestDeletion', { body: { eraseSchool } });
   await signOut();
   useSession.setState({ failed: false });
-  await Promise.all(
-    [queuePrefix(account), draftPrefix(account), inboxPrefix(account)].map(removeAll),
-  );
+  await forgetAccount(account);
 }
 
 wire({
-  token: () => current()?.token,
+  caller: current,
   onSignedOut(token) {
     void inTurn('session', async () => {
       if (token !== current()?.token) return;
@@ -119,7 +147,7 @@ wire({
 });
 
 onBetterChance(() => {
-  current()?.outbox.nudge();
+  keepInTouch();
   revokeOldTokens().catch(reportError);
 });
 

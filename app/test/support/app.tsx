@@ -4,14 +4,16 @@ import axios from 'axios';
 import { clientOver, throughSignInPage } from '../../../server/test/support/client';
 import { foundSchool } from '../../../server/test/support/school';
 import App from '../../App';
-import { resumeSession } from '../../src/state/session';
+import { useInvitation } from '../../src/state/invitation';
+import { useServer } from '../../src/state/server';
+import { resumeSession, useSession } from '../../src/state/session';
 
-const clientFor = (token?) =>
+const clientFor = (token?, baseURL = process.env.TEST_SERVER_URL) =>
   clientOver(async ({ body: data, ...request }) => {
     const reply = await axios({
       ...request,
       data,
-      baseURL: process.env.TEST_SERVER_URL,
+      baseURL,
       maxRedirects: 0,
       validateStatus: null,
       headers: { 'content-type': false, ...request.headers },
@@ -22,19 +24,22 @@ const clientFor = (token?) =>
 export const anyone = clientFor();
 export const newEmail = () => `${crypto.randomUUID()}@example.org`;
 
-export async function signUp(displayName) {
-  const { token, user } = await throughSignInPage(anyone, {
+export async function signUp(displayName, server?) {
+  const { token, user } = await throughSignInPage(clientFor(undefined, server), {
     mode: 'signup',
     email: newEmail(),
     displayName,
   });
-  return Object.assign(clientFor(token), { user });
+  return Object.assign(clientFor(token, server), { user });
 }
 
-export const newSchool = () => foundSchool(signUp);
+export const newSchool = (server?) => foundSchool((name) => signUp(name, server));
+
+export const store = (values) =>
+  AsyncStorage.multiSet(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]));
 
 export const storeSession = (user) =>
-  AsyncStorage.setItem('session', JSON.stringify({ token: user.token, account: user.user.id }));
+  store({ session: { token: user.token, account: user.user.id } });
 
 /** Starts the whole app, signed in as an API client's user. */
 export async function launch(user?) {
@@ -51,4 +56,7 @@ export const sees = async (text) => expect((await screen.findAllByText(text))[0]
 afterEach(async () => {
   await AsyncStorage.clear();
   await resumeSession();
+  useInvitation.setState({ code: undefined });
+  useSession.setState({ failed: false });
+  useServer.setState({ misfit: undefined });
 });

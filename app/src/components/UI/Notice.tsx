@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TARGET } from '../../constants/shape';
 import { usePalette } from '../../hooks/usePalette';
+import { IconButton, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Txt, type Mood } from './Txt';
@@ -20,6 +21,8 @@ interface Props {
   onPress?(): void;
   /** Names what a tap does, in place of the arrow. */
   action?: string;
+  /** Adds a button that closes it. */
+  dismiss?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** A line in a tinted box: an error, a warning or a hint. */
@@ -29,8 +32,20 @@ export function Notice({
   icon = ICONS[mood],
   onPress,
   action,
+  dismiss,
 }: Props): ReactElement {
-  const box = [styles.box, { backgroundColor: usePalette()[`${mood}Tint`] }];
+  const tint = { backgroundColor: usePalette()[`${mood}Tint`] };
+  if (dismiss) {
+    return (
+      <View style={[styles.closable, tint]}>
+        <View style={styles.text}>
+          <Notice {...{ text, mood, icon, onPress, action }} />
+        </View>
+        <IconButton icon="close" tone={mood} {...dismiss} />
+      </View>
+    );
+  }
+  const box = [styles.box, tint];
   const content = (
     <>
       <Icon name={icon} tone={mood} size={18} />
@@ -69,6 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 10,
   },
+  closable: { flexDirection: 'row', alignItems: 'center', borderRadius: 10 },
   tappable: { minHeight: TARGET },
   text: { flex: 1 },
   action: { maxWidth: '40%', textDecorationLine: 'underline' },

@@ -4,10 +4,10 @@ import { QrCode } from '../../components/QrCode';
 import { Screen } from '../../components/Screen';
 import { ShareButtons } from '../../components/ShareButtons';
 import { Button, Card, Txt } from '../../components/UI';
-import { useSchool } from '../../hooks/useAccount';
+import { useAccount, useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
-import { invitationLink } from '../../state/invitation';
+import { joinPageLink } from '../../utils/links';
 
 export function InviteScreen(): ReactElement {
   const t = useText();
@@ -17,7 +17,7 @@ export function InviteScreen(): ReactElement {
     school: { id, name, joinCode: code = '' },
     is,
   } = useSchool();
-  const link = invitationLink(code);
+  const link = joinPageLink({ server: useAccount().session.server, code });
   const question = {
     title: t('member.replaceTitle'),
     message: t('member.replaceText'),

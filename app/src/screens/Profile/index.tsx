@@ -2,6 +2,7 @@ import { profileForm } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { ExitRows } from '../../components/ExitRows';
 import { FormDialog } from '../../components/FormScreen';
+import { InstallOffer, useMayInstall } from '../../components/InstallOffer';
 import { Screen } from '../../components/Screen';
 import { Avatar, Chips, Field, Icon, ItemCard, MenuRow, SectionTitle } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
@@ -73,6 +74,7 @@ export function ProfileScreen(): ReactElement {
       />
       {renaming && <NameDialog displayName={name} onClose={() => setRenaming(false)} />}
       <SectionTitle>{t('profile.settings')}</SectionTitle>
+      {useMayInstall() && <InstallOffer />}
       <NotificationToggle />
       <Chips
         labelled

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { call } from '../../api/client';
+import { call, type Caller } from '../../api/client';
 import { storage } from '../../kv';
 import { lock } from '../../kv/sharing';
 import type { ServerCache } from '../cache';
@@ -36,9 +36,9 @@ export interface Outbox extends Queue {
   close(): void;
 }
 
-/** The queue of one account. It sends with that account's token, whoever signs in later. */
+/** The queue of one account. It sends to that account's server, with its token, whoever signs in later. */
 export function openOutbox(
-  { account, token }: { account: string; token: string },
+  { account, ...caller }: Caller & { account: string },
   cache: ServerCache,
 ): Outbox {
   let open = true;
@@ -50,7 +50,7 @@ export function openOutbox(
     storage: { ...storage, write: (key, text) => cache.makingRoom(() => storage.write(key, text)) },
     newId: randomUUID,
     now: () => Date.now(),
-    send: ({ name, input }) => call(name, input, { token }),
+    send: ({ name, input }) => call(name, input, { caller }),
     keepReceipt(entry, receipt) {
       if (open && useOutbox.getState().stuck) useOutbox.setState({ stuck: false });
       return keepReceipt(cache, entry, receipt);

@@ -41,6 +41,7 @@ export interface Queue {
 export const SKIPPED_MARKS = 'skipped_marks';
 
 export const queuePrefix = (account: string): string => `outbox:${account}:`;
+export const entryPrefix = (account: string): string => `${queuePrefix(account)}entry:`;
 
 function parse<S extends z.ZodType>(schema: S, text: string | null): z.output<S> | undefined {
   try {
@@ -61,7 +62,6 @@ export function createQueue({
   show,
 }: QueueParts): Queue {
   const headKey = `${queuePrefix(account)}head`;
-  const entryPrefix = `${queuePrefix(account)}entry:`;
   let shown: Contents = { entries: [], unreadable: [] };
 
   const editing = <T>(work: () => Promise<T>): Promise<T> =>
@@ -96,7 +96,7 @@ export function createQueue({
 
   const load = (): Promise<Contents> =>
     editing(async () => {
-      const keys = (await storage.keys(entryPrefix)).sort();
+      const keys = (await storage.keys(entryPrefix(account))).sort();
       const found = await Promise.all(keys.map(read));
       const entries = found.filter((entry) => typeof entry === 'object');
       show(
@@ -114,7 +114,7 @@ export function createQueue({
       // The counter moves first: a kill between the two writes skips a number and never reuses one.
       await storage.write(headKey, JSON.stringify({ queueId, next: sequence + 1 }));
       const saveId = newId();
-      const key = `${entryPrefix}${String(sequence).padStart(10, '0')}:${saveId}`;
+      const key = `${entryPrefix(account)}${String(sequence).padStart(10, '0')}:${saveId}`;
       await put(key, { format: 1, saveId, queueId, sequence, updatedAt: instant(), ...entry });
     });
 
