@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useLeaveGuard, type Form } from '../hooks/useForm';
 import { useText } from '../hooks/useText';
+import { confirm } from '../state/prompts';
 import { Screen, type ScreenFrame } from './Screen';
 import { Button, Dialog, Notice } from './UI';
 
@@ -48,21 +49,14 @@ export function FormDialog<Values>({
   ...dialog
 }: Props<Values> & { title: string; danger?: boolean; onClose(): void }): ReactElement {
   const t = useText();
-  const [leaving, setLeaving] = useState(false);
-  // The question takes this dialog's place, because iOS shows only one modal at a time.
-  if (leaving) {
-    return (
-      <Dialog
-        title={t('common.discardTitle')}
-        onClose={() => setLeaving(false)}
-        action={{ label: t('common.discard'), danger: true, onPress: onClose }}
-      />
-    );
+  async function leave(): Promise<void> {
+    const question = { title: t('common.discardTitle'), action: t('common.discard'), danger: true };
+    if (await confirm(question)) onClose();
   }
   return (
     <Dialog
       {...dialog}
-      onClose={form.dirty ? () => setLeaving(true) : onClose}
+      onClose={form.dirty ? () => void leave() : onClose}
       error={form.error}
       action={{ label: action ?? t('common.save'), danger, busy: form.busy, onPress: form.submit }}
     />

@@ -1,19 +1,31 @@
 import type { ReactElement } from 'react';
 import { useConfirmation } from '../state/prompts';
+import { DialogStack } from './DialogStack';
 import { Dialog, Txt } from './UI';
 
 /** Shows what `confirm` asks. */
-export function QuestionHost(): ReactElement | null {
-  const open = useConfirmation((state) => state.open);
+function Question(): ReactElement | null {
+  const { open, asked } = useConfirmation();
   if (!open) return null;
   const { title, message, action, danger, answer } = open;
   return (
     <Dialog
+      key={asked}
       title={title}
       onClose={() => answer(false)}
       action={action ? { label: action, danger, onPress: () => answer(true) } : undefined}
     >
       {!!message && <Txt>{message}</Txt>}
     </Dialog>
+  );
+}
+
+/** Shows every dialog of the app. Render it once. */
+export function QuestionHost(): ReactElement {
+  return (
+    <>
+      <Question />
+      <DialogStack />
+    </>
   );
 }

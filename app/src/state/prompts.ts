@@ -9,9 +9,11 @@ export interface Confirmation {
   danger?: boolean;
 }
 
-export const useConfirmation = create<{ open?: Confirmation & { answer(yes: boolean): void } }>(
-  () => ({}),
-);
+export const useConfirmation = create<{
+  open?: Confirmation & { answer(yes: boolean): void };
+  /** How many have been asked, which tells one question from the next. */
+  asked: number;
+}>(() => ({ asked: 0 }));
 
 /** Asks in the app's own dialog, which also works on the web. */
 export function confirm(question: Confirmation): Promise<boolean> {
@@ -21,7 +23,7 @@ export function confirm(question: Confirmation): Promise<boolean> {
       useConfirmation.setState({ open: undefined });
       resolve(yes);
     };
-    useConfirmation.setState({ open: { ...question, answer } });
+    useConfirmation.setState(({ asked }) => ({ open: { ...question, answer }, asked: asked + 1 }));
   });
 }
 

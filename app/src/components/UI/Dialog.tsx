@@ -1,9 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { QueryClientContext } from '@tanstack/react-query';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, RADIUS } from '../../constants/shape';
+import { borrowFocus, focusOn } from '../../device/focus';
+import { AccountContext } from '../../hooks/useAccount';
 import { paletteStyles } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
+import { removeDialog, showDialog } from '../../state/dialogs';
 import { Button, type ButtonProps } from './Button';
 import { Inline } from './Layout';
 import { Notice } from './Notice';
@@ -18,65 +32,95 @@ interface Props {
   error?: string;
 }
 
-/** Open for as long as it is rendered. A tap outside leaves it open, so that no typing is lost. */
-export function Dialog({
+function DialogCard({
   title,
   children,
   onClose,
   closeLabel,
   action,
   error,
-}: Props): ReactElement {
+  giveFocusBack,
+}: Props & { giveFocusBack(): void }): ReactElement {
   const t = useText();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const card = useRef<View>(null);
+  useEffect(() => {
+    if (card.current) focusOn(card.current);
+    return giveFocusBack;
+  }, [giveFocusBack]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-      aria-label={title}
+    <View
+      ref={card}
+      tabIndex={-1}
+      style={[styles.dialog, { marginTop: top + 16, marginBottom: bottom + 16 }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <View style={[styles.dialog, { marginTop: top + 16, marginBottom: bottom + 16 }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Txt kind="heading" role="heading" aria-level={2}>
-              {title}
-            </Txt>
-            {children}
-            {!!error && <Notice mood="error" text={error} />}
-          </ScrollView>
-          <Inline wrap style={styles.buttons}>
-            <Button
-              grow
-              kind={action ? 'bare' : 'plain'}
-              label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
-              onPress={onClose}
-            />
-            {action && <Button grow kind="main" {...action} />}
-          </Inline>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {title}
+        </Txt>
+        {children}
+        {!!error && <Notice mood="error" text={error} />}
+      </ScrollView>
+      <Inline wrap style={styles.buttons}>
+        <Button
+          grow
+          kind={action ? 'bare' : 'plain'}
+          label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
+          onPress={onClose}
+        />
+        {action && <Button grow kind="main" {...action} />}
+      </Inline>
+    </View>
   );
 }
 
+/** The host stands at the app's root, so what a screen's components expect around them goes along. */
+function useInPlace(content: ReactElement): ReactElement {
+  return (
+    <QueryClientContext value={useContext(QueryClientContext)}>
+      <AccountContext value={useContext(AccountContext)}>
+        <NavigationContext value={useContext(NavigationContext)}>
+          <NavigationRouteContext value={useContext(NavigationRouteContext)}>
+            {content}
+          </NavigationRouteContext>
+        </NavigationContext>
+      </AccountContext>
+    </QueryClientContext>
+  );
+}
+
+/**
+ * Open for as long as it is rendered, in the app's one dialog host and over any that is open already.
+ * A tap outside leaves it open, so that no typing is lost.
+ */
+export function Dialog(props: Props): null {
+  const id = useId();
+  const [crash, setCrash] = useState<{ error: unknown }>();
+  const focus = useRef<() => void>(undefined);
+  const [giveFocusBack] = useState(() => () => focus.current?.());
+  const content = useInPlace(<DialogCard {...props} giveFocusBack={giveFocusBack} />);
+  useLayoutEffect(() => {
+    focus.current = borrowFocus();
+    return () => removeDialog(id);
+  }, [id]);
+  useLayoutEffect(() => {
+    const { title, onClose } = props;
+    showDialog({ id, title, content, onClose, onCrash: (error) => setCrash({ error }) });
+  });
+  if (crash) throw crash.error;
+  return null;
+}
+
 const useStyles = paletteStyles((palette) => ({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 16,
-    backgroundColor: palette.overlay,
-  },
   dialog: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 440,
     borderRadius: RADIUS.summary,
     borderWidth: 1,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     borderColor: palette.border,
     backgroundColor: palette.background,
   },

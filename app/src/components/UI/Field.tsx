@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
@@ -18,19 +18,25 @@ export function Field({
   icon,
   hint,
   error,
+  value,
   onChange,
   trail,
   ...input
 }: Props): ReactElement {
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
+  // In a dialog, `value` follows a keystroke one render late. A phone's input would be set back to
+  // the old text for that render, and lose its caret.
+  const [justTyped, setJustTyped] = useState<string>();
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
   return (
     <FieldFrame {...{ label, unlabelled, icon, hint, error, focused }}>
       <TextInput
         {...input}
         aria-label={label}
         aria-invalid={!!error}
-        onChangeText={onChange}
+        value={justTyped ?? value}
+        onChangeText={(text) => (setJustTyped(text), onChange(text))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={usePalette().quiet}
