@@ -148,6 +148,7 @@ test('the web app is compressed, cached by content, and guarded by headers', asy
   expect(Object.fromEntries(page.headers)).toMatchObject({
     'cache-control': 'no-cache',
     'x-content-type-options': 'nosniff',
+    'cross-origin-opener-policy': 'same-origin',
     'content-security-policy': expect.stringContaining("default-src 'self'"),
   });
   const bundle = await get(/src="([^"]+\.js)"/.exec(await page.text())[1]);

@@ -24,8 +24,6 @@ export async function guardTransit(
         formAction: ["'self'", `${APP_SCHEME}:`, ...(phoneTrial ? ['exp:'] : [])],
       },
     },
-    // The sign-in window hands its result to the window that opened it.
-    crossOriginOpenerPolicy: false,
     strictTransportSecurity: tls || trustedProxies ? { includeSubDomains: false } : false,
   });
 

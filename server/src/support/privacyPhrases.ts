@@ -28,8 +28,8 @@ export const privacyPhrases = {
 
   onPhone: ['What your phone or browser stores', 'O que seu celular ou navegador guarda'],
   phoneCopy: [
-    'To work without a signal: your sign-in, your preferences, a copy of school data that your role may see, your drafts, and changes that are waiting to be sent.',
-    'Para funcionar sem sinal: sua sessão, suas preferências, uma cópia de dados da escola que sua função pode ver, seus rascunhos e as alterações que aguardam envio.',
+    "To work without a signal: your sign-in, the server's address, your preferences, a copy of school data that your role may see, your drafts, and changes that are waiting to be sent.",
+    'Para funcionar sem sinal: sua sessão, o endereço do servidor, suas preferências, uma cópia de dados da escola que sua função pode ver, seus rascunhos e as alterações que aguardam envio.',
   ],
   phoneSignOut: [
     'Signing out removes the copy. Drafts and unsent changes stay for your next sign-in. Deleting your account removes them from the device on which you do it.',
