@@ -104,7 +104,11 @@ async function webkit(): Promise<Driver> {
   const [display] = await once(screen.child.stdout, 'data', {
     signal: AbortSignal.timeout(START_LIMIT),
   });
-  const env = { ...emptyHome(), DISPLAY: `:${Number(display)}`, DBUS_SESSION_BUS_ADDRESS: 'disabled:' };
+  const env = {
+    ...emptyHome(),
+    DISPLAY: `:${Number(display)}`,
+    DBUS_SESSION_BUS_ADDRESS: 'disabled:',
+  };
   const port = await findFreePort('127.0.0.1');
   launch([webDriver, '--host=127.0.0.1', `--port=${port}`], { env, stdio: 'ignore' });
   const address = `http://127.0.0.1:${port}`;

@@ -60,8 +60,11 @@ test.each(Object.keys(ENGINES))(
     });
 
     await sees('Dov Berg');
+    const offer = engine === 'webkit' ? /tap Share, then Add to Home Screen/ : /Install/;
+    await sees(offer);
     await photograph('roll');
-    // INSTALL
+    await tap('button', 'Not now');
+    await seesNo(offer);
     await poll(isStoredForOffline, klass.id).toBe(true);
 
     await stop();
@@ -71,7 +74,7 @@ test.each(Object.keys(ENGINES))(
     await photograph('offline');
     await driver.reload();
     await sees('Offline – 1 change pending');
-    // CONNECT
+    await (engine === 'webkit' ? sees : seesNo)(/pending · Connect by \w+, \w+ \d+/);
     await poll(ticked).toEqual(PRESENT);
     await photograph('reloaded');
 

@@ -22,7 +22,10 @@ function locate(selector, name) {
 
 /** Runs in the page: waits until what it holds has reached the screen. */
 async function painted() {
-  await Promise.allSettled([document.fonts.ready, ...[...document.images].map((one) => one.decode())]);
+  await Promise.allSettled([
+    document.fonts.ready,
+    ...[...document.images].map((one) => one.decode()),
+  ]);
   for (let frame = 0; frame < 10; frame++) await new Promise(requestAnimationFrame);
 }
 
