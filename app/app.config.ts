@@ -2,10 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import firebase from './firebase-files';
 
-const { SERVER_URL, PHONE_TRIAL, APP_ID = 'org.sundayschool.app' } = process.env;
+// Expo reads these from the shell, and then from app/.env.
+const { SERVER_URL, PHONE_TRIAL } = process.env;
+const APP_ID = process.env.APP_ID || 'org.sundayschool.app';
 
-if (SERVER_URL && !SERVER_URL.startsWith('https://') && !PHONE_TRIAL) {
-  throw new Error('SERVER_URL must start with https://');
+/** The preset server. A build without one asks its user. */
+function presetServer(): string | undefined {
+  if (!SERVER_URL) return undefined;
+  const url = URL.canParse(SERVER_URL) ? new URL(SERVER_URL) : undefined;
+  if (url && url.href === `${url.origin}/` && (url.protocol === 'https:' || PHONE_TRIAL))
+    return url.origin;
+  throw new Error(
+    'SERVER_URL must be https:// and a host with nothing after it, such as https://school.example.org',
+  );
 }
 
 const splash = { image: './assets/splash.png', imageWidth: 160 };
@@ -51,7 +60,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { ...splash, backgroundColor: '#f8f5f2', dark: { ...splash, backgroundColor: '#0f1117' } },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5d8bf4' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#5d8bf4', defaultChannel: 'announcements' },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'pt'] }],
     'expo-background-task',
     'expo-font',
@@ -60,7 +72,7 @@ const config: ExpoConfig = {
     ...crashReports,
   ],
   extra: {
-    serverUrl: SERVER_URL,
+    serverUrl: presetServer(),
     crashReports: { android: !!firebase.android, ios: !!firebase.ios },
   },
 };

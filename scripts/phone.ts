@@ -1,5 +1,5 @@
 // Serves the sample school on the local network, and starts Expo so that Expo Go can open the app.
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { SIGNED_IN_PATH } from '@sunday-school/core';
@@ -17,10 +17,22 @@ const host =
   explain(new Error('This computer is on no network. Join the Wi-Fi of the phone.'));
 const expoPort = process.env.EXPO_PORT ?? '8081';
 
+// Expo Go on an iPhone opens only the projects of the account that it is signed in to, and the
+// command line uses its account only while it may go online.
+const online = { ...EXPO_ENV, EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' };
+const signedIn =
+  spawnSync(process.execPath, [EXPO_CLI, 'whoami'], { cwd: 'app', env: online, timeout: 20_000 })
+    .status === 0;
+
 const stopped = untilStopped();
 const phoneTrial = { redirectUri: `exp://${host}:${expoPort}/--/${SIGNED_IN_PATH}` };
 const server = await startTrial({ host, phoneTrial }).catch(explain);
 console.log('\nThis trial uses plain HTTP. Type no real password or personal detail into it.\n');
+console.log(
+  signedIn
+    ? 'On an iPhone, sign in to Expo Go with the same Expo account as this computer.\n'
+    : 'Android needs no account. For an iPhone, run `npx expo login` first, with the account of its Expo Go.\n',
+);
 
 const expo = spawn(
   process.execPath,
@@ -28,7 +40,7 @@ const expo = spawn(
   {
     cwd: 'app',
     env: {
-      ...EXPO_ENV,
+      ...(signedIn ? online : EXPO_ENV),
       SERVER_URL: server.url,
       PHONE_TRIAL: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
