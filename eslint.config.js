@@ -22,6 +22,27 @@ function oneWay(root, layers, more = []) {
 
 const not = (regex, message) => ({ regex, message });
 
+const message = 'Hermes, which runs the phone apps, lacks this on one system or both.';
+const lacking = (object, properties) =>
+  properties.map((property) => ({ ...(object && { object }), property, message }));
+
+const NOT_IN_HERMES = [
+  ...lacking(undefined, ['toSorted', 'formatToParts', 'formatRange', 'formatRangeToParts']),
+  ...lacking('Object', ['groupBy']),
+  ...lacking('Map', ['groupBy']),
+  ...lacking('Array', ['fromAsync']),
+  ...lacking('Intl', [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ]),
+];
+
 export default ts.config(
   { ignores: ['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', '**/test-results/'] },
   js.configs.recommended,
@@ -48,6 +69,20 @@ export default ts.config(
     files: ['app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': hooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{core,app}/src/**/*.{ts,tsx}', 'app/{App.tsx,index.ts}'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'SharedArrayBuffer', 'Atomics', 'WebAssembly'].map((name) => ({
+          name,
+          message,
+        })),
+      ],
+    },
   },
   {
     files: ['app/*.js', 'app/test/**'],
