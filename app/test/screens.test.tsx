@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { presentIn } from '../../server/test/support/school';
 import { navigator } from '../src/navigation/StageStack';
 import { MEMBER_SCREENS } from '../src/navigation/screens';
 import { useDrafts } from '../src/state/drafts';
 import { launch, newSchool, press, sees, type } from './support/app';
+import { pickDate } from './support/native/datePicker';
+import { blockNotifications } from './support/native/notifications';
 
 const today = () => new Date().toISOString().slice(0, 10);
 
@@ -39,22 +39,11 @@ test("the system's picker opens another date's sheet, on that very day", async (
   const { klass, teacher } = await teacherWithClass();
   await klass.mark('2020-03-01', [klass.students[1]]);
   const lateEvening = new Date(2020, 2, 1, 23, 30);
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ onValueChange }) => onValueChange({}, lateEvening));
   await launch(teacher);
   // Until the classes arrive, the tab shows the day's board, whose picker goes away with it.
   await sees('Ben Okafor');
   await press('Another date');
-  if (Platform.OS === 'ios') {
-    fireEvent(
-      screen.UNSAFE_getAllByProps({ display: 'spinner' })[0],
-      'valueChange',
-      {},
-      lateEvening,
-    );
-    await press('Done');
-  }
+  await pickDate(lateEvening);
   await sees('Sunday, Mar 1, 2020');
   expect(screen.getByRole('checkbox', { name: 'Ben Okafor' })).toBeChecked();
 });
@@ -92,6 +81,7 @@ test('a report is printed to a PDF with names as text, and shared', async () => 
 });
 
 test('with notifications denied, the feed works and Profile gives a hint', async () => {
+  blockNotifications();
   const school = await newSchool();
   await launch(await school.admit('Ana', 'student'));
   await press('Announcements', 'tab');

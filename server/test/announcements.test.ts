@@ -110,3 +110,14 @@ test('a token follows the signed-in user, and goes at sign-out, removal and opt-
   await send();
   expect(await relayed()).toEqual([]);
 });
+
+test("the relay gets a long text whole, unless it would not fit a push service's payload", async () => {
+  const { send } = await setUp();
+  const relayedBody = async (body) => {
+    await send({ body });
+    await world.jobs.run('relay');
+    return relay.posts.at(-1).body;
+  };
+  expect(await relayedBody('a'.repeat(2_000))).toBe('a'.repeat(2_000));
+  expect(await relayedBody('🙏'.repeat(1_000))).toBe(`${'🙏'.repeat(740)}…`);
+});

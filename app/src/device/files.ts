@@ -3,13 +3,15 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { PickedFile } from '../types/files';
+import { paperSize } from './region';
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   // Android names a CSV by many types, so any file can be chosen and the server judges it.
   const [asset] = (await getDocumentAsync()).assets ?? [];
-  return (
-    asset && { name: asset.name, size: asset.size ?? 0, bytes: () => new File(asset.uri).bytes() }
-  );
+  if (!asset) return undefined;
+  // The copy is measured, since the app that provides a file on Android need not tell its size.
+  const copy = new File(asset.uri);
+  return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
 }
 
 function emptyCacheFile(name: string): File {
@@ -28,6 +30,7 @@ export async function sharePdf(name: string, html: string): Promise<void> {
   // iOS takes its margins from here, and Android from the page's own style.
   const { uri } = await printToFileAsync({
     html,
+    ...paperSize(),
     margins: { top: 50, right: 50, bottom: 50, left: 50 },
   });
   const file = emptyCacheFile(name);

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { translate } from '../i18n';
 import type { Notifier } from '../types/push';
 
+/** Also named in `app.config.ts`, and in the manual's payload for FCM. */
 const CHANNEL = 'announcements';
 
 // An open app hears of a message from the server and shows it itself, so the relay's copy is hidden.
@@ -30,14 +31,13 @@ export const notifier: Notifier = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { granted, status } = await (ask
+    const { granted, status, canAskAgain } = await (ask
       ? Notifications.requestPermissionsAsync()
       : Notifications.getPermissionsAsync());
-    return granted
-      ? 'granted'
-      : status === Notifications.PermissionStatus.UNDETERMINED
-        ? 'unasked'
-        : 'denied';
+    // On Android, `granted` stays true while notifications are off in the settings, and a fresh
+    // install's status is "denied".
+    if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+    return canAskAgain && !granted ? 'unasked' : 'denied';
   },
 
   async deviceToken() {

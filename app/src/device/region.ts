@@ -32,3 +32,12 @@ export function phoneSettings(): Partial<Pick<School, 'timeZone' | 'currency'>> 
     currency: currencyCode ?? CURRENCIES[regionCode ?? ''],
   };
 }
+
+const LETTER_REGIONS = ['CA', 'CL', 'CO', 'MX', 'PH', 'PR', 'US', 'VE'];
+
+/** US Letter where that is the custom, and A4 elsewhere, in points. */
+export function paperSize(): { width: number; height: number } {
+  return LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '')
+    ? { width: 612, height: 792 }
+    : { width: 595, height: 842 };
+}

@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+/** When `KeyboardAvoidingView` moves, so that a docked button moves once. */
+const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 export function useKeyboardOpen(): boolean {
   const [open, setOpen] = useState(false);
   useEffect(() => {
     const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+      Keyboard.addListener(`keyboard${WHEN}Show`, () => setOpen(true)),
+      Keyboard.addListener(`keyboard${WHEN}Hide`, () => setOpen(false)),
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);

@@ -13,6 +13,19 @@ function openAnnouncement(highlight: string): void {
   if (navigator.isReady()) navigator.navigate('Announcements', { highlight });
 }
 
+/** Listens once the navigator can act, so that the tap which started the app waits until then. */
+function openTappedAnnouncements(): () => void {
+  if (navigator.isReady()) return notifier.onTap(openAnnouncement);
+  let stopTaps: (() => void) | undefined;
+  const stopWaiting = navigator.addListener('ready', () => {
+    stopTaps ??= notifier.onTap(openAnnouncement);
+  });
+  return () => {
+    stopWaiting();
+    stopTaps?.();
+  };
+}
+
 /** What a user may see depends on this, and on nothing else of their membership. */
 export const standingOf = (membership?: Membership | null): string =>
   membership
@@ -39,7 +52,7 @@ export function useSchoolLink(
           onPress: () => openAnnouncement(id),
         }),
       ),
-      notifier.onTap(openAnnouncement),
+      openTappedAnnouncements(),
       followChanges(cache, (changes, waited) => {
         live = waited;
         if (!waited || changes.some(({ topic }) => topic === 'announcements' || topic === 'inbox'))

@@ -15,6 +15,7 @@ export interface PushGateway {
   onMessage(handler: (message: PushMessage) => unknown): () => void;
 }
 
+/** `unasked` for as long as the system would show its question, which Android does twice. */
 export type NotificationPermission = 'granted' | 'denied' | 'unasked';
 
 /** The system's notifications, as each platform offers them. */

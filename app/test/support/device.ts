@@ -1,5 +1,11 @@
 // Stand-ins for the native modules. Everything above them, and the server, is real.
 import { configure } from '@testing-library/react-native';
+import './native/datePicker';
+import './native/files';
+import './native/modal';
+import './native/network';
+import './native/notifications';
+import './native/system';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -21,21 +27,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    move() {}
-  },
-}));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {
@@ -46,19 +37,3 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(text).digest(encoding),
   };
 });
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
-  setNotificationHandler() {},
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
-  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-}));
-for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
-}

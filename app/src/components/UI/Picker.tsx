@@ -13,6 +13,9 @@ import { useFieldStyles } from './FieldFrame';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
+/** The first day that the server takes. Given only a last one, Android's picker stops at 1970. */
+const minimumDate = toLocalDate('1900-01-01');
+
 /** The system's own date or time picker. */
 export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerProps): ReactElement {
   const t = useText();
@@ -24,7 +27,10 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
     : mode === 'date'
       ? toLocalDate(value)
       : new Date(`2000-01-01T${value}:00`);
-  const maximumDate = max ? toLocalDate(max) : undefined;
+  const limits = mode === 'date' && {
+    minimumDate,
+    maximumDate: max ? toLocalDate(max) : undefined,
+  };
   const choose = (date: Date): void => onChange(mode === 'date' ? toDay(date) : toTime(date));
 
   function open(): void {
@@ -33,7 +39,7 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
     DateTimePickerAndroid.open({
       mode,
       value: start,
-      maximumDate,
+      ...limits,
       onValueChange: (_, date) => choose(date),
     });
   }
@@ -59,7 +65,7 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
         >
           <View style={{ alignItems: 'center' }}>
             <DateTimePicker
-              {...{ mode, maximumDate, themeVariant }}
+              {...{ mode, themeVariant, ...limits }}
               display="spinner"
               locale={currentLanguage()}
               value={turning}

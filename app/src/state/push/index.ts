@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { reportError } from '../../device/crashReports';
 import { notifier } from '../../device/notifier';
+import { readJson, writeJson } from '../../kv';
 import type { NotificationPermission, PushGateway, PushMessage } from '../../types/push';
 import { onBetterChance } from '../contact';
 import { persist } from '../persistence';
@@ -10,7 +11,11 @@ export const useNotificationPermission = create<{ permission: NotificationPermis
   permission: 'unasked',
 }));
 
+/** Android answers alike before its question and after a first refusal, so the phone keeps note. */
+const ASKED = 'notificationsAsked';
+
 export async function checkPermission(ask: boolean): Promise<NotificationPermission> {
+  if (ask) writeJson(ASKED, true).catch(reportError);
   const permission = await notifier.permission(ask).catch((): NotificationPermission => 'denied');
   useNotificationPermission.setState({ permission });
   return permission;
@@ -32,7 +37,12 @@ export function startPush(gateway: PushGateway, inApp: (message: PushMessage) =>
   const registration = persist(async () => {
     const { notifications } = usePreferences.getState();
     let permission = await checkPermission(false);
-    if (notifications && permission === 'unasked' && notifier.asksUnprompted)
+    if (
+      notifications &&
+      permission === 'unasked' &&
+      notifier.asksUnprompted &&
+      !(await readJson(ASKED))
+    )
       permission = await checkPermission(true);
     const device =
       notifications && permission === 'granted' ? await notifier.deviceToken() : undefined;

@@ -10,6 +10,18 @@ const CLAIM_MS = 3 * TIMEOUT_MS;
 /** Waits double from 2 s to an hour, which makes about a day of tries. */
 const MOST_TRIES = 34;
 
+/** APNs and FCM refuse a payload over 4,096 bytes. This leaves room for the title and the rest. */
+const MOST_BODY_BYTES = 3_000;
+
+function shortened(body: string): string {
+  const fits = (text: string): boolean =>
+    Buffer.byteLength(JSON.stringify(text)) <= MOST_BODY_BYTES;
+  if (fits(body)) return body;
+  const characters = [...body];
+  while (!fits(`${characters.join('')}…`)) characters.splice(-20);
+  return `${characters.join('')}…`;
+}
+
 async function post(
   relay: NonNullable<Settings['relay']>,
   message: { id: string },
@@ -59,7 +71,7 @@ export async function relayDue(
         .where('announcementKey', '=', key)
         .where('recipients.membershipKey', '<>', authorKey)
         .execute();
-      const message = { ...text, tokens };
+      const message = { ...text, body: shortened(text.body), tokens };
       const taken = tokens.length === 0 || (await post(relay, message, closing));
       if (!taken) warn('The push relay did not take a message', { tries: relayTries });
       const retryAt = now + Math.min(HOUR, 1000 * 2 ** relayTries);
