@@ -1,12 +1,13 @@
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { failedWith } from '../api/failure';
-import { readAllJson, removeAll, storage } from '../kv';
+import { removeAll, storage } from '../kv';
+import { bytesOf } from '../kv/room';
 import { ESSENTIAL, freshnessOf, READS, type ReadKey } from './reads';
 
-/** Android's storage holds 6 MB in all, and a browser's about 5 million characters. */
-const MOST_CHARACTERS = 4_200_000;
+/** Browsers hold 5.2 MB and Android 6 MB. The rest is left to the queue and the drafts. */
+const MOST_BYTES = 4_000_000;
 /** Android cannot read back an entry of more than about 2 MB. */
-const LARGEST_ENTRY = 900_000;
+const LARGEST_ENTRY_BYTES = 1_800_000;
 /** How many of the answers that are merely nice to have, such as single sheets, are kept. */
 const MOST_EXTRAS = 60;
 const TICK_MS = 30_000;
@@ -20,6 +21,16 @@ interface Kept {
   key: ReadKey;
   data: unknown;
   at: number;
+}
+
+/** Each is read by itself, so that one which cannot be read costs no other. */
+async function readKept(name: string): Promise<{ name: string; value?: Kept; size: number }> {
+  try {
+    const text = (await storage.read(name)) ?? '';
+    return { name, value: JSON.parse(text) as Kept, size: bytesOf(name) + bytesOf(text) };
+  } catch {
+    return { name, size: 0 };
+  }
 }
 
 export class StorageFull extends Error {
@@ -81,9 +92,9 @@ export async function openCache(account: string): Promise<ServerCache> {
     const entries = [...onDisk];
     let size = entries.reduce((sum, [, entry]) => sum + entry.size, 0);
     let extras = entries.filter(([, { worth }]) => worth === 1).length;
-    if (size <= MOST_CHARACTERS && extras <= MOST_EXTRAS) return;
+    if (size <= MOST_BYTES && extras <= MOST_EXTRAS) return;
     for (const [name, entry] of entries.sort(([, a], [, b]) => a.worth - b.worth || a.at - b.at)) {
-      if (entry.worth === ESSENTIAL || (size <= MOST_CHARACTERS && extras <= MOST_EXTRAS)) return;
+      if (entry.worth === ESSENTIAL || (size <= MOST_BYTES && extras <= MOST_EXTRAS)) return;
       drop(name);
       size -= entry.size;
       extras--;
@@ -100,13 +111,16 @@ export async function openCache(account: string): Promise<ServerCache> {
       data: state.data,
       at: state.dataUpdatedAt,
     });
-    if (text.length > LARGEST_ENTRY) return drop(name);
-    onDisk.set(name, { size: name.length + text.length, worth, at: state.dataUpdatedAt });
-    inTurn(() => storage.write(name, text));
+    const size = bytesOf(name) + bytesOf(text);
+    if (size > LARGEST_ENTRY_BYTES) return drop(name);
+    onDisk.set(name, { size, worth, at: state.dataUpdatedAt });
+    // Room is made first, so that the cache is never over its bound, even between two writes.
     trim();
+    if (onDisk.has(name)) inTurn(() => storage.write(name, text));
   }
 
-  for (const { key: name, value, size } of await readAllJson<Kept>(prefix).catch(() => [])) {
+  const names = await storage.keys(prefix).catch(() => []);
+  for (const { name, value, size } of await Promise.all(names.map(readKept))) {
     const worth = value?.format === FORMAT && freshnessOf(value.key)?.keep;
     if (worth) {
       client.setQueryData(value.key, value.data, { updatedAt: value.at });
@@ -115,6 +129,7 @@ export async function openCache(account: string): Promise<ServerCache> {
       inTurn(() => storage.remove(name));
     }
   }
+  trim();
   // However recent it looks by this phone's clock, what comes from disk is checked again.
   void client.invalidateQueries({ refetchType: 'none' });
 
