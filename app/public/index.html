@@ -8,6 +8,7 @@
     />
     <title>Sunday School</title>
     <link rel="manifest" href="/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <style>
       html,
       body,
@@ -21,6 +22,9 @@
       }
       #root {
         display: flex;
+      }
+      input[data-blank]::-webkit-datetime-edit {
+        opacity: 0;
       }
       @media (prefers-color-scheme: dark) {
         body {
