@@ -5,9 +5,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/CrashGuard';
+import { GestureRoot } from './src/components/GestureRoot';
 import { QuestionHost } from './src/components/QuestionHost';
 import { ToastHost } from './src/components/ToastHost';
 import { TITLE_FONT } from './src/constants/shape';
@@ -16,10 +16,12 @@ import { describePage } from './src/device/page';
 import { PaletteContext, paletteFor, useWantsDark } from './src/hooks/usePalette';
 import { LanguageContext, useLanguage } from './src/hooks/useText';
 import { Shell } from './src/navigation/Shell';
+import { prepareStages } from './src/navigation/WithStages';
 import { loadPreferences } from './src/state/preferences';
 import { resumeSession } from './src/state/session';
 
 void SplashScreen.preventAutoHideAsync();
+prepareStages();
 
 export default function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Fredoka_500Medium, ...Ionicons.font });
@@ -43,7 +45,7 @@ export default function App(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: background }}>
       <SafeAreaProvider>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <PaletteContext value={palette}>
@@ -54,6 +56,6 @@ export default function App(): ReactElement | null {
           </LanguageContext>
         </PaletteContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

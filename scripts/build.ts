@@ -3,11 +3,11 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { copyFile, cp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { EXPO_CLI, EXPO_ENV } from './expo';
+import { FREDOKA, writeWebFonts } from './webFonts';
 
 async function filesIn(path: string): Promise<string[]> {
   if (!(await stat(path)).isDirectory()) return [path];
@@ -64,35 +64,46 @@ const APP_SOURCES = [
   'App.tsx',
   'index.ts',
   'app.config.ts',
+  'babel.config.js',
   'metro.config.js',
   'assets',
   'public',
   'src',
 ];
 
+/** Inside the app's folder, where Metro finds them and names them by their content. */
+const WEB_FONTS = resolve('app/generated');
+
+async function textIn(...paths: string[]): Promise<string> {
+  const files = (await Promise.all(paths.map(filesIn))).flat();
+  return (await Promise.all(files.map((file) => readFile(file, 'utf8')))).join('\n');
+}
+
 await step(
   'app',
-  APP_SOURCES.map((source) => `app/${source}`),
+  ['scripts/webFonts.ts', ...APP_SOURCES.map((source) => `app/${source}`)],
   async () => {
     const web = resolve('dist/web');
+    await writeWebFonts(WEB_FONTS, await textIn('app/App.tsx', 'app/src', 'core/src'));
     // Expo exports only into its own project's folder.
     execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
       cwd: 'app',
-      env: { ...EXPO_ENV, CI: '1' },
+      env: { ...EXPO_ENV, CI: '1', WEB_FONTS },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     await rm(web, { recursive: true, force: true });
     await cp('app/dist', web, { recursive: true });
     await rm('app/dist', { recursive: true });
-    const fredoka = createRequire(import.meta.url).resolve(
-      '@expo-google-fonts/fredoka/500Medium/Fredoka_500Medium.ttf',
-    );
-    await copyFile(fredoka, join(web, 'fredoka.ttf'));
+    await copyFile(FREDOKA, join(web, 'fredoka.ttf'));
 
     const { generateSW } = await import('workbox-build');
     await generateSW({
       globDirectory: web,
-      globPatterns: ['**/*.{html,js,ttf,png,ico,webmanifest}'],
+      globPatterns: ['**/*.{html,js,ttf,woff2,png,ico,webmanifest}'],
+      // Only the server's own pages use this one.
+      globIgnores: ['fredoka.ttf'],
+      // These are named by their content, so what the page has fetched is not fetched again.
+      dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
       maximumFileSizeToCacheInBytes: 20_000_000,
       swDest: join(web, 'sw.js'),
       navigateFallback: '/index.html',
@@ -104,7 +115,7 @@ await step(
       sourcemap: false,
     });
 
-    const compressible = (await filesIn(web)).filter((file) => /\.(html|js|ttf)$/.test(file));
+    const compressible = (await filesIn(web)).filter((file) => /\.(html|js|ttf|ico)$/.test(file));
     await Promise.all(
       compressible.map(async (file) => {
         const bytes = await readFile(file);

@@ -31,8 +31,11 @@ test.concurrent.each(Object.keys(SOURCES))(
     const { origin } = await serve({ DATA_DIR: join(folder, 'data') }, [
       join(folder, 'node_modules/.bin/sunday-school'),
     ]);
-    const [, bundle] = /src="([^"]+\.js)"/.exec(await (await fetch(origin)).text());
-    expect((await fetch(origin + bundle)).status).toBe(200);
+    const page = await (await fetch(origin)).text();
+    const worker = await (await fetch(`${origin}/sw.js`)).text();
+    const [scripts, stored] = [page, worker].map((text) => text.match(/_expo\/static\/[^"]+\.js/g));
+    expect(stored).toEqual(expect.arrayContaining(scripts));
+    for (const path of stored) expect((await fetch(`${origin}/${path}`)).status).toBe(200);
     const school = await foundSchool((name) => signUpAt(origin, name));
     const klass = await school.addClass('Juniors', ['Ana', 'Ben']);
     await klass.mark('2020-03-01', [klass.students[0]]);

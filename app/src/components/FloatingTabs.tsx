@@ -2,12 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { DASHED, FLOATING_TABS_HEIGHT } from '../constants/shape';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { paletteStyles, usePalette } from '../hooks/usePalette';
 import { useText } from '../hooks/useText';
 import { Icon, Tap, Txt, type IconName } from './UI';
+import { Slide } from './UI/Motion';
 
 export interface TabLook {
   label: string;
@@ -16,8 +16,6 @@ export interface TabLook {
   /** How many things wait behind it. */
   badge?: number;
 }
-
-const SLIDE = { duration: 200 };
 
 function TabPill({
   label,
@@ -28,10 +26,6 @@ function TabPill({
 }: TabLook & { active: boolean; onPress(): void }): ReactElement {
   const t = useText();
   const styles = useStyles();
-  const slide = useAnimatedStyle(
-    () => ({ maxWidth: withTiming(active ? 130 : 0, SLIDE) }),
-    [active],
-  );
   return (
     <Tap
       role="tab"
@@ -45,7 +39,7 @@ function TabPill({
         tone={active ? 'primary' : 'quiet'}
         size={24}
       />
-      <Animated.View aria-hidden style={[styles.slot, slide]}>
+      <Slide aria-hidden maxWidth={active ? 130 : 0} style={styles.slot}>
         <Txt
           kind="label"
           tone="primary"
@@ -56,7 +50,7 @@ function TabPill({
         >
           {label}
         </Txt>
-      </Animated.View>
+      </Slide>
       {!!badge && (
         <Txt aria-hidden allowFontScaling={false} style={styles.badge}>
           {badge > 99 ? '99+' : badge}

@@ -11,3 +11,7 @@ export const FLOATING_TABS_HEIGHT = 80;
 
 /** The app's signature: on the active tab, the active chip and the main button. */
 export const DASHED = { borderWidth: 1.5, borderStyle: 'dashed' } as const;
+
+export const SLIDE_MS = 200;
+/** A skeleton's opacity, and how long it takes each way. */
+export const PULSE = { from: 0.35, to: 0.9, ms: 700 };

@@ -2,59 +2,21 @@ import {
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
+  type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { holds, type Role } from '@sunday-school/core';
+import type { Role } from '@sunday-school/core';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { Forbidden } from '../components/Loaded';
-import { Screen } from '../components/Screen';
 import { usePalette } from '../hooks/usePalette';
 import { useText } from '../hooks/useText';
-import { ConnectingScreen } from '../screens/Connecting';
-import { OutboxScreen } from '../screens/Outbox';
-import { SchoolChoiceScreen } from '../screens/SchoolChoice';
-import { CreateSchoolScreen } from '../screens/SchoolChoice/CreateSchool';
-import { JoinSchoolScreen } from '../screens/SchoolChoice/JoinSchool';
 import { SignInScreen } from '../screens/SignIn';
-import { WaitingScreen } from '../screens/Waiting';
 import type { ScreenName, StackRoutes } from '../types/routes';
-import { HomeTabs } from './HomeTabs';
-import { linkingFor, type Stage } from './linking';
-import { MEMBER_SCREENS } from './screens';
+import type { SignedInStage, Stage } from './linking';
+import { WithStages, type Stages } from './WithStages';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export const navigator = createNavigationContainerRef<StackRoutes>();
-
-function ForbiddenScreen(): ReactElement {
-  return (
-    <Screen title={useText()('common.noAccess')}>
-      <Forbidden />
-    </Screen>
-  );
-}
-
-function screensOf(stage: Stage, role?: Role): Record<string, ComponentType<never>> {
-  const Outbox = OutboxScreen;
-  const ways = { CreateSchool: CreateSchoolScreen, JoinSchool: JoinSchoolScreen, Outbox };
-  switch (stage) {
-    case 'SignIn':
-      return { SignIn: SignInScreen };
-    case 'Connecting':
-      return { Connecting: ConnectingScreen };
-    case 'SchoolChoice':
-      return { SchoolChoice: SchoolChoiceScreen, ...ways };
-    case 'Waiting':
-      return { Waiting: WaitingScreen, ...ways };
-    case 'Home': {
-      const allowed = Object.entries(MEMBER_SCREENS).map(([name, { who, component }]) => [
-        name,
-        holds(role, who) ? component : ForbiddenScreen,
-      ]);
-      return { Home: HomeTabs, Outbox, ...Object.fromEntries(allowed) };
-    }
-  }
-}
 
 interface Props {
   stage: Stage;
@@ -63,10 +25,15 @@ interface Props {
   fromStart?: boolean;
 }
 
-export function StageStack({ stage, role, fromStart }: Props): ReactElement {
+interface ScreensProps extends Omit<Props, 'role'> {
+  screens: Record<string, ComponentType<never>>;
+  /** Without it, the address is left alone. */
+  linking?: LinkingOptions<StackRoutes>;
+}
+
+function Screens({ stage, fromStart, screens, linking }: ScreensProps): ReactElement {
   const t = useText();
   const { background, surface: card, text, border, primary, accent: notification } = usePalette();
-  const linking = useMemo(() => linkingFor(stage), [stage]);
   return (
     <NavigationContainer
       ref={navigator}
@@ -78,7 +45,7 @@ export function StageStack({ stage, role, fromStart }: Props): ReactElement {
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
-        {Object.entries(screensOf(stage, role)).map(([name, component]) => (
+        {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen
             key={name}
             name={name as ScreenName}
@@ -88,4 +55,19 @@ export function StageStack({ stage, role, fromStart }: Props): ReactElement {
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function SignedInScreens({
+  stages,
+  stage,
+  role,
+  fromStart,
+}: Props & { stage: SignedInStage; stages: Stages }): ReactElement {
+  const linking = useMemo(() => stages.linkingFor(stage), [stages, stage]);
+  return <Screens {...{ stage, fromStart, linking }} screens={stages.screensOf(stage, role)} />;
+}
+
+export function StageStack({ stage, ...rest }: Props): ReactElement {
+  if (stage === 'SignIn') return <Screens stage={stage} screens={{ SignIn: SignInScreen }} />;
+  return <WithStages>{(stages) => <SignedInScreens {...{ stages, stage, ...rest }} />}</WithStages>;
 }

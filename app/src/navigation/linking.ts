@@ -5,6 +5,7 @@ import { MEMBER_SCREENS } from './screens';
 
 /** Each stage of an account has its own screens, so its first one can take the root address. */
 export type Stage = 'SignIn' | 'Connecting' | 'SchoolChoice' | 'Waiting' | 'Home';
+export type SignedInStage = Exclude<Stage, 'SignIn'>;
 
 const TABS = {
   Dashboard: 'dashboard',
@@ -19,8 +20,7 @@ const TABS = {
 
 const WAYS_IN = { CreateSchool: 'create-school', JoinSchool: 'join' };
 
-const PATHS: Record<Stage, object> = {
-  SignIn: {},
+const PATHS: Record<SignedInStage, object> = {
   Connecting: {},
   SchoolChoice: WAYS_IN,
   Waiting: WAYS_IN,
@@ -30,11 +30,11 @@ const PATHS: Record<Stage, object> = {
   },
 };
 
-export function linkingFor(stage: Stage): LinkingOptions<StackRoutes> {
+export function linkingFor(stage: SignedInStage): LinkingOptions<StackRoutes> {
   return {
     prefixes: [`${APP_SCHEME}://`],
     // Until it is known who the user is, the address is left alone, to be opened afterwards.
-    enabled: stage !== 'SignIn' && stage !== 'Connecting',
+    enabled: stage !== 'Connecting',
     config: {
       initialRouteName: stage,
       screens: { [stage]: '', Outbox: 'changes', ...PATHS[stage] },

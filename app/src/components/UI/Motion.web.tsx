@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { PULSE, SLIDE_MS } from '../../constants/shape';
+
+const moves = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+export function Pulse({ style, ...view }: ViewProps): ReactElement {
+  return <View {...view} style={[style, moves && styles.pulse]} />;
+}
+
+export function Slide({
+  maxWidth,
+  style,
+  ...view
+}: ViewProps & { maxWidth: number }): ReactElement {
+  return <View {...view} style={[style, moves && styles.slide, { maxWidth }]} />;
+}
+
+// CSS that react-native-web passes on, and that React Native's types do not name.
+const styles = StyleSheet.create({
+  pulse: {
+    animationKeyframes: [{ from: { opacity: PULSE.from }, to: { opacity: PULSE.to } }],
+    animationDuration: `${PULSE.ms}ms`,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  } as ViewStyle,
+  slide: { transitionProperty: 'max-width', transitionDuration: `${SLIDE_MS}ms` } as ViewStyle,
+});
