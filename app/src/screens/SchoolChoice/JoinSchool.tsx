@@ -1,7 +1,6 @@
 import { joinForm, REQUESTABLE_ROLES } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
-import { OpenInApp } from '../../components/OpenInApp';
 import { Chips, DateField, Field } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
@@ -54,7 +53,6 @@ export function JoinSchoolScreen(): ReactElement {
         hint={t('access.noteHint')}
         {...form.field('note')}
       />
-      <OpenInApp />
     </FormScreen>
   );
 }

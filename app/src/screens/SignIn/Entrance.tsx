@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { OpenInApp } from '../../components/OpenInApp';
 import { Button, Icon, Inline, Notice, Stack, Txt } from '../../components/UI';
 import { PRESET_SERVER } from '../../constants/server';
 import { usePrivacyPage } from '../../hooks/usePrivacyPage';
@@ -9,6 +8,7 @@ import { useServer } from '../../state/server';
 import { useSession } from '../../state/session';
 import { signIn, useSignIn } from '../../state/signIn';
 import { hostOf } from '../../utils/links';
+import { OpenInApp } from './OpenInApp';
 
 interface Props {
   server: string;

@@ -1,11 +1,11 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { browser } from '../device/browser';
-import { useText } from '../hooks/useText';
-import { useInvitation } from '../state/invitation';
-import { useServer } from '../state/server';
-import { phoneAppLink } from '../utils/links';
-import { Button, Stack, Txt } from './UI';
+import { browser } from '../../device/browser';
+import { useText } from '../../hooks/useText';
+import { useInvitation } from '../../state/invitation';
+import { useServer } from '../../state/server';
+import { phoneAppLink } from '../../utils/links';
+import { Button, Stack, Txt } from '../../components/UI';
 
 /** Hands an invitation that a phone's browser opened over to the phone app. */
 export function OpenInApp(): ReactElement | null {
