@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
 import { join } from 'node:path';
@@ -6,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { afterAll, expect, test } from 'vitest';
 import { freePort } from '../../scripts/postgres';
 import { findProgram } from '../../scripts/programs';
+import { certificate } from './support/certificate';
 import { clientOver, pkce, throughSignInPage } from './support/client';
 import { cleanUp, command, launch, scratchFolder, serve } from './support/process';
 import { createWorld } from './support/world';
@@ -13,29 +13,6 @@ import { createWorld } from './support/world';
 afterAll(cleanUp);
 
 const nginx = findProgram('nginx');
-
-function certificate() {
-  const folder = scratchFolder();
-  const files = { TLS_CERT: join(folder, 'cert.pem'), TLS_KEY: join(folder, 'key.pem') };
-  const subject = ['-subj', '/CN=localhost', '-addext', 'subjectAltName=IP:127.0.0.1'];
-  execFileSync(
-    'openssl',
-    [
-      'req',
-      '-x509',
-      '-newkey',
-      'rsa:2048',
-      '-nodes',
-      '-out',
-      files.TLS_CERT,
-      '-keyout',
-      files.TLS_KEY,
-      ...subject,
-    ],
-    { stdio: 'ignore' },
-  );
-  return files;
-}
 
 /** Signs up over https with the web app's return address, trusting only this certificate. */
 async function signUpOverTls(origin, { TLS_CERT }) {
@@ -75,14 +52,14 @@ async function signUpOverTls(origin, { TLS_CERT }) {
 }
 
 test('with a certificate it speaks https, and no plain HTTP', async () => {
-  const files = certificate();
+  const files = certificate(scratchFolder());
   const { origin } = await serve({ DATA_DIR: scratchFolder(), ...files });
   await signUpOverTls(origin, files);
   await expect(fetch(`${origin.replace('https', 'http')}/api/health`)).rejects.toThrow();
 });
 
 test.runIf(nginx || process.env.CI)('it works behind nginx', async () => {
-  const [files, folder, port] = [certificate(), scratchFolder(), await freePort()];
+  const [files, folder, port] = [certificate(scratchFolder()), scratchFolder(), await freePort()];
   const { origin } = await serve({ DATA_DIR: scratchFolder(), TRUST_PROXY: '127.0.0.1' });
   const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
     (kind) => `${kind}_temp_path ${folder};`,
