@@ -19,7 +19,7 @@ settings() { printf 'SERVER_URL=%s\nAPP_ID=org.example.checked\n' "$1" >.env.loc
 # Prints the preset that a native build gets, by the script that Gradle and Xcode run.
 preset() {
   mkdir -p dist
-  node "$(node -p "require.resolve('expo-constants/scripts/getAppConfig.js')")" "$PWD" dist >/dev/null &&
+  node ../node_modules/expo-constants/scripts/getAppConfig.js "$PWD" dist >/dev/null &&
     node -p "JSON.parse(fs.readFileSync('dist/app.config')).extra.serverUrl ?? 'none'"
 }
 settings ''
