@@ -8,7 +8,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/CrashGuard';
 import { GestureRoot } from './src/components/GestureRoot';
-import { QuestionHost } from './src/components/QuestionHost';
+import { DialogHost } from './src/components/DialogHost';
 import { ToastHost } from './src/components/ToastHost';
 import { TITLE_FONT } from './src/constants/shape';
 import { reportError } from './src/device/crashReports';
@@ -51,7 +51,7 @@ export default function App(): ReactElement | null {
         <PaletteContext value={palette}>
           <LanguageContext value={language}>
             <CrashGuard>{(recovered) => <Shell fromStart={recovered} />}</CrashGuard>
-            <QuestionHost />
+            <DialogHost />
             <ToastHost />
           </LanguageContext>
         </PaletteContext>

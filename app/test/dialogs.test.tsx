@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { CrashGuard } from '../src/components/CrashGuard';
-import { QuestionHost } from '../src/components/QuestionHost';
+import { DialogHost } from '../src/components/DialogHost';
 import { Button, Dialog } from '../src/components/UI';
 import { useAction } from '../src/hooks/useAction';
 import { launch, newSchool, press, sees, type } from './support/app';
@@ -72,7 +72,7 @@ test('a failure right after a confirmation is shown', async () => {
   render(
     <>
       <Doomed />
-      <QuestionHost />
+      <DialogHost />
     </>,
   );
   await press('Start');
@@ -95,7 +95,7 @@ test("a crash in a dialog reaches its screen's guard", async () => {
   render(
     <>
       <CrashGuard>{() => dialog}</CrashGuard>
-      <QuestionHost />
+      <DialogHost />
     </>,
   );
   await sees('Something went wrong');

@@ -21,7 +21,7 @@ function Question(): ReactElement | null {
 }
 
 /** Shows every dialog of the app. Render it once. */
-export function QuestionHost(): ReactElement {
+export function DialogHost(): ReactElement {
   return (
     <>
       <Question />
