@@ -21,6 +21,7 @@ export * from './contract/typed';
 export * from './contract/units';
 export * from './palette';
 export * from './rules/dates';
+export * from './rules/edits';
 export * from './rules/limits';
 export * from './rules/matching';
 export * from './rules/merge';

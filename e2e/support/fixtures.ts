@@ -4,6 +4,7 @@ import { scratchDatabase } from '../../server/test/support/database';
 import { cleanUp, scratchFolder, serve } from '../../server/test/support/process';
 import { mockRelay } from '../../server/test/support/relay';
 import { foundSchool } from '../../server/test/support/school';
+import { tapDeliberately } from './deliberate';
 import { jitter } from './jitter';
 
 export { expect };
@@ -67,6 +68,9 @@ export const test = base.extend({
       // This keeps interception on from the start, so that a flow's own route misses no request.
       await context.route('**/never-requested', (route) => route.abort());
       const page = await context.newPage();
+      await tapDeliberately(page);
+      // A flow may go to another address from a form that is filled in.
+      page.on('dialog', (dialog) => dialog.accept());
       await page.goto(path);
       return page;
     });

@@ -23,6 +23,11 @@ export class Failure extends Error {
 export const failedWith = (error: unknown, code: string): boolean =>
   error instanceof Failure && error.message === code;
 
+/** The record that a refusal with this code says is stored. */
+export function storedIn<Stored>(error: unknown, code: string): Stored | undefined {
+  return failedWith(error, code) ? ((error as Failure).answer?.stored as Stored) : undefined;
+}
+
 export interface Reply {
   status: number;
   contentType: string;

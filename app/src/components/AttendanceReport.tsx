@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { call } from '../api/client';
 import { sharePdf } from '../device/files';
 import { useSchool } from '../hooks/useAccount';
 import { useAction } from '../hooks/useAction';
@@ -27,7 +28,8 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
   const t = useText();
   const { school } = useSchool();
   const [period, periodPicker] = usePeriodPicker('quarter');
-  const report = useRead('getAttendanceReport', { query: { ...period, by, classId: of?.id } });
+  const input = { query: { ...period, by, classId: of?.id } };
+  const report = useRead('getAttendanceReport', input);
   const exporting = useAction();
   const { data } = report;
   const title = t(by === 'class' ? 'report.byClass' : 'report.byStudent');
@@ -64,17 +66,20 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
               <Button
                 icon="share-outline"
                 label={t('report.exportPdf')}
+                disabled={!!report.error}
                 busy={exporting.busy}
                 onPress={() =>
-                  exporting.run(() => {
+                  exporting.run(async () => {
+                    // Paper cannot say that it is out of date, so it is printed from a new answer.
+                    const total = await call('getAttendanceReport', input);
                     const subtitle = dotted(school.name, of?.name, showPeriod(period));
                     const nameHeading = t(by === 'class' ? 'class.one' : 'term.student');
                     const page = reportPage({
                       title: t('report.pdfTitle'),
                       subtitle,
                       nameHeading,
-                      rows: data.rows,
-                      total: data,
+                      rows: total.rows,
+                      total,
                     });
                     return sharePdf(`attendance-${period.from}-${period.to}.pdf`, page);
                   })

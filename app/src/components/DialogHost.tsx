@@ -1,21 +1,31 @@
 import type { ReactElement } from 'react';
 import { useConfirmation } from '../state/prompts';
 import { DialogStack } from './DialogStack';
-import { Dialog, Txt } from './UI';
+import { Button, Dialog, Txt } from './UI';
 
 /** Shows what `confirm` asks. */
 function Question(): ReactElement | null {
   const { open, asked } = useConfirmation();
   if (!open) return null;
-  const { title, message, action, danger, answer } = open;
+  const { title, message, action, keep, alternative, danger, answer } = open;
   return (
     <Dialog
       key={asked}
       title={title}
+      closeLabel={keep}
       onClose={() => answer(false)}
       action={action ? { label: action, danger, onPress: () => answer(true) } : undefined}
     >
-      {!!message && <Txt>{message}</Txt>}
+      {!!message && <Txt selectable>{message}</Txt>}
+      {alternative && (
+        <Button
+          label={alternative.label}
+          onPress={() => {
+            alternative.onPress();
+            answer(false);
+          }}
+        />
+      )}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useLeaveGuard, type Form } from '../hooks/useForm';
+import type { Form } from '../hooks/useForm';
+import { mayLeave, useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useText } from '../hooks/useText';
-import { confirm } from '../state/prompts';
 import { Screen, type ScreenFrame } from './Screen';
 import { Button, Dialog, Notice } from './UI';
 
@@ -23,18 +23,17 @@ export function FormScreen<Values>({
   return (
     <Screen
       {...frame}
+      failure={form.error}
       dock={
-        <>
-          {!!form.error && <Notice mood="error" text={form.error} />}
-          <Button
-            kind="main"
-            label={action ?? t('common.save')}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
+        <Button
+          kind="main"
+          label={action ?? t('common.save')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
       }
     >
+      {form.isRestored && <Notice icon="time" text={t('common.restored')} />}
       {children}
     </Screen>
   );
@@ -49,14 +48,11 @@ export function FormDialog<Values>({
   ...dialog
 }: Props<Values> & { title: string; danger?: boolean; onClose(): void }): ReactElement {
   const t = useText();
-  async function leave(): Promise<void> {
-    const question = { title: t('common.discardTitle'), action: t('common.discard'), danger: true };
-    if (await confirm(question)) onClose();
-  }
+  useLeaveGuard(form);
   return (
     <Dialog
       {...dialog}
-      onClose={form.dirty ? () => void leave() : onClose}
+      onClose={() => void mayLeave(form).then((yes) => yes && onClose())}
       error={form.error}
       action={{ label: action ?? t('common.save'), danger, busy: form.busy, onPress: form.submit }}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Failure, failedWith } from '../api/failure';
 import { explain } from '../hooks/useAction';
+import { useReportFailure } from '../hooks/useFailedReads';
 import type { Reading } from '../hooks/useRead';
 import { useText } from '../hooks/useText';
 import { Screen } from './Screen';
@@ -25,6 +26,7 @@ export function Unanswered({
   reading: Reading<unknown>;
 }): ReactElement {
   const t = useText();
+  useReportFailure(error);
   if (!error) return <Skeleton />;
   if (failedWith(error, 'forbidden')) return <Forbidden />;
   const offline = error instanceof Failure && error.kind === 'offline';

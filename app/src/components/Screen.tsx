@@ -4,12 +4,14 @@ import { useContext, useEffect, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER } from '../constants/shape';
+import { useFailedReads } from '../hooks/useFailedReads';
 import { useGo } from '../hooks/useGo';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { useText } from '../hooks/useText';
+import { showMoment } from '../utils/dates';
 import { BottomRoom } from './bottomRoom';
 import { SyncBanner, useSyncLine } from './SyncBanner';
-import { IconButton, Inline, Stack, Txt } from './UI';
+import { IconButton, Inline, Notice, Stack, Txt } from './UI';
 
 export interface ScreenFrame {
   title: string;
@@ -22,6 +24,8 @@ export interface ScreenFrame {
   pinned?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   dock?: ReactNode;
+  /** Why the dock's action did not work. It stands right above it. */
+  failure?: string;
   /** Its work cannot be queued, so offline it says that a connection is needed. */
   needsConnection?: boolean;
   /** The content scrolls by itself, as a `List` does. */
@@ -49,6 +53,7 @@ export function Screen({
   actions,
   pinned,
   dock,
+  failure,
   needsConnection,
   list,
   children,
@@ -59,12 +64,13 @@ export function Screen({
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
   const focused = useIsFocused();
+  const failedReads = useFailedReads();
   const syncLine = useSyncLine(needsConnection);
   useEffect(() => go.setOptions({ title }), [go, title]);
 
   const below = keyboardOpen ? 8 : insets.bottom + (inTabs ? FLOATING_TABS_HEIGHT - 8 : GAP);
   // The banner is at the bottom because at the top it would push the rows from under a finger.
-  const docked = !!dock || !!syncLine;
+  const docked = !!(dock || failure || syncLine || failedReads);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -112,6 +118,22 @@ export function Screen({
       {docked && (
         <Stack gap={8} style={[styles.column, { paddingTop: 8, paddingBottom: below }]}>
           {focused && syncLine && <SyncBanner {...syncLine} />}
+          {failure ? (
+            <Notice mood="error" text={failure} />
+          ) : (
+            failedReads && (
+              <Notice
+                mood="warning"
+                text={
+                  failedReads.since
+                    ? t('common.stale', { time: showMoment(failedReads.since) })
+                    : t('common.partlyLoaded')
+                }
+                action={t('common.refresh')}
+                onPress={failedReads.retry}
+              />
+            )
+          )}
           {dock}
         </Stack>
       )}

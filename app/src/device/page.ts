@@ -3,3 +3,7 @@
 export function keepAppOffline(_onNewRelease: (reload: () => void) => void): void {}
 
 export function describePage(_language: string, _isDark: boolean): void {}
+
+export function askBeforeClosing(): () => void {
+  return () => undefined;
+}

@@ -25,3 +25,10 @@ export function describePage(language: string, isDark: boolean): void {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
 }
+
+/** Has the browser ask before the page is closed or reloaded. Returns how to stop. */
+export function askBeforeClosing(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

@@ -39,7 +39,7 @@ export interface Action {
 
 /** For a button that needs the server. A failure is shown in a dialog, so that it cannot be missed. */
 export function useAction({ quiet = false } = {}): Action {
-  const [{ busy, error }, setState] = useState<Omit<Action, 'run'>>({ busy: false });
+  const [{ busy, error }, setState] = useState<Pick<Action, 'busy' | 'error'>>({ busy: false });
   const running = useRef(false);
 
   async function run(work: () => Promise<unknown>, question?: Confirmation): Promise<void> {
@@ -58,5 +58,9 @@ export function useAction({ quiet = false } = {}): Action {
     }
   }
 
-  return { busy, error, run: (work, question) => void run(work, question) };
+  return {
+    busy,
+    error,
+    run: (work, question) => void run(work, question),
+  };
 }

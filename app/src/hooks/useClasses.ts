@@ -29,6 +29,14 @@ export function useClass(id: string | undefined): Reading<SchoolClass> {
   return held ? { ...asked, data: held, error: null } : asked;
 }
 
+/** The names of the classes that a member teaches. */
+export function useTaughtBy(membershipId: string | undefined): string {
+  return (useClasses().data ?? [])
+    .filter(({ teacherMembershipIds }) => teacherMembershipIds.includes(membershipId ?? ''))
+    .map(({ name }) => name)
+    .join(', ');
+}
+
 export function useRegister(classId: string): Reading<Register> {
   return useQuery({
     queryKey: registerKey(classId),

@@ -3,6 +3,7 @@ import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
 import { confirm, flash } from '../state/prompts';
 import { eraseAccount, signOut } from '../state/session';
+import { paragraphs } from '../utils/paragraphs';
 import { useAccount } from './useAccount';
 import { explain, useAction } from './useAction';
 import { useText } from './useText';
@@ -44,9 +45,10 @@ export function useExits(): { signOut(): void; deleteData(): void } {
     },
     deleteData() {
       const count = countHeldChanges();
-      const message = [t('profile.deleteText'), count > 0 && t('sync.lostOnDelete', { count })]
-        .filter(Boolean)
-        .join('\n\n');
+      const message = paragraphs(
+        t('profile.deleteText'),
+        count > 0 && t('sync.lostOnDelete', { count }),
+      );
       run(erase, {
         title: t('profile.deleteTitle'),
         message,

@@ -1,36 +1,42 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { check } from '@sunday-school/core';
-import { getIn, useFormik } from 'formik';
+import { check, isSameValue } from '@sunday-school/core';
+import { randomUUID } from 'expo-crypto';
+import { getIn, setIn, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { Failure } from '../api/failure';
 import { translate as t, wordProblem } from '../i18n';
-import { confirm } from '../state/prompts';
+import type { Bound } from '../types/forms';
 import { explain } from './useAction';
-import { useGo } from './useGo';
+import { useFormDraft } from './useFormDraft';
+import type { UnsavedWork } from './useLeaveGuard';
 
-export interface Bound<T> {
-  value: T;
-  onChange(value: T): void;
-  error?: string;
-}
+export type { Bound };
 
-export interface Form<Values> {
+export interface Form<Values> extends UnsavedWork {
   values: Values;
   /** The props of one field. A dotted path reaches into a list. */
   field<Name extends keyof Values & string>(name: Name): Bound<Values[Name]>;
   at<T>(path: string): Bound<T>;
   submit(): void;
-  reset(): void;
   busy: boolean;
-  dirty: boolean;
-  /** A failure that belongs to no field. */
+  /** Why the latest save did not happen. */
   error?: string;
-  /** Whether a submit is under way or has worked, after which leaving loses nothing. */
-  isHandedOver(): boolean;
+  /** It opened with typing from before the app was closed. */
+  isRestored: boolean;
 }
 
-interface Options<Values, Schema extends z.ZodType> {
+/** What a save may need of its form. */
+export interface Submission<Values> {
+  /** One for the life of the form, so that the server knows a repeat. */
+  id: string;
+  renewId(): void;
+  values: Values;
+  setValues(values: Values): void;
+  /** A field's label and a value of it, as the field words them. */
+  word(path: string, value: unknown): { label: string; text: string };
+}
+
+export interface FormOptions<Values, Schema extends z.ZodType> {
   /** The contract's schema, which the server checks again. */
   schema: Schema;
   initial: Values;
@@ -38,42 +44,73 @@ interface Options<Values, Schema extends z.ZodType> {
   prepare?(values: Values): unknown;
   /** The field beside which a refusal with this code belongs. */
   fieldOf?: Record<string, keyof Values & string>;
-  onSubmit(checked: z.output<Schema>): Promise<unknown>;
+  /** Keeps what is typed under this name until it is saved or discarded, also if the app is closed. */
+  draft?: string;
+  onSubmit(checked: z.output<Schema>, submission: Submission<Values>): Promise<unknown>;
 }
 
+/** Thrown by a save that the user called off. The form stays as it is, and shows no error. */
+export class CalledOff extends Error {}
+
 type Errors = Record<string, string>;
+type Wording = { label: string; show(value: never): string };
 
 export function useForm<Values extends object, Schema extends z.ZodType>({
   schema,
-  initial,
+  initial: given,
   prepare = (values) => values,
   fieldOf,
+  draft,
   onSubmit,
-}: Options<Values, Schema>): Form<Values> {
+}: FormOptions<Values, Schema>): Form<Values> {
+  const [initial] = useState(given);
+  const { found, keep } = useFormDraft<Values>(draft);
+  const [id, setId] = useState(() => found?.id ?? randomUUID());
+  const [wordings] = useState(() => new Map<string, Wording>());
   const [refusal, setRefusal] = useState<{ fields?: Errors; message?: string }>({});
+  const [unconfirmed, setUnconfirmed] = useState(false);
   const handedOver = useRef(false);
+  const running = useRef(false);
+
+  function fail(error: unknown, values: Values): void {
+    handedOver.current = false;
+    if (error instanceof CalledOff) return;
+    if (error instanceof Failure && error.kind !== 'refused') setUnconfirmed(true);
+    const answer = error instanceof Failure ? error.answer : undefined;
+    const field = answer && fieldOf?.[answer.code];
+    const fields = field ? { [field]: answer.message } : answer?.fields;
+    const shownBeside =
+      fields && Object.keys(fields).every((path) => getIn(values, path) !== undefined);
+    setRefusal(shownBeside ? { fields } : { message: explain(error) });
+  }
+
   const formik = useFormik<Values>({
-    initialValues: initial,
+    initialValues: found ? { ...initial, ...found.values } : initial,
     validate: (values) =>
       Object.fromEntries(
-        Object.entries(check(schema, prepare(values)).problems ?? {}).map(([path, found]) => [
+        Object.entries(check(schema, prepare(values)).problems ?? {}).map(([path, problem]) => [
           path,
-          wordProblem(found),
+          wordProblem(problem),
         ]),
       ),
-    async onSubmit(values) {
+    async onSubmit(values, { setValues }) {
       handedOver.current = true;
       setRefusal({});
       try {
-        await onSubmit(schema.parse(prepare(values)));
+        await onSubmit(schema.parse(prepare(values)), {
+          id,
+          renewId: () => setId(randomUUID()),
+          values,
+          setValues: (next) => void setValues(next),
+          word(path, value) {
+            const { label = '', show = String } = wordings.get(path) ?? {};
+            return { label, text: show(value as never) || '—' };
+          },
+        });
+        keep(undefined);
+        setUnconfirmed(false);
       } catch (error) {
-        handedOver.current = false;
-        const answer = error instanceof Failure ? error.answer : undefined;
-        const field = answer && fieldOf?.[answer.code];
-        const fields = field ? { [field]: answer.message } : answer?.fields;
-        const shownBeside =
-          fields && Object.keys(fields).every((path) => getIn(values, path) !== undefined);
-        setRefusal(shownBeside ? { fields } : { message: explain(error) });
+        fail(error, values);
       }
     },
   });
@@ -81,42 +118,41 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     ...refusal.fields,
     ...(formik.submitCount > 0 && (formik.errors as Errors)),
   };
+  const latest = useRef(formik.values);
+  latest.current = formik.values;
 
   const at = <T>(path: string): Bound<T> => ({
     value: getIn(formik.values, path) as T,
     error: errors[path],
+    describe: (label, show) => wordings.set(path, { label, show }),
     onChange(value) {
       handedOver.current = false;
       setRefusal({});
+      const values = (latest.current = setIn(latest.current, path, value) as Values);
+      keep(isSameValue(values, initial) ? undefined : { id, values });
       void formik.setFieldValue(path, value, formik.submitCount > 0);
     },
   });
 
+  // The field may be out of view, so the message beside the button says what is wrong with it.
+  const [path = '', problem] = Object.entries(errors)[0] ?? [];
+  const label = wordings.get(path)?.label;
   return {
     values: formik.values,
     field: at,
     at,
-    submit: () => void (formik.isSubmitting || formik.submitForm()),
-    reset: () => formik.resetForm(),
+    submit() {
+      if (running.current) return;
+      running.current = true;
+      void formik.submitForm().finally(() => (running.current = false));
+    },
     busy: formik.isSubmitting,
-    dirty: formik.dirty,
-    error:
-      refusal.message ?? (Object.keys(errors).length > 0 ? t('common.checkFields') : undefined),
+    error: refusal.message ?? (problem && `${label ?? t('common.checkFields')}: ${problem}`),
+    isRestored: !!found,
+    dirty: unconfirmed || !isSameValue(formik.values, initial),
+    unconfirmed,
+    isKept: !!draft,
     isHandedOver: () => handedOver.current,
+    discard: () => keep(undefined),
   };
-}
-
-/** Asks before the screen is left with typing that was not saved. */
-export function useLeaveGuard(form: Pick<Form<unknown>, 'dirty' | 'isHandedOver'>): void {
-  const go = useGo();
-  usePreventRemove(form.dirty, ({ data: { action } }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      message: t('common.discardText'),
-      action: t('common.discard'),
-      danger: true,
-    };
-    if (form.isHandedOver()) go.dispatch(action);
-    else void confirm(question).then((yes) => yes && go.dispatch(action));
-  });
 }

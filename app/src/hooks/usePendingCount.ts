@@ -8,6 +8,7 @@ export const sumOf = (counts: Record<string, number> = {}): number =>
 /** How many requests wait for this user's decision. */
 export function usePendingCount(): number {
   return sumOf(
-    useRead('countMemberships', undefined, { enabled: useSchool().is(SECRETARY) }).data?.pending,
+    useRead('countMemberships', undefined, { enabled: useSchool().is(SECRETARY), optional: true })
+      .data?.pending,
   );
 }

@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useCallback, useMemo } from 'react';
 import { call, type Input, type Output } from '../api/client';
 import type { ReadKey, ReadName } from '../state/reads';
+import { useReportFailure } from './useFailedReads';
 
 type Readable = ReadName & RouteName;
 
@@ -24,19 +25,32 @@ interface Options {
   enabled?: boolean;
   /** Shows the previous input's answer until the new one is there, as a search box should. */
   steady?: boolean;
+  /** The screen is whole without it, so a failure is not mentioned. */
+  optional?: boolean;
+}
+
+type Watched = Reading<unknown> & { dataUpdatedAt: number };
+
+function useWatch(query: Watched, { enabled = true, optional }: Options): void {
+  const error = enabled && !optional ? query.error : null;
+  // Reading the time makes every fetch render the screen, so it is read only after a failure.
+  useReportFailure(error, query.refetch, error && query.data ? query.dataUpdatedAt : undefined);
 }
 
 export function useRead<Name extends Readable>(
   name: Name,
   input?: Input<Name>,
-  { enabled, steady }: Options = {},
+  options: Options = {},
 ): Reading<Output<Name>> {
-  const { data, error, refetch } = useQuery({
+  const { enabled, steady } = options;
+  const read = useQuery({
     queryKey: (input ? [name, input] : [name]) as ReadKey,
     queryFn: ({ signal }) => call(name, input, { signal }),
     enabled,
     placeholderData: steady ? keepPreviousData : undefined,
   });
+  useWatch(read, options);
+  const { data, error, refetch } = read;
   return { data: data as Output<Name> | undefined, error, refetch };
 }
 
@@ -50,9 +64,10 @@ export interface PagedReading<T> extends Reading<T[]> {
 export function usePages<Name extends Readable>(
   name: Name,
   input: Input<Name>,
-  { enabled, steady }: Options = {},
+  options: Options = {},
 ): PagedReading<ItemOf<Name>> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { enabled, steady } = options;
+  const read = useInfiniteQuery({
     queryKey: [name, input, 'paged'] as ReadKey,
     async queryFn({ pageParam: cursor, signal }) {
       const query = { ...(input as { query?: object }).query, cursor };
@@ -63,6 +78,8 @@ export function usePages<Name extends Readable>(
     enabled,
     placeholderData: steady ? keepPreviousData : undefined,
   });
+  useWatch(read, options);
+  const { data, error, refetch, hasNextPage, fetchNextPage } = read;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const more = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
   return { data: items, error, refetch, more: hasNextPage ? more : undefined };

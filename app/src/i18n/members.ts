@@ -54,6 +54,7 @@ export const memberPhrases = {
   issueLink: ['Issue a password link', 'Gerar link de senha'],
   issueLinkText: ['For a forgotten password', 'Para quem esqueceu a senha'],
   joinCode: ['Join code', 'Código de entrada'],
+  keepsClasses: ['They go on teaching: {{names}}.', 'Continua dando aula em: {{names}}.'],
   left: ['Left', 'Saiu'],
   linkMessage: [
     'Set a new password for the Sunday School app. The link works once, within a day.',
@@ -64,12 +65,13 @@ export const memberPhrases = {
     'Quem tiver este link pode assumir a conta. Entregue só a {{name}}. Ele vale uma vez, por um dia.',
   ],
   linkedPerson: ['Linked person', 'Pessoa vinculada'],
+  losesClasses: ['They will no longer teach: {{names}}.', 'Deixará de dar aula em: {{names}}.'],
   merged: ['Merged', 'Unido'],
   moreOptions: ['More options', 'Mais opções'],
   moveAction: ['Move and approve', 'Transferir e aprovar'],
   moveText: [
-    "{{from}} is removed from the school, and {{to}} takes its place. The person's history and classes stay.",
-    '{{from}} sai da escola e {{to}} fica no lugar. O histórico e as classes da pessoa permanecem.',
+    "{{from}} is removed from the school, and {{to}} takes its place. The person's history and enrolments stay.",
+    '{{from}} sai da escola e {{to}} fica no lugar. O histórico e as matrículas da pessoa permanecem.',
   ],
   moveTitle: ['Move {{name}} to this account?', 'Passar {{name}} para esta conta?'],
   newPerson: ['New person', 'Nova pessoa'],

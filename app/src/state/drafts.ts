@@ -14,9 +14,19 @@ export interface SheetDraft {
 /** A student's answers to a test that is not submitted yet, by question id. */
 export type TestDraft = Record<string, { choice?: number; text?: string }>;
 
+/** What is typed in a form, with the id that its save carries. */
+export interface FormDraft<Values = unknown> {
+  id: string;
+  values: Values;
+}
+
 export type SheetDraftId = `sheet:${string}:${string}`;
 export type TestDraftId = `test:${string}`;
-type Drafts = Partial<Record<SheetDraftId, SheetDraft> & Record<TestDraftId, TestDraft>>;
+type Drafts = Partial<
+  Record<SheetDraftId, SheetDraft> &
+    Record<TestDraftId, TestDraft> &
+    Record<`form:${string}`, FormDraft>
+>;
 
 export const sheetDraftId = (classId: string, date: string): SheetDraftId =>
   `sheet:${classId}:${date}`;

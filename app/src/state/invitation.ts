@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { translate as t } from '../i18n';
 import { hostOf, type Invitation } from '../utils/links';
+import { paragraphs } from '../utils/paragraphs';
 import { countUnsent } from './accounts';
 import { confirm } from './prompts';
 import { chooseServer, useServer } from './server';
@@ -14,12 +15,10 @@ async function mayLeave(from: string, to: string): Promise<boolean> {
   const names = { from: hostOf(from), to: hostOf(to) };
   return confirm({
     title: t('access.switchTitle', names),
-    message: [
+    message: paragraphs(
       t(useSession.getState().session ? 'access.switchSignsOut' : 'access.switchText', names),
       count > 0 && t('access.switchUnsent', { ...names, count }),
-    ]
-      .filter(Boolean)
-      .join('\n\n'),
+    ),
     action: t('access.switch'),
   });
 }

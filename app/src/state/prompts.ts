@@ -6,6 +6,10 @@ export interface Confirmation {
   message?: string;
   /** The label of the button that goes ahead. Without one, the dialog only informs. */
   action?: string;
+  /** The label of the button that does not, where "Cancel" could be misread. */
+  keep?: string;
+  /** A third way. It answers no, once `onPress` has run. */
+  alternative?: { label: string; onPress(): void };
   danger?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { LEADERS, ROLES, STAFF } from '../rules/rights';
 import { isEmptySpan } from '../rules/spans';
 import { problem } from '../text/problems';
-import { byId, day, done, flag, id, line, optional, pageOf, paging } from './fields';
+import { byId, day, done, editOf, flag, id, line, optional, pageOf, paging, was } from './fields';
 import type { RouteTable } from './route';
 
 const schoolClass = z.object({
@@ -48,6 +48,7 @@ export const enrollmentDates = z
 
 const personIds = z.array(id).min(1).max(LIMITS.peoplePerEnrolment);
 
+export const enrolForm = enrollmentDates.safeExtend({ personIds });
 export const moveForm = z.object({ personIds, toClassId: id, date: day });
 
 export const classRoutes = {
@@ -85,7 +86,7 @@ export const classRoutes = {
     summary: 'Edits, archives or restores a class. A teacher cannot change its teachers.',
     who: STAFF,
     params: byId,
-    body: classForm.extend({ archived: z.boolean() }).partial(),
+    body: editOf(classForm.extend({ archived: z.boolean() })),
     answer: schoolClass,
   },
   listStaff: {
@@ -111,7 +112,7 @@ export const classRoutes = {
     summary: 'Enrols people: by default from today or, until the class has a sheet, from any date',
     who: STAFF,
     params: byId,
-    body: enrollmentDates.safeExtend({ personIds }),
+    body: enrolForm.safeExtend({ id: id.optional() }),
     answer: pageOf(enrollment),
   },
   updateEnrollment: {
@@ -120,7 +121,7 @@ export const classRoutes = {
     summary: "Changes an enrolment's dates, and recounts the sheets that they cover",
     who: STAFF,
     params: byId,
-    body: enrollmentDates,
+    body: enrollmentDates.safeExtend({ was }),
     answer: enrollment,
   },
   deleteEnrollment: {
@@ -137,7 +138,7 @@ export const classRoutes = {
     summary: 'Moves students to another class from a date on; no earlier rate changes',
     who: STAFF,
     params: byId,
-    body: moveForm,
+    body: moveForm.extend({ id: id.optional() }),
     answer: pageOf(enrollment),
   },
 } as const satisfies RouteTable;

@@ -48,6 +48,19 @@ export function optional<S extends z.ZodType<string, string>>(
     .optional();
 }
 
+/**
+ * In an edit: the values that its fields had when its author saw them. Where one has changed since,
+ * to another value than the edit's, the answer is 409 with the record in `stored`.
+ */
+export const was = z.record(z.string(), z.unknown()).optional();
+
+/** The body of an edit: any of a form's fields. */
+export function editOf<Shape extends z.ZodRawShape>(
+  form: z.ZodObject<Shape>,
+): z.ZodObject<{ [Name in keyof Shape]: z.ZodOptional<Shape[Name]> } & { was: typeof was }> {
+  return form.partial().extend({ was }) as ReturnType<typeof editOf<Shape>>;
+}
+
 /** A yes or no in a query string. */
 export const flag = z.enum(['true', 'false']);
 

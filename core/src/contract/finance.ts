@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { SECRETARY } from '../rules/rights';
-import { authorName, byId, day, done, id, line, optional, pageOf, paging, period } from './fields';
+import {
+  authorName,
+  byId,
+  day,
+  done,
+  editOf,
+  id,
+  line,
+  optional,
+  pageOf,
+  paging,
+  period,
+} from './fields';
 import type { RouteTable } from './route';
 
 export const ENTRY_TYPES = ['income', 'expense'] as const;
@@ -70,7 +82,7 @@ export const financeRoutes = {
     summary: 'Corrects an entry',
     who: SECRETARY,
     params: byId,
-    body: financeForm.partial(),
+    body: editOf(financeForm),
     answer: financeEntry,
   },
   deleteFinanceEntry: {

@@ -5,6 +5,7 @@ import {
   authorName,
   byId,
   day,
+  editOf,
   id,
   instant,
   line,
@@ -182,7 +183,7 @@ export const memberRoutes = {
     summary: "Changes an active member's role, or links them to another person",
     who: SECRETARY,
     params: byId,
-    body: z.object({ role: role.optional(), personId: id.optional() }),
+    body: editOf(z.object({ role, personId: id })),
     answer: member,
   },
   endMembership: {

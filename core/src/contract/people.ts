@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MATCH_REASONS } from '../rules/matching';
 import { ROLES, SECRETARY, STAFF } from '../rules/rights';
 import { problem } from '../text/problems';
-import { byId, counts, day, flag, id, line, optional, pageOf, paging } from './fields';
+import { byId, counts, day, flag, editOf, id, line, optional, pageOf, paging } from './fields';
 import type { RouteTable } from './route';
 
 export const person = z.object({
@@ -85,7 +85,7 @@ export const peopleRoutes = {
   createPerson: {
     method: 'POST',
     path: '/people',
-    summary: 'Adds a person; a repeat with the same id adds nobody',
+    summary: 'Adds a person, once for each id',
     who: STAFF,
     body: personForm.extend({ id: id.optional(), archived: z.boolean().optional() }),
     answer: person,
@@ -96,7 +96,7 @@ export const peopleRoutes = {
     summary: 'Edits, archives or restores a person',
     who: STAFF,
     params: byId,
-    body: personForm.extend({ archived: z.boolean() }).partial(),
+    body: editOf(personForm.extend({ archived: z.boolean() })),
     answer: person,
   },
   previewMerge: {

@@ -37,6 +37,8 @@ export const errorAnswer = z.object({
   message: z.string(),
   /** For bad input: the problem of each field, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** For `changed_meanwhile` and `stored_differently`: the record as it stands. */
+  stored: z.unknown().optional(),
 });
 export type ErrorAnswer = z.output<typeof errorAnswer>;
 

@@ -3,7 +3,7 @@ import { isTimeZone } from '../rules/dates';
 import { ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
 import { user } from './auth';
-import { byId, id, instant, line, pageOf, paging } from './fields';
+import { byId, editOf, id, instant, line, pageOf, paging } from './fields';
 import { membership } from './members';
 import type { RouteTable } from './route';
 
@@ -58,9 +58,9 @@ export const schoolRoutes = {
   createSchool: {
     method: 'POST',
     path: '/schools',
-    summary: 'Creates a school, with the caller as its secretary',
+    summary: 'Creates a school, with the caller as its secretary, once for each id',
     who: 'account',
-    body: schoolForm,
+    body: schoolForm.extend({ id: id.optional() }),
     answer: school,
   },
   updateSchool: {
@@ -69,7 +69,7 @@ export const schoolRoutes = {
     summary: "Changes the school's name, city, time zone or currency",
     who: SECRETARY,
     params: byId,
-    body: schoolForm.partial(),
+    body: editOf(schoolForm),
     answer: school,
   },
   replaceJoinCode: {

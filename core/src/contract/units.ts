@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF } from '../rules/rights';
-import { byId, day, done, id, line, pageOf, paging } from './fields';
+import { byId, day, done, editOf, id, line, pageOf, paging } from './fields';
 import type { RouteTable } from './route';
 
 export const LESSON_STATUSES = ['planned', 'done', 'skipped'] as const;
@@ -56,10 +56,11 @@ export const unitRoutes = {
   updateUnit: {
     method: 'PATCH',
     path: '/units/:id',
-    summary: 'Edits a unit. A new start moves its planned lessons by as many days.',
+    summary:
+      'Edits a unit. A new start moves its planned lessons by as many days. Deleting a lesson that was worked on takes dropDoneLessons.',
     who: STAFF,
     params: byId,
-    body: unitForm.extend({ dropDoneLessons: z.boolean() }).partial(),
+    body: editOf(unitForm.extend({ dropDoneLessons: z.boolean() })),
     answer: unit,
   },
   deleteUnit: {
@@ -76,7 +77,7 @@ export const unitRoutes = {
     summary: "Changes a lesson's title, date or status",
     who: STAFF,
     params: byId,
-    body: lessonForm.partial(),
+    body: editOf(lessonForm),
     answer: lesson,
   },
 } as const satisfies RouteTable;

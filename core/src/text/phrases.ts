@@ -1,4 +1,4 @@
-const LANGUAGES = ['en', 'pt'] as const;
+export const LANGUAGES = ['en', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** One text in each language, in i18next's syntax. */

@@ -60,6 +60,17 @@ export interface Tables {
   changes: { schoolKey: number; topic: Topic; scope: string; revision: number };
   /** Ids of creations already applied, kept after what they created is deleted. */
   receipts: { schoolKey: number; saveId: string };
+  /** What was asked under an id that a client chose, and which records were deleted. */
+  repeats: {
+    schoolKey: number;
+    id: string;
+    byKey: number;
+    /** Digests, oldest first, with spaces between. */
+    requests: string;
+    /** The digest of the record that the last one left or, where it made none, that request. */
+    outcome: string;
+    deleted: Bit;
+  };
   people: OfSchool & {
     fullName: string;
     nameKey: string;
@@ -225,6 +236,7 @@ export const TABLE_ORDER = Object.keys({
   schools: 0,
   changes: 0,
   receipts: 0,
+  repeats: 0,
   people: 0,
   memberships: 0,
   decisions: 0,

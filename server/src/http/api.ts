@@ -10,6 +10,7 @@ import { features } from '../features';
 import type { Call, Host } from '../features/feature';
 import { InvalidInput } from '../support/refusal';
 import { speaker } from '../support/words';
+import { answerForDeleted } from './deleted';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -119,7 +120,9 @@ export async function apiRoutes(
             say: speaker(language),
             origin: originOf(request),
             now: clock(),
-          } as unknown as Call<typeof route>);
+          } as unknown as Call<typeof route>).catch((error: unknown) =>
+            answerForDeleted(connection.db, route, request, error),
+          );
           if (route.produces) reply.type(`${route.produces}; charset=utf-8`);
           return answer;
         },

@@ -5,7 +5,7 @@ import {
   type RefusalCode,
 } from '@sunday-school/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { InvalidInput, Refusal } from '../support/refusal';
+import { Conflict, InvalidInput, Refusal } from '../support/refusal';
 import { speaker, wordProblems } from '../support/words';
 import { failurePage } from './failurePage';
 
@@ -59,5 +59,9 @@ export function answerError(error: Error, request: FastifyRequest, reply: Fastif
   }
   const { code, values } = asRefusal(error as FastifyError, request);
   if (code === 'too_many_tries') reply.header('retry-after', Number(values.minutes) * 60);
-  send(refusalStatus(code), { code, message: say(`refusal.${code}`, values) });
+  send(refusalStatus(code), {
+    code,
+    message: say(`refusal.${code}`, values),
+    ...(error instanceof Conflict && { stored: error.stored }),
+  });
 }

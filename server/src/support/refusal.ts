@@ -10,6 +10,16 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that shows the caller what is stored, so that they can decide. */
+export class Conflict extends Refusal {
+  constructor(
+    code: RefusalCode,
+    readonly stored: unknown,
+  ) {
+    super(code);
+  }
+}
+
 export class InvalidInput extends Error {
   constructor(readonly problems: Record<string, Problem>) {
     super('invalid_input');

@@ -39,6 +39,7 @@ export function Button({
     <Tap
       onPress={onPress}
       disabled={disabled || busy}
+      meaning={label}
       aria-busy={busy}
       aria-label={name}
       style={[

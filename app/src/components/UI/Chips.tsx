@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DASHED, RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
+import type { Bound } from '../../types/forms';
 import { Stack } from './Layout';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -12,7 +13,7 @@ export interface Chip<T> {
   count?: number;
 }
 
-interface Props<T> {
+interface Props<T> extends Pick<Bound<T>, 'describe'> {
   label: string;
   options: readonly Chip<T>[];
   value: T | undefined;
@@ -30,11 +31,13 @@ export function Chips<T>({
   options,
   value,
   onChange,
+  describe,
   labelled,
   scrolls,
   tight,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  describe?.(label, (one) => options.find((option) => option.value === one)?.label ?? '');
   const group = (
     <View
       role="radiogroup"

@@ -1,22 +1,30 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../hooks/useText';
+import type { Bound } from '../../types/forms';
+import { fromWallTime, showDay, showMoment } from '../../utils/dates';
 import { IconButton } from './Button';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { Picker } from './Picker';
 
 export { Picker };
 
-interface Props extends FrameProps {
-  value: string;
-  onChange(value: string): void;
+interface Props extends FrameProps, Bound<string> {
   max?: string;
   /** Offers to empty it again. */
   optional?: boolean;
 }
 
-export function DateField({ value, onChange, max, optional, ...frame }: Props): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  describe,
+  max,
+  optional,
+  ...frame
+}: Props): ReactElement {
   const t = useText();
   const { label } = frame;
+  describe?.(label, (day) => day && showDay(day));
   return (
     <FieldFrame {...frame}>
       <Picker mode="date" {...{ label, value, onChange, max }} />
@@ -36,10 +44,12 @@ export function DateField({ value, onChange, max, optional, ...frame }: Props): 
 export function MomentField({
   value,
   onChange,
+  describe,
   ...frame
 }: Omit<Props, 'max' | 'optional'>): ReactElement {
   const t = useText();
   const [date = '', time = ''] = value.split('T');
+  describe?.(frame.label, (moment) => moment && showMoment(fromWallTime(moment)));
   return (
     <FieldFrame {...frame}>
       <Picker

@@ -60,8 +60,12 @@ function DialogCard({
           {title}
         </Txt>
         {children}
-        {!!error && <Notice mood="error" text={error} />}
       </ScrollView>
+      {!!error && (
+        <View style={styles.failure}>
+          <Notice mood="error" text={error} />
+        </View>
+      )}
       <Inline wrap style={styles.buttons}>
         <Button
           grow
@@ -125,5 +129,6 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.background,
   },
   content: { gap: GAP, padding: 20, paddingBottom: 8 },
+  failure: { paddingHorizontal: 20, paddingTop: 4 },
   buttons: { padding: 20, paddingTop: 8 },
 }));

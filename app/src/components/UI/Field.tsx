@@ -2,12 +2,11 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref 
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
+import type { Bound } from '../../types/forms';
 import { IconButton } from './Button';
 import { FieldFrame, useFieldStyles, type FrameProps } from './FieldFrame';
 
-interface Props extends FrameProps, Omit<TextInputProps, 'onChange'> {
-  value: string;
-  onChange(text: string): void;
+interface Props extends FrameProps, Bound<string>, Omit<TextInputProps, 'onChange' | 'value'> {
   trail?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -20,9 +19,11 @@ export function Field({
   error,
   value,
   onChange,
+  describe,
   trail,
   ...input
 }: Props): ReactElement {
+  describe?.(label, String);
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   // In a dialog, `value` follows a keystroke one render late. A phone's input would be set back to

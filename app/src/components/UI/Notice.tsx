@@ -62,7 +62,7 @@ export function Notice({
   );
   if (!onPress) return <View style={box}>{content}</View>;
   return (
-    <Tap onPress={onPress} style={[box, styles.tappable]}>
+    <Tap onPress={onPress} meaning={text} style={[box, styles.tappable]}>
       {content}
       {action ? (
         <Txt kind="label" tone={mood} style={styles.action}>

@@ -56,7 +56,7 @@ export function MenuRow({
   ...line
 }: LineProps & { onPress(): void }): ReactElement {
   return (
-    <Tap onPress={onPress} style={useStyles().row}>
+    <Tap onPress={onPress} meaning={line.title} style={useStyles().row}>
       <Line
         {...line}
         trail={

@@ -1,6 +1,7 @@
 import { nameSearch } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useText } from '../../hooks/useText';
+import type { Bound } from '../../types/forms';
 import { toggled } from '../../utils/sets';
 import { CheckRow } from './CheckRow';
 import { Dialog } from './Dialog';
@@ -25,6 +26,12 @@ interface Shared extends FrameProps {
 
 const SEARCH_FROM = 8;
 const MOST_SHOWN = 40;
+
+export const namesOf = (options: readonly Option[], ids: readonly string[]): string =>
+  options
+    .filter(({ id }) => ids.includes(id))
+    .map(({ name }) => name)
+    .join(', ');
 
 interface ChoiceProps {
   chosen: readonly string[];
@@ -64,10 +71,7 @@ function Opener(props: Shared & ChoiceProps): ReactElement {
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const { label, options, chosen, placeholder, single, onPick } = props;
-  const names = options
-    .filter(({ id }) => chosen.includes(id))
-    .map(({ name }) => name)
-    .join(', ');
+  const names = namesOf(options, chosen);
   return (
     <FieldFrame {...props}>
       <Tap
@@ -97,21 +101,25 @@ function Opener(props: Shared & ChoiceProps): ReactElement {
 export function SelectField({
   value,
   onChange,
+  describe,
   optional,
   ...rest
-}: Shared & { value: string; onChange(id: string): void; optional?: boolean }): ReactElement {
+}: Shared & Bound<string> & { optional?: boolean }): ReactElement {
   const { options: given, placeholder } = rest;
   const options = useMemo(
     () => (optional ? [{ id: '', name: placeholder }, ...given] : given),
     [optional, placeholder, given],
   );
+  describe?.(rest.label, (id) => namesOf(options, [id]));
   return <Opener {...rest} single options={options} chosen={[value]} onPick={onChange} />;
 }
 
 export function MultiSelectField({
   value,
   onChange,
+  describe,
   ...rest
-}: Shared & { value: string[]; onChange(ids: string[]): void }): ReactElement {
+}: Shared & Bound<string[]>): ReactElement {
+  describe?.(rest.label, (ids) => namesOf(rest.options, ids));
   return <Opener {...rest} chosen={value} onPick={(id) => onChange(toggled(value, id))} />;
 }

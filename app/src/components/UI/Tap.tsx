@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,10 +6,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './secondTap';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
+  /** What a tap does, where it can change and no `aria-label` says it. */
+  meaning?: string;
 }
 
 /** Whatever can be pressed. It shows the press, and takes the space bar whatever its role. */
@@ -18,8 +21,10 @@ export function Tap({
   style,
   disabled,
   onPress,
+  meaning,
   ...rest
 }: TapProps): ReactElement {
+  const control = useId() + (meaning ?? rest['aria-label']);
   // On the web, only a button answers the space bar by itself.
   const keys = role !== 'button' && {
     onKeyDown(event: KeyboardEvent) {
@@ -34,7 +39,7 @@ export function Tap({
       {...keys}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(control, event) || onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

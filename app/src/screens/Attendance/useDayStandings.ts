@@ -21,7 +21,7 @@ export function useDayStandings(
   const unsaved = new Set(
     useUnsavedSheets().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
   );
-  const listed = useRead('getDaySheets', { params: { date } }).data?.items;
+  const listed = useRead('getDaySheets', { params: { date } }, { optional: true }).data?.items;
   const byClass = new Map(listed?.map((sheet) => [sheet.classId, sheet]));
   const queued = new Set(entries.map(({ classId }) => classId));
   const recent = new Set<Day>();

@@ -1,12 +1,15 @@
+import { enrolForm } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
+import type { Input } from '../../api/client';
+import { FormScreen } from '../../components/FormScreen';
 import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
-import { Button, CheckRow, DateField, IconButton, Notice, SearchField } from '../../components/UI';
+import { CheckRow, DateField, IconButton, SearchField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useAction, useSend } from '../../hooks/useAction';
+import { useSend } from '../../hooks/useAction';
 import { useClass, useStudentsOn } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { describePerson } from '../../utils/people';
@@ -21,10 +24,21 @@ export function EnrolScreen({
   const go = useGo();
   const send = useSend();
   const { today } = useSchool();
-  const action = useAction({ quiet: true });
   const [query, setQuery] = useState('');
-  const [personIds, setPersonIds] = useState<string[]>([]);
-  const [since, setSince] = useState('');
+  const form = useRecordForm({
+    schema: enrolForm,
+    valuesOf: (asked?: Input<'enroll'>['body']) => ({
+      personIds: asked?.personIds ?? [],
+      since: asked?.since ?? '',
+    }),
+    prepare: ({ personIds, since }) => ({ personIds, since: since || undefined }),
+    create: (body) => send('enroll', { params: { id: classId }, body }),
+    onSaved: go.goBack,
+  });
+  const chosen = form.field('personIds');
+  // A search hides those who were ticked under another, and a message may still have to name them.
+  const [names] = useState(() => new Map<string, string>());
+  chosen.describe?.(t('class.students'), (ids) => ids.map((id) => names.get(id)).join(', '));
   const enrolled = new Set(useStudentsOn(classId, today).data?.map(({ personId }) => personId));
   const people = usePeopleSearch(query);
   const add = {
@@ -32,31 +46,16 @@ export function EnrolScreen({
     icon: 'person-add-outline',
     onPress: () => go.navigate('PersonForm', { classId }),
   } as const;
-  const enrol = (): Promise<void> =>
-    send('enroll', {
-      params: { id: classId },
-      body: { personIds, since: since || undefined },
-    }).then(go.goBack);
 
   return (
-    <Screen
+    <FormScreen
       list
+      form={form}
+      action={t('class.enrolCount', { count: chosen.value.length })}
       title={t('class.enrol')}
       subtitle={useClass(classId).data?.name}
       actions={<IconButton {...add} />}
       pinned={<SearchField label={t('people.search')} value={query} onChange={setQuery} />}
-      dock={
-        <>
-          {!!action.error && <Notice mood="error" text={action.error} />}
-          <Button
-            kind="main"
-            label={t('class.enrolCount', { count: personIds.length })}
-            disabled={personIds.length === 0}
-            busy={action.busy}
-            onPress={() => action.run(enrol)}
-          />
-        </>
-      }
     >
       <List
         reading={{ ...people, data: people.data?.filter(({ id }) => query || !enrolled.has(id)) }}
@@ -67,8 +66,7 @@ export function EnrolScreen({
               optional
               label={t('class.firstDay')}
               hint={t('class.sinceHint')}
-              value={since}
-              onChange={setSince}
+              {...form.field('since')}
             />
           )
         }
@@ -82,11 +80,14 @@ export function EnrolScreen({
             title={item.fullName}
             detail={enrolled.has(item.id) ? t('class.alreadyIn') : describePerson(item, today)}
             disabled={enrolled.has(item.id)}
-            checked={enrolled.has(item.id) || personIds.includes(item.id)}
-            onPress={() => setPersonIds(toggled(personIds, item.id))}
+            checked={enrolled.has(item.id) || chosen.value.includes(item.id)}
+            onPress={() => {
+              names.set(item.id, item.fullName);
+              chosen.onChange(toggled(chosen.value, item.id));
+            }}
           />
         )}
       />
-    </Screen>
+    </FormScreen>
   );
 }

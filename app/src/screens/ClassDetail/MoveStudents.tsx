@@ -1,13 +1,14 @@
 import { moveForm } from '@sunday-school/core';
 import type { ReactElement } from 'react';
+import type { Input } from '../../api/client';
 import { FormScreen } from '../../components/FormScreen';
 import { List } from '../../components/List';
 import { Button, CheckRow, DateField, Notice, SelectField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
-import { useClass, useClasses, useStudentsOn } from '../../hooks/useClasses';
-import { useForm } from '../../hooks/useForm';
+import { useClass, useClasses, useRegister, useStudentsOn } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { toggled } from '../../utils/sets';
@@ -24,12 +25,23 @@ export function MoveStudentsScreen({
   const { today } = useSchool();
   const students = useStudentsOn(classId, today);
   const others = useClasses().data?.filter(({ id }) => id !== classId) ?? [];
-  const form = useForm({
+  const form = useRecordForm({
     schema: moveForm,
-    initial: { personIds: [] as string[], toClassId: '', date: today },
-    onSubmit: (body) => send('moveStudents', { params: { id: classId }, body }).then(go.goBack),
+    valuesOf: (moved?: Input<'moveStudents'>['body']) => ({
+      personIds: moved?.personIds ?? [],
+      toClassId: moved?.toClassId ?? '',
+      date: moved?.date ?? today,
+    }),
+    create: (body) => send('moveStudents', { params: { id: classId }, body }),
+    onSaved: go.goBack,
   });
   const chosen = form.field('personIds');
+  const named = useRegister(classId).data?.students ?? [];
+  chosen.describe?.(t('class.students'), (ids) =>
+    named
+      .flatMap(({ personId, fullName }) => (ids.includes(personId) ? [fullName] : []))
+      .join(', '),
+  );
   const everyone = students.data?.map(({ personId }) => personId) ?? [];
   const all = chosen.value.length === everyone.length;
 

@@ -22,6 +22,7 @@ export function ObservationFormScreen({
   const students = useStudentsOn(classId, today).data ?? [];
   const form = useForm({
     schema: observationForm,
+    draft: `observation:${classId}`,
     initial: { date: today, text: '', personId: '' },
     onSubmit: ({ personId = null, ...written }) =>
       session.outbox

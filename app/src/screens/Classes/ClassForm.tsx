@@ -6,9 +6,8 @@ import { Button, Field, MultiSelectField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useClass, useStaff } from '../../hooks/useClasses';
-import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
-import { useNewId } from '../../hooks/useNewId';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 
@@ -19,23 +18,19 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
   const archiving = useAction();
   const leads = useSchool().is(LEADERS);
   const staff = useStaff(leads);
-  const newId = useNewId();
-  const {
-    id = newId,
-    name = '',
-    ageGroup = '',
-    room,
-    teacherMembershipIds = [],
-    archived,
-  } = existing ?? {};
-  const form = useForm({
+  const { id = '', name, archived } = existing ?? {};
+  const form = useRecordForm({
     schema: leads ? classForm : classForm.omit({ teacherMembershipIds: true }),
-    initial: { name, ageGroup, room: room ?? '', teacherMembershipIds },
-    async onSubmit(body) {
-      if (existing) return send('updateClass', { params: { id }, body }).then(go.goBack);
-      await send('createClass', { body: { ...body, id } });
-      go.replace('ClassDetail', { classId: id });
-    },
+    record: existing,
+    valuesOf: (stored?: SchoolClass) => ({
+      name: stored?.name ?? '',
+      ageGroup: stored?.ageGroup ?? '',
+      room: stored?.room ?? '',
+      teacherMembershipIds: stored?.teacherMembershipIds ?? [],
+    }),
+    create: (body) => send('createClass', { body }),
+    update: (id, body) => send('updateClass', { params: { id }, body }),
+    onSaved: (saved) => (existing ? go.goBack() : go.replace('ClassDetail', { classId: saved.id })),
   });
   const question = {
     title: t('class.archiveTitle', { name }),
@@ -72,7 +67,7 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
             archiving.run(
               () =>
                 send('updateClass', { params: { id }, body: { archived: !archived } }).then(
-                  go.goBack,
+                  () => form.dirty || go.goBack(),
                 ),
               archived ? undefined : question,
             )

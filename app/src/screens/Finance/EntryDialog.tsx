@@ -7,13 +7,12 @@ import {
   writeAmount,
   type FinanceEntry,
 } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/FormScreen';
-import { Button, Chips, DateField, Field, Txt } from '../../components/UI';
+import { Button, Chips, DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useSend } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
-import { useNewId } from '../../hooks/useNewId';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { currentLanguage } from '../../i18n';
 
@@ -27,55 +26,36 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
   const t = useText();
   const send = useSend();
   const { school, today } = useSchool();
-  const newId = useNewId();
-  const [deleting, setDeleting] = useState(false);
-  const {
-    id = newId,
-    type = 'income',
-    category = 'offering',
-    date = today,
-    note,
-    amountCents,
-  } = entry ?? {};
-  const form = useForm({
+  const deleting = useAction();
+  const form = useRecordForm({
     schema: financeForm.extend({
       amountCents: typedAmount(currentLanguage()).refine(
         (cents) => cents > 0,
         problem('amountZero'),
       ),
     }),
-    initial: {
-      type,
-      category,
-      date,
-      note: note ?? '',
-      amountCents: amountCents ? writeAmount(amountCents, currentLanguage()) : '',
-    },
-    async onSubmit(body) {
-      if (deleting) await send('deleteFinanceEntry', { params: { id } });
-      else
-        onSaved(
-          await (entry
-            ? send('updateFinanceEntry', { params: { id }, body })
-            : send('createFinanceEntry', { body: { ...body, id } })),
-        );
+    record: entry,
+    valuesOf: (stored?: FinanceEntry) => ({
+      type: stored?.type ?? 'income',
+      category: stored?.category ?? 'offering',
+      date: stored?.date ?? today,
+      note: stored?.note ?? '',
+      amountCents: stored ? writeAmount(stored.amountCents, currentLanguage()) : '',
+    }),
+    create: (body) => send('createFinanceEntry', { body }),
+    update: (id, body) => send('updateFinanceEntry', { params: { id }, body }),
+    onSaved(saved) {
+      onSaved(saved);
       onClose();
     },
   });
+  const question = {
+    title: t('finance.deleteTitle'),
+    message: t('common.cannotUndo'),
+    action: t('common.delete'),
+    danger: true,
+  };
 
-  if (deleting) {
-    return (
-      <FormDialog
-        danger
-        form={form}
-        title={t('finance.deleteTitle')}
-        action={t('common.delete')}
-        onClose={() => setDeleting(false)}
-      >
-        <Txt>{t('common.cannotUndo')}</Txt>
-      </FormDialog>
-    );
-  }
   return (
     <FormDialog form={form} title={t(entry ? 'finance.edit' : 'finance.add')} onClose={onClose}>
       <Chips
@@ -103,7 +83,13 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
           kind="bare"
           icon="trash-outline"
           label={t('common.delete')}
-          onPress={() => (form.reset(), setDeleting(true))}
+          busy={deleting.busy}
+          onPress={() =>
+            deleting.run(
+              () => send('deleteFinanceEntry', { params: { id: entry.id } }).then(onClose),
+              question,
+            )
+          }
         />
       )}
     </FormDialog>

@@ -4,7 +4,6 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Button, Chips, IconButton, ItemCard, Notice } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
 import { atHand } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
@@ -25,14 +24,15 @@ const LOOKS = {
 export function ImportPreview({
   upload: { body, dateOrder },
   result,
+  onStored,
   onCancel,
 }: {
   upload: Upload;
   result: ImportResult;
+  onStored(): void;
   onCancel(): void;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
   const send = useSend();
   const action = useAction({ quiet: true });
   const { counts, newClasses, ignoredColumns, rows } = result;
@@ -50,30 +50,26 @@ export function ImportPreview({
       query: { dateOrder, commit: 'true', skipProblems: counts.problem ? 'true' : 'false' },
     });
     flash(t('import.added', { count: stored.counts.new }));
-    go.goBack();
+    onStored();
   }
 
   return (
     <Screen
       list
       title={t('import.preview')}
-      subtitle={t('import.nothingStored')}
+      subtitle={action.error ? undefined : t('import.nothingStored')}
       actions={<IconButton icon="close" label={t('import.startOver')} onPress={onCancel} />}
+      failure={action.error}
       dock={
-        <>
-          {!!action.error && <Notice mood="error" text={action.error} />}
-          <Button
-            kind="main"
-            label={
-              counts.problem
-                ? t('import.storeWithout', { count: counts.problem })
-                : t('import.store')
-            }
-            disabled={counts.new + counts.existing === 0}
-            busy={action.busy}
-            onPress={() => action.run(store)}
-          />
-        </>
+        <Button
+          kind="main"
+          label={
+            counts.problem ? t('import.storeWithout', { count: counts.problem }) : t('import.store')
+          }
+          disabled={counts.new + counts.existing === 0}
+          busy={action.busy}
+          onPress={() => action.run(store)}
+        />
       }
     >
       <List

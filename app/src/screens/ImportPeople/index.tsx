@@ -1,11 +1,13 @@
 import { LIMITS, type DateOrder, type ImportResult } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
 import { Failure, failedWith } from '../../api/failure';
 import { Screen } from '../../components/Screen';
-import { Button, Dialog, Field, Notice, SectionTitle, Txt } from '../../components/UI';
+import { Button, Dialog, Field, SectionTitle, Txt } from '../../components/UI';
 import { pickFile } from '../../device/files';
 import { explain, useAction } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useText } from '../../hooks/useText';
 import { ImportPreview, type Upload } from './ImportPreview';
 
@@ -18,6 +20,9 @@ export function ImportPeopleScreen(): ReactElement {
   const [headless, setHeadless] = useState(false);
   const [undecided, setUndecided] = useState<{ body: Uint8Array; question: string }>();
   const [preview, setPreview] = useState<{ upload: Upload; result: ImportResult }>();
+  const go = useGo();
+  const stored = useRef(false);
+  useLeaveGuard({ dirty: !!preview || pasted.trim() !== '', isHandedOver: () => stored.current });
 
   async function read(body: Uint8Array, dateOrder?: DateOrder): Promise<void> {
     setUndecided(undefined);
@@ -50,12 +55,15 @@ export function ImportPeopleScreen(): ReactElement {
       throw error;
     });
 
-  if (preview) return <ImportPreview {...preview} onCancel={() => setPreview(undefined)} />;
+  function finish(): void {
+    stored.current = true;
+    go.goBack();
+  }
+
+  if (preview)
+    return <ImportPreview {...preview} onStored={finish} onCancel={() => setPreview(undefined)} />;
   return (
-    <Screen
-      title={t('import.title')}
-      dock={!!action.error && <Notice mood="error" text={action.error} />}
-    >
+    <Screen title={t('import.title')} failure={action.error}>
       <Txt>{t('import.intro')}</Txt>
       <Button
         kind="main"

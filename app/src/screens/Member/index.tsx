@@ -8,10 +8,12 @@ import { ShareButtons } from '../../components/ShareButtons';
 import { Avatar, Card, Group, ItemCard, MenuRow, Notice, Stack, Txt } from '../../components/UI';
 import { RoleChips } from '../../components/requests/RoleChips';
 import { useAction, useSend } from '../../hooks/useAction';
+import { useTaughtBy } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
+import { paragraphs } from '../../utils/paragraphs';
 import { showAuthor } from '../../utils/wording';
 
 function MemberPage({ member }: { member: MemberRecord }): ReactElement {
@@ -24,13 +26,15 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
   const { id, email, role, status, personId, personName } = member;
   const name = showAuthor(member.displayName);
   const params = { id };
+  const taught = useTaughtBy(id);
+  const loss = taught && t('member.losesClasses', { names: taught });
 
   function changeRole(chosen: MemberRecord['role']): void {
     if (chosen === role) return;
     const title = t('member.roleTitle', { name, role: t(`term.${chosen}`) });
-    run(() => send('updateMembership', { params, body: { role: chosen } }), {
+    run(() => send('updateMembership', { params, body: { role: chosen, was: { role } } }), {
       title,
-      message: t(`member.${chosen}Rights`),
+      message: paragraphs(t(`member.${chosen}Rights`), chosen === 'student' && loss),
       action: t('member.changeRole'),
     });
   }
@@ -43,8 +47,8 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
     };
     run(
       () =>
-        send('updateMembership', { params, body: { personId: person.id } }).then(() =>
-          setRelinking(false),
+        send('updateMembership', { params, body: { personId: person.id, was: { personId } } }).then(
+          () => setRelinking(false),
         ),
       question,
     );
@@ -53,7 +57,7 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
   function remove(): void {
     const question = {
       title: t('member.removeTitle', { name }),
-      message: t('member.removeText'),
+      message: paragraphs(t('member.removeText'), loss),
       action: t('member.remove'),
       danger: true,
     };

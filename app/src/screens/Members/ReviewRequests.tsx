@@ -11,9 +11,11 @@ import { RightsNotice } from '../../components/requests/RightsNotice';
 import { Screen } from '../../components/Screen';
 import { Button, Card, CheckRow, Inline, Notice, Txt } from '../../components/UI';
 import { explain, useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { confirm, flash } from '../../state/prompts';
+import { dotted } from '../../utils/wording';
 
 /** A request that the secretary has ticked, with the link that was on screen. */
 interface Ticked {
@@ -63,10 +65,11 @@ export function ReviewRequestsScreen(): ReactElement {
   const [ticked, setTicked] = useState<Record<string, Ticked | undefined>>({});
   const [failures, setFailures] = useState<string[]>([]);
   const [rejecting, setRejecting] = useState(false);
-  const chosen = Object.values(ticked).filter((one) => !!one);
+  const chosen = (requests.data ?? []).flatMap(({ id }) => ticked[id] ?? []);
   const count = chosen.length;
+  useLeaveGuard({ dirty: count > 0 });
 
-  /** One that fails does not stop the others. */
+  /** One that fails does not stop the others, and keeps its choices. */
   async function decideEach(decide: (one: Ticked) => Promise<unknown> | string): Promise<void> {
     const failed: string[] = [];
     for (const one of chosen) {
@@ -74,9 +77,9 @@ export function ReviewRequestsScreen(): ReactElement {
       const cause =
         typeof outcome === 'string' ? outcome : await outcome.then(() => undefined, explain);
       if (cause) failed.push(`${one.request.displayName}: ${cause}`);
+      else setTicked((all) => ({ ...all, [one.request.id]: undefined }));
     }
     await client.invalidateQueries();
-    setTicked({});
     setFailures(failed);
     if (failed.length < count) flash(t('member.decided', { count: count - failed.length }));
   }
@@ -98,7 +101,7 @@ export function ReviewRequestsScreen(): ReactElement {
           {failures.length > 0 && (
             <Notice
               mood="error"
-              text={t('member.notDecided', { count: failures.length })}
+              text={dotted(t('member.notDecided', { count: failures.length }), failures[0])}
               onPress={() =>
                 void confirm({
                   title: t('member.notDecided', { count: failures.length }),

@@ -28,7 +28,7 @@ function Preview({
   const { today } = useSchool();
   const action = useAction({ quiet: true });
   const [params, target] = [{ id: gone.id }, { intoPersonId: kept.id }];
-  const { data, error } = useRead('previewMerge', { params, query: target });
+  const { data, error } = useRead('previewMerge', { params, query: target }, { optional: true });
   const merge = (): Promise<void> =>
     send('mergePeople', { params, body: target }).then(onClose).then(go.goBack);
   return (

@@ -5,10 +5,9 @@ import { LoadedScreen } from '../../components/Loaded';
 import { PersonFields } from '../../components/PersonFields';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
-import { useNewId } from '../../hooks/useNewId';
 import { useRead } from '../../hooks/useRead';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
 import type { ScreenProps } from '../../types/routes';
@@ -18,21 +17,20 @@ function PersonForm({ existing, classId }: { existing?: Person; classId?: string
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const newId = useNewId();
-  const form = useForm({
+  const form = useRecordForm({
     schema: personForm,
-    initial: {
-      fullName: existing?.fullName ?? '',
-      birthDate: existing?.birthDate ?? '',
-      phone: existing?.phone ?? '',
-    },
-    async onSubmit(body) {
-      await (existing
-        ? send('updatePerson', { params: { id: existing.id }, body })
-        : send('createPerson', { body: { ...body, id: newId } }));
+    record: existing,
+    valuesOf: (stored?: Person) => ({
+      fullName: stored?.fullName ?? '',
+      birthDate: stored?.birthDate ?? '',
+      phone: stored?.phone ?? '',
+    }),
+    create: (body) => send('createPerson', { body }),
+    update: (id, body) => send('updatePerson', { params: { id }, body }),
+    async onSaved({ id, fullName: name }) {
       if (classId) {
-        await send('enroll', { params: { id: classId }, body: { personIds: [newId] } });
-        flash(t('class.enrolled', { name: body.fullName }));
+        await send('enroll', { params: { id: classId }, body: { personIds: [id] } });
+        flash(t('class.enrolled', { name }));
       }
       go.goBack();
     },

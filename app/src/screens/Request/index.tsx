@@ -1,5 +1,5 @@
 import { type MemberRecord, type Role } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { LoadedScreen, Unanswered } from '../../components/Loaded';
 import { MatchRows } from '../../components/MatchRows';
 import { PeopleChooser } from '../../components/PeopleChooser';
@@ -20,12 +20,14 @@ import {
   Txt,
 } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useClasses } from '../../hooks/useClasses';
+import { useClasses, useTaughtBy } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
 import type { ScreenProps } from '../../types/routes';
+import { paragraphs } from '../../utils/paragraphs';
 import { NewPersonDialog } from './NewPersonDialog';
 
 function Decide({ request, personId }: { request: MemberRecord; personId?: string }): ReactElement {
@@ -48,6 +50,21 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
   const isReady = !!link && (!link.personId || !!person || !!personError);
   const holder = request.status === 'pending' ? person?.account : undefined;
   const params = { id: request.id };
+  const decided = useRef(false);
+  useLeaveGuard({
+    dirty:
+      request.status === 'pending' &&
+      (role !== request.role ||
+        classIds.length > 0 ||
+        !!link?.newPerson ||
+        link?.personId !== personId),
+    isHandedOver: () => decided.current,
+  });
+
+  function finish(): void {
+    decided.current = true;
+    go.goBack();
+  }
 
   async function approve(): Promise<void> {
     if (person?.archived)
@@ -57,12 +74,17 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
       body: { role, classIds, replacesMembershipId: holder?.membershipId, ...link },
     });
     flash(t('member.admitted', { name: personName }));
-    go.goBack();
+    finish();
   }
 
+  const taught = useTaughtBy(holder?.membershipId);
   const takeOver = holder && {
     title: t('member.moveTitle', { name: person?.fullName }),
-    message: t('member.moveText', { from: holder.email, to: request.email }),
+    message: paragraphs(
+      t('member.moveText', { from: holder.email, to: request.email }),
+      taught &&
+        t(role === 'student' ? 'member.losesClasses' : 'member.keepsClasses', { names: taught }),
+    ),
     action: t('member.moveAction'),
     danger: true,
   };
@@ -135,9 +157,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
       {dialog === 'reject' && (
         <RejectDialog
           title={t('member.rejectTitle', { name: request.displayName })}
-          onReject={(reason) =>
-            send('rejectMembership', { params, body: { reason } }).then(go.goBack)
-          }
+          onReject={(reason) => send('rejectMembership', { params, body: { reason } }).then(finish)}
           onClose={() => setDialog(undefined)}
         />
       )}

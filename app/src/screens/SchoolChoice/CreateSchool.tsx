@@ -16,8 +16,8 @@ export function CreateSchoolScreen(): ReactElement {
   const form = useForm({
     schema: schoolForm,
     initial: { name: '', city: '' },
-    onSubmit: (school) =>
-      send('createSchool', { body: { ...school, ...phoneSettings() } }).then(me.refetch),
+    onSubmit: (school, { id }) =>
+      send('createSchool', { body: { ...school, ...phoneSettings(), id } }).then(me.refetch),
   });
   return (
     <FormScreen form={form} title={t('access.create')} action={t('access.create')}>

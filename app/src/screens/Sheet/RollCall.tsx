@@ -21,7 +21,7 @@ export function RollCall({ classId, date, onDate }: Props): ReactElement {
   const t = useText();
   const className = useClass(classId).data?.name ?? t('sheet.title');
   const register = useRegister(classId);
-  const fetched = useRead('getSheet', sheetInput(classId, date)).data;
+  const fetched = useRead('getSheet', sheetInput(classId, date), { optional: true }).data;
   const entries = useOutbox((outbox) => outbox.entries);
   const held = register.data;
   const sheet = useMemo(

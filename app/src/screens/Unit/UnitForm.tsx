@@ -6,10 +6,10 @@ import { LoadedScreen } from '../../components/Loaded';
 import { DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { explain, useSend } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
+import { CalledOff } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
-import { useNewId } from '../../hooks/useNewId';
 import { useRead } from '../../hooks/useRead';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { confirm } from '../../state/prompts';
 import type { ScreenProps } from '../../types/routes';
@@ -21,35 +21,30 @@ function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): 
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const newId = useNewId();
   const { today } = useSchool();
   const comingSunday = addDays(today, (7 - weekdayOf(today)) % 7);
-  const {
-    id = newId,
-    title = '',
-    startDate = comingSunday,
-    lessonCount = QUARTER,
-  } = existing ?? {};
-  const form = useForm({
+  const form = useRecordForm({
     schema,
-    initial: { title, startDate, lessonCount: String(lessonCount) },
-    async onSubmit(body) {
-      if (!existing)
-        return send('createUnit', { body: { ...body, id, classId } }).then(() =>
-          go.replace('Unit', { unitId: id }),
-        );
-      await send('updateUnit', { params: { id }, body }).catch(async (error: unknown) => {
+    record: existing,
+    valuesOf: (stored?: Unit) => ({
+      title: stored?.title ?? '',
+      startDate: stored?.startDate ?? comingSunday,
+      lessonCount: String(stored?.lessonCount ?? QUARTER),
+    }),
+    create: (body) => send('createUnit', { body: { ...body, classId } }),
+    update: (id, body) =>
+      send('updateUnit', { params: { id }, body }).catch(async (error: unknown) => {
+        if (!failedWith(error, 'drops_done_lessons')) throw error;
         const question = {
           title: t('unit.dropTitle'),
           message: explain(error),
           action: t('common.delete'),
           danger: true,
         };
-        if (!failedWith(error, 'drops_done_lessons') || !(await confirm(question))) throw error;
-        await send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons: true } });
-      });
-      go.goBack();
-    },
+        if (!(await confirm(question))) throw new CalledOff();
+        return send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons: true } });
+      }),
+    onSaved: ({ id }) => (existing ? go.goBack() : go.replace('Unit', { unitId: id })),
   });
   return (
     <FormScreen form={form} title={t(existing ? 'unit.edit' : 'unit.add')}>

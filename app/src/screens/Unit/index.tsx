@@ -7,9 +7,9 @@ import { Badge, Chips, DateField, Field, IconButton, ItemCard } from '../../comp
 import { UnitProgress } from '../../components/UnitProgress';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { showDay } from '../../utils/dates';
@@ -21,22 +21,18 @@ const LOOKS = {
   skipped: { icon: 'play-skip-forward', mood: 'warning' },
 } as const;
 
-function LessonDialog({
-  lesson: { id, index, title, date, status },
-  onClose,
-}: {
-  lesson: Lesson;
-  onClose(): void;
-}): ReactElement {
+function LessonDialog({ lesson, onClose }: { lesson: Lesson; onClose(): void }): ReactElement {
   const t = useText();
   const send = useSend();
-  const form = useForm({
+  const form = useRecordForm({
     schema: lessonForm,
-    initial: { title, date, status },
-    onSubmit: (body) => send('updateLesson', { params: { id }, body }).then(onClose),
+    record: lesson,
+    valuesOf: ({ title, date, status }: Lesson = lesson) => ({ title, date, status }),
+    update: (id, body) => send('updateLesson', { params: { id }, body }),
+    onSaved: onClose,
   });
   return (
-    <FormDialog form={form} title={t('term.lesson', { number: index })} onClose={onClose}>
+    <FormDialog form={form} title={t('term.lesson', { number: lesson.index })} onClose={onClose}>
       <Chips
         label={t('unit.status')}
         options={LESSON_STATUSES.map((value) => ({ value, label: t(`unit.${value}`) }))}

@@ -5,14 +5,12 @@ import { Button, Card, EmptyState, MenuRow, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
-import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 
 export function WaitingScreen(): ReactElement | null {
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const { refetch } = useRead('getMe');
   const { membership, school } = useAccount().me ?? {};
   const [refreshing, cancelling] = [useAction(), useAction()];
   if (!membership || !school) return null;
@@ -31,7 +29,7 @@ export function WaitingScreen(): ReactElement | null {
               label: t('access.refresh'),
               icon: 'refresh',
               busy: refreshing.busy,
-              onPress: () => refreshing.run(refetch),
+              onPress: () => refreshing.run(() => send('getMe')),
             }}
           />
         ) : (

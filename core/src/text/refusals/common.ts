@@ -15,6 +15,17 @@ export const commonRefusals = {
     'Use o endereço https deste servidor',
   ],
   not_found: [404, 'There is nothing at this address', 'Não há nada neste endereço'],
+  changed_meanwhile: [
+    409,
+    'Someone changed this meanwhile, so your change was not saved',
+    'Alguém alterou isto nesse meio-tempo, por isso sua alteração não foi salva',
+  ],
+  stored_differently: [
+    409,
+    'An earlier try was saved, and this correction was not',
+    'Uma tentativa anterior foi salva, e esta correção não',
+  ],
+  deleted_meanwhile: [409, 'This has been deleted', 'Isto foi excluído'],
   too_large: [
     413,
     'This is larger than the limit of {{megabytes}} MB',

@@ -3,8 +3,8 @@ import type { RefusalTable } from './table';
 export const teachingRefusals = {
   drops_done_lessons: [
     409,
-    'This would delete lessons that are done: {{lessons}}',
-    'Isto apagaria lições já dadas: {{lessons}}',
+    'This would delete lessons that were worked on: {{lessons}}',
+    'Isto apagaria lições já trabalhadas: {{lessons}}',
   ],
   test_empty: [409, 'Add a question before publishing', 'Adicione uma pergunta antes de publicar'],
   test_draft: [409, 'This test is not published yet', 'Esta prova ainda não foi publicada'],

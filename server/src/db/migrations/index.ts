@@ -2,11 +2,15 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../../support/refusal';
 import type { Connection, Engine } from '../connection';
 import { firstRelease } from './001-first-release';
+import { repeats } from './002-repeats';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
 /** Applied in order of name. */
-export const MIGRATIONS: MigrationList = { '001-first-release': firstRelease };
+export const MIGRATIONS: MigrationList = {
+  '001-first-release': firstRelease,
+  '002-repeats': repeats,
+};
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */
 export async function appliedMigrations(

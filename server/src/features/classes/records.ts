@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { fold, groupBy, STAFF, type SchoolClass } from '@sunday-school/core';
+import {
+  fold,
+  groupBy,
+  holds,
+  isSameValue,
+  LEADERS,
+  STAFF,
+  type SchoolClass,
+} from '@sunday-school/core';
 import type { Selectable } from 'kysely';
-import { inOwnClasses } from '../../access/classes';
+import { inOwnClasses, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
 import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
@@ -120,4 +128,31 @@ export async function setTeachers(
     members.map(({ key }) => ({ classKey, membershipKey: key })),
   );
   changed('classes');
+}
+
+type Edit = Partial<
+  Pick<SchoolClass, 'name' | 'ageGroup' | 'room' | 'teacherMembershipIds' | 'archived'>
+>;
+
+export async function editClass(
+  write: Write,
+  member: Member,
+  stored: SchoolClass,
+  { teacherMembershipIds, archived, ...details }: Edit,
+): Promise<void> {
+  const { key, name, archivedOn } = await ownClass(write.db, member, stored.id);
+  if (teacherMembershipIds && !isSameValue(teacherMembershipIds, stored.teacherMembershipIds)) {
+    permitted(holds(member.role, LEADERS));
+    await setTeachers(write, key, teacherMembershipIds);
+  }
+  await write.db
+    .updateTable('classes')
+    .set({
+      ...details,
+      nameKey: fold(details.name ?? name),
+      archivedOn: (archived ?? archivedOn) ? (archivedOn ?? member.today) : null,
+    })
+    .where('key', '=', key)
+    .execute();
+  write.changed('classes');
 }

@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { fold, holds, LEADERS, routes, STAFF } from '@sunday-school/core';
-import { inOwnClasses, ownClass } from '../../access/classes';
+import { holds, LEADERS, routes, STAFF } from '@sunday-school/core';
+import { inOwnClasses } from '../../access/classes';
 import { readPage } from '../../db/paging';
+import { createOnce } from '../../db/repeats';
 import { matchesWords } from '../../db/sql';
+import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { addClass, readClass, setTeachers, showClasses } from './records';
+import { addClass, editClass, readClass, setTeachers, showClasses } from './records';
 
 export const classes: Feature = ({ serve, write, db }) => {
   serve(routes.listClasses, ({ caller, query }) => {
@@ -25,39 +26,31 @@ export const classes: Feature = ({ serve, write, db }) => {
 
   serve(
     routes.createClass,
-    ({ caller, body: { id = randomUUID(), teacherMembershipIds = [], ...details } }) =>
-      write(caller, async (tx) => {
+    ({ caller, body: { id, teacherMembershipIds: named = [], ...details } }) =>
+      write(caller, (tx) => {
         const leads = holds(caller.role, LEADERS);
-        permitted(leads || teacherMembershipIds.every((teacher) => teacher === caller.id));
-        const created = await addClass(tx, { id, ...details });
-        if (created) await setTeachers(tx, created.key, leads ? teacherMembershipIds : [caller.id]);
-        return readClass(tx.db, caller, id);
+        permitted(leads || named.every((teacher) => teacher === caller.id));
+        const request = { ...details, teacherMembershipIds: leads ? named : [caller.id] };
+        return createOnce(tx, caller, {
+          id,
+          request,
+          read: (id) => readClass(tx.db, caller, id),
+          async insert(id) {
+            const created = await addClass(tx, { id, ...details });
+            if (created) await setTeachers(tx, created.key, request.teacherMembershipIds);
+            return created;
+          },
+          replace: (stored) => editClass(tx, caller, stored, { room: null, ...request }),
+        });
       }),
   );
 
-  serve(
-    routes.updateClass,
-    ({ caller, params, body: { teacherMembershipIds, archived, ...details } }) =>
-      write(caller, async (tx) => {
-        const { key, name, archivedOn } = await ownClass(tx.db, caller, params.id);
-        if (teacherMembershipIds && holds(caller.role, LEADERS)) {
-          await setTeachers(tx, key, teacherMembershipIds);
-        } else if (teacherMembershipIds) {
-          const present = (await readClass(tx.db, caller, params.id)).teacherMembershipIds;
-          permitted(present.toSorted().join() === teacherMembershipIds.toSorted().join());
-        }
-        await tx.db
-          .updateTable('classes')
-          .set({
-            ...details,
-            nameKey: fold(details.name ?? name),
-            archivedOn: (archived ?? archivedOn) ? (archivedOn ?? caller.today) : null,
-          })
-          .where('key', '=', key)
-          .execute();
-        tx.changed('classes');
-        return readClass(tx.db, caller, params.id);
-      }),
+  serve(routes.updateClass, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      const stored = await readClass(tx.db, caller, params.id);
+      await editClass(tx, caller, stored, requireNoClash(stored, body));
+      return readClass(tx.db, caller, params.id);
+    }),
   );
 
   serve(routes.listStaff, ({ caller, query }) => {

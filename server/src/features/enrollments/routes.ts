@@ -11,9 +11,11 @@ import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { findPeople, type PersonRow } from '../../access/people';
 import { readPage, type PageRequest } from '../../db/paging';
+import { doOnce, noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
 import { firstTime, type Write } from '../../db/write';
+import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import { readRegister } from '../attendance/registers';
 import type { Feature } from '../feature';
@@ -76,11 +78,12 @@ export const enrollments: Feature = ({ serve, write, db }) => {
     listEnrolments(db, await ownClass(db, caller, params.id), query),
   );
 
-  serve(routes.enroll, ({ caller, params, body: { personIds, ...dates } }) =>
+  serve(routes.enroll, ({ caller, params, body }) =>
     write(caller, async (tx) => {
+      const { personIds, since, until } = body;
       const klass = await openClass(tx.db, caller, params.id);
       const keys = (await enrollable(tx, personIds)).map(({ key }) => key);
-      await enrol(tx, klass, keys, caller.today, dates);
+      await doOnce(tx, caller, body, () => enrol(tx, klass, keys, caller.today, { since, until }));
       return listEnrolments(tx.db, klass, EVERY_ROW, keys);
     }),
   );
@@ -88,7 +91,8 @@ export const enrollments: Feature = ({ serve, write, db }) => {
   serve(routes.updateEnrollment, ({ caller, params, body }) =>
     write(caller, async (tx) => {
       const found = await ownEnrolment(tx.db, caller, params.id);
-      const span = { since: found.since, until: found.until, ...body };
+      const dates = { id: params.id, since: found.since, until: found.until };
+      const span = { since: found.since, until: found.until, ...requireNoClash(dates, body) };
       if (isEmptySpan(span)) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
       if (span.until === null || span.until > caller.today) requireUnarchived(found);
       // The edited one goes first, so that it keeps its id if it now joins another.
@@ -106,30 +110,34 @@ export const enrollments: Feature = ({ serve, write, db }) => {
       await reshapeClass(tx, await ownEnrolment(tx.db, caller, params.id), (all) =>
         all.map((one) => (one.id === params.id ? { ...one, ...NO_DAYS, paused: 0 } : one)),
       );
+      await noteDeleted(tx, params.id);
       return {};
     }),
   );
 
-  serve(routes.moveStudents, ({ caller, params, body: { personIds, toClassId, date } }) =>
+  serve(routes.moveStudents, ({ caller, params, body }) =>
     write(caller, async (tx) => {
+      const { personIds, toClassId, date } = body;
       const source = await ownClass(tx.db, caller, params.id);
       const target = await openClass(tx.db, caller, toClassId);
       if (source.key === target.key) throw new InvalidInput({ toClassId: { key: 'invalid' } });
       const people = await enrollable(tx, personIds);
       const moving = new Set(people.map(({ key }) => key));
-      await reshapeClass(tx, source, (all) => {
-        const here = new Set(
-          all
-            .filter((one) => covers(one, date) || covers(one, addDays(date, -1)))
-            .map((one) => one.personKey),
-        );
-        const stranger = people.find(({ key }) => !here.has(key));
-        if (stranger) throw new Refusal('not_enrolled', { name: stranger.fullName });
-        return all.map((one) =>
-          moving.has(one.personKey) ? endedBy(one, addDays(date, -1)) : one,
-        );
+      await doOnce(tx, caller, body, async () => {
+        await reshapeClass(tx, source, (all) => {
+          const here = new Set(
+            all
+              .filter((one) => covers(one, date) || covers(one, addDays(date, -1)))
+              .map((one) => one.personKey),
+          );
+          const stranger = people.find(({ key }) => !here.has(key));
+          if (stranger) throw new Refusal('not_enrolled', { name: stranger.fullName });
+          return all.map((one) =>
+            moving.has(one.personKey) ? endedBy(one, addDays(date, -1)) : one,
+          );
+        });
+        await enrol(tx, target, [...moving], caller.today, { since: date });
       });
-      await enrol(tx, target, [...moving], caller.today, { since: date });
       return listEnrolments(tx.db, target, EVERY_ROW, [...moving]);
     }),
   );

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { routes, type FinanceEntry, type Page, type Period } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
-import type { Db } from '../../db/schema';
+import { createOnce, noteDeleted } from '../../db/repeats';
+import type { Db, Tables } from '../../db/schema';
 import { memberName, membershipId } from '../../db/sql';
+import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
 
@@ -27,6 +28,18 @@ function listEntries(
 
 async function readEntry(db: Db, member: Member, id: string): Promise<FinanceEntry> {
   return permitted((await listEntries(db, member, { id, limit: 1 })).items[0]);
+}
+
+async function editEntry(
+  db: Db,
+  id: string,
+  changes: Updateable<Tables['financeEntries']>,
+): Promise<void> {
+  await db
+    .updateTable('financeEntries')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
 }
 
 export const finance: Feature = ({ serve, write, db }) => {
@@ -54,28 +67,30 @@ export const finance: Feature = ({ serve, write, db }) => {
     };
   });
 
-  serve(routes.createFinanceEntry, ({ caller, body: { id = randomUUID(), ...entry } }) =>
-    write(caller, async (tx) => {
-      await tx.db
-        .insertInto('financeEntries')
-        .values({ ...entry, id, schoolKey: tx.schoolKey, authorKey: caller.key })
-        .onConflict((conflict) => conflict.column('id').doNothing())
-        .execute();
+  serve(routes.createFinanceEntry, ({ caller, body: { id, ...entry } }) =>
+    write(caller, (tx) => {
       tx.changed('finance');
-      return readEntry(tx.db, caller, id);
+      return createOnce(tx, caller, {
+        id,
+        request: entry,
+        read: (id) => readEntry(tx.db, caller, id),
+        insert: (id) =>
+          tx.db
+            .insertInto('financeEntries')
+            .values({ ...entry, id, schoolKey: tx.schoolKey, authorKey: caller.key })
+            .onConflict((conflict) => conflict.column('id').doNothing())
+            .returning('key')
+            .executeTakeFirst(),
+        replace: ({ id }) => editEntry(tx.db, id, { note: null, ...entry }),
+      });
     }),
   );
 
   serve(routes.updateFinanceEntry, ({ caller, params: { id }, body }) =>
     write(caller, async (tx) => {
-      const entry = await readEntry(tx.db, caller, id);
-      await tx.db
-        .updateTable('financeEntries')
-        .set({ ...body, id })
-        .where('id', '=', id)
-        .execute();
+      await editEntry(tx.db, id, requireNoClash(await readEntry(tx.db, caller, id), body));
       tx.changed('finance');
-      return { ...entry, ...body };
+      return readEntry(tx.db, caller, id);
     }),
   );
 
@@ -83,6 +98,7 @@ export const finance: Feature = ({ serve, write, db }) => {
     write(caller, async (tx) => {
       await readEntry(tx.db, caller, id);
       await tx.db.deleteFrom('financeEntries').where('id', '=', id).execute();
+      await noteDeleted(tx, id);
       tx.changed('finance');
       return {};
     }),

@@ -2,6 +2,7 @@ import { dayIn, ROLES, routes, type Role } from '@sunday-school/core';
 import { refundTry, spendTry } from '../../access/throttle';
 import { wholeList } from '../../db/paging';
 import type { Write } from '../../db/write';
+import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
 import { issuePasswordLink } from '../auth/passwordLinks';
 import type { Feature } from '../feature';
@@ -46,10 +47,13 @@ export const members: Feature = ({ serve, write, db }) => {
       requirePastBirth(request.birthDate, dayIn(school.timeZone, now));
       return write(school, async (tx) => {
         const current = await currentMembership(tx.db, userKey);
-        const id =
-          current && isOpen(current) && current.schoolKey === tx.schoolKey
-            ? current.id
-            : await openMembership(tx, userKey, { ...request, status: 'pending' });
+        const open = current && isOpen(current) && current.schoolKey === tx.schoolKey && current;
+        // A request that is sent again, perhaps corrected, takes the place of the one that waits.
+        if (open && open.status === 'pending')
+          await changeMembership(tx, open, { birthDate: null, note: null, ...request });
+        const id = open
+          ? open.id
+          : await openMembership(tx, userKey, { ...request, status: 'pending' });
         return readMembership(tx.db, tx.schoolKey, id);
       });
     },
@@ -99,9 +103,13 @@ export const members: Feature = ({ serve, write, db }) => {
     }),
   );
 
-  serve(routes.updateMembership, ({ caller, params, body: { role, personId } }) =>
+  serve(routes.updateMembership, ({ caller, params, body }) =>
     write(caller, async (tx) => {
       const member = await activeMember(tx, params.id);
+      const { role, personId } = requireNoClash(
+        await readMember(tx.db, tx.schoolKey, params.id),
+        body,
+      );
       const about = { membershipKey: member.key };
       const person = personId ? await linkablePerson(tx, personId, member.id) : undefined;
       if (person && person.key !== member.personKey) {
@@ -117,6 +125,14 @@ export const members: Feature = ({ serve, write, db }) => {
   );
 
   serve(routes.endMembership, async ({ caller, params }) => {
+    const left = await db
+      .selectFrom('memberships')
+      .select('schoolKey')
+      .where('id', '=', params.id)
+      .where('userKey', '=', caller.userKey)
+      .where('status', '=', 'removed')
+      .executeTakeFirst();
+    if (left) return readMembership(db, left.schoolKey, params.id);
     const own = permitted(caller.membership);
     permitted(own.id === params.id || (own.status === 'active' && own.role === 'secretary'));
     return write(own, async (tx) => {

@@ -3,6 +3,7 @@ import { holds, LEADERS, routes, type Observation, type Page } from '@sunday-sch
 import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
 import { ownPerson } from '../../access/people';
 import { readPage, type PageRequest } from '../../db/paging';
+import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { memberName, membershipId } from '../../db/sql';
 import { firstTime } from '../../db/write';
@@ -80,6 +81,7 @@ export const observations: Feature = ({ serve, write, db }) => {
       );
       permitted(authorKey === caller.key || holds(caller.role, LEADERS));
       await tx.db.deleteFrom('observations').where('key', '=', key).execute();
+      await noteDeleted(tx, params.id);
       tx.changed('observations', classId);
       return {};
     }),

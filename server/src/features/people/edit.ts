@@ -1,7 +1,7 @@
 import { fold, holds, LEADERS, type Day, type PersonDetails } from '@sunday-school/core';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import type { PersonRow } from '../../access/people';
+import { ownPerson, type PersonRow } from '../../access/people';
 import { bit } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import type { Write } from '../../db/write';
@@ -12,7 +12,7 @@ import { requireNoAccount, requirePastBirth } from './records';
 type Edit = Partial<PersonDetails> & { archived?: boolean };
 
 /** A teacher may not end, or take up again, an enrolment in a class that is not theirs. */
-export async function requireOnlyOwnClasses(
+async function requireOnlyOwnClasses(
   { db }: Write,
   member: Member,
   person: PersonRow,
@@ -56,4 +56,15 @@ export async function editPerson(
   changed('people');
   changed('members');
   for (const { id } of await classesOf(db, person.key)) changed('attendance', id);
+}
+
+export async function editPersonAs(
+  write: Write,
+  member: Member,
+  id: string,
+  edit: Edit,
+): Promise<void> {
+  const person = await ownPerson(write.db, write.schoolKey, id);
+  if (edit.archived === !person.archived) await requireOnlyOwnClasses(write, member, person);
+  await editPerson(write, person, edit, member.today);
 }

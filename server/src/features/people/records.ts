@@ -46,16 +46,25 @@ export function requirePastBirth(birthDate: Day | null | undefined, today: Day):
 
 /** Adds a person or, where the id is one of the school's already, returns that one unchanged. */
 export async function addPerson(
-  { db, schoolKey, changed }: Write,
-  {
-    id = randomUUID(),
-    archived = false,
-    ...details
-  }: PersonDetails & { id?: string; archived?: boolean },
+  write: Write,
+  { id = randomUUID(), ...details }: NewPerson & { id?: string },
   today: Day,
 ): Promise<PersonRow> {
+  await insertPerson(write, id, details, today);
+  return ownPerson(write.db, write.schoolKey, id);
+}
+
+type NewPerson = PersonDetails & { archived?: boolean };
+
+/** False where the id is taken. */
+export async function insertPerson(
+  { db, schoolKey, changed }: Write,
+  id: string,
+  { archived = false, ...details }: NewPerson,
+  today: Day,
+): Promise<boolean> {
   requirePastBirth(details.birthDate, today);
-  await db
+  const created = await db
     .insertInto('people')
     .values({
       ...details,
@@ -65,7 +74,8 @@ export async function addPerson(
       archived: bit(archived),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+    .returning('key')
+    .executeTakeFirst();
   changed('people');
-  return ownPerson(db, schoolKey, id);
+  return !!created;
 }

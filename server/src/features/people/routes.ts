@@ -3,16 +3,18 @@ import { sql } from 'kysely';
 import { ownClasses } from '../../access/classes';
 import { ownPerson } from '../../access/people';
 import { readPage, wholeList } from '../../db/paging';
+import { createOnce, forgetRequests } from '../../db/repeats';
 import { bit } from '../../db/schema';
 import { matchesWords } from '../../db/sql';
+import { requireNoClash } from '../../support/clashes';
 import { erasePerson } from '../account/erase';
 import type { Feature } from '../feature';
 import { recordDecision } from '../members/decisions';
 import { attendanceOf } from '../reports/person';
-import { editPerson, requireOnlyOwnClasses } from './edit';
+import { editPersonAs } from './edit';
 import { accountsOf, findMatches } from './matches';
 import { countMoved, mergePeople, planMerge } from './merge';
-import { addPerson, HAS_ACCOUNT, readPerson, showPerson } from './records';
+import { HAS_ACCOUNT, insertPerson, readPerson, showPerson } from './records';
 
 export const people: Feature = ({ serve, write, db }) => {
   serve(routes.listPeople, ({ caller, query }) => {
@@ -49,18 +51,24 @@ export const people: Feature = ({ serve, write, db }) => {
     };
   });
 
-  serve(routes.createPerson, ({ caller, body }) =>
-    write(caller, async (tx) =>
-      readPerson(tx.db, caller, (await addPerson(tx, body, caller.today)).id),
+  serve(routes.createPerson, ({ caller, body: { id, ...request } }) =>
+    write(caller, (tx) =>
+      createOnce(tx, caller, {
+        id,
+        request,
+        read: (id) => readPerson(tx.db, caller, id),
+        insert: (id) => insertPerson(tx, id, request, caller.today),
+        replace: ({ id }) =>
+          editPersonAs(tx, caller, id, { birthDate: null, phone: null, ...request }),
+      }),
     ),
   );
 
   serve(routes.updatePerson, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      const person = await ownPerson(tx.db, tx.schoolKey, params.id);
-      if (body.archived === !person.archived) await requireOnlyOwnClasses(tx, caller, person);
-      await editPerson(tx, person, body, caller.today);
-      return readPerson(tx.db, caller, person.id);
+      const stored = await readPerson(tx.db, caller, params.id);
+      await editPersonAs(tx, caller, stored.id, requireNoClash(stored, body));
+      return readPerson(tx.db, caller, stored.id);
     }),
   );
 
@@ -76,7 +84,10 @@ export const people: Feature = ({ serve, write, db }) => {
 
   serve(routes.mergePeople, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      await mergePeople(tx, caller, await planMerge(tx.db, caller, params.id, body.intoPersonId));
+      const { id } = await ownPerson(tx.db, tx.schoolKey, params.id);
+      const isRepeat = id !== params.id && id === body.intoPersonId;
+      if (!isRepeat)
+        await mergePeople(tx, caller, await planMerge(tx.db, caller, params.id, body.intoPersonId));
       return readPerson(tx.db, caller, body.intoPersonId);
     }),
   );
@@ -85,6 +96,7 @@ export const people: Feature = ({ serve, write, db }) => {
     write(caller, async (tx) => {
       const person = await ownPerson(tx.db, tx.schoolKey, params.id);
       await erasePerson(tx, person, say('term.removedPerson'), caller.today);
+      await forgetRequests(tx, person.id);
       await recordDecision(tx, caller.key, { kind: 'erased', personKey: person.key });
       return readPerson(tx.db, caller, person.id);
     }),

@@ -11,7 +11,8 @@ import {
 } from '@sunday-school/core';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
-import { writeToSchool } from '../../db/write';
+import { writeToSchool, type Write } from '../../db/write';
+import { permitted } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
 import { openMembership } from '../members/records';
 import { addPerson } from '../people/records';
@@ -40,27 +41,31 @@ export function foundSchool(
   connection: Connection,
   userKey: number,
   {
+    id = randomUUID(),
     timeZone = 'UTC',
     currency = 'USD',
     ...named
-  }: Pick<School, 'name' | 'city'> & Partial<Pick<School, 'timeZone' | 'currency'>>,
+  }: Pick<School, 'name' | 'city'> & Partial<Pick<School, 'id' | 'timeZone' | 'currency'>>,
   now: number,
+  onFounded?: (write: Write) => Promise<unknown>,
 ): Promise<number> {
   return connection.transact(async (db, announce) => {
     const joinCode = await unusedJoinCode(db);
-    const { key } = await db
+    const founded = await db
       .insertInto('schools')
       .values({
         ...named,
-        id: randomUUID(),
+        id,
         joinCode,
         timeZone,
         currency,
         createdAt: now,
         revision: 0,
       })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('key')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    const { key } = permitted(founded);
     await writeToSchool({ transact: (work) => work(db, announce) }, key, now, async (write) => {
       const { displayName } = await readUser(db, userKey);
       const person = await addPerson(write, { fullName: displayName }, dayIn(timeZone, now));
@@ -69,6 +74,7 @@ export function foundSchool(
         status: 'active',
         personKey: person.key,
       });
+      await onFounded?.(write);
     });
     return key;
   });

@@ -1,13 +1,29 @@
-import { routes } from '@sunday-school/core';
+import { routes, type School } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
 import type { Member } from '../../access/gate';
 import { wholeList } from '../../db/paging';
+import { createOnce } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
+import type { Write } from '../../db/write';
+import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
 import { readMembership } from '../members/records';
 import { foundSchool, readSchool, unusedJoinCode } from './records';
+
+async function editSchool(
+  { db, changed }: Write,
+  id: string,
+  changes: Updateable<Tables['schools']>,
+): Promise<void> {
+  await db
+    .updateTable('schools')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
+  changed('school');
+}
 
 export const schools: Feature = ({ serve, write, db, connection }) => {
   serve(routes.getMe, async ({ caller: { userKey, membership } }) => {
@@ -23,24 +39,39 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
 
   serve(routes.listSchools, async ({ caller }) => wholeList([await readSchool(db, caller)]));
 
-  serve(routes.createSchool, async ({ caller, body, now }) => {
-    const schoolKey = await foundSchool(connection, caller.userKey, body, now);
+  serve(routes.createSchool, async ({ caller: { userKey, membership }, body, now }) => {
+    const { id, ...request } = body;
+    const once = (tx: Write, isNew: boolean): Promise<School> =>
+      createOnce(
+        tx,
+        { key: userKey },
+        {
+          id,
+          request,
+          insert: async () => isNew,
+          read: () => readSchool(tx.db, { schoolKey: tx.schoolKey, role: 'secretary' }),
+          replace: (stored) => editSchool(tx, stored.id, request),
+        },
+      );
+    if (
+      membership &&
+      membership.schoolId === id &&
+      membership.status === 'active' &&
+      membership.role === 'secretary'
+    )
+      return write(membership, (tx) => once(tx, false));
+    const schoolKey = await foundSchool(connection, userKey, body, now, (tx) => once(tx, true));
     return readSchool(db, { schoolKey, role: 'secretary' });
   });
 
   const update = (
     member: Member,
     id: string,
-    change: Updateable<Tables['schools']>,
-  ): ReturnType<typeof readSchool> =>
+    edit: Updateable<Tables['schools']> & { was?: Record<string, unknown> },
+  ): Promise<School> =>
     write(member, async (tx) => {
       permitted(id === member.schoolId);
-      await tx.db
-        .updateTable('schools')
-        .set({ ...change, id })
-        .where('key', '=', tx.schoolKey)
-        .execute();
-      tx.changed('school');
+      await editSchool(tx, id, requireNoClash(await readSchool(tx.db, member), edit));
       return readSchool(tx.db, member);
     });
 

@@ -1,9 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { addDays, daysBetween, fold, routes } from '@sunday-school/core';
+import { fold, routes } from '@sunday-school/core';
 import { inOwnClasses, ownClass } from '../../access/classes';
-import { permitted, Refusal } from '../../support/refusal';
+import { createOnce, noteDeleted } from '../../db/repeats';
+import { requireNoClash } from '../../support/clashes';
+import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { addLessons, lessonDay, listUnits, ownUnit, readUnit, withLessons } from './records';
+import { editUnit } from './edit';
+import { addLessons, listUnits, ownUnit, readUnit, withLessons } from './records';
 
 export const units: Feature = ({ serve, write, db }) => {
   serve(routes.listUnits, async ({ caller, query }) => {
@@ -14,80 +16,57 @@ export const units: Feature = ({ serve, write, db }) => {
 
   serve(routes.getUnit, ({ caller, params }) => readUnit(db, caller, params.id));
 
-  serve(
-    routes.createUnit,
-    ({ caller, body: { id = randomUUID(), classId, title, startDate, lessonCount }, say }) =>
-      write(caller, async (tx) => {
-        const { key: classKey } = await ownClass(tx.db, caller, classId);
+  serve(routes.createUnit, ({ caller, body: { id, ...request }, say }) =>
+    write(caller, async (tx) => {
+      const { classId, title, startDate, lessonCount } = request;
+      const { key: classKey } = await ownClass(tx.db, caller, classId);
+      const columns = {
+        schoolKey: tx.schoolKey,
+        classKey,
+        title,
+        titleKey: fold(title),
+        startDate,
+      };
+      async function insert(id: string): Promise<unknown> {
         const created = await tx.db
           .insertInto('units')
-          .values({
-            id,
-            schoolKey: tx.schoolKey,
-            classKey,
-            title,
-            titleKey: fold(title),
-            startDate,
-          })
+          .values({ id, ...columns })
           .onConflict((conflict) => conflict.column('id').doNothing())
           .returning('key')
           .executeTakeFirst();
-        if (created)
-          await addLessons(
-            tx.db,
-            created.key,
-            { first: 1, last: lessonCount, date: startDate },
-            say,
-          );
-        tx.changed('units', classId);
-        return readUnit(tx.db, caller, id);
-      }),
+        const lessons = { first: 1, last: lessonCount, date: startDate };
+        if (created) await addLessons(tx.db, created.key, lessons, say);
+        return created;
+      }
+      tx.changed('units', classId);
+      return createOnce(tx, caller, {
+        id,
+        request,
+        insert,
+        read: (id) => readUnit(tx.db, caller, id),
+        async replace(stored) {
+          await tx.db.deleteFrom('units').where('id', '=', stored.id).execute();
+          tx.changed('units', stored.classId);
+          await insert(stored.id);
+        },
+      });
+    }),
   );
 
   serve(routes.updateUnit, ({ caller, params, body, say }) =>
     write(caller, async (tx) => {
       const unit = await ownUnit(tx.db, caller, params.id);
-      const { key } = unit;
-      const before = await withLessons(tx.db, unit);
-      const { title, startDate, lessonCount } = { ...before, ...body };
-      const lost = before.lessons.slice(lessonCount).filter(({ status }) => status === 'done');
-      if (lost.length > 0 && !body.dropDoneLessons) {
-        throw new Refusal('drops_done_lessons', {
-          lessons: lost.map((lesson) => lesson.title).join(', '),
-        });
-      }
-      await tx.db
-        .updateTable('units')
-        .set({ title, titleKey: fold(title), startDate })
-        .where('key', '=', key)
-        .execute();
-      await tx.db
-        .deleteFrom('lessons')
-        .where('unitKey', '=', key)
-        .where('index', '>', lessonCount)
-        .execute();
-      const shift = daysBetween(before.startDate, startDate);
-      let lastDate = startDate;
-      for (const { id, date, status } of before.lessons.slice(0, lessonCount)) {
-        lastDate = status === 'planned' ? lessonDay(date, shift) : date;
-        if (lastDate !== date)
-          await tx.db.updateTable('lessons').set({ date: lastDate }).where('id', '=', id).execute();
-      }
-      await addLessons(
-        tx.db,
-        key,
-        { first: before.lessonCount + 1, last: lessonCount, date: addDays(lastDate, 7) },
-        say,
-      );
-      tx.changed('units', before.classId);
+      const stored = await withLessons(tx.db, unit);
+      await editUnit(tx, unit.key, stored, requireNoClash(stored, body), say);
       return readUnit(tx.db, caller, params.id);
     }),
   );
 
   serve(routes.deleteUnit, ({ caller, params }) =>
     write(caller, async (tx) => {
-      const { key, classId } = await ownUnit(tx.db, caller, params.id);
-      await tx.db.deleteFrom('units').where('key', '=', key).execute();
+      const { id, classId, lessons } = await readUnit(tx.db, caller, params.id);
+      await tx.db.deleteFrom('units').where('id', '=', id).execute();
+      await noteDeleted(tx, id, ...lessons.map((lesson) => lesson.id));
       tx.changed('units', classId);
       return {};
     }),
@@ -95,24 +74,25 @@ export const units: Feature = ({ serve, write, db }) => {
 
   serve(routes.updateLesson, ({ caller, params: { id }, body }) =>
     write(caller, async (tx) => {
-      const { unitId, classId } = permitted(
+      const { classId, ...stored } = permitted(
         await tx.db
           .selectFrom('lessons')
           .innerJoin('units', 'units.key', 'lessons.unitKey')
           .innerJoin('classes', 'classes.key', 'units.classKey')
+          .select(['lessons.id', 'index', 'lessons.title', 'date', 'status'])
           .select(['units.id as unitId', 'classes.id as classId'])
           .where('lessons.id', '=', id)
           .where(inOwnClasses(caller, 'units'))
           .executeTakeFirst(),
       );
-      const lesson = await tx.db
+      const changes = requireNoClash(stored, body);
+      await tx.db
         .updateTable('lessons')
-        .set({ ...body, id })
+        .set({ ...changes, id })
         .where('id', '=', id)
-        .returning(['id', 'index', 'title', 'date', 'status'])
-        .executeTakeFirstOrThrow();
+        .execute();
       tx.changed('units', classId);
-      return { ...lesson, unitId };
+      return { ...stored, ...changes };
     }),
   );
 };

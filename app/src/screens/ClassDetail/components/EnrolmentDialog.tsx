@@ -1,10 +1,11 @@
 import { enrollmentDates, type Enrollment } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../../components/FormScreen';
-import { Button, DateField, Inline, Txt } from '../../../components/UI';
-import { useSend } from '../../../hooks/useAction';
-import { useForm } from '../../../hooks/useForm';
+import { Button, DateField, Inline } from '../../../components/UI';
+import { useAction, useSend } from '../../../hooks/useAction';
 import { useGo } from '../../../hooks/useGo';
+import { mayLeave } from '../../../hooks/useLeaveGuard';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';
 
 export function EnrolmentDialog({
@@ -17,56 +18,60 @@ export function EnrolmentDialog({
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const { id, personId, fullName, since, until } = enrolment;
-  const form = useForm({
+  const takingBack = useAction();
+  const { id, personId, fullName } = enrolment;
+  const form = useRecordForm({
     schema: enrollmentDates,
-    initial: { since: since ?? '', until: until ?? '', mistake: false },
-    onSubmit: (body): Promise<void> =>
-      (form.values.mistake
-        ? send('deleteEnrollment', { params: { id } })
-        : send('updateEnrollment', { params: { id }, body })
-      ).then(onClose),
+    record: enrolment,
+    valuesOf: ({ since, until }: Enrollment = enrolment) => ({
+      since: since ?? '',
+      until: until ?? '',
+    }),
+    update: (id, body) => send('updateEnrollment', { params: { id }, body }),
+    onSaved: onClose,
   });
-  const mistake = form.field('mistake');
+  const question = {
+    title: fullName,
+    message: t('class.takeBackText'),
+    action: t('class.takeBack'),
+    danger: true,
+  };
+
+  async function openPerson(): Promise<void> {
+    if (!(await mayLeave(form))) return;
+    onClose();
+    go.navigate('Person', { personId });
+  }
+
   return (
-    <FormDialog
-      form={form}
-      title={fullName}
-      onClose={onClose}
-      danger={mistake.value}
-      action={mistake.value ? t('class.takeBack') : undefined}
-    >
-      {mistake.value ? (
-        <Txt>{t('class.takeBackText')}</Txt>
-      ) : (
-        <>
-          <DateField
-            optional
-            label={t('class.firstDay')}
-            hint={t('class.firstDayHint')}
-            {...form.field('since')}
-          />
-          <DateField
-            optional
-            label={t('class.lastDay')}
-            hint={t('class.lastDayHint')}
-            {...form.field('until')}
-          />
-          <Inline wrap>
-            <Button
-              grow
-              label={t('class.openPerson')}
-              onPress={() => (onClose(), go.navigate('Person', { personId }))}
-            />
-            <Button
-              grow
-              danger
-              label={t('class.byMistake')}
-              onPress={() => mistake.onChange(true)}
-            />
-          </Inline>
-        </>
-      )}
+    <FormDialog form={form} title={fullName} onClose={onClose}>
+      <DateField
+        optional
+        label={t('class.firstDay')}
+        hint={t('class.firstDayHint')}
+        {...form.field('since')}
+      />
+      <DateField
+        optional
+        label={t('class.lastDay')}
+        hint={t('class.lastDayHint')}
+        {...form.field('until')}
+      />
+      <Inline wrap>
+        <Button grow label={t('class.openPerson')} onPress={() => void openPerson()} />
+        <Button
+          grow
+          danger
+          label={t('class.byMistake')}
+          busy={takingBack.busy}
+          onPress={() =>
+            takingBack.run(
+              () => send('deleteEnrollment', { params: { id } }).then(onClose),
+              question,
+            )
+          }
+        />
+      </Inline>
     </FormDialog>
   );
 }

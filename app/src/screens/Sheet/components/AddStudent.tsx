@@ -31,8 +31,11 @@ const MOST_SIMILAR = 4;
 /** People whom a name may mean: from the server where it answers, and else from what the phone holds. */
 function useSimilar(name: string, known: readonly Similar[]): Similar[] {
   const directory = useQuery(directoryQuery).data;
-  const fromServer = useRead('listSimilarPeople', { query: { name } }, { enabled: name !== '' })
-    .data?.items;
+  const fromServer = useRead(
+    'listSimilarPeople',
+    { query: { name } },
+    { enabled: name !== '', optional: true },
+  ).data?.items;
   const held = useMemo(() => {
     const listed = (directory ?? []).map(([personId, fullName, birthDate]): Similar => ({
       personId,
