@@ -91,6 +91,17 @@ export function ReviewRequestsScreen(): ReactElement {
         : t('member.chooseFirst'),
     );
 
+  /** A failure leaves the dialog open, with the reason as it was typed. */
+  async function reject(reason: string): Promise<void> {
+    const sent: Promise<unknown>[] = [];
+    await decideEach(({ request: { id } }) => {
+      const request = call('rejectMembership', { params: { id }, body: { reason } });
+      sent.push(request);
+      return request;
+    });
+    await Promise.all(sent);
+  }
+
   return (
     <Screen
       list
@@ -146,11 +157,7 @@ export function ReviewRequestsScreen(): ReactElement {
       {rejecting && (
         <RejectDialog
           title={t('member.rejectCount', { count })}
-          onReject={(reason) =>
-            decideEach(({ request: { id } }) =>
-              call('rejectMembership', { params: { id }, body: { reason } }),
-            )
-          }
+          onReject={reject}
           onClose={() => setRejecting(false)}
         />
       )}

@@ -124,10 +124,22 @@ export const enrollments: Feature = ({ serve, write, db }) => {
       const people = await enrollable(tx, personIds);
       const moving = new Set(people.map(({ key }) => key));
       await doOnce(tx, caller, body, async () => {
+        // Whoever left the day before can still be moved, unless that was a move to a third class.
+        const elsewhere = await tx.db
+          .selectFrom('enrollments')
+          .select('personKey')
+          .where(keyIn('personKey', moving))
+          .where('classKey', '<>', target.key)
+          .where('since', '=', date)
+          .execute();
+        const gone = new Set(elsewhere.map(({ personKey }) => personKey));
         await reshapeClass(tx, source, (all) => {
           const here = new Set(
             all
-              .filter((one) => covers(one, date) || covers(one, addDays(date, -1)))
+              .filter(
+                (one) =>
+                  covers(one, date) || (covers(one, addDays(date, -1)) && !gone.has(one.personKey)),
+              )
               .map((one) => one.personKey),
           );
           const stranger = people.find(({ key }) => !here.has(key));

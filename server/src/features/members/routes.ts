@@ -137,8 +137,8 @@ export const members: Feature = ({ serve, write, db }) => {
     permitted(own.id === params.id || (own.status === 'active' && own.role === 'secretary'));
     return write(own, async (tx) => {
       const target = await ownMembership(tx.db, tx.schoolKey, params.id);
-      if (!isOpen(target)) throw new Refusal('membership_ended');
-      await endMembership(tx, target, own.key);
+      if (target.status === 'rejected') throw new Refusal('membership_ended');
+      if (isOpen(target)) await endMembership(tx, target, own.key);
       return readMembership(tx.db, tx.schoolKey, params.id);
     });
   });

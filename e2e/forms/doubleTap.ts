@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+const painted = (page) =>
+  page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+
+const stateOf = (page) =>
+  page.evaluate(() => [
+    location.href,
+    document.querySelector('[role=dialog]')?.ariaLabel,
+    ...[...document.querySelectorAll('[aria-checked=true]')].map((one) => one.textContent),
+  ]);
+
+/**
+ * Taps a control, waits for `landed`, and taps the same spot again, which must change nothing. The taps
+ * bear times 0.2 s apart, however slow the machine is.
+ */
+export async function doubleTap(page, control, landed, line?) {
+  await expect(control).toBeEnabled();
+  await control.scrollIntoViewIfNeeded();
+  await page.waitForFunction(() => performance.now() > (window.lastTap?.timeStamp ?? 0) + 410);
+  const box = await control.boundingBox();
+  const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2, button: 'left' };
+  const input = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  async function tap(timestamp) {
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await input.send('Input.dispatchMouseEvent', { type, ...spot, clickCount: 1, timestamp });
+  }
+  await tap(start);
+  await landed();
+  await painted(page);
+  const before = [await stateOf(page), line?.writes.length];
+  await tap(start + 0.2);
+  await painted(page);
+  expect([await stateOf(page), line?.writes.length], 'the second tap').toEqual(before);
+}
