@@ -315,7 +315,8 @@ test("a class's announcement is pushed to its members, once, and not to another 
 });
 
 test('the only secretary cannot leave, and is told how to hand over', async ({ phone, server }) => {
-  const { secretary } = await server.school();
+  const { secretary, admit } = await server.school();
+  await admit('Tom', 'teacher');
   const page = await phone(secretary, '/profile');
   await card(page, 'Leave school').click();
   await confirm(page, 'Leave school');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR } from '@sunday-school/core';
+import { DAY, HOUR } from '@sunday-school/core';
 import { beforeEach, expect, test } from 'vitest';
 import { mockRelay } from './support/relay';
 import { refusal, useWorld } from './support/world';
@@ -83,6 +83,105 @@ test('a scheduled one is hidden until its time, when its audience is decided', a
   expect(await school.secretary.try('cancelAnnouncement', { params: kept })).toEqual(
     refusal(409, 'already_sent'),
   );
+});
+
+const scheduled = async (member) =>
+  (await member.listAnnouncements({ query: { scheduled: 'true' } })).items;
+
+test.each([
+  ['is removed', (by, params) => by.endMembership({ params })],
+  ['is made a student', (by, params) => by.updateMembership({ params, body: { role: 'student' } })],
+  [
+    'is taken off the class',
+    (by, _, { id }) => by.updateClass({ params: { id }, body: { teacherMembershipIds: [] } }),
+  ],
+  ['deletes their data', (_, __, ___, tom) => tom.requestDeletion()],
+])('a scheduled one is dropped when its teacher %s', async (_, change) => {
+  const { school, a, ana, tom, send } = await setUp();
+  await send({ classId: a.id, sendAt: world.at(HOUR) }, tom);
+  await send({ title: 'Kept', classId: a.id, sendAt: world.at(HOUR) });
+  await change(school.secretary, tom.membership, a, tom);
+  expect(await scheduled(school.secretary)).toMatchObject([{ title: 'Kept' }]);
+  world.now += HOUR;
+  await world.jobs.run('announcements');
+  expect([await titles(ana), await titles(school.secretary)]).toEqual([['Kept'], ['Kept']]);
+});
+
+test("a coordinator who is made a teacher keeps only their own class's scheduled ones", async () => {
+  const { school, a, b, send } = await setUp();
+  const cora = await school.admit('Cora', 'coordinator');
+  const params = cora.membership;
+  await school.secretary.updateClass({ params: a, body: { teacherMembershipIds: [params.id] } });
+  for (const classId of [a.id, b.id, undefined])
+    await send({ classId, sendAt: world.at(HOUR) }, cora);
+  for (const role of ['teacher', 'coordinator'])
+    await school.secretary.updateMembership({ params, body: { role } });
+  expect(await scheduled(school.secretary)).toMatchObject([{ className: 'A' }]);
+});
+
+test("a teacher cancels their own, and a coordinator anybody's", async () => {
+  const { school, a, tom, send } = await setUp();
+  const later = { classId: a.id, sendAt: world.at(HOUR) };
+  const [theirs, own] = [(await send(later)).body, (await send(later, tom)).body];
+  expect(await scheduled(tom)).toMatchObject([{ mayCancel: true }, { mayCancel: false }]);
+  expect(await tom.try('cancelAnnouncement', { params: theirs })).toEqual(
+    refusal(403, 'not_your_announcement'),
+  );
+  await tom.cancelAnnouncement({ params: own });
+  expect(await scheduled(tom)).toMatchObject([{ id: theirs.id }]);
+  await (await school.admit('Cora', 'coordinator')).cancelAnnouncement({ params: theirs });
+  expect(await scheduled(tom)).toEqual([]);
+});
+
+test("who joins later reads the school's, and their class's since their enrolment, unnotified", async () => {
+  const school = await world.school({ timeZone: 'Pacific/Auckland' });
+  const a = await school.addClass('A', ['Ana'], { since: '2027-03-09', until: '2027-03-09' });
+  const b = await school.addClass('B');
+  const send = async (title, at, classId) => {
+    world.now = Date.parse(`2027-03-${at}:00+13:00`);
+    await school.secretary.createAnnouncement({ body: { title, body: 'Hello', classId } });
+  };
+  await send('School', '08T09:00');
+  await send('Before', '08T23:59', a.id);
+  await send('First', '09T00:00', a.id);
+  await send('Other class', '09T09:00', b.id);
+  await send('Last', '09T23:59', a.id);
+  await send('After', '10T00:00', a.id);
+  world.now += DAY;
+  const ana = await school.admit('Ana', 'student', { personId: a.students[0] });
+  const tom = await school.admit('Tom', 'teacher', { classIds: [b.id] });
+  expect([await titles(ana), await titles(tom), await inbox(ana), await inbox(tom)]).toEqual([
+    ['Last', 'First', 'School'],
+    ['Other class', 'School'],
+    [],
+    [],
+  ]);
+});
+
+test('a corrected retry replaces a scheduled one, and is told what a sent one said and to whom', async () => {
+  const { school, a, b, ana, ben, send } = await setUp();
+  const id = randomUUID();
+  await send({ id, classId: a.id, sendAt: world.at(HOUR) });
+  const put = { id, title: 'Choir', classId: b.id };
+  await send({ ...put, sendAt: world.at(2 * HOUR) });
+  world.now += HOUR;
+  await world.jobs.run('announcements');
+  expect(await scheduled(school.secretary)).toMatchObject([{ ...put, sendAt: world.at(HOUR) }]);
+  for (let again = 0; again < 2; again++) expect((await send(put)).body.sent).toBe(true);
+  expect(await send({ id, title: 'Third', classId: a.id })).toMatchObject({
+    status: 409,
+    body: { code: 'stored_differently', stored: { title: 'Choir', className: 'B', sent: true } },
+  });
+  expect([await titles(ana), await inbox(ben)]).toMatchObject([[], [{ title: 'Choir' }]]);
+});
+
+test('cancelling twice is done, and a late copy of the request revives nothing', async () => {
+  const { school, send } = await setUp();
+  const request = { id: randomUUID(), sendAt: world.at(HOUR) };
+  const { body: params } = await send(request);
+  for (let again = 0; again < 2; again++) await school.secretary.cancelAnnouncement({ params });
+  expect(await send(request)).toEqual(refusal(409, 'deleted_meanwhile'));
+  expect(await scheduled(school.secretary)).toEqual([]);
 });
 
 test('the relay is tried again after longer and longer waits', async () => {

@@ -1,9 +1,14 @@
-import { expect, test } from 'vitest';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
 import { TABLE_ORDER } from '../src/db/schema';
 import { digest } from '../src/support/secrets';
+import { httpClient, signUpAt } from './support/client';
+import { cleanUp, command, scratchFolder, serve } from './support/process';
+import { foundSchool } from './support/school';
 import { refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld();
+afterAll(cleanUp);
 
 async function everythingStored() {
   const tables = [];
@@ -75,6 +80,40 @@ test('the last secretary hands over first or, alone, confirms that the school go
   expect((await request(true)).status).toBe(200);
   expect(await everythingStored()).not.toMatch(/vanishing|xanthippe/);
   expect((await applicant.getMe()).membership).toBeNull();
+});
+
+test("a school's only member deletes it and keeps the account", async () => {
+  const { id, secretary, ...school } = await world.school({ name: 'Mistaken Chapel' });
+  await school.addClass('A', ['Zenobia']);
+  const [member, applicant] = [await school.admit('Tom', 'teacher'), await school.apply('Pat')];
+  const remove = (by = secretary) => by.try('deleteSchool', { params: { id } });
+  expect(await remove()).toEqual(refusal(409, 'school_has_members'));
+  await secretary.endMembership({ params: member.membership });
+  for (const other of [member, applicant])
+    expect(await remove(other)).toEqual(refusal(403, 'forbidden'));
+  const { cursor } = await applicant.pollChanges();
+  const waiting = applicant.pollChanges({ query: { cursor } });
+  await applicant.getMe();
+
+  expect((await Promise.all([remove(), remove()])).map(({ status }) => status)).toEqual([200, 200]);
+  await waiting;
+  expect(await everythingStored()).not.toMatch(/mistaken|zenobia/);
+  for (const one of [secretary, applicant])
+    expect(await one.getMe()).toMatchObject({ user: one.user, membership: null, school: null });
+  const next = await secretary.createSchool({ body: { name: 'Right One', city: 'Here' } });
+  expect([(await remove()).status, (await secretary.getMe()).school]).toEqual([200, next]);
+});
+
+test('a restore erases a deleted school again, and keeps the account', async () => {
+  const [env, file] = [{ DATA_DIR: scratchFolder() }, join(scratchFolder(), 'copy.sqlite')];
+  const server = await serve(env);
+  const { id, secretary } = await foundSchool((name) => signUpAt(server.origin, name));
+  await command(['backup', file], env);
+  await secretary.deleteSchool({ params: { id } });
+  await server.stop();
+  expect((await command(['restore', file, '--force'], env)).code).toBe(0);
+  const me = await httpClient((await serve(env)).origin, secretary.token).getMe();
+  expect(me).toMatchObject({ user: { displayName: 'Sara Secretary' }, school: null });
 });
 
 test("erasing a person's details leaves their marks counted", async () => {

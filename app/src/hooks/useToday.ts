@@ -1,16 +1,7 @@
-import { dayIn, type Day } from '@sunday-school/core';
+import type { Day } from '@sunday-school/core';
 import { useSyncExternalStore } from 'react';
 import { onBetterChance, trueNow, useContact } from '../state/contact';
-import { toDay } from '../utils/dates';
-
-function todayIn(timeZone: string | undefined): Day {
-  try {
-    if (timeZone) return dayIn(timeZone, trueNow());
-  } catch {
-    // Hermes does not know every valid zone. The phone is most likely in the school's anyway.
-  }
-  return toDay(new Date(trueNow()));
-}
+import { schoolDayAt } from '../utils/dates';
 
 function subscribe(onChange: () => void): () => void {
   const timer = setInterval(onChange, 30_000);
@@ -22,7 +13,7 @@ function subscribe(onChange: () => void): () => void {
 }
 
 /** The date at the school. */
-export function useToday(timeZone: string | undefined): Day {
+export function useToday(): Day {
   useContact((contact) => contact.clockError);
-  return useSyncExternalStore(subscribe, () => todayIn(timeZone));
+  return useSyncExternalStore(subscribe, () => schoolDayAt(trueNow()));
 }

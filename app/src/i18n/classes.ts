@@ -66,6 +66,14 @@ export const classPhrases = {
   one: ['Class', 'Classe'],
   openPerson: ['Open their page', 'Abrir ficha'],
   report: ['Report', 'Relatório'],
+  sameName: [
+    'There is already a class named {{name}}. Another name would tell them apart.',
+    'Já existe uma classe chamada {{name}}. Outro nome ajudaria a distinguir as duas.',
+  ],
+  sameNameArchived: [
+    'An archived class is named {{name}}. You could restore it instead.',
+    'Há uma classe arquivada chamada {{name}}. Você pode restaurá-la.',
+  ],
   room: ['Room (optional)', 'Sala (opcional)'],
   search: ['Search classes', 'Buscar classes'],
   sections: ['Sections', 'Seções'],

@@ -33,6 +33,7 @@ export const newsPhrases = {
   cancel: ['Cancel announcement', 'Cancelar aviso'],
   cancelTitle: ['Cancel this announcement?', 'Cancelar este aviso?'],
   compose: ['New announcement', 'Novo aviso'],
+  keep: ['Keep', 'Manter'],
   later: ['Send later', 'Enviar depois'],
   new: ['New', 'Novo'],
   none: ['No announcements yet', 'Nenhum aviso ainda'],
@@ -44,6 +45,12 @@ export const newsPhrases = {
   scheduledFor: ['scheduled for {{time}}', 'agendado para {{time}}'],
   send: ['Send', 'Enviar'],
   sendAt: ['Send on', 'Enviar em'],
+  storedText: [
+    'To: {{audience}}\n{{time}}\n\n{{title}}\n{{body}}\n\nYour correction was not sent. If you send it, it goes as a second announcement.',
+    'Para: {{audience}}\n{{time}}\n\n{{title}}\n{{body}}\n\nSua correção não foi enviada. Se você a enviar, ela irá como um segundo aviso.',
+  ],
   title: ['Announcements', 'Avisos'],
+  wasScheduled: ['Your first try is already scheduled', 'Sua primeira tentativa já está agendada'],
+  wentOut: ['Your first try already went out', 'Sua primeira tentativa já foi enviada'],
   wholeSchool: ['Whole school', 'Escola toda'],
 } as const satisfies Phrases;

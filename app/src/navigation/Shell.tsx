@@ -9,6 +9,7 @@ import { translate } from '../i18n';
 import { askToKeepStorage } from '../state/browserStorage';
 import { flash } from '../state/prompts';
 import { useSession, type Session } from '../state/session';
+import { setSchoolRegion } from '../utils/schoolRegion';
 import type { Stage } from './linking';
 import { StageStack } from './StageStack';
 import { useIncomingLinks } from './useIncomingLinks';
@@ -24,7 +25,10 @@ function SignedIn({ session, fromStart }: { session: Session; fromStart: boolean
   const { data: me } = useRead('getMe');
   const stage = stageOf(me);
   const standing = standingOf(me?.membership);
-  const today = useToday(me?.school && 'timeZone' in me.school ? me.school.timeZone : undefined);
+  const school = me?.school && 'timeZone' in me.school ? me.school : undefined;
+  // Not in an effect, since the screens below word their times and amounts in this same render.
+  setSchoolRegion(school);
+  const today = useToday();
   const account = useMemo(() => ({ session, me, today }), [session, me, today]);
 
   // With a new standing, the phone drops all that it held of the school.

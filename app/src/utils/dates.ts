@@ -1,16 +1,26 @@
 import {
   addDays,
+  cityOf,
+  isTimeZone,
   monthEnd,
   monthStart,
+  offsetIn,
+  readWallTime,
+  toInstant,
+  wallTimeIn,
   weekdayOf,
+  writeOffset,
+  type ClockReading,
   type Day,
   type Period,
+  type WallTime,
 } from '@sunday-school/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
-import { currentLanguage } from '../i18n';
+import { currentLanguage, translate } from '../i18n';
+import { schoolRegion } from './schoolRegion';
 
 const LOCALES = { en: enUS, pt: ptBR };
 
@@ -20,7 +30,6 @@ const PATTERNS = {
   full: { en: 'MMM d, yyyy', pt: 'd MMM yyyy' },
   long: { en: 'EEEE, MMM d, yyyy', pt: 'EEEE, d MMM yyyy' },
   month: { en: 'MMMM yyyy', pt: "MMMM 'de' yyyy" },
-  moment: { en: 'MMM d, yyyy, p', pt: 'd MMM yyyy, p' },
   time: { en: 'p', pt: 'p' },
 };
 
@@ -42,16 +51,69 @@ export const toTime = (date: Date): string => format(date, 'HH:mm');
 
 export const showDay = (day: Day, style: Style = 'full'): string =>
   showDate(toLocalDate(day), style);
-export const showMoment = (instant: string | number): string =>
-  showDate(new Date(instant), 'moment');
 
-/** A date and a time of day on the phone's clock, as `YYYY-MM-DDTHH:mm`. */
-export const toWallTime = (instant: string | number): string =>
-  format(new Date(instant), "yyyy-MM-dd'T'HH:mm");
+const isKnown = new Map<string, boolean>();
+
+/** The school's zone, unless this runtime lacks it, as Hermes does some. */
+function knownZone(): string | undefined {
+  const { timeZone } = schoolRegion();
+  if (!timeZone) return undefined;
+  if (!isKnown.has(timeZone)) isKnown.set(timeZone, isTimeZone(timeZone));
+  return isKnown.get(timeZone) ? timeZone : undefined;
+}
+
+/** Where the school's clock cannot be read, the phone's stands in and is named by its offset. */
+function onSchoolClock(instant: number): { wallTime: WallTime; zoneName?: string } {
+  const phoneOffset = -new Date(instant).getTimezoneOffset();
+  const zone = knownZone();
+  if (!zone) {
+    return {
+      wallTime: format(instant, "yyyy-MM-dd'T'HH:mm"),
+      zoneName: schoolRegion().timeZone && writeOffset(phoneOffset),
+    };
+  }
+  const differs = offsetIn(zone, instant) !== phoneOffset;
+  return {
+    wallTime: wallTimeIn(zone, instant),
+    zoneName: differs ? translate('profile.clockOf', { city: cityOf(zone) }) : undefined,
+  };
+}
+
+/** A date and a time of day on the school's clock, as `YYYY-MM-DDTHH:mm`. */
+export const toWallTime = (instant: string | number): WallTime =>
+  onSchoolClock(new Date(instant).getTime()).wallTime;
+
+export const schoolDayAt = (instant: string | number): Day => toWallTime(instant).slice(0, 10);
+
+const showTimeOf = (wallTime: WallTime): string =>
+  showDate(new Date(`2000-01-01${wallTime.slice(10)}:00`), 'time');
+
+/** An instant in the school's time, which is named where the phone's differs. */
+export function showMoment(instant: string | number): string {
+  const { wallTime, zoneName } = onSchoolClock(new Date(instant).getTime());
+  const shown = `${showDay(wallTime.slice(0, 10))}, ${showTimeOf(wallTime)}`;
+  return zoneName ? `${shown} (${zoneName})` : shown;
+}
+
+function readTyped(wallTime: string): ClockReading | undefined {
+  const onPhone = new Date(wallTime).getTime();
+  if (!/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d$/.test(wallTime) || Number.isNaN(onPhone)) return undefined;
+  const zone = knownZone();
+  return zone ? readWallTime(zone, wallTime) : { instant: onPhone };
+}
 
 /** The instant of a wall time. One that is half filled in comes back as it is, for the form to refuse. */
 export function fromWallTime(wallTime: string): string {
-  return /^\d{4}-\d\d-\d\dT\d\d:\d\d$/.test(wallTime) ? new Date(wallTime).toISOString() : wallTime;
+  const reading = readTyped(wallTime);
+  return reading ? toInstant(reading.instant) : wallTime;
+}
+
+/** How a typed time is read, where that is not plain: on another clock than the phone's, or as it changes. */
+export function explainWallTime(wallTime: string): string | undefined {
+  const { instant, change } = readTyped(wallTime) ?? { instant: Date.now() };
+  const { wallTime: read, zoneName } = onSchoolClock(instant);
+  const changeNote = change && translate(`profile.${change}Time`, { time: showTimeOf(read) });
+  return [zoneName, changeNote].filter(Boolean).join('. ') || undefined;
 }
 
 export function showWait(since: string, now: number): string {

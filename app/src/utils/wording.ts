@@ -1,4 +1,4 @@
-import { ageOn, type Day } from '@sunday-school/core';
+import { ageOn, decimalsOf, type Day } from '@sunday-school/core';
 import { currentLanguage, translate } from '../i18n';
 
 /** A whole percentage that says 0% or 100% only where that is exact. */
@@ -10,14 +10,15 @@ export function showRate(rate: number): string {
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 export function showMoney(cents: number, currency: string): string {
-  const key = currentLanguage() + currency;
+  const decimals = decimalsOf(cents, currency);
+  const key = currentLanguage() + currency + decimals;
   const format =
     moneyFormats.get(key) ??
     new Intl.NumberFormat(currentLanguage(), {
       style: 'currency',
       currency,
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 2,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
     });
   moneyFormats.set(key, format);
   return format.format(cents / 100);

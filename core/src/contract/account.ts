@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { displayName, user } from './auth';
-import { id, instant } from './fields';
+import { byId, done, id, instant, was } from './fields';
 import type { RouteTable } from './route';
 
 export const profileForm = z.object({ displayName });
@@ -11,7 +11,7 @@ export const accountRoutes = {
     path: '/me',
     summary: "Changes the caller's name",
     who: 'account',
-    body: profileForm,
+    body: profileForm.extend({ was }),
     answer: user,
   },
   requestDeletion: {
@@ -21,5 +21,14 @@ export const accountRoutes = {
     who: 'account',
     body: z.object({ eraseSchool: z.boolean().optional() }).nullish(),
     answer: z.object({ id, userId: id, requestedAt: instant, status: z.enum(['open', 'done']) }),
+  },
+  deleteSchool: {
+    method: 'DELETE',
+    path: '/schools/:id',
+    summary: 'Erases a school at the request of its only member, whose account stays',
+    // Whoever repeats the request has no school any more.
+    who: 'account',
+    params: byId,
+    answer: done,
   },
 } as const satisfies RouteTable;

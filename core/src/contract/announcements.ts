@@ -33,6 +33,8 @@ const announcement = z.object({
   body: z.string(),
   sendAt: instant,
   sent: z.boolean(),
+  /** It is still to be sent, and the caller is its author, a coordinator or a secretary. */
+  mayCancel: z.boolean(),
   authorName,
 });
 export type Announcement = z.output<typeof announcement>;
@@ -74,7 +76,7 @@ export const announcementRoutes = {
   cancelAnnouncement: {
     method: 'DELETE',
     path: '/announcements/:id',
-    summary: 'Cancels an announcement that is not yet sent',
+    summary: 'Cancels an announcement that is not yet sent. A teacher cancels only their own.',
     who: STAFF,
     params: byId,
     answer: done,

@@ -9,6 +9,7 @@ import { memberRoutes } from './members';
 import { observationRoutes } from './observations';
 import { peopleRoutes } from './people';
 import { peopleFileRoutes } from './peopleFile';
+import { regionRoutes } from './regions';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './schools';
 import { serverRoutes } from './server';
@@ -21,6 +22,7 @@ export const routes = {
   ...authRoutes,
   ...accountRoutes,
   ...schoolRoutes,
+  ...regionRoutes,
   ...memberRoutes,
   ...peopleRoutes,
   ...peopleFileRoutes,

@@ -1,16 +1,35 @@
 import { z } from 'zod';
-import { readAmount } from '../rules/money';
+import { hasCents, readAmount } from '../rules/money';
 import type { Language } from '../text/phrases';
-import { problem } from '../text/problems';
+import { problem, type Problem } from '../text/problems';
 
-/** Reads a text field as cents, in the user's language. `blank` is what an empty field means. */
-export function typedAmount(language: Language, blank?: number): z.ZodType<number, string> {
+interface AmountField {
+  currency: string;
+  /** What an empty field means. Without it, one is refused. */
+  blank?: number;
+  /** The amount on record, which may keep a fraction that its currency lacks. */
+  stored?: number;
+}
+
+/** Reads a text field as cents, in the user's language. */
+export function typedAmount(
+  language: Language,
+  { currency, blank, stored }: AmountField,
+): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
-    const reading = text.trim() ? readAmount(text, language) : undefined;
-    if (reading && 'cents' in reading) return reading.cents;
-    if (!reading && blank !== undefined) return blank;
-    context.addIssue({ code: 'custom', ...problem(reading?.problem ?? 'required') });
-    return z.NEVER;
+    const refuse = (key: Problem['key']): never => {
+      context.addIssue({ code: 'custom', ...problem(key) });
+      return z.NEVER;
+    };
+    if (!text.trim()) return blank ?? refuse('required');
+    const reading = readAmount(text, language);
+    const whole = !hasCents(currency);
+    if ('problem' in reading)
+      return refuse(
+        whole && reading.problem !== 'amountTooLarge' ? 'amountWhole' : reading.problem,
+      );
+    const { cents } = reading;
+    return whole && cents % 100 !== 0 && cents !== stored ? refuse('amountWhole') : cents;
   });
 }
 

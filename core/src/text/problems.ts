@@ -29,7 +29,10 @@ export const problemPhrases = {
     'Give a time zone such as America/Sao_Paulo',
     'Informe um fuso como America/Sao_Paulo',
   ],
-  currency: ['Give a three-letter code such as USD', 'Informe um código de três letras, como BRL'],
+  currency: [
+    'Give the code of a real currency, such as USD',
+    'Informe o código de uma moeda existente, como BRL',
+  ],
   joinCode: ['The code has 6 letters and digits', 'O código tem 6 letras e números'],
   oneCorrect: ['Pick the correct option', 'Escolha a opção correta'],
   time: ['Type a time such as 09:30', 'Digite um horário como 09:30'],
@@ -39,7 +42,8 @@ export const problemPhrases = {
     'This could be thousands or cents. Type it as 1234.00 or 1.23',
     'Isto pode ser milhares ou centavos. Digite 1234,00 ou 1,23',
   ],
-  amountTooLarge: ['The most for one entry is 100,000.00', 'O máximo por lançamento é 100.000,00'],
+  amountWhole: ['Type a whole amount, such as 1200', 'Digite um valor inteiro, como 1200'],
+  amountTooLarge: ['The most for one entry is 100,000', 'O máximo por lançamento é 100.000'],
 } as const satisfies Phrases;
 
 export interface Problem {

@@ -12,6 +12,7 @@ import { observations } from './observations/routes';
 import { people } from './people/routes';
 import { peopleFile } from './peopleFile/routes';
 import { privacy } from './privacy/routes';
+import { regions } from './regions/routes';
 import { reports } from './reports/routes';
 import { schools } from './schools/routes';
 import { tests } from './tests/routes';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   account,
   privacy,
   schools,
+  regions,
   members,
   people,
   peopleFile,

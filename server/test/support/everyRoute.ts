@@ -9,6 +9,7 @@ export async function furnishedSchool(world) {
   const klass = await school.addClass('Class A', ['Ana', 'Ben']);
   const second = await school.addClass('Class C');
   const elsewhere = await school.addClass('Class B');
+  const otherSchool = await world.school();
   const classIds = [klass.id];
   const callers = {
     secretary,
@@ -21,7 +22,7 @@ export async function furnishedSchool(world) {
     rejected: await school.apply('Rex'),
     removed: await school.admit('Rem', 'secretary'),
     signedOut: world.anyone,
-    outsider: (await world.school()).secretary,
+    outsider: otherSchool.secretary,
   };
   await secretary.rejectMembership({ params: callers.rejected.membership, body: { reason: 'No' } });
   await secretary.endMembership({ params: callers.removed.membership });
@@ -51,7 +52,7 @@ export async function furnishedSchool(world) {
     submission: await classmate.submitTest({ params: test, body: { answers: [] } }),
     entry: await secretary.createFinanceEntry({ body: entry }),
     observation: await callers.teacher.addObservation({ params: klass, body: note }),
-    scheduled: await secretary.createAnnouncement({
+    scheduled: await callers.teacher.createAnnouncement({
       body: { ...message, sendAt: world.at(60_000) },
     }),
     enrollment: (await secretary.listEnrollments({ params: klass })).items[0],
@@ -97,6 +98,8 @@ export async function furnishedSchool(world) {
       { body: { name: 'Other', city: 'There', timeZone: 'UTC', currency: 'BRL' } },
     ],
     updateSchool: [SECRETARY, on(school, { body: { city: 'There' } })],
+    deleteSchool: [['outsider'], on(otherSchool)],
+    listRegions: [own(SECRETARY)],
     replaceJoinCode: [SECRETARY, on(school)],
     joinSchool: [
       ACCOUNTS,

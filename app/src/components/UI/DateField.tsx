@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../hooks/useText';
 import type { Bound } from '../../types/forms';
-import { fromWallTime, showDay, showMoment } from '../../utils/dates';
+import { explainWallTime, fromWallTime, showDay, showMoment } from '../../utils/dates';
 import { IconButton } from './Button';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { Picker } from './Picker';
@@ -40,7 +40,7 @@ export function DateField({
   );
 }
 
-/** A date and a time of day on the phone's clock, as `YYYY-MM-DDTHH:mm`. */
+/** A date and a time of day on the school's clock, as `YYYY-MM-DDTHH:mm`. */
 export function MomentField({
   value,
   onChange,
@@ -51,7 +51,7 @@ export function MomentField({
   const [date = '', time = ''] = value.split('T');
   describe?.(frame.label, (moment) => moment && showMoment(fromWallTime(moment)));
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame hint={explainWallTime(value)} {...frame}>
       <Picker
         mode="date"
         label={frame.label}

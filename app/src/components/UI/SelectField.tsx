@@ -22,6 +22,8 @@ interface Shared extends FrameProps {
   options: readonly Option[];
   /** What it says while nothing is chosen. */
   placeholder: string;
+  /** In place of the search by name. */
+  search?(query: string): readonly Option[];
 }
 
 const SEARCH_FROM = 8;
@@ -39,10 +41,20 @@ interface ChoiceProps {
   single?: boolean;
 }
 
-function Choices({ label, options, chosen, onPick, single }: Shared & ChoiceProps): ReactElement {
+function Choices({
+  label,
+  options,
+  search,
+  chosen,
+  onPick,
+  single,
+}: Shared & ChoiceProps): ReactElement {
   const t = useText();
   const [query, setQuery] = useState('');
-  const found = useMemo(() => nameSearch(options, ({ name }) => name), [options])(query);
+  const found = useMemo(
+    () => search ?? nameSearch(options, ({ name }) => name),
+    [search, options],
+  )(query);
   return (
     <Stack gap={8} role={single ? 'radiogroup' : 'group'} aria-label={label}>
       {options.length >= SEARCH_FROM && (

@@ -5,8 +5,10 @@ import {
   id as anId,
   LEADERS,
   problem,
+  type Announcement,
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
+import { failedWith, storedIn } from '../../api/failure';
 import { FormScreen } from '../../components/FormScreen';
 import { CheckRow, Field, MomentField, SelectField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
@@ -14,20 +16,29 @@ import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
 import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
-import { useNewId } from '../../hooks/useNewId';
 import { useText } from '../../hooks/useText';
+import { translate } from '../../i18n';
 import { trueNow } from '../../state/contact';
-import { fromWallTime, toWallTime } from '../../utils/dates';
+import { confirm } from '../../state/prompts';
+import { fromWallTime, showMoment, toWallTime } from '../../utils/dates';
 
 const later = chosenTime
   .refine((time) => !(Date.parse(time) < trueNow()), problem('past'))
   .optional();
 
+/** Says what an earlier try sent, and to whom. */
+function tellOf({ sent, className, sendAt, title, body }: Announcement): Promise<unknown> {
+  const audience = className ?? translate('news.wholeSchool');
+  return confirm({
+    title: translate(sent ? 'news.wentOut' : 'news.wasScheduled'),
+    message: translate('news.storedText', { audience, time: showMoment(sendAt), title, body }),
+  });
+}
+
 export function ComposeScreen(): ReactElement {
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const id = useNewId();
   const leads = useSchool().is(LEADERS);
   const classes = useClasses().data ?? [];
   const form = useForm({
@@ -42,8 +53,23 @@ export function ComposeScreen(): ReactElement {
       sendAt: '',
     },
     prepare: (values) => ({ ...values, sendAt: fromWallTime(values.sendAt) || undefined }),
-    onSubmit: (body) => send('createAnnouncement', { body: { ...body, id } }).then(go.goBack),
+    draft: 'announcement',
+    async onSubmit(body, { id, renewId }) {
+      try {
+        await send('createAnnouncement', { body: { ...body, id } });
+      } catch (error) {
+        const stored = storedIn<Announcement>(error, 'stored_differently');
+        if (stored) await tellOf(stored);
+        // Once the user knows what became of the first, sending again is a new act.
+        if (stored || failedWith(error, 'deleted_meanwhile')) renewId();
+        throw error;
+      }
+      go.goBack();
+    },
   });
+  // A draft may be for a class that has been archived since, and must not read as for the whole school.
+  const archived = useClasses({ archived: true }).data ?? [];
+  const audiences = [...classes, ...archived.filter(({ id }) => id === form.values.classId)];
   const sendAt = form.field('sendAt');
   return (
     <FormScreen
@@ -56,7 +82,7 @@ export function ComposeScreen(): ReactElement {
         label={t('news.audience')}
         icon="people-outline"
         placeholder={t(leads ? 'news.wholeSchool' : 'common.choose')}
-        options={classes}
+        options={audiences}
         {...form.field('classId')}
       />
       <Field label={t('common.title')} icon="megaphone-outline" {...form.field('title')} />

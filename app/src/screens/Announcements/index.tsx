@@ -22,8 +22,13 @@ function AnnouncementCard({
   const t = useText();
   const send = useSend();
   const action = useAction();
-  const { id, title, body, className, authorName, sendAt, sent } = announcement;
-  const question = { title: t('news.cancelTitle'), action: t('news.cancel'), danger: true };
+  const { id, title, body, className, authorName, sendAt, sent, mayCancel } = announcement;
+  const question = {
+    title: t('news.cancelTitle'),
+    action: t('news.cancel'),
+    keep: t('news.keep'),
+    danger: true,
+  };
   return (
     <ItemCard
       lead={sent ? 'megaphone' : 'time'}
@@ -37,7 +42,7 @@ function AnnouncementCard({
       trail={opened && <Pill mood="success" text={t('news.new')} />}
     >
       <Txt selectable>{body}</Txt>
-      {!sent && (
+      {mayCancel && (
         <Button
           danger
           kind="bare"

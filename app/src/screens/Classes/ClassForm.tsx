@@ -1,11 +1,11 @@
-import { classForm, LEADERS, type SchoolClass } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { classForm, fold, LEADERS, type SchoolClass } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/Loaded';
-import { Button, Field, MultiSelectField } from '../../components/UI';
+import { Button, Field, MultiSelectField, Notice } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useClass, useStaff } from '../../hooks/useClasses';
+import { useClass, useClasses, useStaff } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -19,6 +19,8 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
   const leads = useSchool().is(LEADERS);
   const staff = useStaff(leads);
   const { id = '', name, archived } = existing ?? {};
+  // After a lost answer, the list holds the very class that this form is adding.
+  const [ownId, setOwnId] = useState(id);
   const form = useRecordForm({
     schema: leads ? classForm : classForm.omit({ teacherMembershipIds: true }),
     record: existing,
@@ -28,10 +30,16 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
       room: stored?.room ?? '',
       teacherMembershipIds: stored?.teacherMembershipIds ?? [],
     }),
-    create: (body) => send('createClass', { body }),
+    create(body) {
+      setOwnId(body.id);
+      return send('createClass', { body });
+    },
     update: (id, body) => send('updateClass', { params: { id }, body }),
     onSaved: (saved) => (existing ? go.goBack() : go.replace('ClassDetail', { classId: saved.id })),
   });
+  const typedName = fold(form.values.name);
+  const others = [...(useClasses().data ?? []), ...(useClasses({ archived: true }).data ?? [])];
+  const namesake = others.find((one) => one.id !== ownId && fold(one.name) === typedName);
   const question = {
     title: t('class.archiveTitle', { name }),
     message: t('class.archiveText'),
@@ -46,6 +54,14 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
         autoCapitalize="words"
         {...form.field('name')}
       />
+      {namesake && (
+        <Notice
+          mood="warning"
+          text={t(namesake.archived ? 'class.sameNameArchived' : 'class.sameName', {
+            name: namesake.name,
+          })}
+        />
+      )}
       <Field label={t('class.ageGroup')} icon="people-outline" {...form.field('ageGroup')} />
       <Field label={t('class.room')} icon="location-outline" {...form.field('room')} />
       {leads && (

@@ -2,6 +2,7 @@ import {
   ENTRY_CATEGORIES,
   ENTRY_TYPES,
   financeForm,
+  hasCents,
   problem,
   typedAmount,
   writeAmount,
@@ -26,10 +27,11 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
   const t = useText();
   const send = useSend();
   const { school, today } = useSchool();
+  const { currency } = school;
   const deleting = useAction();
   const form = useRecordForm({
     schema: financeForm.extend({
-      amountCents: typedAmount(currentLanguage()).refine(
+      amountCents: typedAmount(currentLanguage(), { currency, stored: entry?.amountCents }).refine(
         (cents) => cents > 0,
         problem('amountZero'),
       ),
@@ -40,7 +42,7 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
       category: stored?.category ?? 'offering',
       date: stored?.date ?? today,
       note: stored?.note ?? '',
-      amountCents: stored ? writeAmount(stored.amountCents, currentLanguage()) : '',
+      amountCents: stored ? writeAmount(stored.amountCents, currentLanguage(), currency) : '',
     }),
     create: (body) => send('createFinanceEntry', { body }),
     update: (id, body) => send('updateFinanceEntry', { params: { id }, body }),
@@ -64,9 +66,9 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
         {...form.field('type')}
       />
       <Field
-        label={t('finance.amountIn', { currency: school.currency })}
+        label={t('finance.amountIn', { currency })}
         icon="cash-outline"
-        inputMode="decimal"
+        inputMode={hasCents(currency) ? 'decimal' : 'numeric'}
         {...form.field('amountCents')}
       />
       <Chips

@@ -6,14 +6,14 @@ import { InstallOffer, useMayInstall } from '../../components/InstallOffer';
 import { Screen } from '../../components/Screen';
 import { Avatar, Chips, Field, Icon, ItemCard, MenuRow, SectionTitle } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useAction, useSend } from '../../hooks/useAction';
-import { countHeldChanges } from '../../hooks/useExits';
-import { useForm } from '../../hooks/useForm';
+import { useSend } from '../../hooks/useAction';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { prefer, usePreferences } from '../../state/preferences';
 import { dotted } from '../../utils/wording';
 import { NotificationToggle } from './NotificationToggle';
+import { useLeaving } from './useLeaving';
 
 function NameDialog({
   displayName,
@@ -24,10 +24,14 @@ function NameDialog({
 }): ReactElement {
   const t = useText();
   const send = useSend();
-  const form = useForm({
+  const form = useRecordForm({
     schema: profileForm,
-    initial: { displayName },
-    onSubmit: (body) => send('updateProfile', { body }).then(onClose),
+    record: { displayName },
+    valuesOf: (stored?: { id?: string; displayName: string }) => ({
+      displayName: stored?.displayName ?? '',
+    }),
+    update: (_, body) => send('updateProfile', { body: { displayName, ...body } }),
+    onSaved: onClose,
   });
   return (
     <FormDialog form={form} title={t('profile.changeName')} onClose={onClose}>
@@ -44,24 +48,11 @@ function NameDialog({
 
 export function ProfileScreen(): ReactElement {
   const t = useText();
-  const send = useSend();
-  const { run } = useAction();
+  const { isAlone, leave } = useLeaving();
   const { school, membership } = useSchool();
   const { appearance, language } = usePreferences();
   const [renaming, setRenaming] = useState(false);
   const name = membership.displayName ?? '';
-
-  function leave(): void {
-    const count = countHeldChanges();
-    run(() => send('endMembership', { params: { id: membership.id } }), {
-      title: t('profile.leaveTitle', { school: school.name }),
-      message: [t('profile.leaveText'), count > 0 && t('sync.unsentOnLeave', { count })]
-        .filter(Boolean)
-        .join('\n\n'),
-      action: t('profile.leave'),
-      danger: true,
-    });
-  }
 
   return (
     <Screen title={t('profile.title')}>
@@ -94,7 +85,13 @@ export function ProfileScreen(): ReactElement {
         onChange={(chosen) => prefer({ appearance: chosen })}
       />
       <ExitRows>
-        <MenuRow lead="exit-outline" mood="error" title={t('profile.leave')} onPress={leave} />
+        <MenuRow
+          lead="exit-outline"
+          mood="error"
+          title={t('profile.leave')}
+          detail={isAlone ? t('profile.leaveAlone') : undefined}
+          onPress={leave}
+        />
       </ExitRows>
     </Screen>
   );

@@ -1,53 +1,49 @@
-import { schoolForm } from '@sunday-school/core';
+import { cityOf, schoolForm, type School } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { SchoolFields } from '../../components/SchoolFields';
-import { Button, Field } from '../../components/UI';
+import { Button } from '../../components/UI';
 import { phoneSettings } from '../../device/region';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
+import { CurrencyField, ZoneField } from './RegionFields';
 
 export function SchoolSettingsScreen(): ReactElement {
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const { id, name, city, timeZone, currency } = useSchool().school;
-  const form = useForm({
+  const { school } = useSchool();
+  const { data: regions } = useRead('listRegions');
+  const form = useRecordForm({
     // A phone knows fewer zones than the server, which judges that field alone.
     schema: schoolForm.extend({ timeZone: schoolForm.shape.city }),
-    initial: { name, city, timeZone, currency },
-    onSubmit: (body) => send('updateSchool', { params: { id }, body }).then(go.goBack),
+    record: school,
+    valuesOf: ({ name, city, timeZone, currency }: School = school) => ({
+      name,
+      city,
+      timeZone,
+      currency,
+    }),
+    update: (id, body) => send('updateSchool', { params: { id }, body }),
+    onSaved: go.goBack,
   });
   const zone = form.field('timeZone');
   const here = phoneSettings().timeZone;
   return (
     <FormScreen form={form} title={t('profile.schoolSettings')}>
       <SchoolFields form={form} />
-      <Field
-        label={t('profile.timeZone')}
-        icon="globe-outline"
-        hint={t('profile.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...zone}
-      />
+      <ZoneField regions={regions} {...zone} />
       {!!here && here !== zone.value && (
         <Button
-          label={t('profile.usePhoneZone', { zone: here })}
+          label={t('profile.usePhoneZone', { zone: cityOf(here) })}
           onPress={() => zone.onChange(here)}
         />
       )}
-      <Field
-        label={t('profile.currency')}
-        icon="cash-outline"
-        hint={t('profile.currencyHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.field('currency')}
-      />
+      <CurrencyField regions={regions} {...form.field('currency')} />
     </FormScreen>
   );
 }

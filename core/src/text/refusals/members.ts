@@ -37,6 +37,16 @@ export const memberRefusals = {
     'You are the only member of {{school}}. Deleting your data erases the school and all its records too.',
     'Você é o único membro de {{school}}. Excluir seus dados apaga também a escola e todos os registros dela.',
   ],
+  school_has_members: [
+    409,
+    'The school has other members, so it cannot be deleted. Hand over to one of them, or remove them first.',
+    'A escola tem outros membros, por isso não pode ser excluída. Passe o cargo a um deles ou remova-os primeiro.',
+  ],
+  not_your_announcement: [
+    403,
+    'Only its author, a coordinator or a secretary can cancel this announcement',
+    'Só quem escreveu, a coordenação ou a secretaria pode cancelar este aviso',
+  ],
   both_have_accounts: [
     409,
     'Both people have an active account. Remove or relink one of the members first.',

@@ -66,6 +66,15 @@ export async function eraseSchool(
   await recordErasure(db, 'school', school.id, now);
 }
 
+export async function wasErased(
+  db: Db,
+  kind: Tables['erasures']['kind'],
+  id: string,
+): Promise<boolean> {
+  const notes = db.selectFrom('erasures').select('id').where('kind', '=', kind);
+  return !!(await notes.where('subjectHash', '=', digest(id)).executeTakeFirst());
+}
+
 /** Erases a person's details, and those of everyone merged into them. Their marks still count. */
 export async function erasePerson(
   write: Write,

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import { enrolledBetween } from '../../db/sql';
 import type { Write } from '../../db/write';
 import type { Host } from '../feature';
+import { dropUnsendable } from './rights';
 
 /**
  * Sends an announcement: fixes its audience as it stands now, and tells their open apps. It does
- * nothing to one that another process has sent.
+ * nothing to one that another process has sent, or whose author has just put it off.
  */
 export async function send(
   { db, schoolKey, revision, now, changed }: Write,
@@ -18,6 +19,7 @@ export async function send(
     .set({ sentIn: revision, relayDueAt: relays ? now : null })
     .where('key', '=', key)
     .where('sentIn', 'is', null)
+    .where('sendAt', '<=', now)
     .returning('classKey')
     .executeTakeFirst();
   if (!claimed) return;
@@ -61,5 +63,8 @@ export async function sendDue({ db, write, settings }: Host, now: number): Promi
     .limit(200)
     .execute();
   for (const announcement of due)
-    await write(announcement, (tx) => send(tx, announcement.key, !!settings.relay));
+    await write(announcement, async (tx) => {
+      await dropUnsendable(tx);
+      await send(tx, announcement.key, !!settings.relay);
+    });
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   holds,
   LEADERS,
@@ -12,25 +11,18 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { inOwnClasses, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
+import { createOnce, noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { memberName } from '../../db/sql';
 import { permitted, Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
 import { send, sendDue } from './delivery';
 import { relayDue } from './relay';
+import { authorMaySend, inFeed, sentTo } from './rights';
 
 const EVERY_SECOND = '* * * * * *';
 /** After a long time away, a phone is told of the latest few; the feed has the rest. */
 const MOST_IN_INBOX = 10;
-
-const sentTo = (member: Member): Expression<SqlBool> => sql`exists (select 1 from recipients
-  where "announcementKey" = announcements.key and "membershipKey" = ${member.key})`;
-
-/** Leaders see all that was sent. Others see what reached them, and what they wrote. */
-const inFeed = (member: Member): Expression<SqlBool> =>
-  holds(member.role, LEADERS)
-    ? sql`"sentIn" is not null`
-    : sql`"sentIn" is not null and ("authorKey" = ${member.key} or ${sentTo(member)})`;
 
 function listAnnouncements(
   db: Db,
@@ -41,7 +33,7 @@ function listAnnouncements(
   const rows = db
     .selectFrom('announcements')
     .leftJoin('classes', 'classes.key', 'announcements.classKey')
-    .select(['announcements.id', 'title', 'body', 'sendAt', 'sentIn'])
+    .select(['announcements.id', 'title', 'body', 'sendAt', 'sentIn', 'authorKey'])
     .select([
       'classes.id as classId',
       'name as className',
@@ -54,11 +46,12 @@ function listAnnouncements(
     descending: true,
   } as const;
   return readPage(rows, page, order, (found) =>
-    found.map(({ sendAt, sentIn, ...row }) => ({
+    found.map(({ sendAt, sentIn, authorKey, ...row }) => ({
       ...row,
       schoolId: member.schoolId,
       sendAt: toInstant(sendAt),
       sent: sentIn !== null,
+      mayCancel: sentIn === null && (authorKey === member.key || holds(member.role, LEADERS)),
     })),
   );
 }
@@ -75,9 +68,11 @@ export const announcements: Feature = (host) => {
   every(EVERY_SECOND, 'relay', (now) => relayDue(host, now));
 
   serve(routes.listAnnouncements, async ({ caller, query }) => {
-    if (query.scheduled === 'false') return listAnnouncements(db, caller, query, inFeed(caller));
+    if (query.scheduled === 'false')
+      return listAnnouncements(db, caller, query, await inFeed(db, caller));
     permitted(holds(caller.role, STAFF));
-    const waiting = sql<boolean>`"sentIn" is null and ${inOwnClasses(caller, 'announcements')}`;
+    const waiting = sql<boolean>`"sentIn" is null and ${authorMaySend}
+      and ${inOwnClasses(caller, 'announcements')}`;
     return listAnnouncements(db, caller, query, waiting);
   });
 
@@ -103,40 +98,59 @@ export const announcements: Feature = (host) => {
     };
   });
 
-  serve(
-    routes.createAnnouncement,
-    ({ caller, body: { id = randomUUID(), classId, title, body, ...time } }) =>
-      write(caller, async (tx) => {
-        permitted(classId || holds(caller.role, LEADERS));
-        const classKey = classId ? (await ownClass(tx.db, caller, classId)).key : null;
-        const sendAt = Math.max(tx.now, time.sendAt ? Date.parse(time.sendAt) : 0);
-        const created = await tx.db
-          .insertInto('announcements')
-          .values({
-            id,
-            schoolKey: tx.schoolKey,
-            classKey,
-            title,
-            body,
-            authorKey: caller.key,
-            sendAt,
-            relayTries: 0,
-            relayed: 0,
-          })
-          .onConflict((conflict) => conflict.column('id').doNothing())
-          .returning('key')
-          .executeTakeFirst();
-        if (created && sendAt === tx.now) await send(tx, created.key, !!settings.relay);
-        else tx.changed('scheduled', classId ?? undefined);
-        return ownAnnouncement(tx.db, caller, id);
-      }),
+  serve(routes.createAnnouncement, ({ caller, body: { id, ...request } }) =>
+    write(caller, async (tx) => {
+      const { classId, title, body } = request;
+      permitted(classId || holds(caller.role, LEADERS));
+      const classKey = classId ? (await ownClass(tx.db, caller, classId)).key : null;
+      const sendAt = Math.max(tx.now, request.sendAt ? Date.parse(request.sendAt) : 0);
+      const content = { classKey, title, body, sendAt };
+      async function dispatch(row: { key: number } | undefined): Promise<boolean> {
+        if (row && sendAt === tx.now) await send(tx, row.key, !!settings.relay);
+        else if (row) tx.changed('scheduled', classId ?? undefined);
+        return !!row;
+      }
+      return createOnce(tx, caller, {
+        id,
+        request,
+        read: (id) => ownAnnouncement(tx.db, caller, id),
+        insert: (id) =>
+          tx.db
+            .insertInto('announcements')
+            .values({
+              ...content,
+              id,
+              schoolKey: tx.schoolKey,
+              authorKey: caller.key,
+              relayTries: 0,
+              relayed: 0,
+            })
+            .onConflict((conflict) => conflict.column('id').doNothing())
+            .returning('key')
+            .executeTakeFirst()
+            .then(dispatch),
+        isOut: ({ sent }) => sent,
+        replace(stored) {
+          tx.changed('scheduled', stored.classId ?? undefined);
+          return tx.db
+            .updateTable('announcements')
+            .set(content)
+            .where('id', '=', stored.id)
+            .returning('key')
+            .executeTakeFirst()
+            .then(dispatch);
+        },
+      });
+    }),
   );
 
   serve(routes.cancelAnnouncement, ({ caller, params }) =>
     write(caller, async (tx) => {
-      const { sent, classId } = await ownAnnouncement(tx.db, caller, params.id);
+      const { sent, mayCancel, classId } = await ownAnnouncement(tx.db, caller, params.id);
       if (sent) throw new Refusal('already_sent');
+      if (!mayCancel) throw new Refusal('not_your_announcement');
       await tx.db.deleteFrom('announcements').where('id', '=', params.id).execute();
+      await noteDeleted(tx, params.id);
       tx.changed('scheduled', classId ?? undefined);
       return {};
     }),

@@ -2,6 +2,7 @@ import type { Updateable } from 'kysely';
 import type { Tables } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
+import { dropUnsendable } from '../announcements/rights';
 import { recordDecision } from './decisions';
 import type { MembershipRow } from './records';
 
@@ -10,10 +11,11 @@ import type { MembershipRow } from './records';
  * database itself refuses to leave a school without a secretary.
  */
 export async function changeMembership(
-  { db, schoolKey, changed }: Write,
+  write: Write,
   before: MembershipRow,
   change: Updateable<Tables['memberships']>,
 ): Promise<void> {
+  const { db, schoolKey, changed } = write;
   try {
     await db.updateTable('memberships').set(change).where('key', '=', before.key).execute();
   } catch (error) {
@@ -32,6 +34,7 @@ export async function changeMembership(
       .deleteFrom('passwordLinks')
       .where('membershipKey', 'in', before.role === 'secretary' ? holders : [before.key])
       .execute();
+    await dropUnsendable(write);
     changed('classes');
   }
   changed('me', before.id);

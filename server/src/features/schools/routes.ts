@@ -10,6 +10,7 @@ import { permitted } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
 import { readMembership } from '../members/records';
+import { requireRealCurrency } from '../regions/lists';
 import { foundSchool, readSchool, unusedJoinCode } from './records';
 
 async function editSchool(
@@ -41,6 +42,7 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
 
   serve(routes.createSchool, async ({ caller: { userKey, membership }, body, now }) => {
     const { id, ...request } = body;
+    requireRealCurrency(request.currency);
     const once = (tx: Write, isNew: boolean): Promise<School> =>
       createOnce(
         tx,
@@ -71,7 +73,9 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
   ): Promise<School> =>
     write(member, async (tx) => {
       permitted(id === member.schoolId);
-      await editSchool(tx, id, requireNoClash(await readSchool(tx.db, member), edit));
+      const stored = await readSchool(tx.db, member);
+      if (edit.currency !== stored.currency) requireRealCurrency(edit.currency);
+      await editSchool(tx, id, requireNoClash(stored, edit));
       return readSchool(tx.db, member);
     });
 

@@ -1,4 +1,4 @@
-import { SHEET_FIGURES } from '@sunday-school/core';
+import { hasCents, SHEET_FIGURES } from '@sunday-school/core';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Field, Inline, Stack } from '../../../components/UI';
@@ -38,7 +38,7 @@ export const Figures = memo(function Figures({
             <Field
               label={isMoney ? t('sheet.offeringIn', { currency }) : t(`sheet.${figure}`)}
               icon={ICONS[figure]}
-              inputMode={isMoney ? 'decimal' : 'numeric'}
+              inputMode={isMoney && hasCents(currency) ? 'decimal' : 'numeric'}
               placeholder={writeFigure(figure, 0)}
               selectTextOnFocus
               value={typed[figure] ?? (view[figure] ? writeFigure(figure, view[figure]) : '')}
