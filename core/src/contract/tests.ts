@@ -9,7 +9,14 @@ import type { RouteTable } from './route';
 export const CHOICE_OPTIONS = { fewest: 2, most: 6 } as const;
 export const ANSWER_LENGTH = 2_000;
 
-const asked = { prompt: prose(1, 1_000), points: z.int().min(1).max(100).default(1) };
+const asked = {
+  /** A question that brings its id keeps it, and the answers given to it. */
+  id: id.optional(),
+  prompt: prose(1, 1_000),
+  points: z.int().min(1).max(100).default(1),
+};
+
+const areDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length;
 
 const questionForm = z.discriminatedUnion('kind', [
   z
@@ -31,7 +38,10 @@ const testFields = z.object({
   title: line(1, 120),
   opensAt: chosenTime,
   closesAt: chosenTime,
-  questions: z.array(questionForm).max(LIMITS.questionsPerTest),
+  questions: z
+    .array(questionForm)
+    .max(LIMITS.questionsPerTest)
+    .refine((all) => areDistinct(all.flatMap((one) => one.id ?? [])), problem('repeated')),
 });
 
 export const testForm = testFields
@@ -48,7 +58,7 @@ const question = z.object({
   kind: z.enum(['choice', 'text']),
   prompt: z.string(),
   options: z.array(z.string()),
-  /** Never sent to students. */
+  /** Sent to students only once the test has closed. */
   correctIndex: z.int().nullable().optional(),
   points: z.int(),
 });
@@ -95,11 +105,17 @@ const testSummary = z.object({
 });
 export type TestSummary = z.output<typeof testSummary>;
 
-/** A student gets the questions only while the test is open. */
-const test = testSummary.extend({ questions: z.array(question) });
+/** A student gets no questions before the opening time. */
+const test = testSummary.extend({
+  questions: z.array(question),
+  /** Changes when questions or options do. A submission that brings an older one is refused. */
+  edition: z.string(),
+  submission: submission.nullable().optional(),
+});
 export type Test = z.output<typeof test>;
 
-export const awardedPoints = z.number().min(0).max(100).multipleOf(0.25);
+/** Null takes a mark back: text waits for marking again, and a choice follows the key. */
+export const awardedPoints = z.number().min(0).nullable();
 
 const testAction = { method: 'POST', who: STAFF, params: byId, answer: test } as const;
 
@@ -107,7 +123,8 @@ export const testRoutes = {
   listTests: {
     method: 'GET',
     path: '/tests',
-    summary: "The tests of the caller's classes, latest first. Students get no drafts.",
+    summary:
+      "The tests of the caller's classes, latest first. Students get no drafts, and keep those that they took.",
     who: ROLES,
     query: z.object({ classId: id.optional(), ...paging }),
     answer: pageOf(testSummary),
@@ -131,7 +148,8 @@ export const testRoutes = {
   updateTest: {
     method: 'PATCH',
     path: '/tests/:id',
-    summary: 'Edits a test. Its questions freeze at the first submission.',
+    summary:
+      'Edits a test. After the first submission, only the wording, key and points of its questions can change, which scores every submission again.',
     who: STAFF,
     params: byId,
     body: testFields.partial(),
@@ -162,11 +180,12 @@ export const testRoutes = {
         .array(reply)
         .max(LIMITS.questionsPerTest)
         .refine(
-          (answers) => new Set(answers.map((answer) => answer.questionId)).size === answers.length,
+          (answers) => areDistinct(answers.map((answer) => answer.questionId)),
           problem('repeated'),
         ),
+      edition: z.string().max(100).optional(),
     }),
-    answer: outcome,
+    answer: submission,
   },
   listTestResults: {
     method: 'GET',
@@ -182,10 +201,18 @@ export const testRoutes = {
   markSubmission: {
     method: 'PATCH',
     path: '/submissions/:id',
-    summary: 'Gives points to text answers',
+    summary: 'Gives points to answers, by question id. On a choice they override the key.',
     who: STAFF,
     params: byId,
     body: z.object({ points: z.record(id, awardedPoints) }),
     answer: submission,
+  },
+  voidSubmission: {
+    method: 'DELETE',
+    path: '/submissions/:id',
+    summary: 'Erases a submission, so that its student may submit again while the test is open',
+    who: STAFF,
+    params: byId,
+    answer: done,
   },
 } as const satisfies RouteTable;

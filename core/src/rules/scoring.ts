@@ -8,7 +8,7 @@ export interface Scorable {
 export interface Reply {
   questionId: string;
   choice?: number;
-  /** The points that a teacher gave a text answer. */
+  /** The points that a teacher gave. On a choice, they stand in place of the key's. */
   awarded?: number;
 }
 
@@ -16,20 +16,54 @@ export function maxScoreOf(questions: readonly Scorable[]): number {
   return questions.reduce((sum, question) => sum + question.points, 0);
 }
 
-/** Points for correct choices plus those given for text. Null while any text is unmarked. */
+/** What one answer earns, which is never more than its question is worth. Null for unmarked text. */
+export function markOf(question: Scorable, reply?: Omit<Reply, 'questionId'>): number | null {
+  if (reply?.awarded !== undefined) return Math.min(reply.awarded, question.points);
+  if (question.kind === 'text') return null;
+  return reply?.choice === question.correctIndex ? question.points : 0;
+}
+
+/** The sum of the marks. Null while any text is unmarked. */
 export function scoreOf(questions: readonly Scorable[], replies: readonly Reply[]): number | null {
   let score = 0;
   for (const question of questions) {
     const reply = replies.find(({ questionId }) => questionId === question.id);
-    if (question.kind === 'choice') {
-      if (reply?.choice === question.correctIndex) score += question.points;
-    } else if (reply?.awarded === undefined) {
-      return null;
-    } else {
-      score += reply.awarded;
-    }
+    const mark = markOf(question, reply);
+    if (mark === null) return null;
+    score += mark;
   }
-  return score;
+  // In binary, 0.1 + 0.2 is not 0.3.
+  return Number(score.toPrecision(12));
+}
+
+type Options = readonly string[];
+
+/** Where an option stands after an edit: found by its words or, if only reworded, by its place. */
+export function followOption(index: number, before: Options, after: Options): number | undefined {
+  const [was = '', now = ''] = [before[index], after[index]];
+  if (was === now) return index;
+  const reworded = before.length === after.length && !before.includes(now);
+  const moved = after.findIndex((option, at) => option === was && before[at] !== was);
+  if (moved >= 0) return moved;
+  return reworded ? index : undefined;
+}
+
+type Laid = Pick<Scorable, 'id' | 'kind'> & { options: Options };
+
+/** Whether answers to `before` mean the same for `after`: nothing was added, removed or reordered. */
+export function keepsStructure(before: readonly Laid[], after: readonly Laid[]): boolean {
+  return (
+    before.length === after.length &&
+    before.every(({ id, kind, options }, order) => {
+      const now = after[order];
+      return (
+        now?.id === id &&
+        now.kind === kind &&
+        now.options.length === options.length &&
+        options.every((_, index) => followOption(index, options, now.options) === index)
+      );
+    })
+  );
 }
 
 export const TEST_PHASES = ['draft', 'upcoming', 'open', 'closed'] as const;

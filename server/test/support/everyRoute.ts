@@ -203,6 +203,7 @@ export async function furnishedSchool(world) {
       CLASS_STAFF,
       on(made.submission, { body: { points: { [test.questions[0].id]: 1 } } }),
     ],
+    voidSubmission: [CLASS_STAFF, on(made.submission)],
     listFinance: [own(SECRETARY), { query: period }],
     getFinanceSummary: [own(SECRETARY), { query: period }],
     createFinanceEntry: [own(SECRETARY), { body: { ...entry, note: 'Hi' } }],

@@ -10,8 +10,8 @@ export const teachingRefusals = {
   test_draft: [409, 'This test is not published yet', 'Esta prova ainda não foi publicada'],
   test_frozen: [
     409,
-    'A student has submitted this test, so its questions can no longer change',
-    'Um aluno já enviou esta prova, por isso as perguntas não podem mais mudar',
+    'A student has submitted this test, so questions and options cannot be added, removed or reordered',
+    'Um aluno já enviou esta prova, por isso não é possível adicionar, remover ou reordenar perguntas e opções',
   ],
   test_not_open: [409, 'This test is not open yet', 'Esta prova ainda não abriu'],
   test_closed: [409, 'This test is closed', 'Esta prova está encerrada'],

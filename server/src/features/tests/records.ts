@@ -1,30 +1,27 @@
-import { randomUUID } from 'node:crypto';
 import {
-  maxScoreOf,
+  markOf,
   phaseOf,
+  scoreOf,
   toInstant,
   type Page,
-  type QuestionDraft,
   type Submission,
   type Test,
   type TestOutcome,
   type TestQuestion,
   type TestSummary,
 } from '@sunday-school/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
-import { keyIn } from '../../db/sql';
+import { enrolledBetween, keyIn } from '../../db/sql';
 import { permitted } from '../../support/refusal';
+import { editionOf } from './questions';
 
-type SubmissionRow = Selectable<Tables['submissions']>;
+export type SubmissionRow = Selectable<Tables['submissions']>;
 
-export function showOutcome(
-  row: SubmissionRow,
-  test: { id: string; maxScore: number },
-): TestOutcome {
+function showOutcome(row: SubmissionRow, test: { id: string; maxScore: number }): TestOutcome {
   return {
     id: row.id,
     testId: test.id,
@@ -36,36 +33,34 @@ export function showOutcome(
   };
 }
 
+export const answersIn = (row: Pick<SubmissionRow, 'answers'>): Submission['answers'] =>
+  JSON.parse(row.answers ?? 'null') as Submission['answers'];
+
+/** A mark is stored as given, and shown as it counts: the question's points may have been lowered. */
 export function showSubmission(
   row: SubmissionRow,
-  test: { id: string; maxScore: number },
+  test: Pick<Test, 'id' | 'maxScore' | 'questions'>,
 ): Submission {
-  return {
-    ...showOutcome(row, test),
-    answers: JSON.parse(row.answers ?? 'null') as Submission['answers'],
-  };
-}
-
-/** A question's id changes with its content, so answers to an older wording are never scored. */
-export function storeQuestions(
-  testId: string,
-  drafts: QuestionDraft[],
-  before: TestQuestion[] = [],
-): { questions: string; maxScore: number } {
-  const questions = drafts.map((draft, order): TestQuestion => {
-    const { kind, prompt, points } = draft;
-    const { options = [], correctIndex = null } = kind === 'choice' ? draft : {};
-    const worded = { testId, order, kind, prompt, options, correctIndex, points };
-    const { id, ...was } = before[order] ?? {};
-    return {
-      id: id && JSON.stringify(was) === JSON.stringify(worded) ? id : randomUUID(),
-      ...worded,
-    };
+  const answers = answersIn(row)?.map((reply) => {
+    const question = test.questions.find(({ id }) => id === reply.questionId);
+    if (!question || reply.awarded === undefined) return reply;
+    return { ...reply, awarded: markOf(question, reply) ?? undefined };
   });
-  return { questions: JSON.stringify(questions), maxScore: maxScoreOf(questions) };
+  return { ...showOutcome(row, test), answers: answers ?? null };
 }
 
-type Keyed<T> = T & { key: number; classKey: number };
+/** By person, so that rejoining gives no second try; by membership, so that relinking gives none. */
+const madeBy = (member: Member): Expression<SqlBool> =>
+  sql`(submissions."personKey" = ${member.personKey} or submissions."membershipKey" = ${member.key})`;
+
+/** The tests of the classes that a student is in today, and any other that they took. */
+const setFor = (student: Member): Expression<SqlBool> =>
+  sql`tests."schoolKey" = ${student.schoolKey} and tests.status <> 'draft' and (
+    tests."classKey" in (select "classKey" from enrollments
+      where "personKey" = ${student.personKey} and ${enrolledBetween(student.today, student.today)})
+    or tests.key in (select "testKey" from submissions where ${madeBy(student)}))`;
+
+export type Keyed<T> = T & { key: number; classKey: number };
 
 export function listTests(
   db: Db,
@@ -78,34 +73,30 @@ export function listTests(
     .selectFrom('tests')
     .innerJoin('classes', 'classes.key', 'tests.classKey')
     .select(['tests.key', 'tests.id', 'title', 'opensAt', 'closesAt', 'status', 'maxScore'])
-    .select(['classKey', 'classes.id as classId', 'name as className'])
+    .select(['classKey', 'classes.id as classId', 'name as className', 'archivedOn'])
     .select(
       sql<number>`(select count(*) from submissions where "testKey" = tests.key)`.as(
         'submissionCount',
       ),
     )
-    .where(inOwnClasses(member, 'tests'));
-  if (isStudent) rows = rows.where('status', '<>', 'draft');
+    .where(isStudent ? setFor(member) : inOwnClasses(member, 'tests'));
   if (id) rows = rows.where('tests.id', '=', id);
   if (classId) rows = rows.where('classes.id', '=', classId);
   const order = { by: { opensAt: 'number', 'tests.key': 'number' }, descending: true } as const;
   return readPage(rows, page, order, async (found) => {
-    // By person, so that rejoining gives no second try; by membership, so that relinking gives none.
     const own = await db
       .selectFrom('submissions')
       .selectAll()
       .where(keyIn('testKey', isStudent ? found.map(({ key }) => key) : []))
-      .where((eb) =>
-        eb.or([eb('personKey', '=', member.personKey), eb('membershipKey', '=', member.key)]),
-      )
+      .where(madeBy(member))
       .execute();
-    return found.map(({ submissionCount, ...test }) => {
+    return found.map(({ submissionCount, archivedOn, ...test }) => {
       const submission = own.find(({ testKey }) => testKey === test.key);
       return {
         ...test,
         opensAt: toInstant(test.opensAt),
         closesAt: toInstant(test.closesAt),
-        phase: phaseOf(test, now),
+        phase: archivedOn && test.status !== 'draft' ? 'closed' : phaseOf(test, now),
         ...(isStudent
           ? { submission: submission ? showOutcome(submission, test) : null }
           : { submissionCount }),
@@ -121,13 +112,37 @@ export async function ownTest(
   id: string,
   now: number,
 ): Promise<Keyed<Test>> {
-  const test = permitted((await listTests(db, member, { id, limit: 1 }, now)).items[0]);
-  const { questions } = await db
+  const { submission, ...summary } = permitted(
+    (await listTests(db, member, { id, limit: 1 }, now)).items[0],
+  );
+  const stored = await db
     .selectFrom('tests')
     .select('questions')
-    .where('key', '=', test.key)
+    .where('key', '=', summary.key)
     .executeTakeFirstOrThrow();
-  return { ...test, questions: JSON.parse(questions) as TestQuestion[] };
+  const questions = JSON.parse(stored.questions) as TestQuestion[];
+  const test = { ...summary, questions, edition: editionOf(questions) };
+  if (!submission) return { ...test, submission };
+  const row = await db
+    .selectFrom('submissions')
+    .selectAll()
+    .where('id', '=', submission.id)
+    .executeTakeFirst();
+  return { ...test, submission: row ? showSubmission(row, test) : null };
+}
+
+export async function rescore(db: Db, testKey: number, questions: TestQuestion[]): Promise<void> {
+  const rows = await db
+    .selectFrom('submissions')
+    .selectAll()
+    .where('testKey', '=', testKey)
+    .execute();
+  for (const row of rows) {
+    const answers = answersIn(row);
+    const score = answers && scoreOf(questions, answers);
+    if (score !== row.score)
+      await db.updateTable('submissions').set({ score }).where('key', '=', row.key).execute();
+  }
 }
 
 export function withoutKeys<T>({
@@ -141,6 +156,9 @@ export function withoutKeys<T>({
 export async function showTest(db: Db, member: Member, id: string, now: number): Promise<Test> {
   const test = withoutKeys<Test>(await ownTest(db, member, id, now));
   if (member.role !== 'student') return test;
-  const questions = test.phase === 'open' ? test.questions : [];
-  return { ...test, questions: questions.map(({ correctIndex: _, ...question }) => question) };
+  const [opensAt, closesAt] = [Date.parse(test.opensAt), Date.parse(test.closesAt)];
+  if (now < opensAt) return { ...test, questions: [] };
+  // Archiving a class can be undone without a word about the key, so it does not show the key.
+  if (phaseOf({ ...test, opensAt, closesAt }, now) === 'closed') return test;
+  return { ...test, questions: test.questions.map(({ correctIndex: _, ...question }) => question) };
 }

@@ -1,22 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { routes, type Test, type TestSummary } from '@sunday-school/core';
+import { keepsStructure, routes, type Test, type TestSummary } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
 import { ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Tables } from '../../db/schema';
+import type { Write } from '../../db/write';
 import { InvalidInput, Refusal } from '../../support/refusal';
+import { openClass } from '../enrollments/enrol';
 import type { Feature } from '../feature';
-import { listTests, ownTest, showTest, storeQuestions, withoutKeys } from './records';
+import { questionsFrom, storeQuestions } from './questions';
+import { listTests, ownTest, rescore, showTest, withoutKeys, type Keyed } from './records';
+
+type Change = Updateable<Tables['tests']>;
 
 export const tests: Feature = ({ serve, write, db }) => {
   const edit = (
     member: Member,
     id: string,
-    change: (test: Test) => Updateable<Tables['tests']>,
+    change: (test: Keyed<Test>, tx: Write) => Change | Promise<Change>,
   ): Promise<Test> =>
     write(member, async (tx) => {
       const test = await ownTest(tx.db, member, id, tx.now);
-      await tx.db.updateTable('tests').set(change(test)).where('key', '=', test.key).execute();
+      await tx.db
+        .updateTable('tests')
+        .set(await change(test, tx))
+        .where('key', '=', test.key)
+        .execute();
       tx.changed('tests', test.classId);
       return showTest(tx.db, member, id, tx.now);
     });
@@ -42,7 +51,7 @@ export const tests: Feature = ({ serve, write, db }) => {
           opensAt: Date.parse(test.opensAt),
           closesAt: Date.parse(test.closesAt),
           status: 'draft',
-          ...storeQuestions(id, test.questions),
+          ...storeQuestions(questionsFrom(id, test.questions)),
         })
         .onConflict((conflict) => conflict.column('id').doNothing())
         .execute();
@@ -52,23 +61,25 @@ export const tests: Feature = ({ serve, write, db }) => {
   );
 
   serve(routes.updateTest, ({ caller, params, body }) =>
-    edit(caller, params.id, (test) => {
+    edit(caller, params.id, async (test, tx) => {
       const opensAt = Date.parse(body.opensAt ?? test.opensAt);
       const closesAt = Date.parse(body.closesAt ?? test.closesAt);
       if (closesAt <= opensAt) throw new InvalidInput({ closesAt: { key: 'endBeforeStart' } });
-      const stored = body.questions && storeQuestions(test.id, body.questions, test.questions);
-      if (stored && stored.questions !== JSON.stringify(test.questions)) {
-        if (test.submissionCount) throw new Refusal('test_frozen');
-        if (test.status !== 'draft' && body.questions?.length === 0)
-          throw new Refusal('test_empty');
-      }
-      return { title: body.title, opensAt, closesAt, ...stored };
+      const details = { title: body.title, opensAt, closesAt };
+      if (!body.questions) return details;
+      const questions = questionsFrom(test.id, body.questions, test.questions);
+      if (test.submissionCount && !keepsStructure(test.questions, questions))
+        throw new Refusal('test_frozen');
+      if (test.status !== 'draft' && questions.length === 0) throw new Refusal('test_empty');
+      await rescore(tx.db, test.key, questions);
+      return { ...details, ...storeQuestions(questions) };
     }),
   );
 
   serve(routes.publishTest, ({ caller, params }) =>
-    edit(caller, params.id, ({ questions }) => {
-      if (questions.length === 0) throw new Refusal('test_empty');
+    edit(caller, params.id, async (test, tx) => {
+      await openClass(tx.db, caller, test.classId);
+      if (test.questions.length === 0) throw new Refusal('test_empty');
       return { status: 'published' };
     }),
   );

@@ -1,12 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn, routes, scoreOf } from '@sunday-school/core';
+import { dayIn, routes, scoreOf, type Test } from '@sunday-school/core';
 import { sql } from 'kysely';
+import type { Member } from '../../access/gate';
 import { readPage } from '../../db/paging';
 import { enrolledBetween, keyIn } from '../../db/sql';
+import type { Write } from '../../db/write';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
 import { readSchool } from '../schools/records';
-import { ownTest, showOutcome, showSubmission } from './records';
+import { answersIn, ownTest, showSubmission, type SubmissionRow } from './records';
+
+async function ownSubmission(
+  { db, now }: Write,
+  member: Member,
+  id: string,
+): Promise<{ row: SubmissionRow; test: Test }> {
+  const { testId, ...row } = permitted(
+    await db
+      .selectFrom('submissions')
+      .innerJoin('tests', 'tests.key', 'submissions.testKey')
+      .selectAll('submissions')
+      .select('tests.id as testId')
+      .where('submissions.id', '=', id)
+      .executeTakeFirst(),
+  );
+  return { row, test: await ownTest(db, member, testId, now) };
+}
 
 export const submissions: Feature = ({ serve, write, db }) => {
   serve(routes.submitTest, ({ caller, params, body }) =>
@@ -15,6 +34,7 @@ export const submissions: Feature = ({ serve, write, db }) => {
       if (test.submission) throw new Refusal('already_submitted');
       if (test.phase !== 'open')
         throw new Refusal(test.phase === 'closed' ? 'test_closed' : 'test_not_open');
+      if (body.edition && body.edition !== test.edition) throw new Refusal('test_changed');
       const answers = body.answers.map(({ questionId, choice, text }, index) => {
         const question = test.questions.find(({ id }) => id === questionId);
         if (!question) throw new Refusal('test_changed');
@@ -37,7 +57,7 @@ export const submissions: Feature = ({ serve, write, db }) => {
         .returningAll()
         .executeTakeFirstOrThrow();
       tx.changed('results', test.classId);
-      return showOutcome(row, test);
+      return showSubmission(row, test);
     }),
   );
 
@@ -75,31 +95,24 @@ export const submissions: Feature = ({ serve, write, db }) => {
 
   serve(routes.markSubmission, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      const { testId, ...row } = permitted(
-        await tx.db
-          .selectFrom('submissions')
-          .innerJoin('tests', 'tests.key', 'submissions.testKey')
-          .selectAll('submissions')
-          .select('tests.id as testId')
-          .where('submissions.id', '=', params.id)
-          .executeTakeFirst(),
-      );
-      const test = await ownTest(tx.db, caller, testId, tx.now);
-      const { answers: given } = showSubmission(row, test);
+      const { row, test } = await ownSubmission(tx, caller, params.id);
+      const given = answersIn(row);
       if (!given) throw new Refusal('answers_erased');
       const replies = new Map(given.map((reply) => [reply.questionId, reply]));
       for (const [questionId, awarded] of Object.entries(body.points)) {
-        const question = test.questions.find(
-          ({ id, kind }) => id === questionId && kind === 'text',
-        );
-        if (!question || awarded > question.points) {
+        const question = test.questions.find(({ id }) => id === questionId);
+        if (!question || (awarded ?? 0) > question.points) {
           throw new InvalidInput({
             [`points.${questionId}`]: question
               ? { key: 'tooLarge', limit: question.points }
               : { key: 'invalid' },
           });
         }
-        replies.set(questionId, { ...replies.get(questionId), questionId, awarded });
+        replies.set(questionId, {
+          ...replies.get(questionId),
+          questionId,
+          awarded: awarded ?? undefined,
+        });
       }
       const answers = [...replies.values()];
       const marked = { answers: JSON.stringify(answers), score: scoreOf(test.questions, answers) };
@@ -107,6 +120,15 @@ export const submissions: Feature = ({ serve, write, db }) => {
       tx.changed('tests', test.classId);
       tx.changed('results', test.classId);
       return showSubmission({ ...row, ...marked }, test);
+    }),
+  );
+
+  serve(routes.voidSubmission, ({ caller, params }) =>
+    write(caller, async (tx) => {
+      const { row, test } = await ownSubmission(tx, caller, params.id);
+      await tx.db.deleteFrom('submissions').where('key', '=', row.key).execute();
+      tx.changed('tests', test.classId);
+      return {};
     }),
   );
 };
