@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@sunday-school/core';
 import { describe, expect, test } from 'vitest';
 import { refusal, TODAY, useWorld } from './support/world';
@@ -163,11 +164,55 @@ describe('a test', () => {
     expect(await mark({ [why]: null })).toMatchObject({ score: null, graded: false });
   });
 
+  test('is marked by two people at once, who are stopped only on the same answer', async () => {
+    const { secretary, params, submit } = await setUp([essay, essay]);
+    const { body: submission } = await submit({ text: 'A' }, { text: 'B' });
+    const [one, two] = params.questions.map(({ id }) => id);
+    const mark = async (id, points) =>
+      (
+        await secretary.try('markSubmission', {
+          params: submission,
+          body: { points: { [id]: points }, was: { [id]: null } },
+        })
+      ).body;
+    await mark(one, 1);
+    expect([(await mark(two, 2)).score, (await mark(two, 2)).score]).toEqual([3, 3]);
+    expect(await mark(one, 3)).toMatchObject({ code: 'changed_meanwhile', stored: { [one]: 1 } });
+  });
+
+  test('takes the questions of a corrected retry, until it is published', async () => {
+    const { secretary, params } = await setUp();
+    const first = { ...params, id: randomUUID() };
+    const create = (...questions) => secretary.try('createTest', { body: { ...first, questions } });
+    await create(essay);
+    expect((await create(essay, choice('Two'))).body).toMatchObject({
+      maxScore: 4,
+      questions: [essay, choice('Two')],
+    });
+    await secretary.publishTest({ params: first });
+    expect((await create(choice('Three'))).body).toMatchObject({
+      code: 'stored_differently',
+      stored: { maxScore: 4 },
+    });
+  });
+
+  test("keeps a colleague's new question from an edit that had not seen it", async () => {
+    const { secretary, params, edit } = await setUp();
+    await edit((all) => [...all, essay]);
+    const { questions } = params;
+    const body = { questions: questions.slice(1), was: { questions } };
+    expect((await secretary.try('updateTest', { params, body })).body).toMatchObject({
+      code: 'changed_meanwhile',
+      stored: { questions: [{}, {}, essay] },
+    });
+  });
+
   test('can be taken again once the submission is voided', async () => {
     const { secretary, submit, score } = await setUp();
     const { body: first } = await submit({ choice: 0 });
     await secretary.voidSubmission({ params: first });
     await submit({ choice: 1 }, { choice: 1 });
+    await secretary.voidSubmission({ params: first });
     expect(await score()).toBe(2);
   });
 

@@ -3,7 +3,19 @@ import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF, STUDENT } from '../rules/rights';
 import { TEST_PHASES } from '../rules/scoring';
 import { problem } from '../text/problems';
-import { byId, chosenTime, done, id, instant, line, pageOf, paging, prose } from './fields';
+import {
+  byId,
+  chosenTime,
+  done,
+  editOf,
+  id,
+  instant,
+  line,
+  pageOf,
+  paging,
+  prose,
+  was,
+} from './fields';
 import type { RouteTable } from './route';
 
 export const CHOICE_OPTIONS = { fewest: 2, most: 6 } as const;
@@ -115,7 +127,7 @@ const test = testSummary.extend({
 export type Test = z.output<typeof test>;
 
 /** Null takes a mark back: text waits for marking again, and a choice follows the key. */
-export const awardedPoints = z.number().min(0).nullable();
+const awardedPoints = z.number().min(0).nullable();
 
 const testAction = { method: 'POST', who: STAFF, params: byId, answer: test } as const;
 
@@ -152,7 +164,7 @@ export const testRoutes = {
       'Edits a test. After the first submission, only the wording, key and points of its questions can change, which scores every submission again.',
     who: STAFF,
     params: byId,
-    body: testFields.partial(),
+    body: editOf(testFields),
     answer: test,
   },
   deleteTest: {
@@ -201,10 +213,11 @@ export const testRoutes = {
   markSubmission: {
     method: 'PATCH',
     path: '/submissions/:id',
-    summary: 'Gives points to answers, by question id. On a choice they override the key.',
+    summary:
+      'Gives points to answers, by question id. On a choice they override the key. `was`, and `stored` in a clash, are marks by question id too.',
     who: STAFF,
     params: byId,
-    body: z.object({ points: z.record(id, awardedPoints) }),
+    body: z.object({ points: z.record(id, awardedPoints), was }),
     answer: submission,
   },
   voidSubmission: {

@@ -16,6 +16,9 @@ export function maxScoreOf(questions: readonly Scorable[]): number {
   return questions.reduce((sum, question) => sum + question.points, 0);
 }
 
+export const hasKey = (questions: readonly Scorable[]): boolean =>
+  questions.some(({ kind }) => kind === 'choice');
+
 /** What one answer earns, which is never more than its question is worth. Null for unmarked text. */
 export function markOf(question: Scorable, reply?: Omit<Reply, 'questionId'>): number | null {
   if (reply?.awarded !== undefined) return Math.min(reply.awarded, question.points);
@@ -34,6 +37,11 @@ export function scoreOf(questions: readonly Scorable[], replies: readonly Reply[
   }
   // In binary, 0.1 + 0.2 is not 0.3.
   return Number(score.toPrecision(12));
+}
+
+/** The marks that a teacher gave, by question id. */
+export function marksIn(replies: readonly Reply[] | null): Record<string, number | null> {
+  return Object.fromEntries((replies ?? []).map((one) => [one.questionId, one.awarded ?? null]));
 }
 
 type Options = readonly string[];

@@ -1,6 +1,7 @@
-import { ANSWER_LENGTH, type Test, type TestQuestion } from '@sunday-school/core';
+import { ANSWER_LENGTH, type Test } from '@sunday-school/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { failedWith } from '../../api/failure';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import {
   Button,
@@ -12,49 +13,47 @@ import {
   Stack,
   Txt,
 } from '../../components/UI';
+import { focusOn } from '../../device/focus';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
-import { useDrafts, type TestDraft } from '../../state/drafts';
+import { useDrafts } from '../../state/drafts';
+import type { ReadKey } from '../../state/reads';
+import { isBlank, replyTo, type Given } from './replies';
+
+/** Each page is drawn anew, from its top, so a screen reader is brought to its question. */
+const takeFocus = (view: View | null): void => void (view && focusOn(view));
 
 /** One question to a page. Each answer goes to the phone's storage as it is given. */
-export function QuestionPages({
-  test: { id, title, questions },
-  onSubmitted,
-}: {
-  test: Test;
-  onSubmitted(): Promise<unknown>;
-}): ReactElement | null {
+export function QuestionPages({ test }: { test: Test }): ReactElement | null {
+  const { id, title, questions, edition } = test;
   const t = useText();
   const send = useSend();
+  const client = useQueryClient();
   const { drafts } = useAccount().session;
   const action = useAction({ quiet: true });
   const draftId = `test:${id}` as const;
   const given = useDrafts((state) => state.drafts[draftId]) ?? {};
-  const isBlank = (question: TestQuestion): boolean =>
-    given[question.id]?.choice === undefined && !given[question.id]?.text?.trim();
+  const answers = questions.map((one) => replyTo(one, given));
   const last = questions.length - 1;
-  const [wanted, setPage] = useState(() =>
-    questions.some(isBlank) ? questions.findIndex(isBlank) : last,
-  );
-  const page = Math.min(wanted, last);
+  const [shown, show] = useState(() => questions[answers.findIndex(isBlank)] ?? questions[last]);
+  const setPage = (page: number): void => show(questions[page]);
+  // The student stays on her question when the teacher removes or adds another.
+  const found = questions.findIndex((one) => one.id === shown?.id);
+  const page = found >= 0 ? found : Math.min(shown?.order ?? 0, last);
   const question = questions[page];
   if (!question) return null;
 
-  const answer = (reply: TestDraft[string]): void =>
-    drafts.set(draftId, { ...given, [question.id]: reply });
+  const answer = (reply: Given): void => drafts.set(draftId, { ...given, [question.id]: reply });
 
   async function submit(): Promise<void> {
-    const answers = questions.map(({ id: questionId }) => ({ questionId, ...given[questionId] }));
-    // Where the first try was stored and its answer lost, the second is refused and the score is there.
-    await send('submitTest', { params: { id }, body: { answers } }).catch((error: unknown) => {
-      if (!failedWith(error, 'already_submitted')) throw error;
-    });
-    await onSubmitted();
+    const params = { id };
+    const submission = await send('submitTest', { params, body: { answers, edition } });
+    client.setQueryData(['getTest', { params }] satisfies ReadKey, { ...test, submission });
     drafts.set(draftId, undefined);
   }
 
-  const blanks = questions.filter(isBlank).length;
+  const blanks = answers.filter(isBlank).length;
   const progress = t('test.questionOf', { number: page + 1, total: questions.length });
   const sure = {
     title: t('test.submitTitle'),
@@ -63,6 +62,7 @@ export function QuestionPages({
   };
   return (
     <Screen
+      key={question.id}
       needsConnection={!action.error}
       title={title}
       subtitle={progress}
@@ -83,13 +83,14 @@ export function QuestionPages({
         </>
       }
     >
-      <Txt kind="heading" role="heading" aria-level={2} aria-live="polite">
-        {question.prompt}
-      </Txt>
+      <View ref={takeFocus} tabIndex={-1} style={styles.prompt}>
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {question.prompt}
+        </Txt>
+      </View>
       <Txt kind="small">{t('test.worth', { count: question.points })}</Txt>
       {question.kind === 'text' ? (
         <Field
-          key={question.id}
           multiline
           label={t('test.yourAnswer')}
           maxLength={ANSWER_LENGTH}
@@ -103,8 +104,8 @@ export function QuestionPages({
               key={choice}
               single
               title={option}
-              checked={given[question.id]?.choice === choice}
-              onPress={() => answer({ choice })}
+              checked={answers[page]?.choice === choice}
+              onPress={() => answer({ choice, among: question.options })}
             />
           ))}
         </Stack>
@@ -112,3 +113,5 @@ export function QuestionPages({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { outlineWidth: 0, outlineStyle: 'solid' } });

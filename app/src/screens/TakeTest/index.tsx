@@ -2,7 +2,6 @@ import type { Test } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { showOutcome } from '../../components/TestCard';
 import { EmptyState, type EmptyProps } from '../../components/UI';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
@@ -11,16 +10,10 @@ import { translate } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { showMoment } from '../../utils/dates';
 import { QuestionPages } from './QuestionPages';
+import { Submitted } from './Submitted';
 
 /** Why a test cannot be taken now, if it cannot. */
-function standingOf({ submission, phase, opensAt }: Test): EmptyProps | undefined {
-  if (submission) {
-    const title =
-      submission.score === null
-        ? showOutcome(submission)
-        : translate('test.score', { score: showOutcome(submission) });
-    return { icon: 'ribbon', mood: 'success', title, text: translate('refusal.already_submitted') };
-  }
+function standingOf({ phase, opensAt }: Test): EmptyProps | undefined {
   if (phase === 'closed')
     return { icon: 'lock-closed', mood: 'error', title: translate('refusal.test_closed') };
   if (phase === 'open') return undefined;
@@ -38,8 +31,9 @@ export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): 
   return (
     <LoadedScreen title={t('test.one')} reading={reading}>
       {(test) => {
+        if (test.submission) return <Submitted test={test} submission={test.submission} />;
         const standing = standingOf(test);
-        if (!standing) return <QuestionPages test={test} onSubmitted={reading.refetch} />;
+        if (!standing) return <QuestionPages test={test} />;
         return (
           <Screen title={test.title} subtitle={test.className}>
             <EmptyState {...standing} action={{ label: t('common.done'), onPress: go.goBack }} />

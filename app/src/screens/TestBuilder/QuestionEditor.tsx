@@ -3,43 +3,44 @@ import type { ReactElement } from 'react';
 import { Button, Card, Chips, Field, IconButton, Line, Notice } from '../../components/UI';
 import type { Form } from '../../hooks/useForm';
 import { useText } from '../../hooks/useText';
-
-export interface QuestionValues {
-  kind: 'choice' | 'text';
-  prompt: string;
-  options: string[];
-  /** -1 until one is picked. */
-  correctIndex: number;
-  points: string;
-}
-
-export function blankQuestion(kind: QuestionValues['kind']): QuestionValues {
-  return {
-    kind,
-    prompt: '',
-    options: kind === 'choice' ? ['', ''] : [],
-    correctIndex: -1,
-    points: '1',
-  };
-}
+import { confirm } from '../../state/prompts';
+import type { QuestionValues } from './questions';
 
 const letterOf = (index: number): string => String.fromCharCode(65 + index);
+
+/** Enough lines to show the text whole on a narrow phone. A browser's field does not grow by itself. */
+const linesFor = (text: string): number =>
+  text.split('\n').reduce((lines, paragraph) => lines + 1 + Math.floor(paragraph.length / 26), 0);
 
 export function QuestionEditor({
   form,
   index,
+  frozen,
   onRemove,
 }: {
   form: Pick<Form<unknown>, 'at'>;
   index: number;
+  /** Leaves only the wording, the key and the points to change. */
+  frozen: boolean;
   onRemove(): void;
 }): ReactElement {
   const t = useText();
   const path = `questions.${index}`;
   const question = form.at<QuestionValues>(path);
   const correct = form.at<number>(`${path}.correctIndex`);
-  const { kind, options, correctIndex } = question.value;
+  const { kind, prompt, options, correctIndex } = question.value;
   const number = index + 1;
+
+  async function remove(): Promise<void> {
+    const isEmpty = ![prompt, ...options].join('').trim();
+    const sure = {
+      title: t('test.removeTitle', { number }),
+      message: prompt,
+      action: t('test.remove'),
+      danger: true,
+    };
+    if (isEmpty || (await confirm(sure))) onRemove();
+  }
 
   function removeOption(at: number): void {
     question.onChange({
@@ -55,20 +56,28 @@ export function QuestionEditor({
         title={t('test.question', { number })}
         detail={t(`test.${kind}`)}
         trail={
-          <IconButton
-            icon="trash-outline"
-            tone="quiet"
-            label={t('test.removeQuestion', { number })}
-            onPress={onRemove}
-          />
+          !frozen && (
+            <IconButton
+              icon="trash-outline"
+              tone="quiet"
+              label={t('test.removeQuestion', { number })}
+              onPress={() => void remove()}
+            />
+          )
         }
       />
-      <Field label={t('test.prompt')} {...form.at<string>(`${path}.prompt`)} />
+      <Field
+        multiline
+        numberOfLines={linesFor(prompt)}
+        label={t('test.prompt')}
+        {...form.at<string>(`${path}.prompt`)}
+      />
       {options.map((_, at) => (
         <Field
           key={at}
           label={t('test.option', { letter: letterOf(at) })}
           trail={
+            !frozen &&
             options.length > CHOICE_OPTIONS.fewest && (
               <IconButton
                 icon="close"
@@ -83,7 +92,7 @@ export function QuestionEditor({
       ))}
       {kind === 'choice' && (
         <>
-          {options.length < CHOICE_OPTIONS.most && (
+          {!frozen && options.length < CHOICE_OPTIONS.most && (
             <Button
               kind="bare"
               icon="add"

@@ -1,19 +1,19 @@
-import { DAY, LIMITS, testForm, type Test } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { DAY, hasKey, LIMITS, testForm, type Test } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/Loaded';
 import { Button, Field, Inline, MomentField, Notice } from '../../components/UI';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
-import { useNewId } from '../../hooks/useNewId';
 import { useRead } from '../../hooks/useRead';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { trueNow } from '../../state/contact';
 import type { ScreenProps } from '../../types/routes';
 import { fromWallTime, toWallTime } from '../../utils/dates';
-import { blankQuestion, QuestionEditor, type QuestionValues } from './QuestionEditor';
+import { QuestionEditor } from './QuestionEditor';
+import { blankQuestion, mergeQuestions, showQuestions, toValues } from './questions';
 
 const WEEK = 7 * DAY;
 
@@ -21,20 +21,16 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
   const t = useText();
   const go = useGo();
   const send = useSend();
-  const newId = useNewId();
-  const form = useForm({
+  const form = useRecordForm({
     schema: testForm,
-    initial: {
-      title: existing?.title ?? '',
-      opensAt: toWallTime(existing?.opensAt ?? trueNow()),
-      closesAt: toWallTime(existing?.closesAt ?? trueNow() + WEEK),
-      questions:
-        existing?.questions.map((one): QuestionValues => ({
-          ...one,
-          correctIndex: one.correctIndex ?? -1,
-          points: String(one.points),
-        })) ?? [],
-    },
+    record: existing,
+    draft: `test:${classId}`,
+    valuesOf: (stored?: Test) => ({
+      title: stored?.title ?? '',
+      opensAt: toWallTime(stored?.opensAt ?? trueNow()),
+      closesAt: toWallTime(stored?.closesAt ?? trueNow() + WEEK),
+      questions: stored?.questions.map(toValues) ?? [],
+    }),
     prepare: (values) => ({
       ...values,
       classId,
@@ -42,15 +38,19 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
       closesAt: fromWallTime(values.closesAt),
       questions: values.questions.map((one) => ({ ...one, points: Number(one.points) })),
     }),
-    async onSubmit(body) {
-      if (existing)
-        return send('updateTest', { params: { id: existing.id }, body }).then(go.goBack);
-      await send('createTest', { body: { ...body, id: newId } });
-      go.replace('TestResults', { testId: newId });
-    },
+    merge: { questions: mergeQuestions },
+    create: (body) => send('createTest', { body }),
+    update: (id, body) => send('updateTest', { params: { id }, body }),
+    onSaved: ({ id }) => (existing ? go.goBack() : go.replace('TestResults', { testId: id })),
   });
   const questions = form.field('questions');
-  const frozen = !!existing?.submissionCount;
+  questions.describe?.(t('test.questions'), showQuestions);
+  // A submission that comes in meanwhile must not take away the means to undo what it forbids.
+  const [frozen] = useState(!!existing?.submissionCount);
+  const reopens =
+    existing?.status === 'published' &&
+    Date.parse(existing.closesAt) < trueNow() &&
+    Date.parse(fromWallTime(form.values.closesAt)) > trueNow();
   return (
     <FormScreen
       form={form}
@@ -61,18 +61,17 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
       <Field label={t('common.title')} icon="document-text-outline" {...form.field('title')} />
       <MomentField label={t('test.opens')} {...form.field('opensAt')} />
       <MomentField label={t('test.closes')} {...form.field('closesAt')} />
-      {frozen && <Notice icon="lock-closed" text={t('refusal.test_frozen')} />}
-      {!frozen &&
-        questions.value.map((_, index) => (
-          <QuestionEditor
-            key={index}
-            form={form}
-            index={index}
-            onRemove={() =>
-              questions.onChange(questions.value.filter((__, other) => other !== index))
-            }
-          />
-        ))}
+      {reopens && hasKey(existing.questions) && <Notice mood="warning" text={t('test.keyShown')} />}
+      {frozen && <Notice icon="lock-closed" text={t('test.frozen')} />}
+      {questions.value.map(({ id }, index) => (
+        <QuestionEditor
+          key={id}
+          form={form}
+          index={index}
+          frozen={frozen}
+          onRemove={() => questions.onChange(questions.value.filter((one) => one.id !== id))}
+        />
+      ))}
       {!frozen && questions.value.length < LIMITS.questionsPerTest && (
         <Inline wrap>
           {(['choice', 'text'] as const).map((kind) => (

@@ -1,82 +1,93 @@
-import { awardedPoints, type Submission, type TestQuestion } from '@sunday-school/core';
+import { markOf, marksIn, type Submission, type TestQuestion } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../components/FormScreen';
-import { Dialog, Field, Notice, Stack, Txt } from '../../components/UI';
-import { useSend } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
+import { GivenAnswer } from '../../components/GivenAnswer';
+import { Button, Dialog, Field, Txt } from '../../components/UI';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
+import { showNumber } from '../../utils/wording';
 
 export interface Handed {
   fullName: string;
   submission: Submission;
 }
 
-const schema = z.object({ points: z.record(z.string(), awardedPoints) });
+type Marks = ReturnType<typeof marksIn>;
 
-/** A student's answers, with a field for the points of each text answer. */
+/** An empty field is no mark. */
+const readMark = (text = ''): number | null =>
+  text.trim() ? Number(text.replace(',', '.')) : null;
+const writeMark = (mark?: number | null): string =>
+  typeof mark === 'number' ? showNumber(mark) : '';
+
+/** A student's answers, each with a field for its points. */
 export function MarkingDialog({
   fullName,
-  submission,
+  submission: { id, answers },
   questions,
   onClose,
 }: Handed & { questions: TestQuestion[]; onClose(): void }): ReactElement {
   const t = useText();
   const send = useSend();
-  const replies = new Map(submission.answers?.map((reply) => [reply.questionId, reply]));
-  const written = questions.filter(({ kind }) => kind === 'text');
-  const form = useForm({
-    schema,
-    initial: {
-      points: Object.fromEntries(
-        written.map(({ id }) => [id, String(replies.get(id)?.awarded ?? '')]),
-      ),
-    },
-    // A field that is left empty stays unmarked.
-    prepare: ({ points }) => ({
-      points: Object.fromEntries(
-        Object.entries(points).flatMap(([id, text]) =>
-          text.trim() ? [[id, Number(text.replace(',', '.'))]] : [],
-        ),
-      ),
-    }),
-    onSubmit: (body) =>
-      send('markSubmission', { params: { id: submission.id }, body }).then(onClose),
+  const voiding = useAction();
+  const params = { id };
+  const each = <T,>(value: (question: TestQuestion) => T): Record<string, T> =>
+    Object.fromEntries(questions.map((question) => [question.id, value(question)]));
+  const form = useRecordForm({
+    schema: z.object(each(({ points }) => z.number().min(0).max(points).nullable())),
+    record: marksIn(answers),
+    valuesOf: (marks?: Marks) => each((question) => writeMark(marks?.[question.id])),
+    prepare: (typed) => each((question) => readMark(typed[question.id])),
+    update: (_, { was, ...points }) =>
+      send('markSubmission', { params, body: { points: points as Marks, was } }),
+    onSaved: onClose,
   });
 
-  const answers = questions.map(({ id, kind, prompt, options, correctIndex, points }) => {
-    const { choice = -1, text } = replies.get(id) ?? {};
-    const right = choice === correctIndex;
+  const sure = {
+    title: t('test.voidTitle', { name: fullName }),
+    message: t('test.voidText'),
+    action: t('test.void'),
+    danger: true,
+  };
+  const voidButton = (
+    <Button
+      danger
+      kind="bare"
+      icon="trash-outline"
+      label={t('test.void')}
+      busy={voiding.busy}
+      onPress={() => voiding.run(() => send('voidSubmission', { params }).then(onClose), sure)}
+    />
+  );
+  if (!answers) {
     return (
-      <Stack key={id} gap={6}>
-        <Txt kind="strong">{prompt}</Txt>
-        {kind === 'choice' ? (
-          <Notice
-            mood={right ? 'success' : 'warning'}
-            icon={right ? 'checkmark-circle' : 'close-circle'}
-            text={t(right ? 'test.right' : 'test.wrong', {
-              answer: options[choice] ?? t('test.noAnswer'),
-            })}
-          />
-        ) : (
-          <>
-            <Txt selectable>{text || t('test.noAnswer')}</Txt>
-            <Field
-              label={t('test.pointsOutOf', { points })}
-              inputMode="decimal"
-              {...form.at<string>(`points.${id}`)}
-            />
-          </>
-        )}
-      </Stack>
+      <Dialog title={fullName} onClose={onClose}>
+        <Txt>{t('refusal.answers_erased')}</Txt>
+        {voidButton}
+      </Dialog>
     );
-  });
-  const dialog = { title: fullName, onClose };
-  return written.length > 0 ? (
-    <FormDialog {...dialog} form={form}>
-      {answers}
+  }
+  return (
+    <FormDialog title={fullName} form={form} onClose={onClose}>
+      {questions.map((question, index) => {
+        const reply = answers.find(({ questionId }) => questionId === question.id);
+        const byKey = markOf(question, { choice: reply?.choice });
+        const { describe, ...mark } = form.field(question.id);
+        describe?.(t('test.question', { number: index + 1 }), String);
+        return (
+          <GivenAnswer key={question.id} question={question} reply={reply}>
+            <Field
+              label={t('test.pointsOutOf', { points: question.points })}
+              hint={byKey === null ? undefined : t('test.markByKey', { points: byKey })}
+              inputMode="decimal"
+              {...mark}
+            />
+          </GivenAnswer>
+        );
+      })}
+      {voidButton}
     </FormDialog>
-  ) : (
-    <Dialog {...dialog}>{answers}</Dialog>
   );
 }

@@ -4,13 +4,14 @@ import { List } from '../../components/List';
 import { LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { showOutcome, TestCard } from '../../components/TestCard';
-import { Avatar, Button, IconButton, ItemCard, SectionTitle } from '../../components/UI';
+import { Avatar, IconButton, ItemCard, SectionTitle } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { MarkingDialog, type Handed } from './MarkingDialog';
+import { StatusButton } from './StatusButton';
 
 function Results({ test }: { test: Test }): ReactElement {
   const t = useText();
@@ -18,9 +19,8 @@ function Results({ test }: { test: Test }): ReactElement {
   const send = useSend();
   const action = useAction();
   const [marking, setMarking] = useState<Handed>();
-  const { id: testId, classId, status } = test;
+  const { id: testId, classId } = test;
   const params = { id: testId };
-  const published = status === 'published';
   const question = {
     title: t('test.deleteTitle'),
     message: t('common.cannotUndo'),
@@ -52,20 +52,7 @@ function Results({ test }: { test: Test }): ReactElement {
           />
         </>
       }
-      dock={
-        test.phase !== 'closed' || !published ? (
-          <Button
-            kind={published ? 'plain' : 'main'}
-            label={t(
-              published ? 'test.close' : status === 'draft' ? 'test.publish' : 'test.reopen',
-            )}
-            busy={action.busy}
-            onPress={() =>
-              action.run(() => send(published ? 'closeTest' : 'publishTest', { params }))
-            }
-          />
-        ) : undefined
-      }
+      dock={<StatusButton test={test} />}
     >
       <List
         reading={usePages('listTestResults', { params, query: {} })}
@@ -86,7 +73,7 @@ function Results({ test }: { test: Test }): ReactElement {
             lead={<Avatar name={fullName} />}
             title={fullName}
             detail={submission ? showOutcome(submission) : t('test.notSubmitted')}
-            onPress={submission?.answers ? () => setMarking({ fullName, submission }) : undefined}
+            onPress={submission ? () => setMarking({ fullName, submission }) : undefined}
           />
         )}
       />

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { keepsStructure, routes, type Test, type TestSummary } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
 import { ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
+import { createOnce, noteDeleted } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
 import type { Write } from '../../db/write';
+import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, Refusal } from '../../support/refusal';
 import { openClass } from '../enrollments/enrol';
 import type { Feature } from '../feature';
@@ -38,36 +39,55 @@ export const tests: Feature = ({ serve, write, db }) => {
 
   serve(routes.getTest, ({ caller, params, now }) => showTest(db, caller, params.id, now));
 
-  serve(routes.createTest, ({ caller, body: { id = randomUUID(), ...test } }) =>
+  serve(routes.createTest, ({ caller, body: { id, ...test } }) =>
     write(caller, async (tx) => {
       const { key: classKey } = await ownClass(tx.db, caller, test.classId);
-      await tx.db
-        .insertInto('tests')
-        .values({
-          id,
-          schoolKey: tx.schoolKey,
-          classKey,
-          title: test.title,
-          opensAt: Date.parse(test.opensAt),
-          closesAt: Date.parse(test.closesAt),
-          status: 'draft',
-          ...storeQuestions(questionsFrom(id, test.questions)),
-        })
-        .onConflict((conflict) => conflict.column('id').doNothing())
-        .execute();
+      const { title } = test;
+      const times = { opensAt: Date.parse(test.opensAt), closesAt: Date.parse(test.closesAt) };
       tx.changed('tests', test.classId);
-      return showTest(tx.db, caller, id, tx.now);
+      return createOnce(tx, caller, {
+        id,
+        request: test,
+        read: (id) => showTest(tx.db, caller, id, tx.now),
+        insert: (id) =>
+          tx.db
+            .insertInto('tests')
+            .values({
+              id,
+              schoolKey: tx.schoolKey,
+              classKey,
+              title,
+              status: 'draft',
+              ...times,
+              ...storeQuestions(questionsFrom(id, test.questions)),
+            })
+            .onConflict((conflict) => conflict.column('id').doNothing())
+            .returning('key')
+            .executeTakeFirst(),
+        replace({ id, classId, questions }) {
+          tx.changed('tests', classId);
+          const stored = storeQuestions(questionsFrom(id, test.questions, questions));
+          return tx.db
+            .updateTable('tests')
+            .set({ classKey, title, ...times, ...stored })
+            .where('id', '=', id)
+            .execute();
+        },
+        isOut: ({ status }) => status !== 'draft',
+      });
     }),
   );
 
   serve(routes.updateTest, ({ caller, params, body }) =>
     edit(caller, params.id, async (test, tx) => {
+      const questions = body.questions && questionsFrom(test.id, body.questions, test.questions);
+      // Questions are compared as they would be stored, so that a repeated edit is no clash.
+      requireNoClash(withoutKeys<Test>(test), { ...body, ...(questions && { questions }) });
       const opensAt = Date.parse(body.opensAt ?? test.opensAt);
       const closesAt = Date.parse(body.closesAt ?? test.closesAt);
       if (closesAt <= opensAt) throw new InvalidInput({ closesAt: { key: 'endBeforeStart' } });
       const details = { title: body.title, opensAt, closesAt };
-      if (!body.questions) return details;
-      const questions = questionsFrom(test.id, body.questions, test.questions);
+      if (!questions) return details;
       if (test.submissionCount && !keepsStructure(test.questions, questions))
         throw new Refusal('test_frozen');
       if (test.status !== 'draft' && questions.length === 0) throw new Refusal('test_empty');
@@ -96,6 +116,7 @@ export const tests: Feature = ({ serve, write, db }) => {
       const test = await ownTest(tx.db, caller, params.id, tx.now);
       if (test.submissionCount) throw new Refusal('test_frozen');
       await tx.db.deleteFrom('tests').where('key', '=', test.key).execute();
+      await noteDeleted(tx, test.id);
       tx.changed('tests', test.classId);
       return {};
     }),

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn, routes, scoreOf, type Test } from '@sunday-school/core';
+import { dayIn, marksIn, routes, scoreOf, type Test } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import { readPage } from '../../db/paging';
+import { noteDeleted } from '../../db/repeats';
 import { enrolledBetween, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
+import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
 import { readSchool } from '../schools/records';
@@ -98,6 +100,7 @@ export const submissions: Feature = ({ serve, write, db }) => {
       const { row, test } = await ownSubmission(tx, caller, params.id);
       const given = answersIn(row);
       if (!given) throw new Refusal('answers_erased');
+      requireNoClash(marksIn(showSubmission(row, test).answers), { ...body.points, was: body.was });
       const replies = new Map(given.map((reply) => [reply.questionId, reply]));
       for (const [questionId, awarded] of Object.entries(body.points)) {
         const question = test.questions.find(({ id }) => id === questionId);
@@ -127,6 +130,7 @@ export const submissions: Feature = ({ serve, write, db }) => {
     write(caller, async (tx) => {
       const { row, test } = await ownSubmission(tx, caller, params.id);
       await tx.db.deleteFrom('submissions').where('key', '=', row.key).execute();
+      await noteDeleted(tx, row.id);
       tx.changed('tests', test.classId);
       return {};
     }),

@@ -1,0 +1,64 @@
+import type { Submission, Test } from '@sunday-school/core';
+import { useEffect, type ReactElement } from 'react';
+import { GivenAnswer } from '../../components/GivenAnswer';
+import { Screen } from '../../components/Screen';
+import { showOutcome } from '../../components/TestCard';
+import { Button, Card, EmptyState, Notice } from '../../components/UI';
+import { useAccount } from '../../hooks/useAccount';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../hooks/useText';
+import { useDrafts } from '../../state/drafts';
+import { replyTo, saysTheSame, type Reply } from './replies';
+
+/** The score, and the answers that were stored. Those are a first try's, if its answer was lost. */
+export function Submitted({
+  test: { id, title, className, questions },
+  submission,
+}: {
+  test: Test;
+  submission: Submission;
+}): ReactElement {
+  const t = useText();
+  const go = useGo();
+  const { drafts } = useAccount().session;
+  const draftId = `test:${id}` as const;
+  const draft = useDrafts((state) => state.drafts[draftId]);
+  const { answers, score } = submission;
+  const stored = (questionId: string): Reply | undefined =>
+    answers?.find((reply) => reply.questionId === questionId);
+  const differs =
+    !!draft &&
+    !!answers &&
+    questions.some((one) => !saysTheSame(replyTo(one, draft), stored(one.id)));
+  useEffect(() => {
+    if (draft && !differs) drafts.set(draftId, undefined);
+  }, [draft, differs, drafts, draftId]);
+
+  function leave(): void {
+    drafts.set(draftId, undefined);
+    go.goBack();
+  }
+
+  const outcome = showOutcome(submission);
+  return (
+    <Screen
+      title={title}
+      subtitle={className}
+      dock={<Button kind="main" label={t('common.done')} onPress={leave} />}
+    >
+      {differs && <Notice mood="warning" text={t('test.changesNotStored')} />}
+      <EmptyState
+        icon="ribbon"
+        mood="success"
+        title={score === null ? outcome : t('test.score', { score: outcome })}
+        text={answers && !differs ? t('test.thanks') : undefined}
+      />
+      {answers &&
+        questions.map((question) => (
+          <Card key={question.id}>
+            <GivenAnswer question={question} reply={stored(question.id)} />
+          </Card>
+        ))}
+    </Screen>
+  );
+}
