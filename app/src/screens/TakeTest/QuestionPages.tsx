@@ -3,16 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import {
-  Button,
-  CheckRow,
-  Field,
-  Inline,
-  Notice,
-  ProgressBar,
-  Stack,
-  Txt,
-} from '../../components/UI';
+import { Button, CheckRow, Field, Inline, ProgressBar, Stack, Txt } from '../../components/UI';
 import { focusOn } from '../../device/focus';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
@@ -67,20 +58,18 @@ export function QuestionPages({ test }: { test: Test }): ReactElement | null {
       title={title}
       subtitle={progress}
       pinned={<ProgressBar share={(page + 1) / questions.length} label={progress} />}
+      failure={action.error}
       dock={
-        <>
-          {!!action.error && <Notice mood="error" text={action.error} />}
-          <Inline wrap>
-            {page > 0 && <Button label={t('test.previous')} onPress={() => setPage(page - 1)} />}
-            <Button
-              grow
-              kind="main"
-              label={t(page < last ? 'test.next' : 'test.submit')}
-              busy={action.busy}
-              onPress={() => (page < last ? setPage(page + 1) : action.run(submit, sure))}
-            />
-          </Inline>
-        </>
+        <Inline wrap>
+          {page > 0 && <Button label={t('test.previous')} onPress={() => setPage(page - 1)} />}
+          <Button
+            grow
+            kind="main"
+            label={t(page < last ? 'test.next' : 'test.submit')}
+            busy={action.busy}
+            onPress={() => (page < last ? setPage(page + 1) : action.run(submit, sure))}
+          />
+        </Inline>
       }
     >
       <View ref={takeFocus} tabIndex={-1} style={styles.prompt}>
