@@ -5,11 +5,20 @@ const painted = (page) =>
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
 
+/** Runs in the page. An answer may add or remove a tick's row at any time, but only a tap flips one. */
+function countFlips() {
+  window.flips = 0;
+  new MutationObserver((changes) => (window.flips += changes.length)).observe(document.body, {
+    subtree: true,
+    attributeFilter: ['aria-checked'],
+  });
+}
+
 const stateOf = (page) =>
   page.evaluate(() => [
     location.href,
-    document.querySelector('[role=dialog]')?.ariaLabel,
-    ...[...document.querySelectorAll('[aria-checked=true]')].map((one) => one.textContent),
+    document.querySelector('[aria-modal]')?.ariaLabel,
+    window.flips,
   ]);
 
 /**
@@ -31,6 +40,7 @@ export async function doubleTap(page, control, landed, line?) {
   await tap(start);
   await landed();
   await painted(page);
+  await page.evaluate(countFlips);
   const before = [await stateOf(page), line?.writes.length];
   await tap(start + 0.2);
   await painted(page);

@@ -29,6 +29,14 @@ test('every form and action button has a row', () => {
 
 const inView = (locator) => expect(locator).toBeInViewport({ ratio: 0.95 });
 
+/** The banner has the same words before any try, so it does not count. */
+async function seesFailure(page) {
+  const notice = page.getByRole('alert').or(button(page, /decided/));
+  const question = page.getByRole('dialog', { name: 'That did not work' });
+  await inView(notice.or(question).getByText('Connection needed').filter({ visible: true }).last());
+  if (await question.isVisible()) await confirm(page, 'Close');
+}
+
 /** Opens a row's screen in a new school, and gives its steps. */
 async function begin(row, { server, phone }) {
   const school = await server.school();
@@ -42,13 +50,7 @@ async function begin(row, { server, phone }) {
   const stored = () => expect.poll(() => row.stored(world));
   const ask = async () => row.asks && (await opener().click());
   const press = () => ask().then(() => control().click());
-  /** The failure is in view, and is put away where it is a dialog. */
-  async function told(words) {
-    await inView(text(page, words));
-    const close = button(dialog(page), 'Close');
-    if (await close.isVisible()) await close.click();
-  }
-  return { world, page, line, opener, control, stored, ask, press, told };
+  return { world, page, line, opener, control, stored, ask, press };
 }
 
 for (const row of ROWS) {
@@ -56,7 +58,7 @@ for (const row of ROWS) {
     server,
     phone,
   }) => {
-    const { world, page, line, opener, control, stored, ask, press, told } = await begin(row, {
+    const { world, page, line, opener, control, stored, ask, press } = await begin(row, {
       server,
       phone,
     });
@@ -82,16 +84,12 @@ for (const row of ROWS) {
       return stored().toEqual(row.saved);
     }
 
-    const failure = page.getByRole('alert').or(button(page, /not decided/));
     for (const state of ['down', 'losing']) {
       line.state = state;
       await press();
       await stored().toEqual(state === 'down' ? before : row.saved);
       await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
-      await inView(
-        failure.filter({ hasText: 'Connection needed' }).filter({ visible: true }).last(),
-      );
-      await told(/Connection needed/);
+      await seesFailure(page);
     }
 
     const { correct, saved = row.saved, says } = row.retry ?? {};

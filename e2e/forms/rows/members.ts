@@ -137,7 +137,10 @@ export const MEMBER_ROWS = [
     name: 'Approve on the card',
     file: 'screens/Members/components/RequestCard.tsx',
     path: () => '/members',
-    fill: (page) => chip(page, /Ana Souza/).click(),
+    fill: (page) =>
+      chip(page, /Ana Souza/)
+        .first()
+        .click(),
     control: named('Approve as Student'),
   },
   {
@@ -201,6 +204,7 @@ export const MEMBER_ROWS = [
     async fill(page) {
       await card(page, /^Link to/).click();
       await page.getByRole('textbox').fill('thomas');
+      await expect(chip(page, /Berg/)).toHaveText([/Thomas/]);
     },
     control: (page) => chip(page, /Thomas Berg/),
     asks: /^Link/,

@@ -1,5 +1,6 @@
 import type { Person } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
+import { Failure } from '../../api/failure';
 import { LoadedScreen } from '../../components/Loaded';
 import { MatchRows } from '../../components/MatchRows';
 import { PeopleChooser } from '../../components/PeopleChooser';
@@ -39,7 +40,7 @@ function Preview({
       action={{
         label: t('people.mergeAction'),
         danger: true,
-        disabled: !data || !!error,
+        disabled: !data || (error instanceof Failure && error.kind === 'refused'),
         busy: action.busy,
         onPress: () => action.run(merge),
       }}
