@@ -126,7 +126,7 @@ export const profilePhrases = {
   account: ['Account', 'Conta'],
   allow: ['Allow', 'Permitir'],
   changeName: ['Change your name', 'Alterar seu nome'],
-  clockOf: ['{{city}} time', 'horário de {{city}}'],
+  clockOf: ['{{city}} time', 'Horário de {{city}}'],
   currency: ['Currency', 'Moeda'],
   currencyHint: ['Amounts are not converted.', 'Os valores não são convertidos.'],
   dark: ['Dark', 'Escuro'],
