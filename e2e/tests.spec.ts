@@ -160,3 +160,11 @@ test('publishing late asks for a closing time; closing and reopening ask first',
   await confirm(page, 'Reopen');
   await sees(page, 'Open');
 });
+
+test('a later closing time that reopens a test warns of the key', async ({ server, phone }) => {
+  const quiz = await setUp({ server, phone }, [choice], { closesAt: '2020-01-08T00:00:00Z' });
+  const page = await quiz.staff();
+  await button(page, 'Edit test').click();
+  await field(page, 'Closes').fill('2120-01-01');
+  await sees(page, /Students have been shown the correct options/);
+});
