@@ -10,7 +10,7 @@ import {
 } from '@sunday-school/core';
 import axios from 'axios';
 import { currentLanguage, translate } from '../i18n';
-import { Failure, readReply } from './failure';
+import { failedWith, Failure, readReply } from './failure';
 
 export type Input<Name extends RouteName> = Sent<Routes[Name]>;
 export type Output<Name extends RouteName> = Answer<Routes[Name]>;
@@ -32,7 +32,7 @@ export interface Wiring {
   /** The signed-in user. */
   caller(): Caller | undefined;
   /** The server refused this token. */
-  onSignedOut(token: string): void;
+  onSignedOut(token: string, isErased: boolean): void;
   /** Whether the latest request reached the signed-in user's server. */
   onContact(reached: boolean, serverTime?: number): void;
   onChecked(server: string, misfit: Misfit | undefined): void;
@@ -95,7 +95,8 @@ async function request(
   } catch (error) {
     const { kind } = error as Failure;
     if (!signal?.aborted) report(kind !== 'offline');
-    if (kind === 'signedOut' && token) wiring.onSignedOut(token);
+    if (kind === 'signedOut' && token)
+      wiring.onSignedOut(token, failedWith(error, 'account_erased'));
     throw error;
   }
 }

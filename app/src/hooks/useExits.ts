@@ -1,7 +1,7 @@
 import { failedWith } from '../api/failure';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
-import { confirm, flash } from '../state/prompts';
+import { confirm } from '../state/prompts';
 import { eraseAccount, signOut } from '../state/session';
 import { paragraphs } from '../utils/paragraphs';
 import { useAccount } from './useAccount';
@@ -30,7 +30,6 @@ export function useExits(): { signOut(): void; deleteData(): void } {
       if (!(await confirm(question))) return;
       await eraseAccount(session, true);
     }
-    flash(t('profile.deleted'));
   }
 
   return {

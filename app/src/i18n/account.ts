@@ -142,7 +142,6 @@ export const profilePhrases = {
     'Sua conta, seus acessos e suas respostas de provas são apagados agora. O que você escreveu para a escola permanece, como "usuário removido". Seu registro na lista de pessoas fica até a secretaria apagá-lo. Isto não pode ser desfeito.',
   ],
   deleteTitle: ['Delete your data?', 'Excluir seus dados?'],
-  deleted: ['Your data was deleted', 'Seus dados foram excluídos'],
   dropsRequests_one: [
     '{{count}} request to join is waiting, and goes with it.',
     '{{count}} pedido de entrada está aguardando e será excluído junto.',

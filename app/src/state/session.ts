@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { call, checkServer, wire } from '../api/client';
-import { Failure } from '../api/failure';
+import { failedWith, Failure } from '../api/failure';
 import { PRESET_SERVER } from '../constants/server';
 import { reportError } from '../device/crashReports';
+import { translate } from '../i18n';
 import { readJson, storage, writeJson } from '../kv';
 import { onOutsideChange } from '../kv/sharing';
 import { createLock } from '../kv/turns';
@@ -13,6 +14,7 @@ import { onBetterChance } from './contact';
 import { openDrafts, type DraftKeeper } from './drafts';
 import { openOutbox, type Outbox } from './outbox';
 import { queuePrefix } from './outbox/queue';
+import { flash } from './prompts';
 import { loadServer } from './server';
 
 interface Credentials {
@@ -127,24 +129,28 @@ export async function signOut(): Promise<void> {
   await resumeSession();
 }
 
-/** Erases the account on the server, and then all that this phone holds for it. */
-export async function eraseAccount({ account }: Session, eraseSchool: boolean): Promise<void> {
-  await call('requestDeletion', { body: { eraseSchool } });
-  await signOut();
-  useSession.setState({ failed: false });
-  await forgetAccount(account);
+/** The server has ended this token. Of an erased account, the phone then keeps nothing. */
+function end(token: string, isErased: boolean): Promise<void> {
+  return inTurn('session', async () => {
+    const session = current();
+    if (token !== session?.token) return;
+    await storage.remove(KEY).catch(reportError);
+    await close(!isErased);
+    if (!isErased) return;
+    await forgetAccount(session.account).catch(reportError);
+    flash(translate('refusal.account_erased'));
+  });
 }
 
-wire({
-  caller: current,
-  onSignedOut(token) {
-    void inTurn('session', async () => {
-      if (token !== current()?.token) return;
-      await storage.remove(KEY).catch(reportError);
-      await close(true);
-    });
-  },
-});
+export async function eraseAccount({ token }: Session, eraseSchool: boolean): Promise<void> {
+  await call('requestDeletion', { body: { eraseSchool } }).catch((error: unknown) => {
+    // An earlier try worked, and only its answer was lost.
+    if (!failedWith(error, 'account_erased')) throw error;
+  });
+  await end(token, true);
+}
+
+wire({ caller: current, onSignedOut: (token, isErased) => void end(token, isErased) });
 
 onBetterChance(() => {
   keepInTouch();

@@ -53,7 +53,15 @@ async function authenticate(db: Db, header: string | undefined, now: number): Pr
     left join memberships m on m."userKey" = t."userKey" and m."isCurrent" = 1
     left join schools s on s.key = m."schoolKey"
     where t."tokenHash" = ${sessionHash}`.execute(db);
-  if (!rows[0] || now - rows[0].usedAt > SESSION_IDLE_LIMIT) throw new Refusal('signed_out');
+  if (!rows[0]) {
+    const erased = await db
+      .selectFrom('erasures')
+      .select('id')
+      .where('id', '=', sessionHash)
+      .executeTakeFirst();
+    throw new Refusal(erased ? 'account_erased' : 'signed_out');
+  }
+  if (now - rows[0].usedAt > SESSION_IDLE_LIMIT) throw new Refusal('signed_out');
   const { userKey, usedAt, key, timeZone, ...place } = rows[0];
   if (now - usedAt > DAY) {
     // Reading must go on working while the disk is full, and the next request tries this again.

@@ -42,7 +42,8 @@ export interface Tables {
   /** Digests of what was erased, so that a restore can erase it again. */
   erasures: {
     id: string;
-    kind: 'user' | 'school' | 'person';
+    /** An erased user's sessions are noted under their token's digest, to tell each phone. */
+    kind: 'user' | 'school' | 'person' | 'session';
     subjectHash: string;
     erasedAt: number;
   };

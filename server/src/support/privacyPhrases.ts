@@ -108,8 +108,8 @@ export const privacyPhrases = {
     'Peça à secretaria que apague o nome, a data de nascimento e o telefone desse cadastro, ou do de seu filho ou filha. A presença passa a contar sem nome. As observações ficam até a escola excluí-las.',
   ],
   deleteSchool: [
-    "A school's last secretary hands over the role first. Its only member erases the whole school with their account.",
-    'A última pessoa da secretaria precisa antes passar a função a outra. O único membro de uma escola apaga a escola inteira junto com a conta.',
+    "A school's last secretary hands over the role first. Its only member erases the whole school with their account, or deletes the school alone by leaving it.",
+    'A última pessoa da secretaria precisa antes passar a função a outra. O único membro de uma escola apaga a escola inteira junto com a conta, ou exclui só a escola ao sair dela.',
   ],
 
   contact: ['Contact', 'Contato'],

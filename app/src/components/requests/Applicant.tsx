@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { trueNow } from '../../state/contact';
-import { showDate, showDay, showWait } from '../../utils/dates';
+import { schoolDayAt, showDay, showWait } from '../../utils/dates';
 import { dotted, showAge, showAuthor } from '../../utils/wording';
 import { Avatar, Inline, Line, Notice, Pill, Txt } from '../UI';
 
@@ -44,7 +44,7 @@ export function Applicant({
           text={dotted(
             t('member.earlier', {
               outcome: t(`member.${earlier.kind}`),
-              date: showDate(new Date(earlier.at), 'full'),
+              date: showDay(schoolDayAt(earlier.at)),
             }),
             earlier.reason,
           )}

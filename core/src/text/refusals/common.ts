@@ -8,6 +8,7 @@ export const commonRefusals = {
     'Não foi possível ler o pedido. Envie JSON válido, com o tipo de conteúdo.',
   ],
   signed_out: [401, 'Sign-in failed, try again', 'Falha ao entrar, tente novamente'],
+  account_erased: [401, 'Your data was deleted', 'Seus dados foram excluídos'],
   forbidden: [403, 'You do not have permission for this', 'Você não tem permissão para isto'],
   https_required: [
     403,

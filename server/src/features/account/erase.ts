@@ -3,6 +3,7 @@ import { fold, type Day } from '@sunday-school/core';
 import type { PersonRow } from '../../access/people';
 import { forgetTries } from '../../access/throttle';
 import type { Db, Tables } from '../../db/schema';
+import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { digest } from '../../support/secrets';
 import { readUser } from '../auth/accounts';
@@ -53,6 +54,21 @@ export async function eraseUser(db: Db, userKey: number, now: number): Promise<s
     .where('userKey', '=', userKey)
     .execute();
   await forgetTries(db, { signInAccount: user.email, joinAccount: userKey });
+  const sessions = await db
+    .deleteFrom('sessions')
+    .where('userKey', '=', userKey)
+    .returning('tokenHash')
+    .execute();
+  await insertAll(
+    db,
+    'erasures',
+    sessions.map(({ tokenHash: id }) => ({
+      id,
+      kind: 'session' as const,
+      subjectHash: id,
+      erasedAt: now,
+    })),
+  );
   await db.deleteFrom('users').where('key', '=', userKey).execute();
   return recordErasure(db, 'user', user.id, now);
 }

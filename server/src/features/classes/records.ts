@@ -15,6 +15,7 @@ import type { Db, Tables } from '../../db/schema';
 import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted, Refusal } from '../../support/refusal';
+import { dropUnsendable } from '../announcements/rights';
 
 type ClassRow = Selectable<Tables['classes']>;
 
@@ -144,6 +145,7 @@ export async function editClass(
   if (teacherMembershipIds && !isSameValue(teacherMembershipIds, stored.teacherMembershipIds)) {
     permitted(holds(member.role, LEADERS));
     await setTeachers(write, key, teacherMembershipIds);
+    await dropUnsendable(write);
   }
   await write.db
     .updateTable('classes')
