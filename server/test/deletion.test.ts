@@ -58,7 +58,7 @@ test('deletion leaves nothing of the account, and what it wrote stays by a remov
 
   expect(await leaver.requestDeletion()).toMatchObject({ status: 'done' });
   expect(await found()).toEqual([]);
-  expect((await leaver.try('getMe')).status).toBe(401);
+  expect(await leaver.try('getMe')).toEqual(refusal(401, 'account_erased'));
   expect((await school.secretary.listFinance()).items).toMatchObject([
     { amountCents: 5, authorName: null },
   ]);

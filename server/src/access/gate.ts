@@ -57,7 +57,7 @@ async function authenticate(db: Db, header: string | undefined, now: number): Pr
     const erased = await db
       .selectFrom('erasures')
       .select('id')
-      .where('id', '=', sessionHash)
+      .where('id', '=', digest(sessionHash))
       .executeTakeFirst();
     throw new Refusal(erased ? 'account_erased' : 'signed_out');
   }

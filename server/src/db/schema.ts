@@ -42,7 +42,7 @@ export interface Tables {
   /** Digests of what was erased, so that a restore can erase it again. */
   erasures: {
     id: string;
-    /** An erased user's sessions are noted under their token's digest, to tell each phone. */
+    /** A session's `id` is its `subjectHash`, by which each phone is told of the erasure. */
     kind: 'user' | 'school' | 'person' | 'session';
     subjectHash: string;
     erasedAt: number;

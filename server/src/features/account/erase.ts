@@ -62,12 +62,14 @@ export async function eraseUser(db: Db, userKey: number, now: number): Promise<s
   await insertAll(
     db,
     'erasures',
-    sessions.map(({ tokenHash: id }) => ({
-      id,
-      kind: 'session' as const,
-      subjectHash: id,
-      erasedAt: now,
-    })),
+    sessions
+      .map(({ tokenHash }) => digest(tokenHash))
+      .map((id) => ({
+        id,
+        kind: 'session' as const,
+        subjectHash: id,
+        erasedAt: now,
+      })),
   );
   await db.deleteFrom('users').where('key', '=', userKey).execute();
   return recordErasure(db, 'user', user.id, now);
