@@ -9,12 +9,13 @@ import {
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accessPhrases, profilePhrases } from './account';
-import { sheetPhrases, syncPhrases } from './attendance';
+import { sheetPhrases } from './attendance';
 import { classPhrases, reportPhrases } from './classes';
 import { commonPhrases } from './common';
 import { memberPhrases } from './members';
 import { financePhrases, newsPhrases } from './office';
 import { importPhrases, peoplePhrases } from './people';
+import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
 
 const groups = {
