@@ -54,3 +54,31 @@ export function nameSearch<T>(
     return found.sort((a, b) => a.cost - b.cost).map(({ item }) => item);
   };
 }
+
+/**
+ * The one item that Enter may choose unseen: the only one of that very name, else the only one
+ * with those whole words, else the only one whose words start so. Never a near or familiar name.
+ * Pass all that the search found, before any filter, so that a hidden namesake still counts.
+ */
+export function soleMatch<T>(
+  found: readonly T[],
+  nameOf: (item: T) => string,
+  query: string,
+): T | undefined {
+  // The longest go first, so that a short one does not take the only word that fits a long one.
+  const typed = wordsOf(query).sort((a, b) => b.length - a.length);
+  const fits = found.flatMap((item) => {
+    const left = wordsOf(nameOf(item));
+    let whole = true;
+    for (const word of typed) {
+      const same = left.indexOf(word);
+      const at = same >= 0 ? same : left.findIndex((one) => one.startsWith(word));
+      if (at < 0) return [];
+      whole &&= same >= 0;
+      left.splice(at, 1);
+    }
+    return { item, doubt: whole ? Math.min(left.length, 1) : 2 };
+  });
+  const [best, next] = fits.sort((a, b) => a.doubt - b.doubt);
+  return typed.length > 0 && best?.doubt !== next?.doubt ? best?.item : undefined;
+}
