@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { call } from '../api/client';
 import { sharePdf } from '../device/files';
 import { useSchool } from '../hooks/useAccount';
@@ -6,6 +6,7 @@ import { useAction } from '../hooks/useAction';
 import { useRead } from '../hooks/useRead';
 import { useText } from '../hooks/useText';
 import { showPeriod } from '../utils/dates';
+import { withTags } from '../utils/namesakes';
 import { reportPage } from '../utils/reportPage';
 import { dotted, showNumber, showRate } from '../utils/wording';
 import { RateBars } from './charts/RateBars';
@@ -32,11 +33,12 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
   const report = useRead('getAttendanceReport', input);
   const exporting = useAction();
   const { data } = report;
+  const rows = useMemo(() => data && withTags(data.rows), [data]);
   const title = t(by === 'class' ? 'report.byClass' : 'report.byStudent');
 
   return (
     <List
-      reading={{ ...report, data: data && (data.expected > 0 ? data.rows : []) }}
+      reading={{ ...report, data: data && (data.expected > 0 ? rows : []) }}
       keyOf={byId}
       renderItem={({ item }) => (
         <Card>
@@ -62,7 +64,7 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
                   { label: t('report.expected'), value: showNumber(data.expected) },
                 ]}
               />
-              <RateBars tabled title={title} rows={data.rows} />
+              <RateBars tabled title={title} rows={rows ?? []} />
               <Button
                 icon="share-outline"
                 label={t('report.exportPdf')}
@@ -78,7 +80,7 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
                       title: t('report.pdfTitle'),
                       subtitle,
                       nameHeading,
-                      rows: total.rows,
+                      rows: withTags(total.rows),
                       total,
                     });
                     return sharePdf(`attendance-${period.from}-${period.to}.pdf`, page);

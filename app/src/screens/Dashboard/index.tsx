@@ -15,6 +15,7 @@ import { useGo } from '../../hooks/useGo';
 import { usePendingCount } from '../../hooks/usePendingCount';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
+import { withTags } from '../../utils/namesakes';
 import { firstNameOf, showMoney, showNumber, showRate } from '../../utils/wording';
 
 function Figures({
@@ -45,7 +46,7 @@ function Figures({
             <Txt kind="strong" role="heading" aria-level={2}>
               {t('report.top')}
             </Txt>
-            {top.map((row, index) => (
+            {withTags(top).map((row, index) => (
               <RateLine key={row.id} row={row} lead={<Pill text={String(index + 1)} />} />
             ))}
           </Card>

@@ -1,5 +1,5 @@
 import { LEADERS } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
@@ -18,7 +18,9 @@ import { useAction } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useText } from '../../hooks/useText';
+import { personTags } from '../../utils/namesakes';
 import { describePerson } from '../../utils/people';
+import { dotted } from '../../utils/wording';
 
 const FILTERS = {
   everyone: {},
@@ -35,6 +37,8 @@ export function PeopleScreen(): ReactElement {
   const exporting = useAction();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('everyone');
+  const people = usePeopleSearch(query, FILTERS[filter]);
+  const tag = useMemo(() => personTags(people.data), [people.data]);
   const add = {
     label: t('people.add'),
     icon: 'add-circle',
@@ -57,7 +61,7 @@ export function PeopleScreen(): ReactElement {
       pinned={<SearchField label={t('people.search')} value={query} onChange={setQuery} />}
     >
       <List
-        reading={usePeopleSearch(query, FILTERS[filter])}
+        reading={people}
         keyOf={byId}
         narrowed={query !== '' || filter !== 'everyone'}
         empty={{ icon: 'people', title: t('people.none'), action: { ...add, icon: 'add' } }}
@@ -96,7 +100,7 @@ export function PeopleScreen(): ReactElement {
           <ItemCard
             lead={<Avatar name={item.fullName} />}
             title={item.fullName}
-            detail={describePerson(item, today)}
+            detail={dotted(tag(item.id), describePerson(item, today))}
             onPress={() => go.navigate('Person', { personId: item.id })}
           />
         )}

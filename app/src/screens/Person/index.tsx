@@ -22,6 +22,7 @@ import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { showDay } from '../../utils/dates';
+import { tagOf } from '../../utils/namesakes';
 import { showAge } from '../../utils/wording';
 
 function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
@@ -48,6 +49,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
   return (
     <Screen
       title={name}
+      subtitle={tagOf(id)}
       actions={
         <IconButton
           icon="create-outline"

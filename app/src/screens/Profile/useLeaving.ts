@@ -7,8 +7,7 @@ import { sumOf } from '../../hooks/usePendingCount';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { confirm, flash } from '../../state/prompts';
-
-const paragraphs = (...texts: (string | false)[]): string => texts.filter(Boolean).join('\n\n');
+import { paragraphs } from '../../utils/paragraphs';
 
 /** Leaves the school. Its only member has nobody to hand over to, and deletes it instead. */
 export function useLeaving(): { isAlone: boolean; leave(): void } {

@@ -10,6 +10,8 @@ import { useGo } from '../../hooks/useGo';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
+import { personTags } from '../../utils/namesakes';
+import { dotted } from '../../utils/wording';
 import { MarkingDialog, type Handed } from './MarkingDialog';
 import { StatusButton } from './StatusButton';
 
@@ -21,6 +23,8 @@ function Results({ test }: { test: Test }): ReactElement {
   const [marking, setMarking] = useState<Handed>();
   const { id: testId, classId } = test;
   const params = { id: testId };
+  const results = usePages('listTestResults', { params, query: {} });
+  const tag = personTags(results.data);
   const question = {
     title: t('test.deleteTitle'),
     message: t('common.cannotUndo'),
@@ -55,7 +59,7 @@ function Results({ test }: { test: Test }): ReactElement {
       dock={<StatusButton test={test} />}
     >
       <List
-        reading={usePages('listTestResults', { params, query: {} })}
+        reading={results}
         keyOf={({ personId }) => personId}
         header={
           <>
@@ -68,10 +72,10 @@ function Results({ test }: { test: Test }): ReactElement {
           title: t('class.noStudents'),
           action: { label: t('class.enrol'), onPress: () => go.navigate('Enrol', { classId }) },
         }}
-        renderItem={({ item: { fullName, submission } }) => (
+        renderItem={({ item: { personId, fullName, submission } }) => (
           <ItemCard
             lead={<Avatar name={fullName} />}
-            title={fullName}
+            title={dotted(fullName, tag(personId))}
             detail={submission ? showOutcome(submission) : t('test.notSubmitted')}
             onPress={submission ? () => setMarking({ fullName, submission }) : undefined}
           />
