@@ -49,7 +49,14 @@ export const enrollmentDates = z
 const personIds = z.array(id).min(1).max(LIMITS.peoplePerEnrolment);
 
 export const enrolForm = enrollmentDates.safeExtend({ personIds });
-export const moveForm = z.object({ personIds, toClassId: id, date: day });
+/** Without a `date` they move now, and no roll that was taken changes. */
+export const moveForm = z.object({ personIds, toClassId: id, date: optional(day) });
+
+/**
+ * Where the change would alter the counts of saved sheets, it stores nothing and is refused with
+ * `recounts_sheets`, whose message names them. Send it again without this, under the same `id`.
+ */
+const askFirst = z.boolean().optional();
 
 export const classRoutes = {
   listClasses: {
@@ -109,10 +116,11 @@ export const classRoutes = {
   enroll: {
     method: 'POST',
     path: '/classes/:id/enrollments',
-    summary: 'Enrols people: by default from today or, until the class has a sheet, from any date',
+    summary:
+      'Enrols people. Without since: from today or, until the class has a sheet, from any date, and on no roll that was taken already.',
     who: STAFF,
     params: byId,
-    body: enrolForm.safeExtend({ id: id.optional() }),
+    body: enrolForm.safeExtend({ id: id.optional(), askFirst }),
     answer: pageOf(enrollment),
   },
   updateEnrollment: {
@@ -121,7 +129,7 @@ export const classRoutes = {
     summary: "Changes an enrolment's dates, and recounts the sheets that they cover",
     who: STAFF,
     params: byId,
-    body: enrollmentDates.safeExtend({ was }),
+    body: enrollmentDates.safeExtend({ was, askFirst }),
     answer: enrollment,
   },
   deleteEnrollment: {
@@ -130,15 +138,16 @@ export const classRoutes = {
     summary: 'Takes back an enrolment made by mistake, and recounts',
     who: STAFF,
     params: byId,
+    query: z.object({ askFirst: flag.optional() }),
     answer: done,
   },
   moveStudents: {
     method: 'POST',
     path: '/classes/:id/moves',
-    summary: 'Moves students to another class from a date on; no earlier rate changes',
+    summary: 'Moves students to another class from a date on or, without one, from the next roll',
     who: STAFF,
     params: byId,
-    body: moveForm.extend({ id: id.optional() }),
+    body: moveForm.extend({ id: id.optional(), askFirst }),
     answer: pageOf(enrollment),
   },
 } as const satisfies RouteTable;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
 import { saveId } from './attendance';
-import { authorName, byId, day, done, id, optional, pageOf, paging, prose } from './fields';
+import { authorName, byId, day, done, editOf, id, optional, pageOf, paging, prose } from './fields';
 import type { RouteTable } from './route';
 
 export const observation = z.object({
@@ -38,12 +38,21 @@ export const observationRoutes = {
   addObservation: {
     method: 'POST',
     path: '/classes/:id/observations',
-    summary: 'Records an observation, once for each saveId',
+    summary: 'Records an observation of today or earlier, once for each saveId',
     who: STAFF,
     params: byId,
     body: observationForm.extend({ saveId: saveId.optional() }),
     // A repeat that arrives after the observation was deleted has only its saveId to answer with.
     answer: observation.partial().extend({ saveId }),
+  },
+  updateObservation: {
+    method: 'PATCH',
+    path: '/observations/:id',
+    summary: 'Edits an observation. A teacher may edit only their own.',
+    who: STAFF,
+    params: byId,
+    body: editOf(observationForm),
+    answer: observation,
   },
   deleteObservation: {
     method: 'DELETE',

@@ -9,6 +9,7 @@ import { memberRoutes } from './members';
 import { observationRoutes } from './observations';
 import { peopleRoutes } from './people';
 import { peopleFileRoutes } from './peopleFile';
+import { queueRoutes } from './queue';
 import { regionRoutes } from './regions';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './schools';
@@ -29,6 +30,7 @@ export const routes = {
   ...classRoutes,
   ...attendanceRoutes,
   ...observationRoutes,
+  ...queueRoutes,
   ...changeRoutes,
   ...reportRoutes,
   ...unitRoutes,

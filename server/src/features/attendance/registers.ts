@@ -43,7 +43,7 @@ export async function readRegister(
   const sheets = latest.slice(0, SHEETS_IN_REGISTER).map(({ roll, deletedIn, ...sheet }) => {
     const marks = readRoll(roll);
     const present = students.flatMap((student, index) => (marks.get(student.key) ? [index] : []));
-    return { ...sheet, deleted: deletedIn !== null, present };
+    return { ...sheet, deleted: deletedIn !== null, present, absent: [], takenAt: 0 };
   });
   return {
     classId,
@@ -55,6 +55,7 @@ export async function readRegister(
       spans,
     })),
     sheets,
+    lessons: [],
     completeFrom: latest.length > sheets.length ? (sheets.at(-1)?.date ?? null) : null,
   };
 }

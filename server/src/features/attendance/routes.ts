@@ -36,6 +36,11 @@ export const attendance: Feature = ({ serve, write, db }) => {
     );
   }
 
+  const { moveSheet, putBackSheet, mergeNewcomers, sendQueue, updateObservation } = routes;
+  for (const route of [moveSheet, putBackSheet, mergeNewcomers, sendQueue, updateObservation]) {
+    serve(route, () => Promise.reject(new Refusal('server_fault')));
+  }
+
   serve(routes.listSheetHistory, async ({ caller, params, query }) =>
     readHistory(db, (await ownClass(db, caller, params.id)).key, params.date, query),
   );
