@@ -27,7 +27,7 @@ test('a teacher lands on their sheet, finds a student despite a typo, and saves'
   await type('Find a student', 'concecao joao');
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
   await press('João da Conceição', 'checkbox');
-  await sees('67%');
+  await sees('Present 2');
   expect(screen.getByLabelText('Find a student').props.value).toBe('');
   expect(screen.getByLabelText('Offering (USD)').props.inputMode).toBe('decimal');
   await press('Save');
@@ -43,7 +43,9 @@ test("the system's picker opens another date's sheet, on that very day", async (
   // Until the classes arrive, the tab shows the day's board, whose picker goes away with it.
   await sees('Ben Okafor');
   await press('Another date');
+  await press(/^Date, /);
   await pickDate(lateEvening);
+  await press('Open');
   await sees('Sunday, Mar 1, 2020');
   expect(screen.getByRole('checkbox', { name: 'Ben Okafor' })).toBeChecked();
 });

@@ -9,7 +9,7 @@ import { useDrafts } from '../state/drafts';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
 import { prefer } from '../state/preferences';
-import { Notice } from './UI';
+import { Notice, type NoticeProps } from './UI';
 
 /** Staff in a browser may install, unless something is unsent: on iOS it would be left behind. */
 export function useMayInstall(): boolean {
@@ -20,7 +20,7 @@ export function useMayInstall(): boolean {
   return !!browser && !browser.isInstalled && isStaff && !isHolding && !isDrafting;
 }
 
-export function InstallOffer({ closable }: { closable?: boolean }): ReactElement {
+export function useInstallOffer(): NoticeProps {
   const t = useText();
   const { run } = useAction();
   const install = useBrowserStorage((state) => state.install);
@@ -32,12 +32,15 @@ export function InstallOffer({ closable }: { closable?: boolean }): ReactElement
   }
 
   const steps = browser?.isWebKit ? 'access.installOnApple' : 'access.installFromMenu';
-  return (
-    <Notice
-      icon="download-outline"
-      text={t(install ? 'access.installWhy' : steps)}
-      {...(install && { action: t('access.install'), onPress: () => run(accept) })}
-      dismiss={closable ? { label: t('access.notNow'), onPress: close } : undefined}
-    />
-  );
+  return {
+    icon: 'download-outline',
+    text: t(install ? 'access.installWhy' : steps),
+    ...(install && { action: t('access.install'), onPress: () => run(accept) }),
+    dismiss: { label: t('access.notNow'), onPress: close },
+  };
+}
+
+/** The offer where it has a place of its own, and need not be closed. */
+export function InstallOffer(): ReactElement {
+  return <Notice {...useInstallOffer()} dismiss={undefined} />;
 }

@@ -7,7 +7,7 @@ import { BottomRoom } from './bottomRoom';
 import { Unanswered } from './Loaded';
 import { Button, EmptyState, Stack, type EmptyProps } from './UI';
 
-interface Props<T> extends Pick<FlatListProps<T>, 'windowSize'> {
+interface Props<T> extends Pick<FlatListProps<T>, 'windowSize' | 'initialNumToRender'> {
   ref?: Ref<FlatList<T>>;
   reading: PagedReading<T>;
   renderItem: ListRenderItem<NoInfer<T>>;
@@ -20,6 +20,8 @@ interface Props<T> extends Pick<FlatListProps<T>, 'windowSize'> {
   narrowed?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
+  /** The rows touch each other and what is above them. */
+  flush?: boolean;
 }
 
 export const byId = ({ id }: { id: string }): string => id;
@@ -34,6 +36,7 @@ export function List<T>({
   narrowed,
   header: given,
   footer,
+  flush,
   ...list
 }: Props<T>): ReactElement {
   const t = useText();
@@ -55,8 +58,8 @@ export function List<T>({
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       removeClippedSubviews={false}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      contentContainerStyle={[styles.content, flush && styles.flush, { paddingBottom }]}
+      ListHeaderComponent={header ? <Stack style={!flush && styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
         !data ? <Unanswered reading={reading} /> : prompt && <EmptyState {...prompt} />
       }
@@ -66,7 +69,7 @@ export function List<T>({
           {footer}
         </Stack>
       }
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={flush ? undefined : Gap}
     />
   );
 }
@@ -75,6 +78,7 @@ const Gap = (): ReactElement => <Stack style={styles.gap} />;
 
 const styles = StyleSheet.create({
   content: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 8 },
+  flush: { paddingTop: 0 },
   header: { paddingBottom: 12 },
   gap: { height: 8 },
 });

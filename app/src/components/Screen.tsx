@@ -3,15 +3,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER } from '../constants/shape';
+import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER, TARGET } from '../constants/shape';
 import { useFailedReads } from '../hooks/useFailedReads';
 import { useGo } from '../hooks/useGo';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { useText } from '../hooks/useText';
 import { showMoment } from '../utils/dates';
 import { BottomRoom } from './bottomRoom';
-import { SyncBanner, useSyncLine } from './SyncBanner';
-import { IconButton, Inline, Notice, Stack, Txt } from './UI';
+import { useSyncLine } from './SyncBanner';
+import { IconButton, Inline, Notice, NoticeLine, Stack, Txt, type NoticeProps } from './UI';
 
 export interface ScreenFrame {
   title: string;
@@ -30,7 +30,15 @@ export interface ScreenFrame {
   needsConnection?: boolean;
   /** The content scrolls by itself, as a `List` does. */
   list?: boolean;
+  /**
+   * Gives the content all the height that there is: the header is low, and these notices, most
+   * pressing first, share one line with the app's own.
+   */
+  notices?: readonly NoticeProps[];
 }
+
+/** Between the parts of a screen that keeps its notices to one line. */
+export const TIGHT_GAP = 4;
 
 /** A screen's scrolling content, kept to the column and clear of what lies below. */
 function Scroller({ children }: { children: ReactNode }): ReactElement {
@@ -56,6 +64,7 @@ export function Screen({
   failure,
   needsConnection,
   list,
+  notices,
   children,
 }: ScreenFrame & { children: ReactNode }): ReactElement {
   const t = useText();
@@ -71,6 +80,23 @@ export function Screen({
   const below = keyboardOpen ? 8 : insets.bottom + (inTabs ? FLOATING_TABS_HEIGHT - 8 : GAP);
   // The banner is at the bottom because at the top it would push the rows from under a finger.
   const docked = !!(dock || failure || syncLine || failedReads);
+  const stale: NoticeProps | undefined = failedReads && {
+    mood: 'warning',
+    text: failedReads.since
+      ? t('common.stale', { time: showMoment(failedReads.since) })
+      : t('common.partlyLoaded'),
+    action: t('common.refresh'),
+    onPress: failedReads.retry,
+  };
+  const banner = focused ? syncLine : undefined;
+  const line =
+    notices &&
+    (banner?.pressing ? [banner, ...notices, stale] : [...notices, stale, banner]).filter(
+      (notice) => !!notice,
+    );
+  const gap = line ? TIGHT_GAP : 8;
+  // The content keeps the room of a line that is away, so its end stays put when the line goes.
+  const room = GUTTER + (docked ? 0 : below) + (line?.length === 0 ? TARGET + gap : 0);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -80,8 +106,8 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Stack gap={8} style={[styles.column, styles.top]}>
-        <Inline gap={0} style={styles.header}>
+      <Stack gap={gap} style={[styles.column, styles.top, line && styles.lowTop]}>
+        <Inline gap={0} style={line ? styles.lowHeader : styles.header}>
           {!inTabs && go.canGoBack() && (
             <View style={styles.back}>
               <IconButton
@@ -94,10 +120,10 @@ export function Screen({
           )}
           <Stack grow gap={0}>
             <Txt
-              kind={greeting ? 'greeting' : 'title'}
+              kind={greeting ? 'greeting' : line ? 'heading' : 'title'}
               role="heading"
               aria-level={1}
-              numberOfLines={2}
+              numberOfLines={line ? 1 : 2}
               maxFontSizeMultiplier={1.5}
             >
               {title}
@@ -112,27 +138,14 @@ export function Screen({
         </Inline>
         {pinned}
       </Stack>
-      <BottomRoom value={GUTTER + (docked ? 0 : below)}>
-        {list ? children : <Scroller>{children}</Scroller>}
-      </BottomRoom>
+      <BottomRoom value={room}>{list ? children : <Scroller>{children}</Scroller>}</BottomRoom>
       {docked && (
-        <Stack gap={8} style={[styles.column, { paddingTop: 8, paddingBottom: below }]}>
-          {focused && syncLine && <SyncBanner {...syncLine} />}
+        <Stack gap={gap} style={[styles.column, { paddingTop: gap, paddingBottom: below }]}>
+          {line ? <NoticeLine notices={line} /> : banner && <Notice {...banner} />}
           {failure ? (
             <Notice mood="error" text={failure} />
           ) : (
-            failedReads && (
-              <Notice
-                mood="warning"
-                text={
-                  failedReads.since
-                    ? t('common.stale', { time: showMoment(failedReads.since) })
-                    : t('common.partlyLoaded')
-                }
-                action={t('common.refresh')}
-                onPress={failedReads.retry}
-              />
-            )
+            !line && stale && <Notice {...stale} />
           )}
           {dock}
         </Stack>
@@ -146,6 +159,8 @@ const styles = StyleSheet.create({
   column: { ...COLUMN, paddingHorizontal: GUTTER },
   top: { paddingTop: 8, paddingBottom: 4 },
   header: { minHeight: 52 },
+  lowTop: { paddingTop: TIGHT_GAP },
+  lowHeader: { minHeight: TARGET },
   back: { marginLeft: -10, marginRight: 2 },
   content: { gap: GAP, paddingTop: 8 },
 });

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useRoute } from '@react-navigation/native';
 import { addDays } from '@sunday-school/core';
-import { useContext, type ReactElement } from 'react';
+import { useContext } from 'react';
 import { AccountContext } from '../hooks/useAccount';
 import { useGo } from '../hooks/useGo';
 import { useSettled } from '../hooks/useSettled';
@@ -14,10 +14,13 @@ import { usePreferences } from '../state/preferences';
 import { useServer } from '../state/server';
 import { showDay } from '../utils/dates';
 import { dotted } from '../utils/wording';
-import { InstallOffer, useMayInstall } from './InstallOffer';
-import { Notice, type IconName, type Mood } from './UI';
+import { useInstallOffer, useMayInstall } from './InstallOffer';
+import type { NoticeProps } from './UI';
 
-type SyncLine = { text: string; mood: Mood; icon: IconName } | { offersInstall: true };
+export interface SyncLine extends NoticeProps {
+  /** It tells of changes that the server does not have, and so goes before any other notice. */
+  pressing?: boolean;
+}
 
 /** A save that goes through within this time needs no banner. */
 const QUICK_MS = 1_200;
@@ -36,11 +39,17 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const mayInstall = useMayInstall();
   const offersInstall = usePreferences((preferences) => preferences.offersInstall);
+  const installOffer = useInstallOffer();
+  const go = useGo();
   const account = useContext(AccountContext);
   if (!account?.me || name === 'Outbox') return undefined;
+  const banner = {
+    onPress: () => go.navigate('Outbox'),
+    pressing: !!misfit || count + troubled > 0,
+  };
   if (misfit) {
     const text = dotted(t(`access.${misfit}`), count > 0 && t('sync.kept', { count }));
-    return { text, mood: 'error', icon: 'alert-circle' };
+    return { ...banner, text, mood: 'error', icon: 'alert-circle' };
   }
 
   const offline = !reachable || (stuck && count > 0);
@@ -58,14 +67,8 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
       t('sync.connectBy', { date: showDay(addDays(account.today, SAFE_DAYS), 'weekday') }),
     troubled > 0 && t('sync.needAttention', { count: troubled }),
   );
-  if (troubled > 0) return { text, mood: 'error', icon: 'alert-circle' };
-  if (offline) return { text, mood: 'warning', icon: 'cloud-offline' };
-  if (text) return { text, mood: 'primary', icon: 'cloud-upload' };
-  return inTabs && mayInstall && offersInstall ? { offersInstall } : undefined;
-}
-
-export function SyncBanner(line: SyncLine): ReactElement {
-  const go = useGo();
-  if ('offersInstall' in line) return <InstallOffer closable />;
-  return <Notice {...line} onPress={() => go.navigate('Outbox')} />;
+  if (troubled > 0) return { ...banner, text, mood: 'error', icon: 'alert-circle' };
+  if (offline) return { ...banner, text, mood: 'warning', icon: 'cloud-offline' };
+  if (text) return { ...banner, text, mood: 'primary', icon: 'cloud-upload' };
+  return inTabs && mayInstall && offersInstall ? installOffer : undefined;
 }

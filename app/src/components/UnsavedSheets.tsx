@@ -1,12 +1,11 @@
 import type { Day } from '@sunday-school/core';
-import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useClasses } from '../hooks/useClasses';
 import { useGo } from '../hooks/useGo';
 import { useText } from '../hooks/useText';
 import { useDrafts } from '../state/drafts';
 import { showDay } from '../utils/dates';
-import { Notice } from './UI';
+import type { NoticeProps } from './UI';
 
 /** The sheets with unsaved taps. */
 export function useUnsavedSheets(): { classId: string; date: Day }[] {
@@ -20,22 +19,20 @@ export function useUnsavedSheets(): { classId: string; date: Day }[] {
   return ids.map((id) => id.split(':')).map(([, classId = '', date = '']) => ({ classId, date }));
 }
 
-/** Leads back to sheets of other dates that were left with unsaved taps. */
-export function UnsavedSheets({ except }: { except: Day }): ReactElement[] {
+/** Leads back to the sheets that were left with unsaved taps, but for those that are in view. */
+export function useUnsavedNotices(
+  isInView: (classId: string, date: Day) => boolean,
+): NoticeProps[] {
   const t = useText();
   const go = useGo();
   const classes = useClasses().data;
   return useUnsavedSheets().flatMap(({ classId, date }) => {
     const name = classes?.find(({ id }) => id === classId)?.name;
-    if (!name || date === except) return [];
-    const text = t('sheet.unsavedElsewhere', { name, date: showDay(date, 'weekday') });
-    return (
-      <Notice
-        key={classId + date}
-        mood="warning"
-        text={text}
-        onPress={() => go.push('Sheet', { classId, date })}
-      />
-    );
+    if (!name || isInView(classId, date)) return [];
+    return {
+      mood: 'warning',
+      text: t('sheet.unsavedElsewhere', { name, date: showDay(date, 'weekday') }),
+      onPress: () => go.push('Sheet', { classId, date }),
+    };
   });
 }

@@ -73,9 +73,11 @@ export const sheetPhrases = {
   nobodyMatches: ['Nobody in this class matches', 'Ninguém desta classe corresponde'],
   noneInFilter: ['Nobody under this filter', 'Ninguém neste filtro'],
   noneReported: ['No class has reported yet', 'Nenhuma classe fez a chamada ainda'],
+  notices: ['Notices', 'Avisos'],
   offeringCents: ['Offering', 'Oferta'],
   offeringIn: ['Offering ({{currency}})', 'Oferta ({{currency}})'],
   onThisSheet: ['On this sheet', 'Nesta chamada'],
+  open: ['Open', 'Abrir'],
   otherDate: ['Another date', 'Outra data'],
   overruled: [
     '{{to}}, but a later save kept {{from}}',
@@ -91,6 +93,8 @@ export const sheetPhrases = {
   savedSynced: ['Saved and synced', 'Salva e enviada'],
   search: ['Find a student', 'Buscar aluno'],
   showAll: ['Show all {{count}}', 'Mostrar os {{count}}'],
+  showNotices_one: ['Show the notice in full', 'Mostrar o aviso inteiro'],
+  showNotices_other: ['Show all {{count}} notices', 'Mostrar os {{count}} avisos'],
   synced: ['Synced', 'Enviada'],
   take: ['Take attendance', 'Fazer chamada'],
   taken: ['Taken', 'Feitas'],
@@ -106,4 +110,5 @@ export const sheetPhrases = {
     'This sheet was deleted. Restore it, or save a new one.',
     'Esta chamada foi excluída. Restaure-a ou salve uma nova.',
   ],
+  whichDate: ['Which date?', 'Qual data?'],
 } as const satisfies Phrases;

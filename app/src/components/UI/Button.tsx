@@ -17,6 +17,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shares a line's width with its neighbours. */
   grow?: boolean;
+  /** No higher than a target, where height is scarce. */
+  low?: boolean;
   /** A fuller name for a screen reader, where the label leans on what stands beside it. */
   name?: string;
 }
@@ -30,6 +32,7 @@ export function Button({
   busy,
   disabled,
   grow,
+  low,
   name,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -47,6 +50,7 @@ export function Button({
         styles[kind],
         kind === 'main' && danger && styles.danger,
         grow && styles.grow,
+        low && styles.low,
       ]}
     >
       {busy ? (
@@ -101,6 +105,7 @@ const useStyles = paletteStyles((palette) => ({
   plain: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   bare: {},
   grow: { flexGrow: 1 },
+  low: { minHeight: TARGET },
   label: { flexShrink: 1 },
   square: {
     width: TARGET,

@@ -24,6 +24,8 @@ interface Props<T> extends Pick<Bound<T>, 'describe'> {
   scrolls?: boolean;
   /** Sets them close, so that five fit on a phone. */
   tight?: boolean;
+  /** Gives each the same width on one line, so that none moves when a count changes. */
+  even?: boolean;
 }
 
 export function Chips<T>({
@@ -35,6 +37,7 @@ export function Chips<T>({
   labelled,
   scrolls,
   tight,
+  even,
 }: Props<T>): ReactElement {
   const styles = useStyles();
   describe?.(label, (one) => options.find((option) => option.value === one)?.label ?? '');
@@ -42,7 +45,7 @@ export function Chips<T>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, !scrolls && styles.wraps, tight && { gap: 4 }]}
+      style={[styles.group, !scrolls && !even && styles.wraps, (tight || even) && { gap: 4 }]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -52,9 +55,19 @@ export function Chips<T>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, tight && { paddingHorizontal: 5 }, chosen && styles.chosen]}
+            style={[
+              styles.chip,
+              tight && { paddingHorizontal: 5 },
+              even && styles.even,
+              chosen && styles.chosen,
+            ]}
           >
-            <Txt kind="label" tone={chosen ? 'primary' : 'quiet'} centred>
+            <Txt
+              kind="label"
+              tone={chosen ? 'primary' : 'quiet'}
+              centred
+              style={even && styles.evenText}
+            >
               {option.count === undefined ? option.label : `${option.label} ${option.count}`}
             </Txt>
           </Tap>
@@ -96,5 +109,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.surface,
   },
+  even: { flexBasis: 0, paddingHorizontal: 0 },
+  evenText: { fontSize: 13 },
   chosen: { ...DASHED, borderColor: palette.primary, backgroundColor: palette.primaryTint },
 }));

@@ -11,13 +11,15 @@ export interface EmptyProps {
   title: string;
   text?: string;
   mood?: Mood;
+  /** Leaves the picture out, where height is scarce. */
+  low?: boolean;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'busy'>;
 }
 
-export function EmptyState({ icon, title, text, mood, action }: EmptyProps): ReactElement {
+export function EmptyState({ icon, title, text, mood, action, low }: EmptyProps): ReactElement {
   return (
     <Stack style={styles.empty}>
-      <Badge icon={icon} mood={mood} size={72} />
+      {!low && <Badge icon={icon} mood={mood} size={72} />}
       <Txt kind="heading" centred aria-live="polite">
         {title}
       </Txt>

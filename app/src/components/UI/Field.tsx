@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import type { Bound } from '../../types/forms';
@@ -21,6 +21,7 @@ export function Field({
   onChange,
   describe,
   trail,
+  low,
   ...input
 }: Props): ReactElement {
   describe?.(label, String);
@@ -31,7 +32,7 @@ export function Field({
   const [justTyped, setJustTyped] = useState<string>();
   useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
   return (
-    <FieldFrame {...{ label, unlabelled, icon, hint, error, focused }}>
+    <FieldFrame {...{ label, unlabelled, icon, hint, error, focused, low }}>
       <TextInput
         {...input}
         aria-label={label}
@@ -41,9 +42,9 @@ export function Field({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={usePalette().quiet}
-        style={[styles.input, input.multiline && styles.tall]}
+        style={[styles.input, low && styles.lowInput, input.multiline && styles.tall]}
       />
-      {trail}
+      {trail && <View style={low && { marginVertical: -1 }}>{trail}</View>}
     </FieldFrame>
   );
 }

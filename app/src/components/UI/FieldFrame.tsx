@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '../../constants/shape';
+import { RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Layout';
@@ -14,6 +14,8 @@ export interface FrameProps {
   icon?: IconName;
   hint?: string;
   error?: string;
+  /** No higher than a target, where height is scarce. */
+  low?: boolean;
 }
 
 /** What every field shares: its label, its box with an icon, and its hint or error. */
@@ -24,6 +26,7 @@ export function FieldFrame({
   hint,
   error,
   focused,
+  low,
   children,
 }: FrameProps & { focused?: boolean; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
@@ -34,7 +37,9 @@ export function FieldFrame({
           {label}
         </Txt>
       )}
-      <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
+      <View
+        style={[styles.box, low && styles.low, focused && styles.focused, !!error && styles.wrong]}
+      >
         {icon && <Icon name={icon} size={20} />}
         {children}
       </View>
@@ -54,6 +59,9 @@ export const useFieldStyles = paletteStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  low: { gap: 6, paddingLeft: 10 },
+  // It reaches under the frame's border, so that all of a target's height takes a tap.
+  lowInput: { minHeight: TARGET, marginVertical: -1, paddingVertical: 0, paddingRight: 4 },
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   wrong: { borderColor: palette.error },
   // The frame shows the focus.

@@ -14,7 +14,7 @@ const ICONS: Record<Mood, IconName> = {
   error: 'alert-circle',
 };
 
-interface Props {
+export interface NoticeProps {
   text: string;
   mood?: Mood;
   icon?: IconName;
@@ -23,6 +23,8 @@ interface Props {
   action?: string;
   /** Adds a button that closes it. */
   dismiss?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Keeps to the height of one target, and cuts what does not fit. */
+  brief?: boolean;
 }
 
 /** A line in a tinted box: an error, a warning or a hint. */
@@ -33,26 +35,28 @@ export function Notice({
   onPress,
   action,
   dismiss,
-}: Props): ReactElement {
+  brief,
+}: NoticeProps): ReactElement {
   const tint = { backgroundColor: usePalette()[`${mood}Tint`] };
   if (dismiss) {
     return (
       <View style={[styles.closable, tint]}>
         <View style={styles.text}>
-          <Notice {...{ text, mood, icon, onPress, action }} />
+          <Notice {...{ text, mood, icon, onPress, action, brief }} />
         </View>
         <IconButton icon="close" tone={mood} {...dismiss} />
       </View>
     );
   }
-  const box = [styles.box, tint];
+  const box = [styles.box, brief && styles.brief, tint];
   const content = (
     <>
       <Icon name={icon} tone={mood} size={18} />
       <Txt
         kind="small"
         tone={mood}
-        style={styles.text}
+        numberOfLines={brief ? 2 : undefined}
+        style={[styles.text, brief && styles.briefText]}
         aria-live="polite"
         role={mood === 'error' && !onPress ? 'alert' : undefined}
       >
@@ -69,7 +73,7 @@ export function Notice({
           {action}
         </Txt>
       ) : (
-        <Icon name="chevron-forward" tone={mood} size={16} />
+        !brief && <Icon name="chevron-forward" tone={mood} size={16} />
       )}
     </Tap>
   );
@@ -84,6 +88,8 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 10,
   },
+  brief: { minHeight: TARGET, paddingVertical: 4, paddingRight: 6 },
+  briefText: { fontSize: 13, lineHeight: 17 },
   closable: { flexDirection: 'row', alignItems: 'center', borderRadius: 10 },
   tappable: { minHeight: TARGET },
   text: { flex: 1 },

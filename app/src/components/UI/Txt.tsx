@@ -17,6 +17,8 @@ export type Tone = (typeof TONES)[number];
 /** The tones that have a tint to stand on. */
 export type Mood = 'primary' | 'success' | 'warning' | 'error';
 
+const QUIET_KINDS = ['small', 'caption', 'overline'];
+
 interface Props extends TextProps {
   kind?: keyof typeof kinds;
   tone?: Tone;
@@ -24,7 +26,7 @@ interface Props extends TextProps {
 }
 
 export function Txt({ kind = 'body', tone, centred, style, ...rest }: Props): ReactElement {
-  const colour = useTones()[tone ?? (kind === 'small' || kind === 'overline' ? 'quiet' : 'text')];
+  const colour = useTones()[tone ?? (QUIET_KINDS.includes(kind) ? 'quiet' : 'text')];
   return <Text {...rest} style={[kinds[kind], colour, centred && styles.centred, style]} />;
 }
 
@@ -46,6 +48,7 @@ const kinds = StyleSheet.create({
   body: { fontSize: 16 },
   label: { fontSize: 14, fontWeight: '600' },
   small: { fontSize: 14 },
+  caption: { fontSize: 12, lineHeight: 15 },
   overline: { fontSize: 13, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
 });
 

@@ -10,6 +10,8 @@ export * from './Field';
 export * from './Icon';
 export * from './Layout';
 export * from './Notice';
+export * from './NoticeLine';
+export * from './NumberTile';
 export * from './Placeholder';
 export * from './ProgressBar';
 export * from './Rows';

@@ -5,8 +5,8 @@ import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TallyCard } from '../../components/TallyCard';
 import { isTaken, STATUS_LOOKS } from '../../components/sheetStatus';
-import { Badge, Chips, ItemCard, SearchField, Txt } from '../../components/UI';
-import { UnsavedSheets } from '../../components/UnsavedSheets';
+import { Badge, Chips, ItemCard, Notice, SearchField, Txt } from '../../components/UI';
+import { useUnsavedNotices } from '../../components/UnsavedSheets';
 import { useClassSearch } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import type { Reading } from '../../hooks/useRead';
@@ -30,6 +30,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
   const [filter, setFilter] = useState<'all' | 'untaken' | 'taken'>('all');
   const [query, setQuery] = useState('');
   const { standings, recent } = useDayStandings(useClassSearch(classes.data, query), date);
+  const unsavedElsewhere = useUnsavedNotices((_, day) => day === date);
   const all = standings ?? [];
   const groups = {
     all,
@@ -68,8 +69,10 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
         header={
           count > 0 && (
             <>
-              <UnsavedSheets except={date} />
-              <TallyCard tally={pool(groups.taken)} />
+              {unsavedElsewhere.map((notice) => (
+                <Notice key={notice.text} {...notice} />
+              ))}
+              {groups.taken.length > 0 && <TallyCard tally={pool(groups.taken)} />}
               {count >= SEARCH_FROM && (
                 <SearchField label={t('class.search')} value={query} onChange={setQuery} />
               )}

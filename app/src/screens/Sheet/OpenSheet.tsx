@@ -1,22 +1,23 @@
 import type { Day } from '@sunday-school/core';
-import { memo, useCallback, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { createStore, useStore, type StoreApi } from 'zustand';
-import { DayChips } from '../../components/DayChips';
+import { createStore } from 'zustand';
+import { DayDialog } from '../../components/DayChips';
 import { Screen } from '../../components/Screen';
-import { IconButton, SearchField } from '../../components/UI';
-import { UnsavedSheets } from '../../components/UnsavedSheets';
+import { isTaken } from '../../components/sheetStatus';
+import { IconButton } from '../../components/UI';
 import { tick } from '../../device/haptics';
 import { useGo } from '../../hooks/useGo';
 import { useText } from '../../hooks/useText';
 import type { RosterRow, SheetView } from '../../state/roll';
 import { showDay } from '../../utils/dates';
 import { AddStudent } from './components/AddStudent';
-import { Figures } from './components/Figures';
-import { LiveSummary } from './components/LiveSummary';
 import { Roster } from './components/Roster';
 import { SaveDock, type LastStep } from './components/SaveDock';
+import { Tools } from './components/Tools';
 import { useMarking } from './useMarking';
+import { useSheetNotices } from './useSheetNotices';
+import { useSteadyRows } from './useSteadyRows';
 
 interface Props {
   classId: string;
@@ -37,14 +38,17 @@ export const OpenSheet = memo(function OpenSheet({
 }: Props) {
   const t = useText();
   const go = useGo();
-  const { rows } = view;
   const marking = useMarking(classId, date, view.revision);
-  // What is typed lives in a store, so that a key draws the field and the rows and nothing else.
+  const rows = useSteadyRows(view.rows);
+  const sheet = { classId, className, date, view, marking };
+  const { notices, dialog } = useSheetNotices(sheet);
+  // These two live in stores, so that a key or a tap draws what shows them and nothing else.
   const [search] = useState(() => createStore(() => ''));
+  const [lastStep] = useState(() => createStore<LastStep | undefined>(() => undefined));
   const [adding, setAdding] = useState<string>();
-  const [lastStep, setLastStep] = useState<LastStep>();
+  const [choosingDay, setChoosingDay] = useState(false);
   const field = useRef<TextInput>(null);
-  const markOnlyResult = useRef<() => void>(null);
+  const markSoleMatch = useRef<() => void>(null);
 
   const setMark = useCallback(
     ({ personId, fullName: name }: Pick<RosterRow, 'personId' | 'fullName'>, present: boolean) => {
@@ -52,64 +56,75 @@ export const OpenSheet = memo(function OpenSheet({
       const undo = marking.mark({ [personId]: present });
       if (search.getState() === '') return;
       // The row goes away with the search, so the dock says what was done.
-      setLastStep({
+      lastStep.setState({
         text: t(present ? 'sheet.markedPresent' : 'sheet.markedAbsent', { name }),
         undo,
       });
       search.setState('');
       field.current?.focus();
     },
-    [marking, search, t],
+    [marking, search, lastStep, t],
   );
 
-  function markEveryone(present: boolean): void {
-    tick();
-    const changed = rows.filter((row) => marking.isPresent(row) !== present);
-    if (changed.length === 0) return;
-    const undo = marking.mark(
-      Object.fromEntries(changed.map(({ personId }) => [personId, present])),
-    );
-    setLastStep({
-      text: t(present ? 'sheet.manyPresent' : 'sheet.manyAbsent', { count: changed.length }),
-      undo,
-    });
-  }
+  const markEveryone = useCallback(
+    (present: boolean) => {
+      tick();
+      const changed = rows.filter((row) => marking.isPresent(row) !== present);
+      if (changed.length === 0) return;
+      lastStep.setState({
+        text: t(present ? 'sheet.manyPresent' : 'sheet.manyAbsent', { count: changed.length }),
+        undo: marking.mark(Object.fromEntries(changed.map(({ personId }) => [personId, present]))),
+      });
+    },
+    [rows, marking, lastStep, t],
+  );
+  const clear = useCallback(() => markEveryone(false), [markEveryone]);
 
   return (
     <Screen
       list
       title={className}
       subtitle={showDay(date, 'long')}
+      notices={notices}
       actions={
-        <IconButton
-          icon="time-outline"
-          label={t('sheet.history')}
-          onPress={() => go.navigate('SheetHistory', { classId, date })}
-        />
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={t('sheet.otherDate')}
+            onPress={() => setChoosingDay(true)}
+          />
+          <IconButton
+            icon="time-outline"
+            label={t('sheet.history')}
+            onPress={() => go.navigate('SheetHistory', { classId, date })}
+          />
+        </>
       }
       pinned={
-        <NameField search={search} field={field} onEnter={() => markOnlyResult.current?.()} />
-      }
-      dock={
-        <SaveDock
-          {...{ classId, className, date, view, marking, lastStep }}
-          onStepDone={() => setLastStep(undefined)}
+        <Tools
+          {...{ search, field }}
+          onEnter={() => markSoleMatch.current?.()}
+          onAllPresent={() => markEveryone(true)}
         />
       }
+      dock={<SaveDock {...sheet} {...{ search, lastStep }} />}
     >
       <Roster
-        {...{ rows, marking, search, markOnlyResult }}
+        {...{ rows, marking, search, markSoleMatch }}
+        taken={isTaken(view.status)}
         onMark={setMark}
         onAdd={setAdding}
-        above={
-          <>
-            <UnsavedSheets except={date} />
-            <DayChips value={date} onChange={onDate} recent={recent} />
-            <LiveSummary view={view} marking={marking} onMarkEveryone={markEveryone} />
-          </>
-        }
-        below={<Figures view={view} marking={marking} />}
+        onClear={clear}
       />
+      {dialog}
+      {choosingDay && (
+        <DayDialog
+          value={date}
+          recent={recent}
+          onChange={onDate}
+          onClose={() => setChoosingDay(false)}
+        />
+      )}
       {adding !== undefined && (
         <AddStudent
           {...{ classId, className, date, rows }}
@@ -121,25 +136,3 @@ export const OpenSheet = memo(function OpenSheet({
     </Screen>
   );
 });
-
-function NameField({
-  search,
-  field,
-  onEnter,
-}: {
-  search: StoreApi<string>;
-  field: Ref<TextInput>;
-  onEnter(): void;
-}): ReactElement {
-  return (
-    <SearchField
-      ref={field}
-      label={useText()('sheet.search')}
-      value={useStore(search)}
-      onChange={(typed) => search.setState(typed)}
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      onSubmitEditing={onEnter}
-    />
-  );
-}

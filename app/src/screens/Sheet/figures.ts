@@ -1,6 +1,7 @@
 import {
   check,
   headCount,
+  SHEET_FIGURES,
   typedAmount,
   typedCount,
   writeAmount,
@@ -8,18 +9,26 @@ import {
   type SheetFigure,
 } from '@sunday-school/core';
 import { z } from 'zod';
-import { currentLanguage } from '../../i18n';
+import { currentLanguage, translate, wordProblem } from '../../i18n';
 import type { SheetDraft } from '../../state/drafts';
+import type { SheetView } from '../../state/roll';
 import { schoolRegion } from '../../utils/schoolRegion';
 
 const currency = (): string => schoolRegion().currency ?? 'USD';
 
 /** Reads the numbers that were typed. An emptied field is 0, and one left alone is not sent. */
 export function readFigures(
+  view: SheetView,
   typed: SheetDraft['typed'] = {},
 ): Checked<Partial<Record<SheetFigure, number>>> {
   const count = typedCount(headCount);
-  const offering = typedAmount(currentLanguage(), { currency: currency(), blank: 0 });
+  const reading = (stored: number): z.ZodType<number, string> =>
+    typedAmount(currentLanguage(), { currency: currency(), blank: 0, stored });
+  // Either side of a disagreement is on record, and may keep a fraction that the currency lacks.
+  const other = view.disagreements.find(({ field }) => field === 'offeringCents')?.other.value;
+  const isOther =
+    other !== undefined && typed.offeringCents === writeFigure('offeringCents', other);
+  const offering = reading(isOther ? other : view.offeringCents);
   return check(
     z.object({ visitors: count, bibles: count, offeringCents: offering }).partial(),
     typed,
@@ -30,4 +39,13 @@ export function writeFigure(figure: SheetFigure, value: number): string {
   return figure === 'offeringCents'
     ? writeAmount(value, currentLanguage(), currency())
     : String(value);
+}
+
+/** What is wrong with the first typed figure that cannot be read. */
+export function figureProblem(view: SheetView, typed?: SheetDraft['typed']): string | undefined {
+  const { problems = {} } = readFigures(view, typed);
+  return SHEET_FIGURES.flatMap((figure) => {
+    const problem = problems[figure];
+    return problem ? `${translate(`sheet.${figure}`)}: ${wordProblem(problem)}` : [];
+  })[0];
 }

@@ -2,7 +2,7 @@ import type { Day, SheetFigure } from '@sunday-school/core';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { sheetDraftId, useDrafts, type SheetDraft, type SheetDraftId } from '../../state/drafts';
-import type { RosterRow } from '../../state/roll';
+import type { RosterRow, SheetView } from '../../state/roll';
 
 /** Undefined takes a tap back, which leaves the row as it is saved. */
 export type MarkChanges = Record<string, boolean | undefined>;
@@ -15,6 +15,15 @@ export interface Marking {
   mark(changes: MarkChanges): MarkChanges;
   type(figure: SheetFigure, text: string): void;
   clear(): void;
+}
+
+/** The sheet that is on screen. */
+export interface SheetInHand {
+  classId: string;
+  className: string;
+  date: Day;
+  view: SheetView;
+  marking: Marking;
 }
 
 /**

@@ -1,9 +1,10 @@
 import type { Disagreement } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
-import { CheckRow, Dialog, Notice, Stack, Txt } from '../../../components/UI';
+import { type ReactElement } from 'react';
+import { CheckRow, Dialog, Stack, Txt } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
+import type { SheetView } from '../../../state/roll';
 import { showSubject, showValue } from '../../../utils/sheetValues';
 import { dotted, showAuthor } from '../../../utils/wording';
 import { writeFigure } from '../figures';
@@ -47,35 +48,21 @@ function Choice({
 
 /** Where two people set different values without seeing each other's. A choice is an edit like any other. */
 export function Disagreements({
-  disagreements,
+  view,
   marking,
+  onClose,
 }: {
-  disagreements: Disagreement[];
+  view: SheetView;
   marking: Marking;
-}): ReactElement | null {
+  onClose(): void;
+}): ReactElement {
   const t = useText();
-  const [open, setOpen] = useState(false);
-  if (disagreements.length === 0) return null;
   return (
-    <>
-      <Notice
-        mood="warning"
-        icon="git-compare"
-        text={t('sheet.disagreed', { count: disagreements.length })}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Dialog
-          title={t('sheet.disagreeTitle')}
-          closeLabel={t('common.done')}
-          onClose={() => setOpen(false)}
-        >
-          <Txt kind="small">{t('sheet.disagreeText')}</Txt>
-          {disagreements.map((one) => (
-            <Choice key={one.field + one.personId} disagreement={one} marking={marking} />
-          ))}
-        </Dialog>
-      )}
-    </>
+    <Dialog title={t('sheet.disagreeTitle')} closeLabel={t('common.done')} onClose={onClose}>
+      <Txt kind="small">{t('sheet.disagreeText')}</Txt>
+      {view.disagreements.map((one) => (
+        <Choice key={one.field + one.personId} disagreement={one} marking={marking} />
+      ))}
+    </Dialog>
   );
 }

@@ -1,22 +1,18 @@
-import { hasCents, SHEET_FIGURES } from '@sunday-school/core';
+import { hasCents, SHEET_FIGURES, type SheetFigure } from '@sunday-school/core';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { Field, Inline, Stack } from '../../../components/UI';
+import { TIGHT_GAP } from '../../../components/Screen';
+import { Inline, NumberTile } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useText } from '../../../hooks/useText';
-import { wordProblem } from '../../../i18n';
 import { useDrafts } from '../../../state/drafts';
 import type { SheetView } from '../../../state/roll';
 import { readFigures, writeFigure } from '../figures';
 import type { Marking } from '../useMarking';
 
-const ICONS = {
-  visitors: 'hand-left-outline',
-  bibles: 'book-outline',
-  offeringCents: 'cash-outline',
-} as const;
+const SHARES: Record<SheetFigure, number> = { visitors: 3, bibles: 3, offeringCents: 4 };
 
-/** Visitors, Bibles and the offering. */
+/** Visitors, Bibles and the offering. They stand right above Save, where they cannot be missed. */
 export const Figures = memo(function Figures({
   view,
   marking,
@@ -27,25 +23,22 @@ export const Figures = memo(function Figures({
   const t = useText();
   const { currency } = useSchool().school;
   const typed = useDrafts(useShallow(({ drafts }) => drafts[marking.draftId]?.typed ?? {}));
-  const { problems = {} } = readFigures(typed);
+  const { problems = {} } = readFigures(view, typed);
   return (
-    <Inline wrap gap={12} style={{ alignItems: 'flex-start' }}>
+    <Inline gap={TIGHT_GAP} style={{ alignItems: 'stretch' }}>
       {SHEET_FIGURES.map((figure) => {
         const isMoney = figure === 'offeringCents';
-        const problem = problems[figure];
         return (
-          <Stack key={figure} style={{ flex: 1, minWidth: isMoney ? 200 : 120 }}>
-            <Field
-              label={isMoney ? t('sheet.offeringIn', { currency }) : t(`sheet.${figure}`)}
-              icon={ICONS[figure]}
-              inputMode={isMoney && hasCents(currency) ? 'decimal' : 'numeric'}
-              placeholder={writeFigure(figure, 0)}
-              selectTextOnFocus
-              value={typed[figure] ?? (view[figure] ? writeFigure(figure, view[figure]) : '')}
-              error={problem && wordProblem(problem)}
-              onChange={(text) => marking.type(figure, text)}
-            />
-          </Stack>
+          <NumberTile
+            key={figure}
+            share={SHARES[figure]}
+            label={isMoney ? t('sheet.offeringIn', { currency }) : t(`sheet.${figure}`)}
+            inputMode={isMoney && hasCents(currency) ? 'decimal' : 'numeric'}
+            placeholder={writeFigure(figure, 0)}
+            value={typed[figure] ?? (view[figure] ? writeFigure(figure, view[figure]) : '')}
+            invalid={!!problems[figure]}
+            onChange={(text) => marking.type(figure, text)}
+          />
         );
       })}
     </Inline>

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Chips } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
+import { useDrafts } from '../../../state/drafts';
 import type { RosterRow } from '../../../state/roll';
 import { usePresentCount, type Marking } from '../useMarking';
 
@@ -10,48 +11,50 @@ type Kind = (typeof KINDS)[number];
 export interface MarkFilter {
   kind: Kind;
   pick(kind: Kind): void;
-  apply(rows: readonly RosterRow[]): readonly RosterRow[];
+  /** The rows that it lets through. */
+  rows: readonly RosterRow[];
 }
 
 /**
- * Hides the rows that did not fit when the chip was tapped. A row that is marked afterwards stays
- * where it is, under the finger, until a chip is tapped again.
+ * Shows every row that fits the chip. One that stops fitting stays where it is, under the finger, and
+ * one that comes to fit joins at the end, until a chip is tapped again.
  */
 export function useMarkFilter(marking: Marking, rows: readonly RosterRow[]): MarkFilter {
-  const [{ kind, hidden }, setFilter] = useState({
-    kind: 'all' as Kind,
-    hidden: new Set<string>(),
-  });
+  const [{ kind, shown }, setFilter] = useState({ kind: 'all' as Kind, shown: new Set<string>() });
+  const isMissing = (row: RosterRow): boolean =>
+    !shown.has(row.personId) && marking.isPresent(row) === (kind === 'present');
+  if (useDrafts(() => kind !== 'all' && rows.some(isMissing))) {
+    const joining = rows.filter(isMissing).map(({ personId }) => personId);
+    setFilter({ kind, shown: new Set([...shown, ...joining]) });
+  }
   return {
     kind,
-    pick(picked) {
-      const misfits =
-        picked === 'all'
-          ? []
-          : rows.filter((row) => marking.isPresent(row) !== (picked === 'present'));
-      setFilter({ kind: picked, hidden: new Set(misfits.map(({ personId }) => personId)) });
-    },
-    apply: (found) =>
-      hidden.size === 0 ? found : found.filter(({ personId }) => !hidden.has(personId)),
+    pick: (picked) => setFilter({ kind: picked, shown: new Set() }),
+    rows: useMemo(() => {
+      if (kind === 'all') return rows;
+      const byId = new Map(rows.map((row) => [row.personId, row]));
+      return [...shown].flatMap((personId) => byId.get(personId) ?? []);
+    }, [kind, shown, rows]),
   };
 }
 
-/** The counts are live, and are of the rows that the search found. */
-export function FilterChips({
-  filter,
-  marking,
-  rows,
-}: {
+interface Props {
   filter: MarkFilter;
   marking: Marking;
+  /** Those that the search found. */
   rows: readonly RosterRow[];
-}): ReactElement {
+  taken: boolean;
+}
+
+/** The sheet's live counts. Before the roll is begun nobody is present or absent, so those have none. */
+export function FilterChips({ filter, marking, rows, taken }: Props): ReactElement {
   const t = useText();
   const present = usePresentCount(marking, rows);
-  const counts = { all: rows.length, present, absent: rows.length - present };
+  const isBegun = taken || Object.keys(marking.draft()?.marks ?? {}).length > 0;
+  const counts = { all: rows.length, ...(isBegun && { present, absent: rows.length - present }) };
   return (
     <Chips
-      scrolls
+      even
       label={t('common.filter')}
       options={KINDS.map((value) => ({ value, label: t(`sheet.${value}`), count: counts[value] }))}
       value={filter.kind}

@@ -1,19 +1,20 @@
-import { nameSearch } from '@sunday-school/core';
+import { nameSearch, soleMatch } from '@sunday-school/core';
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
   useState,
-  type ReactElement,
-  type ReactNode,
   type Ref,
 } from 'react';
-import type { FlatList, ListRenderItem } from 'react-native';
+import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { List } from '../../../components/List';
-import { Button, Stack } from '../../../components/UI';
+import { TIGHT_GAP } from '../../../components/Screen';
+import { Button, Inline, Stack } from '../../../components/UI';
+import { COLUMN, GUTTER } from '../../../constants/shape';
 import { atHand } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import type { RosterRow } from '../../../state/roll';
@@ -22,51 +23,59 @@ import { FilterChips, useMarkFilter } from './FilterChips';
 import { StudentRow } from './StudentRow';
 
 interface Props {
-  rows: RosterRow[];
+  rows: readonly RosterRow[];
+  taken: boolean;
   marking: Marking;
   search: StoreApi<string>;
-  /** Receives what the Enter key does: it marks a search's one result present. */
-  markOnlyResult: Ref<() => void>;
+  /** Receives what the Enter key does: it marks present the one student whom the search can mean. */
+  markSoleMatch: Ref<() => void>;
   onMark(row: RosterRow, present: boolean): void;
   onAdd(name: string): void;
-  /** These two make way during a search, so that the results lie above the keyboard. */
-  above: ReactNode;
-  below: ReactNode;
+  onClear(): void;
 }
 
 /** About what fits above a keyboard. Drawing more would only slow each key. */
 const FIRST_RESULTS = 5;
+/** What fits on a tall phone. */
+const FIRST_ROWS = 13;
 
 const byPerson = ({ personId }: RosterRow): string => personId;
+const nameOf = ({ fullName }: RosterRow): string => fullName;
 const NO_ROWS: RosterRow[] = [];
 
 /** The students, narrowed by the search and the filter. */
-export function Roster({
+export const Roster = memo(function Roster({
   rows,
+  taken,
   marking,
   search,
-  markOnlyResult,
+  markSoleMatch,
   onMark,
   onAdd,
-  above,
-  below,
-}: Props): ReactElement {
+  onClear,
+}: Props) {
   const t = useText();
   const list = useRef<FlatList<RosterRow>>(null);
   const filter = useMarkFilter(marking, rows);
   const [expanded, setExpanded] = useState<string>();
   const query = useStore(search).trim();
   const searching = query !== '';
-  const found = useMemo(() => nameSearch(rows, ({ fullName }) => fullName), [rows])(query);
-  const fitting = filter.apply(found);
+  const find = useMemo(() => nameSearch(rows, nameOf), [rows]);
+  const found = searching ? find(query) : rows;
+  const passing = useMemo(() => new Set(filter.rows), [filter.rows]);
+  const fitting = searching ? found.filter((row) => passing.has(row)) : filter.rows;
   // The first results are plain rows that each key fills anew: a list would measure them all again.
   const first =
     searching && query !== expanded && fitting.length > 0 && fitting.slice(0, FIRST_RESULTS);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searching]);
-  useImperativeHandle(markOnlyResult, () => () => {
-    const [only, second] = fitting;
-    if (searching && only && !second) onMark(only, true);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [searching, filter.kind],
+  );
+  useImperativeHandle(markSoleMatch, () => () => {
+    // Of all who were found: with Gabriel hidden by the filter, "Gabriel" must not mean Gabriela.
+    const only = searching && soleMatch(found, nameOf, query);
+    if (only) onMark(only, true);
   });
   const renderItem = useCallback<ListRenderItem<RosterRow>>(
     ({ item }) => <StudentRow row={item} draftId={marking.draftId} onMark={onMark} />,
@@ -85,46 +94,67 @@ export function Roster({
         ? 'sheet.nobodyMatches'
         : 'sheet.noStudents';
   return (
-    <List
-      ref={list}
-      windowSize={3}
-      reading={atHand(first ? NO_ROWS : (fitting as RosterRow[]))}
-      keyOf={byPerson}
-      renderItem={renderItem}
-      empty={
-        first
-          ? undefined
-          : {
-              icon: searching ? 'search' : 'people',
-              title: t(emptyTitle),
-              action: found.length === 0 ? add : undefined,
-            }
-      }
-      header={
-        <>
-          {!searching && above}
-          <FilterChips filter={filter} marking={marking} rows={found} />
-          {first && (
-            <Stack gap={8}>
+    <>
+      <View style={styles.chips}>
+        <FilterChips {...{ filter, marking, taken }} rows={found} />
+      </View>
+      <List
+        flush
+        ref={list}
+        windowSize={3}
+        initialNumToRender={FIRST_ROWS}
+        reading={atHand(first ? NO_ROWS : (fitting as RosterRow[]))}
+        keyOf={byPerson}
+        renderItem={renderItem}
+        empty={
+          first
+            ? undefined
+            : {
+                icon: searching ? 'search' : 'people',
+                title: t(emptyTitle),
+                action: found.length === 0 ? add : undefined,
+                low: true,
+              }
+        }
+        header={
+          first && (
+            <Stack gap={0}>
               {first.map((row, place) => (
                 <StudentRow key={place} row={row} draftId={marking.draftId} onMark={onMark} />
               ))}
             </Stack>
-          )}
-        </>
-      }
-      footer={
-        <>
-          {first && first.length < fitting.length && (
-            <Button
-              label={t('sheet.showAll', { count: fitting.length })}
-              onPress={() => setExpanded(query)}
-            />
-          )}
-          {fitting.length > 0 && <Button kind="bare" {...add} />}
-          {!searching && below}
-        </>
-      }
-    />
+          )
+        }
+        footer={
+          fitting.length > 0 && (
+            <Inline wrap gap={0} style={styles.footer}>
+              {first && first.length < fitting.length && (
+                <Button
+                  grow
+                  kind="bare"
+                  label={t('sheet.showAll', { count: fitting.length })}
+                  onPress={() => setExpanded(query)}
+                />
+              )}
+              <Button grow kind="bare" {...add} />
+              {!searching && (
+                <Button
+                  grow
+                  kind="bare"
+                  icon="ellipse-outline"
+                  label={t('sheet.clear')}
+                  onPress={onClear}
+                />
+              )}
+            </Inline>
+          )
+        }
+      />
+    </>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  chips: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: TIGHT_GAP },
+  footer: { paddingTop: TIGHT_GAP },
+});

@@ -1,18 +1,17 @@
-import { lastSheetDay, SHEET_FIGURES, type Day } from '@sunday-school/core';
+import { lastSheetDay } from '@sunday-school/core';
 import { useRef, useState, type ReactElement } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import { TIGHT_GAP } from '../../../components/Screen';
 import { isTaken } from '../../../components/sheetStatus';
 import { Button, IconButton, Inline, Notice, Stack } from '../../../components/UI';
 import { reportError } from '../../../device/crashReports';
 import { useAccount } from '../../../hooks/useAccount';
-import { useGo } from '../../../hooks/useGo';
 import { useText } from '../../../hooks/useText';
-import { wordProblem } from '../../../i18n';
 import { useDrafts } from '../../../state/drafts';
 import { confirm } from '../../../state/prompts';
-import type { SheetView } from '../../../state/roll';
-import { readFigures } from '../figures';
-import { useIsEdited, type MarkChanges, type Marking } from '../useMarking';
-import { Disagreements } from './Disagreements';
+import { figureProblem, readFigures } from '../figures';
+import { useIsEdited, type MarkChanges, type SheetInHand } from '../useMarking';
+import { Figures } from './Figures';
 
 /** What was last done that cannot be seen in one row, and how to take it back. */
 export interface LastStep {
@@ -20,28 +19,25 @@ export interface LastStep {
   undo: MarkChanges;
 }
 
-interface Props {
-  classId: string;
-  className: string;
-  date: Day;
-  view: SheetView;
-  marking: Marking;
-  lastStep?: LastStep;
-  onStepDone(): void;
+interface Props extends SheetInHand {
+  search: StoreApi<string>;
+  lastStep: StoreApi<LastStep | undefined>;
 }
 
-/** Save, with whatever the user must know first. All of it lies below the rows, so none of it moves them. */
+/** The figures and Save. Its last line keeps one height whatever it says, so it moves no row. */
 export function SaveDock({
   classId,
   className,
   date,
   view,
   marking,
+  search,
   lastStep,
-  onStepDone,
 }: Props): ReactElement {
+  const step = useStore(lastStep);
+  const searching = useStore(search, (typed) => typed !== '');
+  const onStepDone = (): void => lastStep.setState(undefined, true);
   const t = useText();
-  const go = useGo();
   const { session, today } = useAccount();
   const edited = useIsEdited(marking);
   const unkept = useDrafts((state) => state.unkept);
@@ -51,11 +47,8 @@ export function SaveDock({
 
   async function save(): Promise<void> {
     const draft = marking.draft();
-    const { value: figures, problems } = readFigures(draft?.typed);
-    for (const figure of SHEET_FIGURES) {
-      if (problems?.[figure])
-        return setError(`${t(`sheet.${figure}`)}: ${wordProblem(problems[figure])}`);
-    }
+    const { value: figures } = readFigures(view, draft?.typed);
+    if (!figures) return setError(figureProblem(view, draft?.typed));
     if (date > lastSheetDay(today)) return setError(t('refusal.sheet_in_future'));
     // A sheet with nobody on it counts everyone as absent, which a stray tap on Save must not do.
     if (!isTaken(status) && !view.rows.some(marking.isPresent)) {
@@ -106,34 +99,31 @@ export function SaveDock({
 
   return (
     <>
-      <Disagreements
-        disagreements={status === 'waiting' ? [] : view.disagreements}
-        marking={marking}
-      />
-      {status === 'deleted' && (
-        <Notice
-          mood="warning"
-          text={t('sheet.wasDeleted')}
-          onPress={() => go.navigate('SheetHistory', { classId, date })}
-        />
-      )}
-      {status === 'unknown' && <Notice mood="warning" text={t('sheet.noCopy')} />}
-      {lastStep && (
-        <Notice
-          mood="primary"
-          icon="checkmark-done"
-          text={lastStep.text}
-          action={t('common.undo')}
-          onPress={() => (marking.mark(lastStep.undo), onStepDone())}
-        />
-      )}
       {(!!error || (unkept && edited)) && (
         <Notice mood="error" text={error ?? t('sync.tapsUnkept')} />
       )}
+      {!searching && <Figures view={view} marking={marking} />}
       {edited || !isTaken(status) ? (
-        <Inline gap={4}>
-          <Stack grow>
-            <Button kind="main" icon="save-outline" label={t('common.save')} onPress={onSave} />
+        <Inline gap={TIGHT_GAP}>
+          {step && (
+            <Stack grow>
+              <Notice
+                brief
+                icon="checkmark-done"
+                text={step.text}
+                action={t('common.undo')}
+                onPress={() => (marking.mark(step.undo), onStepDone())}
+              />
+            </Stack>
+          )}
+          <Stack grow={!step}>
+            <Button
+              low
+              kind="main"
+              icon={step ? undefined : 'save-outline'}
+              label={t('common.save')}
+              onPress={onSave}
+            />
           </Stack>
           {edited && (
             <IconButton
@@ -146,6 +136,7 @@ export function SaveDock({
         </Inline>
       ) : (
         <Notice
+          brief
           mood="success"
           text={t(status === 'synced' ? 'sheet.savedSynced' : 'sheet.savedHere')}
         />

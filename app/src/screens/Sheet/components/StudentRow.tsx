@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MarkDots } from '../../../components/MarkDots';
 import { Icon, Tap, Txt } from '../../../components/UI';
-import { RADIUS } from '../../../constants/shape';
+import { RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useText } from '../../../hooks/useText';
 import { translate } from '../../../i18n';
@@ -48,7 +48,7 @@ function MarkToggle({
       onPress={() => onMark(row, !present)}
       style={[styles.row, present && styles.present]}
     >
-      <Icon name="checkmark" size={20} style={present ? styles.ticked : styles.unticked} />
+      <Icon name="checkmark" size={18} style={present ? styles.ticked : styles.unticked} />
       {children}
     </Tap>
   );
@@ -57,6 +57,7 @@ function MarkToggle({
 /** The whole row is the switch. */
 export const StudentRow = memo(function StudentRow(props: Props) {
   const t = useText();
+  const styles = useStyles();
   const { fullName, earlier, absences } = props.row;
   const dots = earlier.slice(-DOTS);
   const hint = tellApart(props.row);
@@ -66,12 +67,13 @@ export const StudentRow = memo(function StudentRow(props: Props) {
     t('sheet.lately', { present: dots.filter(Boolean).length, total: dots.length });
   return (
     <MarkToggle {...props} label={[fullName, hint, flag || lately].filter(Boolean).join(', ')}>
-      <View style={useStyles().text}>
-        <Txt kind="strong">{fullName}</Txt>
-        {hint && <Txt kind="small">{hint}</Txt>}
-        {flag && (
-          <Txt kind="small" tone="accent">
-            {flag}
+      <View style={styles.text}>
+        <Txt kind="strong" style={styles.name}>
+          {fullName}
+        </Txt>
+        {(hint || flag) && (
+          <Txt kind="caption" tone={flag ? 'accent' : 'quiet'}>
+            {dotted(hint, flag)}
           </Txt>
         )}
       </View>
@@ -81,29 +83,30 @@ export const StudentRow = memo(function StudentRow(props: Props) {
 });
 
 const CIRCLE = {
-  width: 28,
-  height: 28,
-  borderRadius: 14,
+  width: 26,
+  height: 26,
+  borderRadius: 13,
   borderWidth: 2,
   overflow: 'hidden',
-  lineHeight: 24,
+  lineHeight: 22,
   textAlign: 'center',
 } as const;
 
 const useStyles = paletteStyles((palette) => ({
   row: {
-    minHeight: 54,
+    minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 12,
-    paddingVertical: 6,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.border,
+    // The gap between two rows is their own border, so that no tap falls between them.
+    borderWidth: 1.5,
+    borderColor: palette.background,
     backgroundColor: palette.surface,
   },
-  present: { borderColor: palette.successFill, backgroundColor: palette.successTint },
+  present: { backgroundColor: palette.successTint },
+  name: { lineHeight: 20 },
   ticked: {
     ...CIRCLE,
     color: palette.surface,
