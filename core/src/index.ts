@@ -28,6 +28,7 @@ export * from './rules/limits';
 export * from './rules/matching';
 export * from './rules/merge';
 export * from './rules/money';
+export { indexNames, type NameIndex } from './rules/nameIndex';
 export * from './rules/names';
 export * from './rules/rate';
 export * from './rules/rights';

@@ -83,3 +83,39 @@ export function asTyped(name: string, random: Random): string {
   if (random.chance(0.6)) typed = typed.normalize('NFD').replace(/\p{M}/gu, '');
   return random.pick([typed, typed, typed.toLowerCase(), typed.toUpperCase()]);
 }
+
+/** What some of the first names above are shortened to. Model-labelled, apart from the app's table. */
+const CALLED = new Map(
+  `Ana Aninha, João Joãozinho, José Zé Zeca, Pedro Pedrinho, Sarah Sally, David Dave, Grace Gracie,
+  Daniel Dan Danny, Samuel Sam, Ruth Ruthie, Gabriel Biel Gabe, Paulo Paulinho, Rebeca Beca,
+  Júlia Ju Juju, Beatriz Bia, Michael Mike, Mary Molly, John Jack Johnny, Joshua Josh, Caleb Cal,
+  Antônio Toninho Tonho, Camila Mila, Carlos Carlinhos, Cecília Ceci, Eduardo Edu Dudu, Felipe Lipe,
+  Fernanda Nanda, Francisco Chico, Giovanna Gi, Guilherme Gui, Helena Lena, Isabela Bela Isa,
+  James Jim, Larissa Lari, Luana Lua, Mariana Mari, Nathan Nate, Nicolas Nick, Patrícia Paty,
+  Priscila Pri, Rafael Rafa, Roberto Beto, Sebastião Tião, Stephen Steve, Thomas Tom, Timothy Tim,
+  Vinícius Vini, William Bill Will, Abigail Abby, Oluwaseun Seun, Wanjiru Shiru`
+    .split(',')
+    .map((entry) => [words(entry)[0], words(entry).slice(1)]),
+);
+
+/** The name with a familiar first name, where it has one. */
+export function familiarly(name: string, random: Random): string {
+  const [first, ...rest] = words(name);
+  const forms = CALLED.get(first);
+  return forms ? [random.pick(forms), ...rest].join(' ') : name;
+}
+
+/** Another first name with the same family names. */
+export function siblingOf(name: string, random: Random): string {
+  const [first, ...rest] = words(name);
+  const family = rest.filter((word, at) => at === rest.length - 1 || !FIRST.includes(word));
+  const others = FIRST.filter((one) => one !== first);
+  return [common(random, others), ...family].join(' ');
+}
+
+/** The name after a wedding, with a surname added or in the place of the last. */
+export function married(name: string, how: 'added' | 'replaced', random: Random): string {
+  return [...words(name).slice(0, how === 'added' ? undefined : -1), common(random, LAST)].join(
+    ' ',
+  );
+}

@@ -53,7 +53,8 @@ export const peopleRoutes = {
   listPeople: {
     method: 'GET',
     path: '/people',
-    summary: 'People by name. Each word of q must start a word of the name, in any order.',
+    summary:
+      'People by name. With q, the closest first: names whose words start with those of q, then other spellings, familiar names, parts of words and typos.',
     who: STAFF,
     query: z.object({
       q: line(0, 120).optional(),

@@ -1,6 +1,16 @@
-import { distance } from 'fastest-levenshtein';
 import type { Day } from './dates';
-import { wordsOf } from './names';
+import {
+  indexNames,
+  neededOf,
+  pairUp,
+  spacingsOf,
+  touches,
+  wordsAt,
+  type NameIndex,
+  type Pair,
+} from './nameIndex';
+import { sameWords } from './nameWords';
+import { READINGS, type Reading } from './vocabulary';
 
 /** Why a person is offered for a name. */
 export const MATCH_REASONS = [
@@ -8,6 +18,7 @@ export const MATCH_REASONS = [
   'otherOrder',
   'partOfName',
   'similarSpelling',
+  'familiarName',
   'sharedWords',
   'sameBirthDate',
   'otherBirthDate',
@@ -26,123 +37,112 @@ export interface Match<T> {
   reasons: MatchReason[];
 }
 
-const PARTICLES = new Set(
-  'da das de del della der di do dos du e la le van von y dr dra mr mrs ms pr pastor'.split(' '),
-);
-
-/** Spellings that sound alike in English and Portuguese names get one key. */
-const sound = (word: string): string =>
-  word
-    .replace(/ph/g, 'f')
-    .replace(/(?<![cln])h/g, '')
-    .replace(/y/g, 'i')
-    .replace(/z/g, 's')
-    .replace(/w/g, 'v')
-    .replace(/k/g, 'c')
-    .replace(/(.)\1/g, '$1');
-
-const letters = (word: string): string => [...word].sort().join('');
-
-/** From 0 to 1: how surely a typed word stands for a word of a stored name. */
-function likeness(typed: string, typedSound: string, stored: string): number {
-  if (typed === stored) return 1;
-  const [short, long] = typed.length < stored.length ? [typed, stored] : [stored, typed];
-  if (short.length === 1) return long.startsWith(short) ? 0.7 : 0;
-  const faults = long.length - short.length > 2 ? 3 : distance(typed, stored);
-  if (faults <= 2 && typedSound === sound(stored)) return 0.92;
-  if (faults === 1 && long.length >= 4) return 0.82;
-  if (faults === 2 && letters(typed) === letters(stored)) return 0.8;
-  if (short.length >= 3 && long.startsWith(short)) return 0.72;
-  if (faults === 1 && long.length === 3) return 0.6;
-  return faults === 2 && long.length >= 6 ? 0.55 : 0;
+export interface Sought {
+  name: string;
+  birthDate?: Day | null;
 }
 
-function meaningful(words: string[]): string[] {
-  const kept = words.filter((word) => !PARTICLES.has(word));
-  return kept.length > 0 ? kept : words;
-}
-
-/** More words than any name has; the rest would only cost time. */
-const MOST_WORDS = 10;
 /** Below this score, two names share no more than strangers do. */
 const LIKELY = 0.5;
+const OTHER_SPACING = 0.92;
+const SAME_BIRTH = 0.4;
 
-function reasonFor(typed: string[], stored: string[], exact: number, paired: number): MatchReason {
-  if (paired < Math.min(typed.length, stored.length)) return 'sharedWords';
-  if (exact < paired) return 'similarSpelling';
-  if (typed.length !== stored.length) return 'partOfName';
-  return typed.every((word, index) => word === stored[index]) ? 'sameName' : 'otherOrder';
+const isLiker = (a: Reading, b: Reading): boolean => a.likeness > b.likeness;
+
+interface Comparison {
+  score: number;
+  pairs: Pair[];
+  /** Every word of the shorter name has its pair. */
+  covers: boolean;
+  respaced: boolean;
+}
+
+/** From 0 to 1. People drop middle names far more often than the first or the last. */
+function compare(all: Pair[], typed: number, stored: string[], respaced: boolean): Comparison {
+  const needed = neededOf(stored);
+  const pairs = all.filter((pair) => needed[pair.stored]);
+  const [first, last] = [needed.indexOf(true), needed.lastIndexOf(true)];
+  const length = needed.filter(Boolean).length;
+  let score = 0;
+  for (const pair of pairs) {
+    const ends = (pair.stored === first ? 0.24 : 0) + (pair.stored === last ? 0.08 : 0);
+    score += pair.reading.likeness * (0.5 / typed + 0.15 / length + ends);
+    if (pair.stored === first && pair.typed === 0) score += 0.03;
+  }
+  if (respaced) score *= OTHER_SPACING;
+  // Whom a search for this name finds is always offered.
+  if (all.length === typed) score = Math.max(score, LIKELY + score / 100);
+  return { score, pairs, covers: pairs.length >= Math.min(typed, length), respaced };
+}
+
+function reasonFor(typed: string[], stored: string[], found: Comparison): MatchReason {
+  const same = sameWords(typed, stored);
+  if (same) return same === 'inOrder' ? 'sameName' : 'otherOrder';
+  const readings = found.pairs.map(({ reading }) => reading);
+  if (!found.covers || readings.includes(READINGS.inside)) return 'sharedWords';
+  if (readings.includes(READINGS.familiar) || readings.includes(READINGS.familiarTypo))
+    return 'familiarName';
+  const isExact = !found.respaced && readings.every((reading) => reading === READINGS.same);
+  return isExact ? 'partOfName' : 'similarSpelling';
 }
 
 /**
  * The people whom a typed name most likely means, best first. Accents, word order, middle names,
- * initials, particles and typos lower a score without hiding the match.
+ * initials, particles, familiar names and typos lower a score without hiding the match. Someone
+ * born on the same day needs only one word in common, as a twin or a bride has.
  */
+export function likeliestIn<T extends Candidate>(
+  index: NameIndex<T>,
+  sought: Sought,
+  count: number,
+): Match<T>[] {
+  const spacings = spacingsOf(index, sought.name);
+  const best = new Map<number, Comparison>();
+  spacings.forEach((spacing, nth) => {
+    const needed = neededOf(spacing);
+    const readings = spacing
+      .filter((_, at) => needed[at])
+      .map((word) => index.vocabulary.read(word, 'likeness'));
+    for (let n = 0; n < index.items.length; n++) {
+      if (!readings.some((one) => touches(index, n, one))) continue;
+      const pairs = pairUp(index, n, readings, isLiker);
+      const found = compare(pairs, readings.length, wordsAt(index, n), nth > 0);
+      if (nth > 0 && !found.covers) continue;
+      const birthDate = sought.birthDate && index.items[n]?.birthDate;
+      if (birthDate && birthDate === sought.birthDate) found.score += SAME_BIRTH;
+      else if (birthDate && found.score >= LIKELY)
+        found.score = LIKELY + (found.score - LIKELY) * 0.6;
+      if (found.score >= LIKELY && found.score > (best.get(n)?.score ?? 0)) best.set(n, found);
+    }
+  });
+  return [...best]
+    .sort(([m, a], [n, b]) => b.score - a.score || m - n)
+    .slice(0, count)
+    .map(([n, found]) => {
+      const candidate = index.items[n] as T;
+      const reasons = [reasonFor(spacings[0] ?? [], wordsAt(index, n), found)];
+      if (sought.birthDate && candidate.birthDate)
+        reasons.push(sought.birthDate === candidate.birthDate ? 'sameBirthDate' : 'otherBirthDate');
+      return { candidate, score: found.score, reasons };
+    });
+}
+
+/** The same, for a list that is asked once. */
 export function likeliest<T extends Candidate>(
-  sought: { name: string; birthDate?: Day | null },
+  sought: Sought,
   candidates: readonly T[],
   count: number,
 ): Match<T>[] {
-  const typed = meaningful(wordsOf(sought.name)).slice(0, MOST_WORDS);
-  const sounds = typed.map(sound);
-  const joined = typed.join('');
-  const known = new Map<string, number[] | null>();
-  const likenesses = (stored: string): number[] | null => {
-    let row = known.get(stored);
-    if (row === undefined) {
-      const all = typed.map((word, index) => likeness(word, sounds[index] ?? '', stored));
-      row = all.some(Boolean) || joined.startsWith(stored) ? all : null;
-      known.set(stored, row);
-    }
-    return row;
-  };
+  return likeliestIn(
+    indexNames(candidates, ({ nameKey }) => nameKey),
+    sought,
+    count,
+  );
+}
 
-  function compare(candidate: T): Match<T> | undefined {
-    const words = candidate.nameKey.split(' ');
-    const sameBirth = !!sought.birthDate && sought.birthDate === candidate.birthDate;
-    if (!words.some(likenesses)) return undefined;
-    const stored = meaningful(words);
-    const pairs = stored
-      .flatMap((word, s) => (likenesses(word) ?? []).map((like, t) => ({ like, s, t })))
-      .filter(({ like }) => like > 0)
-      .sort((a, b) => b.like - a.like);
-    const taken: typeof pairs = [];
-    for (const pair of pairs) {
-      if (!taken.some(({ s, t }) => s === pair.s || t === pair.t)) taken.push(pair);
-    }
-    const total = taken.reduce((sum, { like }) => sum + like, 0);
-    const at = (s: number): number => taken.find((pair) => pair.s === s)?.like ?? 0;
-    const inOrder = taken.some(({ s, t }) => s === 0 && t === 0);
-    // People drop middle names far more often than the first or the last.
-    let score =
-      (0.5 * total) / typed.length +
-      (0.15 * total) / stored.length +
-      0.24 * at(0) +
-      0.08 * at(stored.length - 1) +
-      (inOrder ? 0.03 : 0);
-    const exact = taken.filter(({ like }) => like === 1).length;
-    let reason = reasonFor(typed, stored, exact, taken.length);
-    const runTogether = [stored.join(''), words.join(''), `${stored[0]}${stored.at(-1)}`];
-    if (score < 0.9 && typed.length !== stored.length && runTogether.includes(joined)) {
-      if (reason !== 'partOfName') [score, reason] = [0.9, 'similarSpelling'];
-    }
-    const reasons = [reason];
-    if (sameBirth) {
-      score += 0.3;
-      reasons.push('sameBirthDate');
-    } else if (score >= LIKELY && sought.birthDate && candidate.birthDate) {
-      score = LIKELY + (score - LIKELY) * 0.6;
-      reasons.push('otherBirthDate');
-    }
-    return score >= LIKELY ? { candidate, score, reasons } : undefined;
-  }
-
-  const matches: Match<T>[] = [];
-  for (const candidate of candidates) {
-    const match = compare(candidate);
-    if (match) matches.push(match);
-  }
-  return matches.sort((a, b) => b.score - a.score).slice(0, count);
+/** Whether a match bears that very name. No other may be chosen on a person's behalf. */
+export function isSameName(reasons: readonly MatchReason[]): boolean {
+  return reasons.includes('sameName') || reasons.includes('otherOrder');
 }
 
 /** Whether a match is close enough to warn that a new person may already exist. */

@@ -1,57 +1,67 @@
-import Fuse from 'fuse.js';
-import { fold, wordsOf } from './names';
+import { indexNames, neededOf, pairUp, spacingsOf, touches, type NameIndex } from './nameIndex';
+import { fold } from './names';
+import { nameWords } from './nameWords';
+import type { Reading } from './vocabulary';
 
-/** Below this length a typed word resembles too many names to be read as a typo. */
-const SHORTEST_TYPO = 4;
+/** What else moves a name down, on the scale of a reading's cost. */
+const COSTS = { moreWords: 1, notFirstName: 2, otherSpacing: 36, wordLeftOut: 38 };
 
-const swapped = (word: string, at: number): string =>
-  word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2);
+const isCheaper = (a: Reading, b: Reading): boolean => a.cost < b.cost;
 
 /**
- * Builds a search over names that takes any case, accents and word order, and a typo. Names in
- * which each typed word starts a word come first; near spellings follow. Ties keep their order.
+ * The names in which every typed word can be read, in any order, the lowest cost first: whole
+ * words, starts of words, other spellings, familiar names, parts of words, typos. Ties keep their
+ * order.
  */
+export function searchNames<T>(index: NameIndex<T>, query: string): { item: T; cost: number }[] {
+  const { items, vocabulary, starts } = index;
+  const costs = new Map<number, number>();
+  spacingsOf(index, query).forEach((spacing, nth) => {
+    // The longest go first, so that a short one does not take the only word that fits a long one.
+    const typed = [...spacing].sort().sort((a, b) => b.length - a.length);
+    const needed = neededOf(typed);
+    const readings = typed.map((word) => {
+      const all = vocabulary.read(word, 'cost');
+      const isPlain = typed.length === 1 && vocabulary.hasStart(word);
+      return isPlain ? all.map((reading) => (reading?.isGuess ? undefined : reading)) : all;
+    });
+    const required = readings.filter((_, at) => needed[at]);
+    const optional = typed.length - required.length;
+    for (let n = 0; n < items.length; n++) {
+      let fits = true;
+      for (let at = 0; fits && at < required.length; at++)
+        fits = touches(index, n, required[at] ?? []);
+      if (!fits) continue;
+      const pairs = pairUp(index, n, readings, isCheaper);
+      let cost = COSTS.notFirstName + optional * COSTS.wordLeftOut;
+      let missing = required.length;
+      for (const pair of pairs) {
+        cost += pair.reading.cost;
+        if (pair.stored === 0) cost -= COSTS.notFirstName;
+        if (needed[pair.typed]) missing--;
+        else cost -= COSTS.wordLeftOut;
+      }
+      if (nth > 0) cost += COSTS.otherSpacing;
+      const isWhole = cost === 0 && pairs.length === (starts[n + 1] ?? 0) - (starts[n] ?? 0);
+      if (!isWhole) cost += COSTS.moreWords;
+      if (missing === 0 && cost < (costs.get(n) ?? Infinity)) costs.set(n, cost);
+    }
+  });
+  return Array.from(costs, ([n, cost]) => ({ n, cost, item: items[n] as T })).sort(
+    (a, b) => a.cost - b.cost || a.n - b.n,
+  );
+}
+
+/** Builds a search over a list, which gives its items as `searchNames` ranks them. */
 export function nameSearch<T>(
   items: readonly T[],
   nameOf: (item: T) => string,
 ): (query: string) => readonly T[] {
-  const entries = items.map((item) => ({ item, words: wordsOf(nameOf(item)) }));
-  // Names share most of their words, so Fuse gets each distinct word once.
-  const vocabulary = [...new Set(entries.flatMap((entry) => entry.words))];
-  const fuse = new Fuse(vocabulary, { threshold: 0.3, isCaseSensitive: true, shouldSort: false });
-
-  /** What it costs to read a typed word as each word that it may stand for. */
-  function readings(typed: string): Map<string, number> {
-    const costs = new Map<string, number>();
-    if (typed.length >= SHORTEST_TYPO) {
-      for (const { item } of fuse.search(typed)) costs.set(item, 100);
-      // Fuse counts two swapped letters as two faults, which a short name cannot afford.
-      for (let at = 0; at < typed.length - 1; at++) {
-        const meant = swapped(typed, at);
-        for (const word of vocabulary) if (word.startsWith(meant)) costs.set(word, 100);
-      }
-    }
-    for (const word of vocabulary) {
-      if (word.startsWith(typed)) costs.set(word, word === typed ? 0 : 2);
-    }
-    return costs;
-  }
-
+  let index: NameIndex<T> | undefined;
   return (query) => {
-    if (fold(query) === '') return items;
-    const typed = wordsOf(query).map(readings);
-    const found: { item: T; cost: number }[] = [];
-    for (const { item, words } of entries) {
-      let cost = typed[0]?.has(words[0] ?? '') ? 0 : 1;
-      for (const costs of typed) {
-        cost += words.reduce(
-          (least, word) => Math.min(least, costs.get(word) ?? Infinity),
-          Infinity,
-        );
-      }
-      if (cost < Infinity) found.push({ item, cost });
-    }
-    return found.sort((a, b) => a.cost - b.cost).map(({ item }) => item);
+    if (nameWords(query).length === 0) return items;
+    index ??= indexNames(items, (item) => fold(nameOf(item)));
+    return searchNames(index, query).map(({ item }) => item);
   };
 }
 
@@ -66,9 +76,9 @@ export function soleMatch<T>(
   query: string,
 ): T | undefined {
   // The longest go first, so that a short one does not take the only word that fits a long one.
-  const typed = wordsOf(query).sort((a, b) => b.length - a.length);
+  const typed = nameWords(query).sort((a, b) => b.length - a.length);
   const fits = found.flatMap((item) => {
-    const left = wordsOf(nameOf(item));
+    const left = nameWords(nameOf(item));
     let whole = true;
     for (const word of typed) {
       const same = left.indexOf(word);

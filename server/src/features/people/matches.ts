@@ -1,9 +1,10 @@
-import { groupBy, likeliest, type Day, type PersonMatch } from '@sunday-school/core';
+import { groupBy, likeliestIn, type PersonMatch, type Sought } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
+import { namesOf } from './nameIndex';
 import { showPerson } from './records';
 
 const MOST_MATCHES = 6;
@@ -29,19 +30,8 @@ export async function accountsOf(
 }
 
 /** The school's people whom a name most likely means, archived ones included. */
-export async function findMatches(
-  db: Db,
-  member: Member,
-  sought: { name: string; birthDate?: Day | null },
-): Promise<PersonMatch[]> {
-  const everyone = await db
-    .selectFrom('people')
-    .select(['key', 'nameKey', 'birthDate'])
-    .where('schoolKey', '=', member.schoolKey)
-    .where('mergedIntoKey', 'is', null)
-    .orderBy('archived')
-    .execute();
-  const matches = likeliest(sought, everyone, MOST_MATCHES);
+export async function findMatches(db: Db, member: Member, sought: Sought): Promise<PersonMatch[]> {
+  const matches = likeliestIn(await namesOf(db, member), sought, MOST_MATCHES);
   const keys = matches.map(({ candidate }) => candidate.key);
   const people = await db.selectFrom('people').selectAll().where(keyIn('key', keys)).execute();
   const accountOf = await accountsOf(db, member, keys);

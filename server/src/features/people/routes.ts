@@ -1,11 +1,8 @@
 import { routes } from '@sunday-school/core';
-import { sql } from 'kysely';
 import { ownClasses } from '../../access/classes';
 import { ownPerson } from '../../access/people';
-import { readPage, wholeList } from '../../db/paging';
+import { wholeList } from '../../db/paging';
 import { createOnce, forgetRequests } from '../../db/repeats';
-import { bit } from '../../db/schema';
-import { matchesWords } from '../../db/sql';
 import { requireNoClash } from '../../support/clashes';
 import { erasePerson } from '../account/erase';
 import type { Feature } from '../feature';
@@ -14,26 +11,11 @@ import { attendanceOf } from '../reports/person';
 import { editPersonAs } from './edit';
 import { accountsOf, findMatches } from './matches';
 import { countMoved, mergePeople, planMerge } from './merge';
-import { HAS_ACCOUNT, insertPerson, readPerson, showPerson } from './records';
+import { insertPerson, readPerson, showPerson } from './records';
+import { listPeople } from './search';
 
 export const people: Feature = ({ serve, write, db }) => {
-  serve(routes.listPeople, ({ caller, query }) => {
-    let rows = db
-      .selectFrom('people')
-      .select(['id', 'fullName', 'birthDate', 'phone', 'archived', HAS_ACCOUNT.as('linked')])
-      .where('schoolKey', '=', caller.schoolKey)
-      .where('archived', '=', bit(query.archived === 'true'))
-      .where('mergedIntoKey', 'is', null)
-      .where(matchesWords('nameKey', query.q));
-    if (query.hasAccount) {
-      rows = rows.where(
-        query.hasAccount === 'true' ? HAS_ACCOUNT : sql<boolean>`not ${HAS_ACCOUNT}`,
-      );
-    }
-    return readPage(rows, query, { by: { nameKey: 'text', key: 'number' } }, (found) =>
-      found.map((row) => showPerson(caller, row, Boolean(row.linked))),
-    );
-  });
+  serve(routes.listPeople, ({ caller, query }) => listPeople(db, caller, query));
 
   serve(routes.listSimilarPeople, async ({ caller, query }) =>
     wholeList(await findMatches(db, caller, query)),

@@ -1,0 +1,61 @@
+import { compareKeys, indexNames, type Candidate, type NameIndex } from '@sunday-school/core';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Member } from '../../access/gate';
+import type { Db } from '../../db/schema';
+
+export interface Listed extends Candidate {
+  key: number;
+  archived: number;
+}
+
+interface Held {
+  revision: number | undefined;
+  index: NameIndex<Listed>;
+}
+
+/** Of all schools together. A larger school is indexed for each request. */
+const MOST_PEOPLE_HELD = 60_000;
+/** Also the longest that an erased name stays in memory. */
+const HELD_MS = 10 * 60_000;
+
+const held = new WeakMap<Db, LRUCache<string, Held>>();
+
+function schoolsIn(db: Db): LRUCache<string, Held> {
+  const schools =
+    held.get(db) ??
+    new LRUCache<string, Held>({
+      maxSize: MOST_PEOPLE_HELD,
+      sizeCalculation: ({ index }) => index.items.length + 50,
+      ttl: HELD_MS,
+      ttlAutopurge: true,
+    });
+  held.set(db, schools);
+  return schools;
+}
+
+export const byName = (a: Pick<Listed, 'nameKey' | 'key'>, b: Listed): number =>
+  compareKeys(a.nameKey, b.nameKey) || a.key - b.key;
+
+/**
+ * The names of a school's people, the archived last. Each call asks the database when `people`
+ * last changed, so it is exact whichever process wrote. It is not for use inside a write.
+ */
+export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<NameIndex<Listed>> {
+  // The revision is read first: rows that are newer than it are only read once more.
+  const { rows } = await sql<{ revision: number }>`select revision from changes
+    where "schoolKey" = ${schoolKey} and topic = 'people' and scope = ''`.execute(db);
+  const revision = rows[0]?.revision;
+  const known = schoolsIn(db).get(schoolId);
+  if (known && known.revision === revision) return known.index;
+  const people = await db
+    .selectFrom('people')
+    .select(['key', 'nameKey', 'birthDate', 'archived'])
+    .where('schoolKey', '=', schoolKey)
+    .where('mergedIntoKey', 'is', null)
+    .execute();
+  people.sort((a, b) => a.archived - b.archived || byName(a, b));
+  const index = indexNames(people, ({ nameKey }) => nameKey);
+  schoolsIn(db).set(schoolId, { revision, index });
+  return index;
+}
