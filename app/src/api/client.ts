@@ -83,7 +83,8 @@ async function request(
           'content-type': route.consumes ?? 'application/json',
           ...(token && { authorization: `Bearer ${token}` }),
         },
-        ...(route.bodyBytes && { timeout: FILE_UPLOAD_MS }),
+        // The queue meets a slow line with smaller requests, so that a dead one is noticed soon.
+        ...(route.bodyBytes && route !== routes.sendQueue && { timeout: FILE_UPLOAD_MS }),
       })
       .catch(() => Promise.reject(new Failure('offline')));
     const answer = readReply(
@@ -121,6 +122,8 @@ export interface CallOptions {
   /** In place of the signed-in user. */
   caller?: Caller;
 }
+
+export type Call = typeof call;
 
 /** Calls a route of the contract. It throws only a `Failure`. */
 export async function call<Name extends RouteName>(

@@ -9,8 +9,9 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { Output } from '../api/client';
-import { classesQuery, fetchRegisters, registerKey } from '../state/registers';
+import { classesQuery } from '../state/registers';
 import { usePages, useRead, type Reading } from './useRead';
+import { useOverlay, useRegister } from './useRegisters';
 
 /** The user's classes, which the phone holds offline: those in use, or the archived ones. */
 export function useClasses({ archived } = { archived: false }): Reading<SchoolClass[]> {
@@ -37,19 +38,21 @@ export function useTaughtBy(membershipId: string | undefined): string {
     .join(', ');
 }
 
-export function useRegister(classId: string): Reading<Register> {
-  return useQuery({
-    queryKey: registerKey(classId),
-    queryFn: async ({ client, signal }) =>
-      (await fetchRegisters(client, [classId], signal))[0] as Register,
-  });
+export { useRegister };
+
+/** Everyone who was ever a student of a class, with the newcomers of saves that wait to be sent. */
+export function useStudents(classId: string): Reading<Register['students']> {
+  const { data: register, error, refetch } = useRegister(classId);
+  const overlay = useOverlay(register);
+  const data = useMemo(() => register && overlay.studentsOf(classId), [register, overlay, classId]);
+  return { data, error, refetch };
 }
 
 /** Those who are enrolled in a class on a day. */
 export function useStudentsOn(classId: string, day: Day): Reading<Register['students']> {
-  const { data, error, refetch } = useRegister(classId);
+  const { data, error, refetch } = useStudents(classId);
   return {
-    data: data?.students.filter(({ spans }) => spans.some((span) => covers(span, day))),
+    data: data?.filter(({ spans }) => spans.some((span) => covers(span, day))),
     error,
     refetch,
   };

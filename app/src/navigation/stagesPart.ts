@@ -21,16 +21,19 @@ async function isGone({ request }: { request?: string }): Promise<boolean> {
   return answer?.status === 404;
 }
 
-const fetching = persist(async () => {
-  try {
-    useStagesPart.setState({ stages: await import('./stages'), trouble: undefined });
-    fetching.stop();
-    return true;
-  } catch (error) {
-    useStagesPart.setState({ trouble: (await isGone(error as object)) ? 'gone' : 'unreachable' });
-    return false;
-  }
-}, LONGEST_REST_MS);
+const fetching = persist(
+  async () => {
+    try {
+      useStagesPart.setState({ stages: await import('./stages'), trouble: undefined });
+      fetching.stop();
+      return true;
+    } catch (error) {
+      useStagesPart.setState({ trouble: (await isGone(error as object)) ? 'gone' : 'unreachable' });
+      return false;
+    }
+  },
+  { longestRest: LONGEST_REST_MS },
+);
 
 onBetterChance(() => useStagesPart.getState().trouble && fetching.nudge());
 

@@ -1,7 +1,5 @@
-import type { Membership } from '@sunday-school/core';
 import { useEffect } from 'react';
 import { notifier } from '../device/notifier';
-import { followChanges } from '../state/liveUpdates';
 import { flash } from '../state/prompts';
 import { startPush } from '../state/push';
 import { serverGateway } from '../state/push/inbox';
@@ -26,21 +24,11 @@ function openTappedAnnouncements(): () => void {
   };
 }
 
-/** What a user may see depends on this, and on nothing else of their membership. */
-export const standingOf = (membership?: Membership | null): string =>
-  membership
-    ? `${membership.id} ${membership.status} ${membership.role} ${membership.personId}`
-    : 'none';
-
 /** Keeps the app in touch with the server: live updates and, for an active member, push. */
-export function useSchoolLink(
-  { cache, account }: Session,
-  standing: string,
-  active: boolean,
-): void {
+export function useSchoolLink(session: Session, active: boolean): void {
   useEffect(() => {
-    if (!active) return followChanges(cache, () => undefined);
-    const gateway = serverGateway(account);
+    if (!active) return session.follow(() => undefined);
+    const gateway = serverGateway(session.account);
     let live = false;
     const inbox = persist(() => gateway.check({ live }).then(() => true));
     const stops = [
@@ -53,12 +41,12 @@ export function useSchoolLink(
         }),
       ),
       openTappedAnnouncements(),
-      followChanges(cache, (changes, waited) => {
+      session.follow((changes, waited) => {
         live = waited;
         if (!waited || changes.some(({ topic }) => topic === 'announcements' || topic === 'inbox'))
           inbox.nudge();
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [cache, account, standing, active]);
+  }, [session, active]);
 }

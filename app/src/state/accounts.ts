@@ -1,5 +1,5 @@
 import { PRESET_SERVER } from '../constants/server';
-import { readAllJson, removeAll, storage, writeJson } from '../kv';
+import { readAllJson, readJson, removeAll, storage, writeJson } from '../kv';
 import { draftPrefix } from './drafts';
 import { entryPrefix, queuePrefix } from './outbox/queue';
 import { inboxPrefix } from './push/inbox';
@@ -14,10 +14,15 @@ interface Owner {
   userId: string;
 }
 
+interface Known extends Owner {
+  /** Only of an account that was signed out with something unsent. */
+  email?: string;
+}
+
 const PREFIX = 'account:';
 
-async function knownAccounts(): Promise<(Partial<Owner> & { account: string })[]> {
-  const stored = await readAllJson<Owner>(PREFIX);
+async function knownAccounts(): Promise<(Partial<Known> & { account: string })[]> {
+  const stored = await readAllJson<Known>(PREFIX);
   return stored.map(({ key, value }) => ({ ...value, account: key.slice(PREFIX.length) }));
 }
 
@@ -44,13 +49,38 @@ export async function giveUnownedToPreset(): Promise<void> {
   }
 }
 
+const countIn = (keys: string[], account: string): number =>
+  keys.filter((key) => key.startsWith(entryPrefix(account)) || key.startsWith(draftPrefix(account)))
+    .length;
+
+export interface Unsent {
+  /** Missing where the phone never learnt it, as for an account that 0.1.0 signed out. */
+  email?: string;
+  /** Queued changes and unsaved drafts. */
+  count: number;
+}
+
+/** The accounts of a server for which this phone holds something unsent. */
+export async function unsentByAccount(server: string): Promise<Unsent[]> {
+  const [known, keys] = await Promise.all([knownAccounts(), storage.keys('')]);
+  return known
+    .filter((one) => one.server === server)
+    .map(({ account, email }) => ({ email, count: countIn(keys, account) }))
+    .filter(({ count }) => count > 0);
+}
+
 /** How many queued changes and unsaved drafts this phone holds for a server, whoever made them. */
 export async function countUnsent(server: string): Promise<number> {
-  const prefixes = (await knownAccounts())
-    .filter((one) => one.server === server)
-    .flatMap(({ account }) => [entryPrefix(account), draftPrefix(account)]);
-  const keys = await storage.keys('');
-  return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix))).length;
+  return (await unsentByAccount(server)).reduce((sum, { count }) => sum + count, 0);
+}
+
+/** At sign-out, keeps the e-mail of an account that leaves something unsent, and of no other. */
+export async function noteSignOut(account: string, email: string | undefined): Promise<void> {
+  const known = await readJson<Known>(PREFIX + account);
+  if (!known) return;
+  const leavesSome = countIn(await storage.keys(''), account) > 0;
+  const kept = leavesSome ? (email ?? known.email) : undefined;
+  if (kept !== known.email) await writeJson(PREFIX + account, { ...known, email: kept });
 }
 
 export async function forgetAccount(account: string): Promise<void> {

@@ -1,72 +1,65 @@
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import type { Me } from '@sunday-school/core';
+import { hashKey, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { failedWith } from '../api/failure';
-import { removeAll, storage } from '../kv';
 import { bytesOf } from '../kv/room';
+import { cachePrefix, readAllKept, readKept, writeKept, type Found, type Kept } from './kept';
+import type { Parts } from './parts';
 import { ESSENTIAL, freshnessOf, READS, type ReadKey } from './reads';
 
 /** Browsers hold 5.2 MB and Android 6 MB. The rest is left to the queue and the drafts. */
 const MOST_BYTES = 4_000_000;
 /** Android cannot read back an entry of more than about 2 MB. */
 const LARGEST_ENTRY_BYTES = 1_800_000;
-/** How many of the answers that are merely nice to have, such as single sheets, are kept. */
+/** How many of the answers that are merely nice to have, such as a day's list, are kept. */
 const MOST_EXTRAS = 60;
 const TICK_MS = 30_000;
 const MEMORY_MS = 5 * 60_000;
 
-/** Raise it when a kept answer changes its shape. The cache is then fetched anew. */
-const FORMAT = 1;
-
-interface Kept {
-  format: number;
-  key: ReadKey;
-  data: unknown;
-  at: number;
-}
-
-/** Each is read by itself, so that one which cannot be read costs no other. */
-async function readKept(name: string): Promise<{ name: string; value?: Kept; size: number }> {
-  try {
-    const text = (await storage.read(name)) ?? '';
-    return { name, value: JSON.parse(text) as Kept, size: bytesOf(name) + bytesOf(text) };
-  } catch {
-    return { name, size: 0 };
-  }
-}
+export const ME: ReadKey = ['getMe'];
+/** Until the server has said who the user is. */
+export const UNKNOWN_STANDING = 'unknown';
 
 export class StorageFull extends Error {
   override name = 'StorageFull';
 }
 
-/** The server's answers for one account: in memory, and those worth it on disk, each by itself. */
+/** What a user may see depends on this, and on nothing else of their membership. */
+export function standingOf(me: Me | undefined): string {
+  if (!me?.membership) return me ? 'none' : UNKNOWN_STANDING;
+  const { id, status, role, personId } = me.membership;
+  return `${id} ${status} ${role} ${personId}`;
+}
+
+/**
+ * The server's answers for one account in one standing: in memory, and those worth it on disk, each by
+ * itself. A new standing gets a new cache, so a late answer lands in one that has been thrown away.
+ */
 export interface ServerCache {
   client: QueryClient;
+  standing: string;
   /** Resolves once all that was put in so far is on disk, or has failed to get there. */
   flushed(): Promise<unknown>;
   /** Runs a write that matters more than the cache. If storage is full, the cache makes way. */
   makingRoom(write: () => Promise<void>): Promise<void>;
   /** Drops answers from memory and disk. Screens that show them fetch again. */
-  forget(which: (key: readonly unknown[]) => boolean): void;
-  /** Stops keeping answers, and removes those on disk. */
+  forget(which: (query: Query) => boolean): void;
+  /** Takes up what another tab stored under this name, if `wanted` agrees. Gives what it found. */
+  reread(name: string, wanted: (kept: Kept) => boolean): Promise<Kept | undefined>;
+  /** Throws this cache away, on disk too, for an empty one of the new standing. */
+  succeed(me: Me): ServerCache;
+  /** Throws this cache away, and removes all of the account's answers from disk. */
   wipe(): Promise<void>;
 }
 
-export async function openCache(account: string): Promise<ServerCache> {
-  const prefix = `cache:${account}:`;
-  const onDisk = new Map<string, { size: number; worth: number; at: number }>();
-  let writes: Promise<unknown> = Promise.resolve();
-  const inTurn = (write: () => Promise<void>): void =>
-    void (writes = writes.then(write).catch(() => undefined));
+type Disk = Pick<Parts, 'account' | 'storage'>;
 
-  const queryCache: QueryCache = new QueryCache({
-    onError(error, query) {
-      // What the user may no longer see must not stay on the screen.
-      if (!failedWith(error, 'forbidden')) return;
-      query.setState({ data: undefined });
-      drop(prefix + query.queryHash);
-    },
-  });
+function createClient(onForbidden: (query: Query) => void): QueryClient {
   const client = new QueryClient({
-    queryCache,
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (failedWith(error, 'forbidden')) onForbidden(query as Query);
+      },
+    }),
     defaultOptions: {
       // The network's own state is only a hint, so every request is tried.
       queries: {
@@ -79,14 +72,58 @@ export async function openCache(account: string): Promise<ServerCache> {
     },
   });
   for (const name of Object.keys(READS)) {
-    const { keep: kept, ticks } = freshnessOf([name]);
-    if (kept) client.setQueryDefaults([name], { gcTime: Infinity });
+    const { keep, ticks } = freshnessOf([name]);
+    if (keep) client.setQueryDefaults([name], { gcTime: Infinity });
     if (ticks) client.setQueryDefaults([name], { staleTime: 0, refetchInterval: TICK_MS });
+  }
+  return client;
+}
+
+/** `earlier` is what must have happened on disk before this cache's first write. */
+function createCache(
+  disk: Disk,
+  standing: string,
+  found: Required<Found>[],
+  earlier: Promise<unknown>,
+): ServerCache {
+  const { storage } = disk;
+  const prefix = cachePrefix(disk.account);
+  const onDisk = new Map<string, { size: number; worth: number; at: number }>();
+  /** What storage has refused so far: a text to write, or null to remove. */
+  const owed = new Map<string, string | null>();
+  let open = true;
+  let adopting = false;
+  let turns: Promise<unknown> = earlier.catch(() => undefined);
+
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const turn = turns.then(work);
+    turns = turn.catch(() => undefined);
+    return turn;
+  }
+
+  const pay = (name: string): void =>
+    void inTurn(async () => {
+      const text = owed.get(name);
+      if (text === undefined) return;
+      await (text === null ? storage.remove(name) : storage.write(name, text));
+      if (owed.get(name) === text) owed.delete(name);
+    }).catch(() => undefined);
+
+  function store(name: string, text: string | null): void {
+    owed.set(name, text);
+    pay(name);
   }
 
   function drop(name: string): void {
-    if (onDisk.delete(name)) inTurn(() => storage.remove(name));
+    if (onDisk.delete(name)) store(name, null);
   }
+
+  // What the user may no longer see must not stay on the screen.
+  const client = createClient((query) => {
+    query.setState({ data: undefined });
+    drop(prefix + query.queryHash);
+  });
+  const queryCache = client.getQueryCache();
 
   function trim(): void {
     const entries = [...onDisk];
@@ -101,51 +138,63 @@ export async function openCache(account: string): Promise<ServerCache> {
     }
   }
 
-  function keep({ queryKey, queryHash, state }: Query): void {
+  function keep({ queryKey, queryHash, state: { data, dataUpdatedAt: at } }: Query): void {
     const { keep: worth } = freshnessOf(queryKey);
-    if (!worth) return;
+    if (!worth || !open || adopting) return;
     const name = prefix + queryHash;
-    const text = JSON.stringify({
-      format: FORMAT,
-      key: queryKey,
-      data: state.data,
-      at: state.dataUpdatedAt,
-    });
+    const text = writeKept({ standing, key: queryKey as ReadKey, data, at });
     const size = bytesOf(name) + bytesOf(text);
     if (size > LARGEST_ENTRY_BYTES) return drop(name);
-    onDisk.set(name, { size, worth, at: state.dataUpdatedAt });
+    onDisk.set(name, { size, worth, at });
     // Room is made first, so that the cache is never over its bound, even between two writes.
     trim();
-    if (onDisk.has(name)) inTurn(() => storage.write(name, text));
+    if (onDisk.has(name)) store(name, text);
   }
 
-  const names = await storage.keys(prefix).catch(() => []);
-  for (const { name, value, size } of await Promise.all(names.map(readKept))) {
-    const worth = value?.format === FORMAT && freshnessOf(value.key)?.keep;
-    if (worth) {
-      client.setQueryData(value.key, value.data, { updatedAt: value.at });
-      onDisk.set(name, { size, worth, at: value.at });
-    } else {
-      inTurn(() => storage.remove(name));
-    }
+  function adopt({ name, size, kept: { key, data, at } }: Required<Found>): void {
+    adopting = true;
+    client.setQueryData(key, data, { updatedAt: at });
+    adopting = false;
+    onDisk.set(name, { size, worth: freshnessOf(key).keep ?? 0, at });
   }
+
+  function close(): void {
+    open = false;
+    onDisk.clear();
+    owed.clear();
+    client.clear();
+  }
+
+  found.forEach(adopt);
   trim();
+  // What was carried over from the first format is stored as it is now.
+  for (const { name, kept } of found) {
+    const query = queryCache.get(hashKey(kept.key));
+    if (!kept.standing && query && onDisk.has(name)) keep(query as Query);
+  }
   // However recent it looks by this phone's clock, what comes from disk is checked again.
   void client.invalidateQueries({ refetchType: 'none' });
-
-  const stopKeeping = queryCache.subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success') keep(event.query as Query);
+  queryCache.subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const query = event.query as Query;
+    // The answer that ends this standing is the next cache's to keep.
+    if (query.queryHash !== hashKey(ME) || standingOf(query.state.data as Me) === standing)
+      keep(query);
   });
 
   return {
     client,
-    flushed: () => writes,
+    standing,
+    flushed() {
+      for (const name of owed.keys()) pay(name);
+      return turns;
+    },
     makingRoom: (write) =>
       write().catch(async () => {
         // The lesser answers go first, since the registers are what a teacher needs offline.
         for (const most of [2, ESSENTIAL - 1]) {
           for (const [name, { worth }] of onDisk) if (worth <= most) drop(name);
-          await writes;
+          await turns;
           if (
             await write().then(
               () => true,
@@ -156,16 +205,45 @@ export async function openCache(account: string): Promise<ServerCache> {
         }
         throw new StorageFull();
       }),
-    forget(which) {
-      const predicate = ({ queryKey }: Query): boolean => which(queryKey);
+    forget(predicate) {
       for (const { queryHash } of queryCache.findAll({ predicate })) drop(prefix + queryHash);
       void client.resetQueries({ predicate });
     },
-    async wipe() {
-      stopKeeping();
-      client.clear();
-      await writes;
-      await removeAll(prefix);
+    reread: (name, wanted) =>
+      inTurn(async () => {
+        const { size, kept } = await readKept(storage, name);
+        // What this tab has yet to store is later than what it has just read.
+        if (open && kept?.standing === standing && !owed.has(name) && wanted(kept))
+          adopt({ name, size, kept });
+        return kept;
+      }),
+    succeed(me) {
+      close();
+      const next = standingOf(me);
+      // Another tab may have begun to fill the new cache.
+      const swept = inTurn(async () => {
+        const old = (await readAllKept(disk)).filter(
+          ({ name, kept }) => kept?.standing !== next && name !== prefix + hashKey(ME),
+        );
+        await storage.removeMany(old.map(({ name }) => name));
+      });
+      const cache = createCache(disk, next, [], swept);
+      cache.client.setQueryData(ME, me);
+      return cache;
+    },
+    wipe() {
+      close();
+      return inTurn(async () => storage.removeMany(await storage.keys(prefix)));
     },
   };
+}
+
+/** The cache of the standing that the phone last knew. Whatever else is stored is removed. */
+export async function openCache(disk: Disk): Promise<ServerCache> {
+  const found = await readAllKept(disk).catch((): Found[] => []);
+  const standing = standingOf(found.find(({ kept }) => kept?.key[0] === ME[0])?.kept?.data as Me);
+  const isOwn = (one: Found): one is Required<Found> =>
+    !!one.kept && (one.kept.standing ?? standing) === standing;
+  const others = found.filter((one) => !isOwn(one)).map(({ name }) => name);
+  return createCache(disk, standing, found.filter(isOwn), disk.storage.removeMany(others));
 }

@@ -1,15 +1,10 @@
-import type { SheetFigure } from '@sunday-school/core';
-import { create } from 'zustand';
-import { readAllJson, readJson, storage, writeJson } from '../kv';
-import type { ServerCache } from './cache';
+import { create, type StoreApi } from 'zustand';
+import { parseJson } from '../kv/json';
+import { createLock } from '../kv/turns';
+import type { Parts } from './parts';
+import type { SheetDraft } from './sheetDraft';
 
-/** Taps and typing on a sheet that are not saved yet. The numbers are as typed. */
-export interface SheetDraft {
-  marks: Record<string, boolean>;
-  typed: Partial<Record<SheetFigure, string>>;
-  /** The revision that was on screen at the latest edit. */
-  baseRevision: number;
-}
+export type { SheetDraft };
 
 /** A student's answers to a test that is not submitted yet, by question id. */
 export type TestDraft = Record<string, { choice?: number; text?: string }>;
@@ -31,11 +26,13 @@ type Drafts = Partial<
 export const sheetDraftId = (classId: string, date: string): SheetDraftId =>
   `sheet:${classId}:${date}`;
 
-/** `unkept` is true while the latest edit could not be written to storage. */
-export const useDrafts = create<{ drafts: Drafts; unkept: boolean }>(() => ({
-  drafts: {},
-  unkept: false,
-}));
+export interface DraftsShown {
+  drafts: Drafts;
+  /** True while the latest edit could not be written to storage. */
+  unkept: boolean;
+}
+
+export const useDrafts = create<DraftsShown>(() => ({ drafts: {}, unkept: false }));
 
 export interface DraftKeeper {
   /** Shows at once, and then goes to storage. Undefined removes the draft. */
@@ -46,36 +43,46 @@ export interface DraftKeeper {
 
 export const draftPrefix = (account: string): string => `draft:${account}:`;
 
-export async function openDrafts(account: string, cache: ServerCache): Promise<DraftKeeper> {
+export async function openDrafts(
+  { account, storage }: Pick<Parts, 'account' | 'storage'>,
+  shown: StoreApi<DraftsShown>,
+): Promise<DraftKeeper> {
   const prefix = draftPrefix(account);
-  const stored = await readAllJson(prefix).catch(() => []);
-  const drafts = Object.fromEntries(
-    stored.map(({ key, value }) => [key.slice(prefix.length), value]),
-  );
-  useDrafts.setState({ drafts: drafts as Drafts, unkept: false });
+  const read = async (key: string): Promise<[id: string, draft: unknown]> => [
+    key.slice(prefix.length),
+    parseJson(await storage.read(key).catch(() => null)),
+  ];
+  const stored = await Promise.all((await storage.keys(prefix).catch(() => [])).map(read));
+  shown.setState({ drafts: Object.fromEntries(stored) as Drafts, unkept: false });
 
   const show = (id: string, draft: unknown): void =>
-    useDrafts.setState((state) => ({ drafts: { ...state.drafts, [id]: draft } }));
-  let writes = Promise.resolve();
+    shown.setState((state) => ({ drafts: { ...state.drafts, [id]: draft } }));
+  const inTurn = createLock();
+  /** The drafts whose latest edit is not in storage yet. */
+  const owed = new Map<string, unknown>();
+
+  async function write(): Promise<void> {
+    let unkept = false;
+    for (const [id, draft] of [...owed]) {
+      const key = prefix + id;
+      await (draft ? storage.write(key, JSON.stringify(draft)) : storage.remove(key)).then(
+        () => owed.get(id) === draft && owed.delete(id),
+        () => (unkept = true),
+      );
+    }
+    if (unkept !== shown.getState().unkept) shown.setState({ unkept });
+  }
 
   return {
     set(id, draft) {
       show(id, draft);
-      const write = (): Promise<void> =>
-        draft ? writeJson(prefix + id, draft) : storage.remove(prefix + id);
-      writes = writes
-        .then(() => cache.makingRoom(write))
-        .then(
-          () => false,
-          () => true,
-        )
-        .then(
-          (unkept) =>
-            void (unkept !== useDrafts.getState().unkept && useDrafts.setState({ unkept })),
-        );
+      owed.set(id, draft);
+      void inTurn(prefix, write);
     },
-    async reread(key) {
-      if (key.startsWith(prefix)) show(key.slice(prefix.length), await readJson(key));
-    },
+    reread: (key) =>
+      inTurn(prefix, async () => {
+        const [id, draft] = await read(key);
+        if (!owed.has(id)) show(id, draft);
+      }),
   };
 }

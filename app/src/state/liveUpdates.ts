@@ -1,22 +1,14 @@
-import type { Change } from '@sunday-school/core';
+import type { Change, Topic } from '@sunday-school/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
-import { call } from '../api/client';
-import type { ServerCache } from './cache';
-import { inForeground, onBetterChance } from './contact';
-import { isSendingBacklog } from './outbox';
+import type { Parts } from './parts';
 import { persist } from './persistence';
 import { isStaleAfter } from './reads';
-import { syncRegisters } from './registers';
+import { fetchLists } from './registers';
 
 /** On a busy Sunday, changes that come this close together are fetched as one. */
 const BREATH_MS = 400;
-/** Each entry that this phone sends comes back as a change, and fetching those slows the sending. */
-const BACKLOG_BREATH_MS = 3_000;
 const LONGEST_REST_MS = 15_000;
-
-const rest = (milliseconds: number): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, milliseconds));
+const OF_REGISTERS: Topic[] = ['me', 'school', 'classes', 'attendance', 'units'];
 
 /**
  * Invalidating restarts a request only where a screen shows earlier data. Any other that is under way
@@ -34,16 +26,21 @@ function fetchAgain(client: QueryClient, predicate: (query: Query) => boolean): 
   return Promise.all([client.invalidateQueries({ predicate }), ...followUps]);
 }
 
+export type OnChanges = (changes: Change[], waited: boolean) => void;
+
 /**
  * Follows the server's feed of changes while the app is in front, and fetches again what they make
- * stale. Returns how to stop.
+ * stale. Registers are left to their writer, which `recheck` tells. Returns how to stop.
  */
 export function followChanges(
-  cache: ServerCache,
-  onChanges: (changes: Change[], waited: boolean) => void,
+  { call, after, inForeground, onBetterChance, onLeaving }: Parts,
+  client: QueryClient,
+  recheck: () => void,
+  onChanges: OnChanges,
 ): () => void {
-  const { client } = cache;
-  const registers = persist(() => syncRegisters(cache).then(() => true));
+  const rest = (milliseconds: number): Promise<void> =>
+    new Promise((resolve) => after(milliseconds, resolve));
+  const lists = persist(() => fetchLists(client).then(() => true), { after });
   let cursor: string | undefined;
   let poll = new AbortController();
 
@@ -54,22 +51,20 @@ export function followChanges(
       for (let wait: number | undefined = 0; !signal.aborted && inForeground(); wait = undefined) {
         const news = await call('pollChanges', { query: { cursor, wait } }, { signal });
         const { changes } = news;
-        const breath = rest(isSendingBacklog() ? BACKLOG_BREATH_MS : BREATH_MS);
         cursor = news.cursor;
         const refetched = fetchAgain(
           client,
           ({ queryKey, state }) => state.status === 'error' || isStaleAfter(queryKey, changes),
         );
-        if (
-          wait === 0 ||
-          changes.some(({ topic }) => ['me', 'classes', 'attendance'].includes(topic))
-        )
-          registers.nudge();
+        if (wait === 0 || changes.some(({ topic }) => OF_REGISTERS.includes(topic))) {
+          recheck();
+          void refetched.then(lists.nudge);
+        }
         onChanges(changes, wait !== 0);
         if (!cursor) return true;
         // Slow requests get time to finish, since the next change starts them again.
         if (changes.length > 0)
-          await Promise.all([breath, Promise.race([refetched, rest(5 * BREATH_MS)])]);
+          await Promise.all([rest(BREATH_MS), Promise.race([refetched, rest(5 * BREATH_MS)])]);
       }
     } catch {
       return signal.aborted;
@@ -77,23 +72,18 @@ export function followChanges(
     return true;
   }
 
-  const feed = persist(follow, LONGEST_REST_MS);
-  // A poll that began on another network may never be answered, so it is given up.
-  const stopHints = onBetterChance(() => {
-    poll.abort();
-    feed.nudge();
-  });
-  const leaving = AppState.addEventListener(
-    'change',
-    (state) => state === 'background' && poll.abort(),
-  );
+  const feed = persist(follow, { longestRest: LONGEST_REST_MS, after });
+  const stops = [
+    feed.stop,
+    lists.stop,
+    // A poll that began on another network may never be answered, so it is given up.
+    onBetterChance(() => {
+      poll.abort();
+      feed.nudge();
+    }),
+    onLeaving(() => poll.abort()),
+    () => poll.abort(),
+  ];
   feed.nudge();
-
-  return () => {
-    stopHints();
-    leaving.remove();
-    feed.stop();
-    registers.stop();
-    poll.abort();
-  };
+  return () => stops.forEach((stop) => stop());
 }

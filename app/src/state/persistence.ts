@@ -8,18 +8,26 @@ export interface Persistence {
 const FIRST_REST_MS = 1_000;
 const LONGEST_REST_MS = 60_000;
 
+/** Runs something later. Returns how to call that off. */
+export type After = (milliseconds: number, run: () => void) => () => void;
+
+export const afterTimeout: After = (milliseconds, run) => {
+  const timer = setTimeout(run, milliseconds);
+  return () => clearTimeout(timer);
+};
+
 export function persist(
   attempt: () => Promise<boolean>,
-  longestRest = LONGEST_REST_MS,
+  { longestRest = LONGEST_REST_MS, after = afterTimeout } = {},
 ): Persistence {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let endRest: (() => void) | undefined;
   let failures = 0;
   let busy = false;
   let again = false;
   let stopped = false;
 
   async function run(): Promise<void> {
-    clearTimeout(timer);
+    endRest?.();
     if (stopped) return;
     if (busy) return void (again = true);
     [busy, again] = [true, false];
@@ -30,14 +38,14 @@ export function persist(
     // The spread keeps a congregation's phones from all coming back in the same second.
     const rest =
       Math.min(longestRest, FIRST_REST_MS * 2 ** (failures - 1)) * (0.8 + 0.2 * Math.random());
-    if (!worked && !stopped) timer = setTimeout(() => void run(), rest);
+    if (!worked && !stopped) endRest = after(rest, () => void run());
   }
 
   return {
     nudge: () => void run(),
     stop() {
       stopped = true;
-      clearTimeout(timer);
+      endRest?.();
     },
   };
 }

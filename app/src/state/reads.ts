@@ -17,13 +17,13 @@ export const ESSENTIAL = 9;
 const MEMBERS: Freshness = { on: ['members'] };
 const MATCHES: Freshness = { on: ['members', 'people', 'classes'] };
 
-/** Every answer that the app holds. The last three are put together from several requests. */
+/** Every answer that the app holds. The last four are no single route's. */
 export const READS = {
   getMe: { on: ['me', 'school'], keep: ESSENTIAL },
   getClass: { on: ['classes'] },
   listStaff: { on: ['staff'] },
   listEnrollments: { on: ['attendance'], ofClass: true },
-  getSheet: { on: ['attendance'], ofClass: true, keep: 1 },
+  getSheet: { on: ['attendance'], ofClass: true },
   listSheets: { on: ['attendance'], ofClass: true },
   listSheetHistory: { on: ['attendance'], ofClass: true },
   getDaySheets: { on: ['attendance'], keep: 1 },
@@ -51,8 +51,11 @@ export const READS = {
   listRegions: { on: [] },
   classes: { on: ['classes'], keep: ESSENTIAL },
   register: { on: [], ofClass: true, keep: 3 },
+  registerCheck: { on: [] },
   directory: { on: ['people'], keep: 2 },
-} satisfies Partial<Record<RouteName | 'classes' | 'register' | 'directory', Freshness>>;
+} satisfies Partial<
+  Record<RouteName | 'classes' | 'register' | 'registerCheck' | 'directory', Freshness>
+>;
 
 export type ReadName = keyof typeof READS;
 

@@ -1,5 +1,4 @@
 import {
-  chunks,
   holds,
   LIMITS,
   STAFF,
@@ -9,10 +8,15 @@ import {
   type Register,
   type SchoolClass,
 } from '@sunday-school/core';
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
-import { call, type Input } from '../api/client';
-import type { ServerCache } from './cache';
-import { classOf, type ReadKey } from './reads';
+import {
+  queryOptions,
+  skipToken,
+  type QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Call, Input } from '../api/client';
+import { ME } from './cache';
+import type { ReadKey } from './reads';
 
 /* What a phone holds so that it can take any of its user's rolls without a network. */
 
@@ -30,83 +34,77 @@ async function everyPage<T>(
   return items;
 }
 
-export const classesQuery = queryOptions({
-  queryKey: ['classes'] as ReadKey,
-  queryFn: ({ signal }): Promise<SchoolClass[]> =>
-    everyPage((query) => call('listClasses', { query: { ...query, archived: 'any' } }, { signal })),
+export const fetchClasses = (
+  call: Call,
+  archived: 'any' | 'true',
+  signal: AbortSignal,
+): Promise<SchoolClass[]> =>
+  everyPage((query) => call('listClasses', { query: { ...query, archived } }, { signal }));
+
+export const classesQuery = queryOptions<SchoolClass[]>({
+  queryKey: ['classes'] satisfies ReadKey,
 });
 
 export type DirectoryEntry = [id: string, fullName: string, birthDate: Day | null];
 const MOST_IN_DIRECTORY = 4_000;
 
 /** The school's people, for warning of a duplicate while offline. */
-export const directoryQuery = queryOptions({
-  queryKey: ['directory'] as ReadKey,
+export const directoryQuery = queryOptions<DirectoryEntry[]>({
+  queryKey: ['directory'] satisfies ReadKey,
   staleTime: Infinity,
-  async queryFn({ signal }): Promise<DirectoryEntry[]> {
+});
+
+/** Teaches a cache to fetch the two lists. */
+export function serveLists(client: QueryClient, call: Call): void {
+  const serve = (queryKey: readonly unknown[], fetch: (signal: AbortSignal) => unknown): void =>
+    client.setQueryDefaults(queryKey, {
+      ...client.getQueryDefaults(queryKey),
+      queryFn: ({ signal }) => fetch(signal),
+    });
+  serve(classesQuery.queryKey, (signal) => fetchClasses(call, 'any', signal));
+  serve(directoryQuery.queryKey, async (signal): Promise<DirectoryEntry[]> => {
     const people = await everyPage(
       (query) => call('listPeople', { query }, { signal }),
       MOST_IN_DIRECTORY,
     );
     return people.map(({ id, fullName, birthDate }) => [id, fullName, birthDate]);
-  },
-});
+  });
+}
+
+export function takesRolls(client: QueryClient): boolean {
+  const membership = client.getQueryData<Me>(ME)?.membership;
+  return membership?.status === 'active' && holds(membership.role, STAFF);
+}
+
+/** Fetches the lists that are missing or stale, also while no screen shows them. */
+export async function fetchLists(client: QueryClient): Promise<void> {
+  if (takesRolls(client))
+    await Promise.all([client.fetchQuery(classesQuery), client.fetchQuery(directoryQuery)]);
+}
+
+export interface HeldRegister extends Register {
+  /** The date that it was fetched for, whose sheet it holds however old. */
+  askedFor?: Day;
+}
 
 export const registerKey = (id: string): ReadKey => ['register', { params: { id } }];
 export const sheetInput = (id: string, date: Day): Input<'getSheet'> => ({ params: { id, date } });
 
-export const heldRegister = (client: QueryClient, classId: string): Register | undefined =>
+/** For watching a register. It never fetches: that is the writer's alone. */
+export const registerQuery = (classId: string): UseQueryOptions<HeldRegister> => ({
+  queryKey: registerKey(classId),
+  queryFn: skipToken,
+});
+
+export const heldRegister = (client: QueryClient, classId: string): HeldRegister | undefined =>
   client.getQueryData(registerKey(classId));
 
-/** The newest copy of each. One that changed on this phone while the request was under way may be it. */
-export async function fetchRegisters(
-  client: QueryClient,
-  classIds: string[],
-  signal?: AbortSignal,
-): Promise<Register[]> {
-  const before = new Set(classIds.map((id) => heldRegister(client, id)));
-  const { items } = await call(
-    'listRegisters',
-    { query: { classIds: classIds.join() } },
-    { signal },
-  );
-  return items.map((fetched) => {
-    const held = heldRegister(client, fetched.classId);
-    return held && !before.has(held) && held.version >= fetched.version ? held : fetched;
-  });
-}
+/** Whether the register holds every sheet from this date on. */
+export const isRecent = ({ completeFrom }: Register, date: Day): boolean =>
+  completeFrom === null || date >= completeFrom;
 
-export function keepRegister(client: QueryClient, register: Register): void {
-  client.setQueryData(registerKey(register.classId), register);
-}
-
-/** Asked again after each request: the user's role may have changed while it was under way. */
-export function takesRolls(client: QueryClient): boolean {
-  const membership = client.getQueryData<Me>(['getMe'])?.membership;
-  return membership?.status === 'active' && holds(membership.role, STAFF);
-}
-
-/** Fetches the registers that are missing or old, and drops all of a class that is no longer the user's. */
-export async function syncRegisters(cache: ServerCache): Promise<void> {
-  const { client } = cache;
-  if (!takesRolls(client)) return;
-  const [classes, { items }] = await Promise.all([
-    client.fetchQuery(classesQuery),
-    call('listRegisterVersions'),
-  ]);
-  const own = new Set([...classes.map(({ id }) => id), ...items.map(({ classId }) => classId)]);
-  cache.forget((key) => {
-    const classId = classOf(key);
-    return !!classId && !own.has(classId) && client.getQueryData(key) !== undefined;
-  });
-  const old = items.filter(
-    ({ classId, version }) => heldRegister(client, classId)?.version !== version,
-  );
-  const oldIds = old.map(({ classId }) => classId);
-  for (const ids of chunks(oldIds, LIMITS.registersPerRequest)) {
-    const registers = await fetchRegisters(client, ids);
-    if (!takesRolls(client)) return;
-    for (const register of registers) keepRegister(client, register);
-  }
-  await client.fetchQuery(directoryQuery);
-}
+/** Whether the register holds this date's sheet, if there is one. */
+export const knowsDate = (register: HeldRegister, date: Day): boolean =>
+  isRecent(register, date) ||
+  register.askedFor === date ||
+  register.sheets.some((sheet) => sheet.date === date);

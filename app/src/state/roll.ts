@@ -1,151 +1,195 @@
 import {
   absenceStreak,
-  compareKeys,
   fold,
-  isOnRoster,
-  layer,
+  isOnRoll,
+  SHEET_FIGURES,
   SHEETS_IN_REGISTER,
   type Day,
-  type Disagreement,
   type Register,
-  type Sheet,
-  type SheetEdits,
   type SheetFigure,
+  type SheetPlace,
+  type Tally,
 } from '@sunday-school/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { isWaiting, type Entry } from './outbox/entries';
+import {
+  byName,
+  isReview,
+  type Notices,
+  type Overlay,
+  type RegisterStudent,
+  type SheetCopy,
+} from './overlay';
+import { isRecent, knowsDate, type HeldRegister } from './registers';
+import type { SheetDraft } from './sheetDraft';
 
 /* A sheet as this phone knows it: the server's last copy, with the waiting entries laid over it. */
 
-export type RegisterStudent = Register['students'][number];
+export type { RegisterStudent };
 
 export interface RosterRow extends RegisterStudent {
   present: boolean;
-  /** Their marks on the sheets before this one, oldest first. */
+  /** Their marks on the rolls before this one, oldest first. */
   earlier: boolean[];
+  /** How many rolls in a row they missed before this one, however many that is. */
   absences: number;
   /** Their place among students of the same name, from 1; 0 where the name is theirs alone. */
   namesake: number;
 }
 
-/** `unknown` is an old date of which this phone holds no copy. */
-export type SheetStatus = 'untaken' | 'waiting' | 'synced' | 'deleted' | 'unknown';
+/**
+ * `waiting` and `synced` say where the latest save is; whether it took the roll is `taken`. `moved`
+ * has `movedTo`. `unknown` is an old date of which this phone holds no copy.
+ */
+export type SheetStatus = 'untaken' | 'waiting' | 'synced' | 'deleted' | 'moved' | 'unknown';
 
-export interface SheetView extends Record<SheetFigure, number> {
+export interface SheetView extends Record<SheetFigure, number>, Notices {
   status: SheetStatus;
+  /** False until someone saves the roll, also where figures are saved. */
+  taken: boolean;
   revision: number;
   rows: RosterRow[];
-  disagreements: Disagreement[];
+  /** The class's past and later students who are not on this roll. */
+  others: RegisterStudent[];
+  movedTo?: SheetPlace;
+  lesson?: Register['lessons'][number];
 }
 
-interface Copy {
-  revision: number;
-  deleted: boolean;
-  edits: SheetEdits;
-}
-
-function copyIn({ students }: Register, sheet: Register['sheets'][number]): Copy {
-  const marks = Object.fromEntries(sheet.present.map((index) => [students[index]?.personId, true]));
-  return { ...sheet, edits: sheet.deleted ? { marks: {} } : { ...sheet, marks } };
-}
-
-function copyOf({ revision, deleted, session, students }: Sheet): Copy {
-  const marks = Object.fromEntries(students.map(({ personId, present }) => [personId, present]));
-  return { revision, deleted, edits: { ...session, marks } };
-}
-
-/** The register's students, with those who were added on this phone and wait to be sent. */
-function studentsOf(register: Register, waiting: Entry[]): RegisterStudent[] {
-  const students = new Map(register.students.map((student) => [student.personId, student]));
-  for (const { change } of waiting) {
-    if (change.kind !== 'student') continue;
-    const { personId, fullName, date: since } = change;
-    const known = students.get(personId) ?? { personId, fullName, birthDate: null, spans: [] };
-    students.set(personId, { ...known, spans: [...known.spans, { since, until: null }] });
-  }
-  const all = [...students.values()];
-  return all.length === register.students.length
-    ? all
-    : all.sort((a, b) => compareKeys(fold(a.fullName), fold(b.fullName)));
-}
-
-const waitingIn = (classId: string, entries: Entry[]): Entry[] =>
-  entries.filter((entry) => entry.classId === classId && isWaiting(entry));
-
-const editsOn = (date: Day, waiting: Entry[]): SheetEdits[] =>
-  waiting.flatMap(({ change }) =>
-    change.kind === 'sheet' && change.date === date ? [change.edits] : [],
-  );
-
+/** Whether a save or a move of this sheet, or a move to it, waits to be sent. */
 export const hasWaitingSave = (classId: string, date: Day, entries: Entry[]): boolean =>
-  editsOn(date, waitingIn(classId, entries)).length > 0;
-
-/** The dates on which a class has a sheet, here or on the server, newest first. */
-export function sheetDates(register: Register, entries: Entry[]): Day[] {
-  const stored = register.sheets.filter(({ deleted }) => !deleted).map(({ date }) => date);
-  const queued = waitingIn(register.classId, entries).flatMap(({ change }) =>
-    change.kind === 'sheet' ? [change.date] : [],
-  );
-  return [...new Set([...stored, ...queued])].sort().reverse();
-}
-
-export const knowsDate = ({ completeFrom }: Register, date: Day): boolean =>
-  completeFrom === null || date >= completeFrom;
-
-export function viewSheet(
-  register: Register,
-  date: Day,
-  fetched: Sheet | undefined,
-  entries: Entry[],
-): SheetView {
-  const waiting = waitingIn(register.classId, entries);
-  const stored = new Map(register.sheets.map((sheet) => [sheet.date, copyIn(register, sheet)]));
-  const fresh =
-    fetched && fetched.revision >= (stored.get(date)?.revision ?? 0) ? fetched : undefined;
-  if (fresh) stored.set(date, copyOf(fresh));
-  const asOf = (day: Day): SheetEdits =>
-    layer(stored.get(day)?.edits ?? { marks: {} }, ...editsOn(day, waiting));
-
-  const { marks, visitors = 0, bibles = 0, offeringCents = 0 } = asOf(date);
-  // An old sheet that happens to be held says nothing of the weeks around it.
-  const earlierDays = sheetDates(register, entries).filter(
-    (day) => day < date && knowsDate(register, day),
-  );
-  const earlierSheets = earlierDays
-    .slice(0, SHEETS_IN_REGISTER)
-    .reverse()
-    .map((day) => ({ day, marks: asOf(day).marks }));
-  const roster = studentsOf(register, waiting).filter(({ personId, spans }) =>
-    isOnRoster(spans, date, !!marks[personId]),
-  );
-  const names = roster.map(({ fullName }) => fold(fullName));
-  const rows = roster.map((student, index): RosterRow => {
-    const { personId, spans } = student;
-    const earlier = earlierSheets
-      .filter((sheet) => isOnRoster(spans, sheet.day, !!sheet.marks[personId]))
-      .map((sheet) => !!sheet.marks[personId]);
-    const shared = names[index - 1] === names[index] || names[index + 1] === names[index];
-    const namesake = shared ? index + 1 - names.indexOf(names[index] ?? '') : 0;
-    return {
-      ...student,
-      present: !!marks[personId],
-      earlier,
-      absences: absenceStreak(earlier),
-      namesake,
-    };
+  entries.filter(isWaiting).some(({ classId: id, change }) => {
+    const isHere = id === classId && change.date === date;
+    if (change.kind === 'sheet') return isHere && !isReview(change);
+    return (
+      change.kind === 'move' &&
+      (isHere || (change.to.classId === classId && change.to.date === date))
+    );
   });
 
-  const copy = stored.get(date);
-  const revision = copy?.revision ?? 0;
-  let status: SheetStatus = copy || knowsDate(register, date) ? 'untaken' : 'unknown';
-  if (revision > 0) status = copy?.deleted ? 'deleted' : 'synced';
-  if (editsOn(date, waiting).length > 0) status = 'waiting';
+function statusOf(copy: SheetCopy, isKnown: boolean): SheetStatus {
+  if (copy.deleted) return copy.movedTo ? 'moved' : 'deleted';
+  if (copy.saved) return copy.waiting ? 'waiting' : 'synced';
+  return isKnown ? 'untaken' : 'unknown';
+}
+
+/** What counts of a sheet. One that is deleted reads as blank. */
+function rollOf(copy: SheetCopy, date: Day): Pick<SheetCopy, 'edits' | 'takenAt'> & { date: Day } {
+  return copy.saved ? { ...copy, date } : { date, takenAt: null, edits: { marks: {} } };
+}
+
+const counts = ({ personId, spans }: RegisterStudent, roll: ReturnType<typeof rollOf>): boolean =>
+  isOnRoll(spans, roll, roll.edits.marks[personId]);
+
+function numberNamesakes(rows: RosterRow[]): RosterRow[] {
+  const names = rows.map(({ fullName }) => fold(fullName));
+  return rows.map((row, index) => {
+    const shared = names[index - 1] === names[index] || names[index + 1] === names[index];
+    const namesake = shared ? index + 1 - names.indexOf(names[index] ?? '') : 0;
+    return namesake === row.namesake ? row : { ...row, namesake };
+  });
+}
+
+export function viewSheet(overlay: Overlay, register: HeldRegister, date: Day): SheetView {
+  const { classId } = register;
+  const copy = overlay.sheetAt(classId, date);
+  const roll = rollOf(copy, date);
+  // An old sheet that happens to be held says nothing of the weeks around it.
+  const earlierRolls = overlay
+    .datesOf(classId)
+    .filter((day) => day < date && isRecent(register, day))
+    .reverse()
+    .map((day) => rollOf(overlay.sheetAt(classId, day), day))
+    .filter(({ takenAt }) => takenAt !== null);
+
+  const rows: RosterRow[] = [];
+  const others: RegisterStudent[] = [];
+  for (const student of overlay.studentsOf(classId)) {
+    if (!counts(student, roll)) {
+      others.push(student);
+      continue;
+    }
+    const { personId, absencesBefore = 0 } = student;
+    const earlier = earlierRolls
+      .filter((one) => counts(student, one))
+      .map(({ edits }) => !!edits.marks[personId]);
+    const runsOn = isRecent(register, date) && !earlier.includes(true);
+    rows.push({
+      ...student,
+      present: !!roll.edits.marks[personId],
+      earlier: earlier.slice(-SHEETS_IN_REGISTER),
+      absences: absenceStreak(earlier) + (runsOn ? absencesBefore : 0),
+      namesake: 0,
+    });
+  }
+
+  const figures = SHEET_FIGURES.map((figure) => [figure, roll.edits[figure] ?? 0]);
   return {
-    status,
-    revision,
-    rows,
-    visitors,
-    bibles,
-    offeringCents,
-    disagreements: fresh?.disagreements ?? [],
+    ...(Object.fromEntries(figures) as Record<SheetFigure, number>),
+    ...copy.notices,
+    status: statusOf(copy, knowsDate(register, date)),
+    taken: roll.takenAt !== null,
+    revision: copy.revision,
+    rows: numberNamesakes(rows),
+    others,
+    movedTo: copy.movedTo,
+    lesson: register.lessons.find((lesson) => lesson.date === date),
   };
+}
+
+export interface SheetStanding extends Tally, Pick<SheetView, 'status' | 'taken'> {
+  /** It has a disagreement, a revival or look-alikes for the user to look at. */
+  flagged: boolean;
+}
+
+/** What a list shows of a sheet. A roll that is not taken expects nobody. */
+export function standingOfSheet(
+  overlay: Overlay,
+  register: HeldRegister,
+  date: Day,
+): SheetStanding {
+  const copy = overlay.sheetAt(register.classId, date);
+  const roll = rollOf(copy, date);
+  const taken = roll.takenAt !== null;
+  const roster = taken
+    ? overlay.studentsOf(register.classId).filter((one) => counts(one, roll))
+    : [];
+  const { disagreements, revived, lookAlikes } = copy.notices;
+  return {
+    status: statusOf(copy, knowsDate(register, date)),
+    taken,
+    flagged: revived || disagreements.length + lookAlikes.length > 0,
+    present: roster.filter(({ personId }) => roll.edits.marks[personId]).length,
+    expected: roster.length,
+  };
+}
+
+export type Added = Pick<RegisterStudent, 'personId' | 'fullName'> & Partial<RegisterStudent>;
+
+/** Those whom a draft puts on a sheet: its newcomers, and past or later students whom it marks. */
+export function addedBy(draft: SheetDraft | undefined, view: SheetView): Added[] {
+  if (!draft) return [];
+  const guests = view.others.filter(({ personId }) => draft.marks[personId] !== undefined);
+  const isListed = (id: string): boolean =>
+    [view.rows, guests].some((people) => people.some(({ personId }) => personId === id));
+  return [...guests, ...(draft.newcomers ?? []).filter(({ personId }) => !isListed(personId))];
+}
+
+/** The view with a row for each of them. Their marks stay the draft's, as everyone's do. */
+export function withAdded(view: SheetView, added: readonly Added[]): SheetView {
+  if (added.length === 0) return view;
+  const rows = added.map(({ personId, fullName, birthDate = null, spans = [] }): RosterRow => ({
+    ...{ personId, fullName, birthDate, spans },
+    ...{ present: false, earlier: [], absences: 0, namesake: 0 },
+  }));
+  return { ...view, rows: numberNamesakes(byName([...view.rows, ...rows])) };
+}
+
+/** The same view, in which each part and each row that has not changed is the object that it was. */
+export function sharingWith(before: SheetView | undefined, view: SheetView): SheetView {
+  if (!before) return view;
+  const old = new Map(before.rows.map((row) => [row.personId, row]));
+  const rows = view.rows.map((row) => replaceEqualDeep(old.get(row.personId), row));
+  const isSame = rows.length === old.size && rows.every((row, at) => row === before.rows[at]);
+  const shared = replaceEqualDeep(before, { ...view, rows: before.rows });
+  return isSame ? shared : { ...shared, rows };
 }

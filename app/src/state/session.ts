@@ -1,19 +1,22 @@
+import type { Me } from '@sunday-school/core';
 import { create } from 'zustand';
 import { call, checkServer, wire } from '../api/client';
 import { failedWith, Failure } from '../api/failure';
 import { PRESET_SERVER } from '../constants/server';
 import { reportError } from '../device/crashReports';
 import { translate } from '../i18n';
-import { readJson, storage, writeJson } from '../kv';
+import { readJson, removeAll, storage, writeJson } from '../kv';
 import { onOutsideChange } from '../kv/sharing';
 import { createLock } from '../kv/turns';
 import { isTrusted } from '../utils/links';
-import { accountOf, forgetAccount, giveUnownedToPreset } from './accounts';
-import { openCache, type ServerCache } from './cache';
+import { accountOf, forgetAccount, giveUnownedToPreset, noteSignOut } from './accounts';
+import { ME, type ServerCache } from './cache';
 import { onBetterChance } from './contact';
-import { openDrafts, type DraftKeeper } from './drafts';
-import { openOutbox, type Outbox } from './outbox';
-import { queuePrefix } from './outbox/queue';
+import { openCopy, type Copy } from './copy';
+import { useDrafts } from './drafts';
+import { cachePrefix } from './kept';
+import { useOutbox } from './outbox';
+import { partsOf } from './phone';
 import { flash } from './prompts';
 import { loadServer } from './server';
 
@@ -25,10 +28,9 @@ interface Credentials {
 }
 
 /** A signed-in user, with all that the phone holds for them. */
-export interface Session extends Credentials {
+export interface Session extends Credentials, Omit<Copy, 'cache'> {
+  /** With a new standing, the session is replaced by one with another cache. */
   cache: ServerCache;
-  outbox: Outbox;
-  drafts: DraftKeeper;
 }
 
 const KEY = 'session';
@@ -41,31 +43,34 @@ const inTurn = createLock();
 const current = (): Session | undefined => useSession.getState().session;
 
 async function open(credentials: Credentials): Promise<void> {
-  const cache = await openCache(credentials.account);
-  const outbox = openOutbox(credentials, cache);
-  const [drafts] = await Promise.all([
-    openDrafts(credentials.account, cache),
-    outbox.load().catch(reportError),
-  ]);
-  useSession.setState({ session: { ...credentials, cache, outbox, drafts }, failed: false });
-  keepInTouch();
+  const show = (): void =>
+    useSession.setState({
+      session: { ...credentials, ...copy, cache: copy.cache() },
+      failed: false,
+    });
+  const copy = await openCopy(partsOf(credentials), {
+    outbox: useOutbox,
+    drafts: useDrafts,
+    onNewCache: show,
+  });
+  show();
+  checkOwnServer();
 }
 
 /** Ends the session and drops the school's data. The queue and the drafts stay for that account. */
 async function close(failed: boolean): Promise<void> {
   const session = current();
   if (!session) return;
+  const email = session.cache.client.getQueryData<Me>(ME)?.user.email;
+  await noteSignOut(session.account, email).catch(reportError);
   useSession.setState({ session: undefined, failed });
-  session.outbox.close();
-  await session.cache.wipe().catch(reportError);
+  await session.close().catch(reportError);
 }
 
-function keepInTouch(): void {
+/** The banner shows what this finds. */
+function checkOwnServer(): void {
   const session = current();
-  if (!session) return;
-  session.outbox.nudge();
-  // The banner shows what this finds.
-  checkServer(session.server).catch(() => undefined);
+  if (session) checkServer(session.server).catch(() => undefined);
 }
 
 /** Tells each server of sign-outs that were made without a network. */
@@ -89,7 +94,7 @@ async function readCredentials(): Promise<Credentials | undefined> {
   if (!stored) return undefined;
   const { server = PRESET_SERVER } = stored;
   if (!server || !isTrusted(server)) {
-    await (await openCache(stored.account)).wipe();
+    await removeAll(cachePrefix(stored.account));
     await storage.remove(KEY);
     return undefined;
   }
@@ -153,14 +158,10 @@ export async function eraseAccount({ token }: Session, eraseSchool: boolean): Pr
 wire({ caller: current, onSignedOut: (token, isErased) => void end(token, isErased) });
 
 onBetterChance(() => {
-  keepInTouch();
+  checkOwnServer();
   revokeOldTokens().catch(reportError);
 });
 
 onOutsideChange((key) => {
-  const session = current();
-  if (key === KEY) resumeSession().catch(reportError);
-  else if (session && key.startsWith(queuePrefix(session.account)))
-    session.outbox.load().then(session.outbox.nudge, reportError);
-  else session?.drafts.reread(key).catch(reportError);
+  (key === KEY ? resumeSession() : current()?.hear(key))?.catch(reportError);
 });

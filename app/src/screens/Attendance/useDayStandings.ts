@@ -1,64 +1,49 @@
-import { pool, type Day, type SchoolClass, type Tally } from '@sunday-school/core';
-import { useQueryClient } from '@tanstack/react-query';
+import type { Day, SchoolClass } from '@sunday-school/core';
+import type { Output } from '../../api/client';
 import { useUnsavedSheets } from '../../components/UnsavedSheets';
 import { useRead } from '../../hooks/useRead';
-import { useOutbox } from '../../state/outbox';
-import { heldRegister } from '../../state/registers';
-import { knowsDate, sheetDates, viewSheet, type SheetStatus } from '../../state/roll';
+import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
+import { standingOfSheet, type SheetStanding } from '../../state/roll';
 
-export interface Standing extends SchoolClass, Tally {
-  status: SheetStatus;
+export interface Standing extends SchoolClass, SheetStanding {
   unsaved: boolean;
 }
 
-/** Where each class's sheet stands on a date, by the server's list or by this phone, whichever knows more. */
+type Listed = Output<'getDaySheets'>['items'];
+
+const NOTHING = { taken: false, flagged: false, present: 0, expected: 0 };
+
+function listedStanding(listed: Listed | undefined, classId: string): SheetStanding {
+  const sheet = listed?.find((one) => one.classId === classId);
+  if (!sheet) return { ...NOTHING, status: listed ? 'untaken' : 'unknown' };
+  if (sheet.deleted) return { ...NOTHING, status: 'deleted' };
+  const { taken, flagged, present, expected } = sheet;
+  return { status: 'synced', taken, flagged, present, expected };
+}
+
+/** Where each class's sheet stands on a date: by its register, or by the server's list where that does not tell. */
 export function useDayStandings(
   classes: SchoolClass[] | undefined,
   date: Day,
 ): { standings?: Standing[]; recent: Day[] } {
-  const client = useQueryClient();
-  const entries = useOutbox((outbox) => outbox.entries);
+  const ids = classes?.map(({ id }) => id) ?? [];
+  const registers = useHeldRegisters(ids);
+  const overlay = useOverlay(registers);
   const unsaved = new Set(
     useUnsavedSheets().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
   );
-  const listed = useRead('getDaySheets', { params: { date } }, { optional: true }).data?.items;
-  const byClass = new Map(listed?.map((sheet) => [sheet.classId, sheet]));
-  const queued = new Set(entries.map(({ classId }) => classId));
-  const recent = new Set<Day>();
+  const held = registers.map((register) => register && standingOfSheet(overlay, register, date));
+  const known = held.map((standing) => (standing?.status === 'unknown' ? undefined : standing));
+  const listed = useRead(
+    'getDaySheets',
+    { params: { date } },
+    { optional: true, enabled: known.includes(undefined) },
+  ).data?.items;
 
-  function standingOf({ id }: SchoolClass): Tally & Pick<Standing, 'status'> {
-    const register = heldRegister(client, id);
-    const sheet = byClass.get(id);
-    if (register) {
-      for (const day of sheetDates(register, entries)) recent.add(day);
-      const held = register.sheets.find((one) => one.date === date)?.revision ?? 0;
-      const view =
-        (queued.has(id) || held > (sheet?.revision ?? 0)) &&
-        viewSheet(register, date, undefined, entries);
-      if (view && (view.status === 'waiting' || view.revision > (sheet?.revision ?? 0))) {
-        return {
-          status: view.status,
-          ...pool(view.rows.map(({ present }) => ({ present: Number(present), expected: 1 }))),
-        };
-      }
-    }
-    if (sheet)
-      return {
-        status: sheet.deleted ? 'deleted' : 'synced',
-        present: sheet.present,
-        expected: sheet.expected,
-      };
-    return {
-      status: listed || (register && knowsDate(register, date)) ? 'untaken' : 'unknown',
-      present: 0,
-      expected: 0,
-    };
-  }
-
-  const standings = classes?.map((one) => ({
+  const standings = classes?.map((one, index) => ({
     ...one,
-    ...standingOf(one),
+    ...(known[index] ?? listedStanding(listed, one.id)),
     unsaved: unsaved.has(one.id),
   }));
-  return { standings, recent: [...recent].sort().reverse() };
+  return { standings, recent: [...new Set(ids.flatMap(overlay.datesOf))].sort().reverse() };
 }

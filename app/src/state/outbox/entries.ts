@@ -1,39 +1,78 @@
+import type { QueueEntry, SheetFigure } from '@sunday-school/core';
 import { z } from 'zod';
 
 /*
- * The stored form of the queue. What a released app wrote must stay readable: add a format beside
- * this one, and never change it.
+ * The stored form of the queue. What a released app wrote must stay readable: a format only gains
+ * kinds and optional fields, and its number is raised so that an older tab leaves those alone.
  */
+export const ENTRY_FORMAT = 2;
 
-const change = z.discriminatedUnion('kind', [
-  z.object({
+const figures = {
+  visitors: z.number().optional(),
+  bibles: z.number().optional(),
+  offeringCents: z.number().optional(),
+} satisfies Record<SheetFigure, z.ZodType>;
+
+/** The sheet as its author saw it. It is never sent, and outlives their access to the class. */
+const roll = z
+  .array(z.object({ personId: z.string(), fullName: z.string(), present: z.boolean() }))
+  .optional();
+
+const observation = z.object({
+  date: z.string(),
+  text: z.string(),
+  personId: z.string().nullable(),
+});
+
+const kinds = {
+  sheet: z.object({
     kind: z.literal('sheet'),
     date: z.string(),
     baseRevision: z.number(),
-    edits: z.object({
-      marks: z.record(z.string(), z.boolean()),
-      visitors: z.number().optional(),
-      bibles: z.number().optional(),
-      offeringCents: z.number().optional(),
-    }),
+    edits: z.object({ marks: z.record(z.string(), z.boolean()), ...figures }),
+    figuresOnly: z.boolean().optional(),
+    /** `isNew` where the save also creates the person. */
+    newcomers: z
+      .array(z.object({ personId: z.string(), fullName: z.string(), isNew: z.boolean() }))
+      .optional(),
+    seen: z.record(z.string(), z.number()).optional(),
+    reviewed: z.number().optional(),
+    roll,
   }),
-  z.object({
+  move: z.object({
+    kind: z.literal('move'),
+    date: z.string(),
+    baseRevision: z.number(),
+    to: z.object({ classId: z.string(), className: z.string(), date: z.string() }),
+    onto: z.boolean().optional(),
+    anyway: z.boolean().optional(),
+    roll,
+  }),
+  /** Only format 1 has it. A newcomer travels inside a save. */
+  student: z.object({
     kind: z.literal('student'),
     date: z.string(),
     personId: z.string(),
     fullName: z.string(),
     isNew: z.boolean(),
   }),
-  z.object({
-    kind: z.literal('observation'),
+  observation: observation.extend({ kind: z.literal('observation') }),
+  observationEdit: z.object({
+    kind: z.literal('observationEdit'),
+    /** The observation's `saveId` and, for showing, its date. */
+    of: z.string(),
     date: z.string(),
-    text: z.string(),
-    personId: z.string().nullable(),
+    /** The fields that were changed, and what their author saw in them. */
+    edits: observation.partial(),
+    was: observation.partial().optional(),
   }),
-]);
+} satisfies Record<QueueEntry['kind'], z.ZodType>;
+
+type Kind = (typeof kinds)[keyof typeof kinds];
+const change = z.discriminatedUnion('kind', Object.values(kinds) as [Kind, ...Kind[]]);
 
 export const storedEntry = z.object({
-  format: z.literal(1),
+  format: z.literal([1, ENTRY_FORMAT]),
   saveId: z.string(),
   queueId: z.string(),
   sequence: z.number(),
@@ -50,6 +89,7 @@ export const storedHead = z.object({ queueId: z.string(), next: z.number() });
 
 export type StoredEntry = z.output<typeof storedEntry>;
 export type QueuedChange = StoredEntry['change'];
+export type ChangeOf<K extends QueuedChange['kind']> = Extract<QueuedChange, { kind: K }>;
 export type NewEntry = Pick<StoredEntry, 'classId' | 'className' | 'change'>;
 
 /** An entry with its storage key. */
@@ -63,6 +103,13 @@ export interface Contents {
 }
 
 export const isWaiting = (entry: Entry): boolean => !entry.parked;
+
+/** Parked because its class is not the user's. It is sent by itself if the class comes back. */
+export const awaitsClass = (entry: Entry): boolean => entry.parked?.code === 'forbidden';
+
+/** The classes that an entry needs. */
+export const classesOf = ({ classId, change }: Entry): string[] =>
+  change.kind === 'move' ? [classId, change.to.classId] : [classId];
 
 /** Every change on the phone: waiting, parked or unreadable. */
 export const countHeld = ({ entries, unreadable }: Contents): number =>

@@ -1,39 +1,25 @@
-import { toInstant } from '@sunday-school/core';
-import type { z } from 'zod';
-import { Failure } from '../../api/failure';
-import type { Storage } from '../../kv';
-import type { Lock } from '../../kv/turns';
+import { toInstant, type Mark, type QueueResult } from '@sunday-school/core';
+import { parseJson } from '../../kv/json';
+import type { Parts } from '../parts';
 import {
-  isWaiting,
+  ENTRY_FORMAT,
   storedEntry,
   storedHead,
   type Contents,
   type Entry,
   type NewEntry,
+  type QueuedChange,
   type StoredEntry,
 } from './entries';
-import { deliveryOf, type Delivery, type Receipt } from './requests';
 
-/** All that the queue touches. It holds nothing in memory that storage does not. */
-export interface QueueParts {
-  account: string;
-  storage: Storage;
-  lock: Lock;
-  newId(): string;
-  now(): number;
-  send(delivery: Delivery): Promise<Receipt>;
-  /** Puts the server's answer where screens will find it, before the entry goes. */
-  keepReceipt(entry: Entry, receipt: Receipt): Promise<void>;
-  show(contents: Contents): void;
-}
-
+/** The queue in storage, which tabs share. Each step starts from what storage holds. */
 export interface Queue {
   /** Resolves once the entry is in storage. */
   add(entry: NewEntry): Promise<void>;
   load(): Promise<Contents>;
-  /** Sends what waits, in order. False where something is left that is worth another try. */
-  drain(): Promise<boolean>;
-  retry(key: string): Promise<void>;
+  /** Takes out what the server applied, and parks what it did not. `results` are in the order of `sent`. */
+  settle(sent: Entry[], results: Omit<QueueResult, 'saveId'>[]): Promise<void>;
+  retry(key: string, change?: QueuedChange): Promise<void>;
   discard(key: string): Promise<void>;
 }
 
@@ -43,123 +29,148 @@ export const SKIPPED_MARKS = 'skipped_marks';
 export const queuePrefix = (account: string): string => `outbox:${account}:`;
 export const entryPrefix = (account: string): string => `${queuePrefix(account)}entry:`;
 
-function parse<S extends z.ZodType>(schema: S, text: string | null): z.output<S> | undefined {
-  try {
-    return schema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return undefined;
-  }
+/** The marks that a save or a move could not apply, as a save of their own where the sheet is. */
+function leftOver({ change, classId, className }: Entry, skipped: Mark[]): NewEntry | undefined {
+  if (change.kind !== 'sheet' && change.kind !== 'move') return undefined;
+  const marks = Object.fromEntries(skipped.map(({ personId, present }) => [personId, present]));
+  const roll = change.roll?.flatMap((row) => {
+    const present = marks[row.personId];
+    return present === undefined ? [] : [{ ...row, present }];
+  });
+  const { date, baseRevision, seen, ...place } =
+    change.kind === 'move'
+      ? { ...change.to, baseRevision: 0, seen: undefined }
+      : {
+          classId,
+          className,
+          date: change.date,
+          baseRevision: change.baseRevision,
+          seen: change.seen,
+        };
+  return { ...place, change: { kind: 'sheet', date, baseRevision, seen, edits: { marks }, roll } };
 }
 
-export function createQueue({
-  account,
-  storage,
-  lock,
-  newId,
-  now,
-  send,
-  keepReceipt,
-  show,
-}: QueueParts): Queue {
+export function createQueue(
+  {
+    account,
+    storage,
+    lock,
+    newId,
+    now,
+  }: Pick<Parts, 'account' | 'storage' | 'lock' | 'newId' | 'now'>,
+  show: (contents: Contents) => void,
+): Queue {
   const headKey = `${queuePrefix(account)}head`;
-  let shown: Contents = { entries: [], unreadable: [] };
+  /** What each key held when it was last read. A text that has not changed is not parsed again. */
+  let known = new Map<string, { text: string; entry?: Entry }>();
+  let shown: Contents | undefined;
 
   const editing = <T>(work: () => Promise<T>): Promise<T> =>
     lock(`${queuePrefix(account)}edit`, work);
-  const instant = (): string => toInstant(now());
 
-  async function read(key: string): Promise<Entry | 'gone' | 'unreadable'> {
-    const text = await storage.read(key).catch(() => '');
-    if (text === null) return 'gone';
-    const stored = parse(storedEntry, text);
-    return stored ? { ...stored, key } : 'unreadable';
+  function note(key: string, text: string | null): Entry | undefined {
+    if (text === null) return void known.delete(key);
+    if (known.get(key)?.text !== text) {
+      const { data } = storedEntry.safeParse(parseJson(text));
+      known.set(key, { text, entry: data && { ...data, key } });
+    }
+    return known.get(key)?.entry;
   }
 
-  /** Writes or removes one entry, and then shows that. */
-  async function put(key: string, stored: StoredEntry | null): Promise<void> {
-    await (stored ? storage.write(key, JSON.stringify(stored)) : storage.remove(key));
-    const others = shown.entries.filter((entry) => entry.key !== key);
-    const entries = stored
-      ? [...others, { ...stored, key }].sort((a, b) => (a.key < b.key ? -1 : 1))
-      : others;
-    show((shown = { entries, unreadable: shown.unreadable.filter((other) => other !== key) }));
+  /** Shows what is known, if that has changed. */
+  function publish(): Contents {
+    const keys = [...known.keys()].sort();
+    const next = {
+      entries: keys.flatMap((key) => known.get(key)?.entry ?? []),
+      unreadable: keys.filter((key) => !known.get(key)?.entry),
+    };
+    const same = (a: unknown[], b: unknown[]): boolean =>
+      a.length === b.length && a.every((item, index) => item === b[index]);
+    if (shown && same(shown.entries, next.entries) && same(shown.unreadable, next.unreadable))
+      return shown;
+    show((shown = next));
+    return next;
+  }
+
+  async function write(key: string, stored: StoredEntry): Promise<void> {
+    const text = JSON.stringify(storedEntry.parse(stored));
+    await storage.write(key, text);
+    note(key, text);
   }
 
   /** Changes an entry that is still there; the user or another tab may have discarded it. */
-  const amend = (key: string, change: Partial<StoredEntry>): Promise<void> =>
-    editing(async () => {
-      const entry = await read(key);
-      if (typeof entry === 'object') await put(key, storedEntry.parse({ ...entry, ...change }));
-    });
-
-  const discard = (key: string): Promise<void> => editing(() => put(key, null));
-
-  const load = (): Promise<Contents> =>
-    editing(async () => {
-      const keys = (await storage.keys(entryPrefix(account))).sort();
-      const found = await Promise.all(keys.map(read));
-      const entries = found.filter((entry) => typeof entry === 'object');
-      show(
-        (shown = { entries, unreadable: keys.filter((_, index) => found[index] === 'unreadable') }),
-      );
-      return shown;
-    });
-
-  const add = (entry: NewEntry): Promise<void> =>
-    editing(async () => {
-      const { queueId, next: sequence } = parse(storedHead, await storage.read(headKey)) ?? {
-        queueId: newId(),
-        next: Math.max(0, ...shown.entries.map((other) => other.sequence)) + 1,
-      };
-      // The counter moves first: a kill between the two writes skips a number and never reuses one.
-      await storage.write(headKey, JSON.stringify({ queueId, next: sequence + 1 }));
-      const saveId = newId();
-      const key = `${entryPrefix(account)}${String(sequence).padStart(10, '0')}:${saveId}`;
-      await put(key, { format: 1, saveId, queueId, sequence, updatedAt: instant(), ...entry });
-    });
-
-  /** Throws where the entry must wait for another try, and so must those behind it. */
-  async function deliver(entry: Entry): Promise<void> {
-    let receipt: Receipt;
-    try {
-      receipt = await send(deliveryOf(entry, instant()));
-    } catch (error) {
-      if (!(error instanceof Failure && error.kind === 'refused' && error.answer)) throw error;
-      return amend(entry.key, { parked: error.answer });
-    }
-    if (receipt.saveId !== entry.saveId) throw new Failure('offline');
-    await keepReceipt(entry, receipt);
-    if (entry.change.kind !== 'sheet' || !('skipped' in receipt) || receipt.skipped.length === 0)
-      return discard(entry.key);
-    // One write turns the entry into what is left of it, so a kill loses neither part.
-    const marks = Object.fromEntries(
-      receipt.skipped.map(({ personId, present }) => [personId, present]),
-    );
-    return amend(entry.key, {
-      saveId: newId(),
-      change: { ...entry.change, edits: { marks } },
-      parked: { code: SKIPPED_MARKS, message: '' },
-    });
+  async function amend(key: string, change: (entry: Entry) => Partial<StoredEntry>): Promise<void> {
+    const entry = note(key, await storage.read(key));
+    if (entry) await write(key, { ...entry, ...change(entry) });
   }
 
-  async function sendWaiting(): Promise<void> {
-    const waiting = (await load()).entries.filter(isWaiting);
-    for (const { key } of waiting) {
-      const entry = await read(key);
-      if (typeof entry === 'object' && isWaiting(entry)) await deliver(entry);
-    }
-    if (waiting.length > 0) await sendWaiting();
+  async function remove(keys: string[]): Promise<void> {
+    await storage.removeMany(keys);
+    for (const key of keys) known.delete(key);
   }
+
+  /** The mirror is updated once, however much `work` changes and wherever it fails. */
+  const changing = (work: () => Promise<void>): Promise<void> =>
+    editing(() => work().finally(publish));
 
   return {
-    add,
-    load,
-    discard,
-    retry: (key) => amend(key, { parked: undefined }),
-    drain: () =>
-      lock(`${queuePrefix(account)}send`, sendWaiting).then(
-        () => true,
-        () => false,
+    load: () =>
+      editing(async () => {
+        const keys = await storage.keys(entryPrefix(account));
+        // One that cannot be read must cost no other.
+        const texts = await storage
+          .readMany(keys)
+          .catch(() => Promise.all(keys.map((key) => storage.read(key).catch(() => ''))));
+        const present = new Set(keys);
+        known = new Map([...known].filter(([key]) => present.has(key)));
+        keys.forEach((key, index) => note(key, texts[index] ?? null));
+        return publish();
+      }),
+
+    add: (entry) =>
+      changing(async () => {
+        const head = storedHead.safeParse(parseJson(await storage.read(headKey))).data;
+        const { queueId, next: sequence } = head ?? {
+          queueId: newId(),
+          next: Math.max(0, ...(shown?.entries ?? []).map((other) => other.sequence)) + 1,
+        };
+        // The counter moves first: a kill between the two writes skips a number and never reuses one.
+        await storage.write(headKey, JSON.stringify({ queueId, next: sequence + 1 }));
+        const saveId = newId();
+        const key = `${entryPrefix(account)}${String(sequence).padStart(10, '0')}:${saveId}`;
+        const updatedAt = toInstant(now());
+        await write(key, { format: ENTRY_FORMAT, saveId, queueId, sequence, updatedAt, ...entry });
+      }),
+
+    settle: (sent, results) =>
+      changing(async () => {
+        const outcomes = sent.map((entry, index) => {
+          const { error, skipped } = results[index] ?? {};
+          return { entry, error, rest: skipped && leftOver(entry, skipped) };
+        });
+        // Removing comes first, since it makes the room that parking may need.
+        await remove(
+          outcomes.flatMap(({ entry, error, rest }) => (error || rest ? [] : entry.key)),
+        );
+        for (const { entry, error, rest } of outcomes) {
+          if (error) await amend(entry.key, () => ({ parked: error }));
+          // One write turns the entry into what is left of it, so a kill loses neither part.
+          else if (rest)
+            await amend(entry.key, () => ({
+              ...rest,
+              saveId: newId(),
+              parked: { code: SKIPPED_MARKS, message: '' },
+            }));
+        }
+      }),
+
+    retry: (key, change) =>
+      changing(() =>
+        // One that is in line already may be on its way, and must stay what the server gets.
+        amend(key, ({ parked }) =>
+          parked ? { parked: undefined, ...(change && { change, format: ENTRY_FORMAT }) } : {},
+        ),
       ),
+    discard: (key) => changing(() => remove([key])),
   };
 }

@@ -1,37 +1,44 @@
-import type { Input, Output } from '../../api/client';
+import type { QueueEntry } from '@sunday-school/core';
 import type { Entry } from './entries';
 
-type Name = 'saveSheet' | 'addStudent' | 'addObservation';
-
-export type Delivery = { [N in Name]: { name: N; input: Input<N> } }[Name];
-export type Receipt = Output<Name>;
-
-/** The request that delivers an entry. `sentAt` is the phone's own clock, as `updatedAt` was. */
-export function deliveryOf(
-  { classId: id, saveId, queueId, sequence, updatedAt, change }: Entry,
-  sentAt: string,
-): Delivery {
+/** An entry as it travels. What is kept only for showing stays on the phone. */
+export function toWire({
+  classId,
+  saveId,
+  queueId,
+  sequence,
+  updatedAt,
+  change,
+}: Entry): QueueEntry {
+  const common = { saveId, classId };
+  const origin = { ...common, queueId, sequence, updatedAt };
   switch (change.kind) {
     case 'sheet': {
-      const { date, baseRevision, edits } = change;
-      const marks = Object.entries(edits.marks).map(([personId, present]) => ({
-        personId,
-        present,
-      }));
-      const body = { ...edits, marks, saveId, queueId, sequence, updatedAt, sentAt, baseRevision };
-      return { name: 'saveSheet', input: { params: { id, date }, body } };
+      const { edits, newcomers, roll, ...rest } = change;
+      return {
+        ...origin,
+        ...rest,
+        ...edits,
+        marks: Object.entries(edits.marks).map(([personId, present]) => ({ personId, present })),
+        newcomers: newcomers?.map(({ personId, fullName, isNew }) => ({
+          personId,
+          ...(isNew && { fullName }),
+        })),
+      };
+    }
+    case 'move': {
+      const { to, roll, ...rest } = change;
+      return { ...origin, ...rest, toClassId: to.classId, toDate: to.date };
     }
     case 'student': {
-      const { personId, fullName, isNew, date: since } = change;
-      const body = { saveId, personId, since, ...(isNew && { fullName }) };
-      return { name: 'addStudent', input: { params: { id }, body } };
+      const { kind, personId, fullName, isNew, date: since } = change;
+      return { ...common, kind, updatedAt, personId, since, ...(isNew && { fullName }) };
     }
-    case 'observation': {
-      const { date, text, personId } = change;
-      return {
-        name: 'addObservation',
-        input: { params: { id }, body: { saveId, date, text, personId } },
-      };
+    case 'observation':
+      return { ...common, ...change };
+    case 'observationEdit': {
+      const { kind, of, edits, was } = change;
+      return { ...common, kind, of, ...edits, was };
     }
   }
 }

@@ -1,0 +1,131 @@
+import type { Me } from '@sunday-school/core';
+import type { StoreApi } from 'zustand';
+import { ME, openCache, standingOf, type ServerCache } from './cache';
+import { draftPrefix, openDrafts, type DraftKeeper, type DraftsShown } from './drafts';
+import { cachePrefix } from './kept';
+import { followChanges, type OnChanges } from './liveUpdates';
+import { EMPTY_OUTBOX, type Outbox, type OutboxShown } from './outbox';
+import { isWaiting } from './outbox/entries';
+import { createQueue, entryPrefix } from './outbox/queue';
+import type { Parts } from './parts';
+import { persist } from './persistence';
+import { serveLists } from './registers';
+import { createWriter, type Writer } from './writer';
+
+/** All that a phone holds of its user's school, and what keeps it current. */
+export interface Copy extends Pick<Writer, 'watch' | 'checkClass'> {
+  /** The cache of the present standing. */
+  cache(): ServerCache;
+  outbox: Outbox;
+  drafts: DraftKeeper;
+  /**
+   * After a change that was made online: resolves once the class's register is current. It also
+   * resolves if the register cannot be fetched now, since the change itself was made.
+   */
+  refreshClass(classId: string): Promise<void>;
+  /** Has the writer look for registers that are old. */
+  recheck(): void;
+  /** Follows the server's changes into the present cache. Returns how to stop. */
+  follow(onChanges: OnChanges): () => void;
+  /** Takes up what another tab did under this storage key. */
+  hear(key: string): Promise<void>;
+  /** Drops the school's data. The queue and the drafts stay in storage. */
+  close(): Promise<void>;
+}
+
+/** Where the copy shows itself. */
+export interface Mirrors {
+  outbox: StoreApi<OutboxShown>;
+  drafts: StoreApi<DraftsShown>;
+  onNewCache(): void;
+}
+
+export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
+  const { account, storage, after } = parts;
+  let cache = await openCache(parts);
+  let open = true;
+  const show = (shown: Partial<OutboxShown>): void => void (open && mirrors.outbox.setState(shown));
+
+  // What the user did matters more than what the server can send again.
+  const own: Parts = {
+    ...parts,
+    storage: { ...storage, write: (key, text) => cache.makingRoom(() => storage.write(key, text)) },
+  };
+  const queue = createQueue(own, show);
+  const [drafts] = await Promise.all([
+    openDrafts(own, mirrors.drafts),
+    // The writer's first turn reads it again.
+    queue.load().catch(() => undefined),
+  ]);
+  const writer = createWriter(
+    parts,
+    queue,
+    () => cache,
+    (stuck) => stuck !== mirrors.outbox.getState().stuck && show({ stuck }),
+  );
+
+  function prepare({ client, standing }: ServerCache): void {
+    serveLists(client, parts.call);
+    const stop = client.getQueryCache().subscribe(({ type, query }) => {
+      const me = type === 'updated' && query.queryKey[0] === ME[0] && (query.state.data as Me);
+      if (!open || !me || standingOf(me) === standing) return;
+      stop();
+      prepare((cache = cache.succeed(me)));
+      writer.restart();
+      mirrors.onNewCache();
+    });
+  }
+  prepare(cache);
+  writer.nudge();
+
+  // Another tab that clears a batch tells of each entry, and one look sees them all.
+  const reload = persist(
+    async () => {
+      if ((await queue.load()).entries.some(isWaiting)) writer.nudge();
+      return true;
+    },
+    { after },
+  );
+  const stops = [
+    reload.stop,
+    writer.stop,
+    parts.onBetterChance(writer.nudge),
+    // A tab that the browser suspends must not keep the others from their turn.
+    parts.onLeaving(writer.giveWay),
+  ];
+
+  async function takeUp(name: string): Promise<void> {
+    const { client, standing, reread } = cache;
+    const kept = await reread(name, writer.mayTakeUp);
+    if (kept?.key[0] === 'register') writer.recheck();
+    else if (kept && kept.standing !== standing) void client.invalidateQueries({ queryKey: ME });
+  }
+
+  return {
+    cache: () => cache,
+    drafts,
+    outbox: {
+      add: (entry) => queue.add(entry).then(writer.nudge),
+      retry: (key, change) => queue.retry(key, change).then(writer.nudge),
+      discard: queue.discard,
+      nudge: writer.nudge,
+      drain: writer.drain,
+    },
+    watch: writer.watch,
+    checkClass: writer.checkClass,
+    refreshClass: (classId) => writer.checkClass(classId).catch(() => undefined),
+    recheck: writer.recheck,
+    follow: (onChanges) => followChanges(parts, cache.client, writer.recheck, onChanges),
+    async hear(key) {
+      if (key.startsWith(entryPrefix(account))) reload.nudge();
+      else if (key.startsWith(draftPrefix(account))) await drafts.reread(key);
+      else if (key.startsWith(cachePrefix(account))) await takeUp(key);
+    },
+    close() {
+      show(EMPTY_OUTBOX);
+      open = false;
+      stops.forEach((stop) => stop());
+      return cache.wipe();
+    },
+  };
+}
