@@ -11,9 +11,12 @@ import { useGo } from '../../hooks/useGo';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
+import { askBeforeRecount } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
+import { personTags } from '../../utils/namesakes';
 import { describePerson } from '../../utils/people';
 import { toggled } from '../../utils/sets';
+import { dotted } from '../../utils/wording';
 
 export function EnrolScreen({
   route: {
@@ -32,7 +35,10 @@ export function EnrolScreen({
       since: asked?.since ?? '',
     }),
     prepare: ({ personIds, since }) => ({ personIds, since: since || undefined }),
-    create: (body) => send('enroll', { params: { id: classId }, body }),
+    create: (body) =>
+      askBeforeRecount((askFirst) =>
+        send('enroll', { params: { id: classId }, body: { ...body, askFirst } }),
+      ),
     onSaved: go.goBack,
   });
   const chosen = form.field('personIds');
@@ -41,6 +47,7 @@ export function EnrolScreen({
   chosen.describe?.(t('class.students'), (ids) => ids.map((id) => names.get(id)).join(', '));
   const enrolled = new Set(useStudentsOn(classId, today).data?.map(({ personId }) => personId));
   const people = usePeopleSearch(query);
+  const tag = personTags(people.data);
   const add = {
     label: t('people.add'),
     icon: 'person-add-outline',
@@ -78,7 +85,10 @@ export function EnrolScreen({
         renderItem={({ item }) => (
           <CheckRow
             title={item.fullName}
-            detail={enrolled.has(item.id) ? t('class.alreadyIn') : describePerson(item, today)}
+            detail={dotted(
+              tag(item.id),
+              enrolled.has(item.id) ? t('class.alreadyIn') : describePerson(item, today),
+            )}
             disabled={enrolled.has(item.id)}
             checked={enrolled.has(item.id) || chosen.value.includes(item.id)}
             onPress={() => {

@@ -10,9 +10,11 @@ import { useClass, useClasses, useRegister, useStudentsOn } from '../../hooks/us
 import { useGo } from '../../hooks/useGo';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
+import { askBeforeRecount } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
+import { personTags } from '../../utils/namesakes';
 import { toggled } from '../../utils/sets';
-import { showAge } from '../../utils/wording';
+import { dotted, showAge } from '../../utils/wording';
 
 export function MoveStudentsScreen({
   route: {
@@ -30,9 +32,12 @@ export function MoveStudentsScreen({
     valuesOf: (moved?: Input<'moveStudents'>['body']) => ({
       personIds: moved?.personIds ?? [],
       toClassId: moved?.toClassId ?? '',
-      date: moved?.date ?? today,
+      date: moved?.date ?? '',
     }),
-    create: (body) => send('moveStudents', { params: { id: classId }, body }),
+    create: (body) =>
+      askBeforeRecount((askFirst) =>
+        send('moveStudents', { params: { id: classId }, body: { ...body, askFirst } }),
+      ),
     onSaved: go.goBack,
   });
   const chosen = form.field('personIds');
@@ -42,6 +47,7 @@ export function MoveStudentsScreen({
       .flatMap(({ personId, fullName }) => (ids.includes(personId) ? [fullName] : []))
       .join(', '),
   );
+  const tag = personTags(students.data);
   const everyone = students.data?.map(({ personId }) => personId) ?? [];
   const all = chosen.value.length === everyone.length;
 
@@ -66,6 +72,7 @@ export function MoveStudentsScreen({
               {...form.field('toClassId')}
             />
             <DateField
+              optional
               label={t('class.moveDay')}
               hint={t('class.moveHint')}
               {...form.field('date')}
@@ -81,7 +88,7 @@ export function MoveStudentsScreen({
         renderItem={({ item: { personId, fullName, birthDate } }) => (
           <CheckRow
             title={fullName}
-            detail={showAge(birthDate, today)}
+            detail={dotted(tag(personId), showAge(birthDate, today))}
             checked={chosen.value.includes(personId)}
             onPress={() => chosen.onChange(toggled(chosen.value, personId))}
           />

@@ -1,17 +1,15 @@
 import { addDays, typedCount, unitForm, weekdayOf, type Unit } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { failedWith } from '../../api/failure';
 import { FormScreen } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/Loaded';
 import { DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { explain, useSend } from '../../hooks/useAction';
-import { CalledOff } from '../../hooks/useForm';
+import { useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
-import { confirm } from '../../state/prompts';
+import { withConsent } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
 
 const schema = unitForm.extend({ lessonCount: typedCount(unitForm.shape.lessonCount) });
@@ -23,6 +21,7 @@ function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): 
   const send = useSend();
   const { today } = useSchool();
   const comingSunday = addDays(today, (7 - weekdayOf(today)) % 7);
+  const question = { title: t('unit.dropTitle'), action: t('common.delete'), danger: true };
   const form = useRecordForm({
     schema,
     record: existing,
@@ -33,17 +32,9 @@ function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): 
     }),
     create: (body) => send('createUnit', { body: { ...body, classId } }),
     update: (id, body) =>
-      send('updateUnit', { params: { id }, body }).catch(async (error: unknown) => {
-        if (!failedWith(error, 'drops_done_lessons')) throw error;
-        const question = {
-          title: t('unit.dropTitle'),
-          message: explain(error),
-          action: t('common.delete'),
-          danger: true,
-        };
-        if (!(await confirm(question))) throw new CalledOff();
-        return send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons: true } });
-      }),
+      withConsent('drops_done_lessons', question, (dropDoneLessons) =>
+        send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons } }),
+      ),
     onSaved: ({ id }) => (existing ? go.goBack() : go.replace('Unit', { unitId: id })),
   });
   return (

@@ -7,6 +7,7 @@ import { useGo } from '../../../hooks/useGo';
 import { mayLeave } from '../../../hooks/useLeaveGuard';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';
+import { askBeforeRecount } from '../../../hooks/withConsent';
 
 export function EnrolmentDialog({
   enrolment,
@@ -27,7 +28,10 @@ export function EnrolmentDialog({
       since: since ?? '',
       until: until ?? '',
     }),
-    update: (id, body) => send('updateEnrollment', { params: { id }, body }),
+    update: (id, body) =>
+      askBeforeRecount((askFirst) =>
+        send('updateEnrollment', { params: { id }, body: { ...body, askFirst } }),
+      ),
     onSaved: onClose,
   });
   const question = {
@@ -66,7 +70,10 @@ export function EnrolmentDialog({
           busy={takingBack.busy}
           onPress={() =>
             takingBack.run(
-              () => send('deleteEnrollment', { params: { id } }).then(onClose),
+              () =>
+                askBeforeRecount((askFirst) =>
+                  send('deleteEnrollment', { params: { id }, query: { askFirst: `${askFirst}` } }),
+                ).then(onClose),
               question,
             )
           }

@@ -43,9 +43,19 @@ export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
       empty={{ icon: 'calendar', title: t('report.noSheetsEver'), action }}
       renderItem={({ item }) => (
         <ItemCard
-          lead={<Badge {...STATUS_LOOKS[item.deleted ? 'deleted' : 'synced']} />}
+          lead={
+            <Badge
+              {...STATUS_LOOKS[item.deleted ? 'deleted' : item.taken ? 'synced' : 'untaken']}
+            />
+          }
           title={showDay(item.date, 'long')}
-          detail={item.deleted ? t('sheet.deleted') : t('report.presentOf', item)}
+          detail={
+            item.deleted
+              ? t(item.moved ? 'class.sheetMoved' : 'sheet.deleted')
+              : item.taken
+                ? t('report.presentOf', item)
+                : t('class.figuresOnly')
+          }
           onPress={() => open(item.date)}
         />
       )}
