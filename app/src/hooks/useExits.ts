@@ -6,9 +6,12 @@ import { eraseAccount, signOut } from '../state/session';
 import { paragraphs } from '../utils/paragraphs';
 import { useAccount } from './useAccount';
 import { explain, useAction } from './useAction';
+import { sheetDraftIds } from './useSheetDrafts';
 import { useText } from './useText';
 
-export const countHeldChanges = (): number => countHeld(useOutbox.getState());
+/** What is in the queue, and the sheets with unsaved taps. */
+export const countHeldChanges = (): number =>
+  countHeld(useOutbox.getState()) + sheetDraftIds().length;
 
 /** The two ways out that every signed-in user has. */
 export function useExits(): { signOut(): void; deleteData(): void } {
@@ -35,9 +38,13 @@ export function useExits(): { signOut(): void; deleteData(): void } {
   return {
     signOut() {
       const count = countHeldChanges();
+      const unsaved = sheetDraftIds().length;
       const warning = {
         title: t('sync.signOutTitle', { count }),
-        message: t('sync.signOutText'),
+        message: paragraphs(
+          count > unsaved && t('sync.signOutText'),
+          unsaved > 0 && t('sync.signOutUnsaved', { count: unsaved }),
+        ),
         action: t('profile.signOut'),
       };
       run(signOut, count > 0 ? warning : undefined);

@@ -22,7 +22,10 @@ export const classPhrases = {
   enrol: ['Enrol students', 'Matricular alunos'],
   enrolCount: ['Enrol {{count}}', 'Matricular {{count}}'],
   enrolled: ['Enrolled: {{name}}', 'Matrícula feita: {{name}}'],
-  enrolmentOffline: ['Changing their dates needs a connection.', 'Alterar as datas exige conexão.'],
+  enrolmentWaits: [
+    'Their enrolment has not reached the server yet.',
+    'A matrícula ainda não chegou ao servidor.',
+  ],
   everyoneIn: [
     'Nobody else to enrol – add a person',
     'Ninguém mais para matricular – adicione uma pessoa',
@@ -64,10 +67,6 @@ export const classPhrases = {
     'Peça sua matrícula a um professor ou à secretaria.',
   ],
   observations: ['Observations', 'Observações'],
-  observationsOffline: [
-    'Earlier observations need a connection',
-    'As observações anteriores precisam de conexão',
-  ],
   observe: ['Add observation', 'Adicionar observação'],
   one: ['Class', 'Classe'],
   openPerson: ['Open their page', 'Abrir ficha'],

@@ -37,6 +37,12 @@ const enrolment = {
   ends: dialogCloses,
 };
 
+async function withObservation(school) {
+  const { klass } = await withClass(school);
+  const body = { date: today(), text: 'A lively hour' };
+  return { klass, note: await school.secretary.addObservation({ params: klass, body }) };
+}
+
 const observations = async ({ secretary, klass }) =>
   (await secretary.listObservations({ params: klass })).items.map(({ text }) => text);
 
@@ -254,7 +260,7 @@ export const CLASS_ROWS = [
   {
     name: 'Write an observation',
     file: 'screens/ClassDetail/ObservationForm.tsx',
-    route: 'addObservation',
+    route: 'sendQueue',
     isQueued: true,
     arrange: withClass,
     path: ({ klass }) => `/classes/${klass.id}/observe`,
@@ -266,14 +272,27 @@ export const CLASS_ROWS = [
     colleague: NEW_RECORD,
   },
   {
+    name: 'Edit an observation',
+    file: 'screens/ClassDetail/components/ObservationDialog.tsx',
+    route: 'sendQueue',
+    isQueued: true,
+    arrange: withObservation,
+    path: ({ klass }) => `/classes/${klass.id}?tab=observations`,
+    async fill(page) {
+      await button(page, 'Edit observation').click();
+      await field(page, 'Observation').fill('A quiet hour');
+    },
+    leave: 'Cancel',
+    control: save,
+    stored: observations,
+    saved: ['A quiet hour'],
+    colleague: 'A clash is parked in the queue, which unsent.spec.ts tries',
+  },
+  {
     name: 'Delete an observation',
     file: 'screens/ClassDetail/components/ObservationsTab.tsx',
     route: 'deleteObservation',
-    async arrange(school) {
-      const { klass } = await withClass(school);
-      const body = { date: today(), text: 'A lively hour' };
-      return { klass, note: await school.secretary.addObservation({ params: klass, body }) };
-    },
+    arrange: withObservation,
     path: ({ klass }) => `/classes/${klass.id}?tab=observations`,
     control: named('Delete'),
     asks: 'Delete',

@@ -36,8 +36,8 @@ export const ROWS = [
 export const STORE_NOTHING = {
   'components/AttendanceReport.tsx': 'prints',
   'components/InstallOffer.tsx': "opens the browser's own question",
-  'components/ShareButtons.tsx': 'copies or shares',
-  'screens/Outbox/index.tsx': 'edits the queue, which has a simulation of its own',
+  'screens/Outbox/cards.tsx': 'edits the queue, which has a simulation of its own',
+  'screens/Outbox/Remedy.tsx': 'edits the queue, which has a simulation of its own',
   'screens/People/index.tsx': 'exports',
   'screens/SignIn/ServerForm.tsx': 'chooses a server',
 };

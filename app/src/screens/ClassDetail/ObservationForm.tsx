@@ -1,14 +1,12 @@
-import { LIMITS, observationForm } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
-import { DateField, Field, SelectField } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
-import { useClass, useStudentsOn } from '../../hooks/useClasses';
+import { useClass } from '../../hooks/useClasses';
 import { useForm } from '../../hooks/useForm';
 import { useGo } from '../../hooks/useGo';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
-import { showAge, showNumber } from '../../utils/wording';
+import { ObservationFields, observationUpTo } from './components/ObservationFields';
 
 export function ObservationFormScreen({
   route: {
@@ -19,9 +17,8 @@ export function ObservationFormScreen({
   const go = useGo();
   const { session, today } = useAccount();
   const className = useClass(classId).data?.name ?? '';
-  const students = useStudentsOn(classId, today).data ?? [];
   const form = useForm({
-    schema: observationForm,
+    schema: observationUpTo(today),
     draft: `observation:${classId}`,
     initial: { date: today, text: '', personId: '' },
     onSubmit: ({ personId = null, ...written }) =>
@@ -31,25 +28,7 @@ export function ObservationFormScreen({
   });
   return (
     <FormScreen form={form} title={t('class.observe')} subtitle={className}>
-      <Field
-        multiline
-        label={t('sync.observation')}
-        hint={`${showNumber(form.values.text.length)} / ${showNumber(LIMITS.observationLength)}`}
-        {...form.field('text')}
-      />
-      <SelectField
-        optional
-        label={t('class.about')}
-        icon="person-outline"
-        placeholder={t('class.wholeClass')}
-        options={students.map(({ personId, fullName, birthDate }) => ({
-          id: personId,
-          name: fullName,
-          detail: showAge(birthDate, today),
-        }))}
-        {...form.field('personId')}
-      />
-      <DateField label={t('common.date')} {...form.field('date')} />
+      <ObservationFields classId={classId} form={form} />
     </FormScreen>
   );
 }

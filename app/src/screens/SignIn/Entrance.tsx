@@ -9,6 +9,7 @@ import { useSession } from '../../state/session';
 import { signIn, useSignIn } from '../../state/signIn';
 import { hostOf } from '../../utils/links';
 import { OpenInApp } from './OpenInApp';
+import { UnsentNotices } from './UnsentNotices';
 
 interface Props {
   server: string;
@@ -34,6 +35,7 @@ export function Entrance({ server, onOtherServer }: Props): ReactElement {
       </Inline>
       {failed && <Notice mood="error" text={t('refusal.signed_out')} />}
       {failed && cause && <Notice mood="warning" text={t(`access.${cause}`)} />}
+      <UnsentNotices server={server} />
       {invited && !failed && <Notice text={t('access.invited')} />}
       <Stack gap={4}>
         <Button

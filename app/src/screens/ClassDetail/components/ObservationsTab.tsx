@@ -1,54 +1,30 @@
-import { LEADERS, type Observation, type SchoolClass } from '@sunday-school/core';
-import type { ReactElement } from 'react';
-import { byId, List } from '../../../components/List';
-import { IconButton, ItemCard, Pill, Txt } from '../../../components/UI';
+import { LEADERS, type SchoolClass } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { List } from '../../../components/List';
+import { Unanswered } from '../../../components/Loaded';
+import { Button, IconButton, Inline, ItemCard, Txt } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useAction, useSend } from '../../../hooks/useAction';
-import { useRegister } from '../../../hooks/useClasses';
 import { useGo } from '../../../hooks/useGo';
-import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
-import { useOutbox } from '../../../state/outbox';
 import { showDay } from '../../../utils/dates';
 import { dotted, showAuthor } from '../../../utils/wording';
+import { ObservationDialog } from './ObservationDialog';
+import { useObservations, type ShownObservation } from './useObservations';
 
-type Shown = Omit<Observation, 'classId' | 'personId'> & { waiting?: boolean };
-
-export function ObservationsTab({ of: { id: classId } }: { of: SchoolClass }): ReactElement {
+export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
   const go = useGo();
   const send = useSend();
   const { run } = useAction();
   const { membership, is } = useSchool();
-  const students = useRegister(classId).data?.students;
-  const stored = usePages('listObservations', { params: { id: classId }, query: { limit: 30 } });
-  const queued = useOutbox((outbox) => outbox.entries).flatMap(
-    ({ classId: id, saveId, change, parked }): Shown[] => {
-      if (
-        id !== classId ||
-        change.kind !== 'observation' ||
-        parked ||
-        stored.data?.some((one) => one.saveId === saveId)
-      )
-        return [];
-      const personName =
-        students?.find(({ personId }) => personId === change.personId)?.fullName ?? null;
-      return [
-        {
-          ...change,
-          id: saveId,
-          saveId,
-          personName,
-          authorId: membership.id,
-          authorName: membership.displayName,
-          waiting: true,
-        },
-      ];
-    },
-  );
-  // Writing works offline, so a list that cannot be fetched is shown as far as the phone knows it.
-  const data: Shown[] | undefined =
-    stored.data || stored.error ? [...queued.reverse(), ...(stored.data ?? [])] : undefined;
+  const { shown, stored } = useObservations(of.id);
+  const [editing, setEditing] = useState<ShownObservation>();
+  const write = {
+    label: t('class.observe'),
+    icon: 'add',
+    onPress: () => go.navigate('ObservationForm', { classId: of.id }),
+  } as const;
   const question = {
     title: t('class.deleteObservationTitle'),
     action: t('common.delete'),
@@ -56,41 +32,50 @@ export function ObservationsTab({ of: { id: classId } }: { of: SchoolClass }): R
   };
 
   return (
-    <List
-      reading={{ ...stored, data }}
-      keyOf={byId}
-      repeatsAction
-      empty={{
-        icon: 'chatbox',
-        title: t(stored.data ? 'class.noObservations' : 'class.observationsOffline'),
-        action: {
-          label: t('class.observe'),
-          icon: 'add',
-          onPress: () => go.navigate('ObservationForm', { classId }),
-        },
-      }}
-      renderItem={({ item: { id, date, text, personName, authorId, authorName, waiting } }) => (
-        <ItemCard
-          title={personName ?? t('class.wholeClass')}
-          detail={dotted(showDay(date), showAuthor(authorName))}
-          trail={
-            waiting ? (
-              <Pill mood="warning" text={t('sheet.waiting')} />
-            ) : (
-              (authorId === membership.id || is(LEADERS)) && (
-                <IconButton
-                  icon="trash-outline"
-                  tone="quiet"
-                  label={t('common.delete')}
-                  onPress={() => run(() => send('deleteObservation', { params: { id } }), question)}
-                />
-              )
-            )
-          }
-        >
-          <Txt selectable>{text}</Txt>
-        </ItemCard>
+    <>
+      <List
+        reading={{ ...stored, data: shown }}
+        keyOf={({ saveId }) => saveId}
+        // Writing works offline, so it does not wait for the earlier ones.
+        header={<Button {...write} />}
+        footer={!stored.data && <Unanswered reading={stored} />}
+        empty={stored.data && { icon: 'chatbox', title: t('class.noObservations') }}
+        renderItem={({ item }) => {
+          const { id, date, text, personName, authorId, authorName, waiting } = item;
+          return (
+            <ItemCard
+              title={personName ?? t('class.wholeClass')}
+              detail={dotted(showDay(date), showAuthor(authorName), waiting && t('sheet.waiting'))}
+              trail={
+                (authorId === membership.id || is(LEADERS)) && (
+                  <Inline gap={0}>
+                    <IconButton
+                      icon="create-outline"
+                      label={t('class.editObservation')}
+                      onPress={() => setEditing(item)}
+                    />
+                    {!waiting && (
+                      <IconButton
+                        icon="trash-outline"
+                        tone="quiet"
+                        label={t('common.delete')}
+                        onPress={() =>
+                          run(() => send('deleteObservation', { params: { id } }), question)
+                        }
+                      />
+                    )}
+                  </Inline>
+                )
+              }
+            >
+              <Txt selectable>{text}</Txt>
+            </ItemCard>
+          );
+        }}
+      />
+      {editing && (
+        <ObservationDialog of={of} observation={editing} onClose={() => setEditing(undefined)} />
       )}
-    />
+    </>
   );
 }

@@ -1,28 +1,79 @@
-import { endedBefore, LIMITS, type Enrollment, type SchoolClass } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
-import { byId, List } from '../../../components/List';
-import { Avatar, Button, Chips, Inline, ItemCard } from '../../../components/UI';
+import {
+  endedBefore,
+  isEmptySpan,
+  joinSpans,
+  LIMITS,
+  touches,
+  type Register,
+  type SchoolClass,
+  type Span,
+} from '@sunday-school/core';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { List } from '../../../components/List';
+import { Unanswered } from '../../../components/Loaded';
+import { Avatar, Button, Chips, Dialog, Inline, ItemCard, Txt } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
+import { useStudents } from '../../../hooks/useClasses';
 import { useGo } from '../../../hooks/useGo';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
+import { personTags } from '../../../utils/namesakes';
 import { dotted, showAge } from '../../../utils/wording';
 import { EnrolmentDialog } from './EnrolmentDialog';
+
+/** One unbroken time of a student in the class. */
+type Stay = Omit<Register['students'][number], 'spans'> & Span;
+
+function staysOf({ spans, ...student }: Register['students'][number]): Stay[] {
+  let joined: Span[] = [];
+  for (const span of spans.filter((one) => !isEmptySpan(one))) {
+    const touching = joined.filter((one) => touches(one, span));
+    joined = [...joined.filter((one) => !touching.includes(one)), touching.reduce(joinSpans, span)];
+  }
+  return joined.map(({ since, until }) => ({ ...student, since, until }));
+}
+
+/** The list is the phone's own, and only the server knows the enrolment behind a row. */
+function StayDialog({
+  classId,
+  stay,
+  onClose,
+}: {
+  classId: string;
+  stay: Stay;
+  onClose(): void;
+}): ReactElement {
+  const t = useText();
+  const enrolments = usePages('listEnrollments', {
+    params: { id: classId },
+    query: { limit: LIMITS.pageSize },
+  });
+  const { data, more } = enrolments;
+  const found = data?.find((one) => one.personId === stay.personId && touches(one, stay));
+  // It stays open when its own removal, or a colleague's, comes through.
+  const [enrolment, setEnrolment] = useState(found);
+  if (found && !enrolment) setEnrolment(found);
+  useEffect(() => (enrolment ? undefined : more?.()), [enrolment, more, data]);
+  if (enrolment) return <EnrolmentDialog enrolment={enrolment} onClose={onClose} />;
+  return (
+    <Dialog title={stay.fullName} onClose={onClose}>
+      {data && !more ? <Txt>{t('class.enrolmentWaits')}</Txt> : <Unanswered reading={enrolments} />}
+    </Dialog>
+  );
+}
 
 export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass }): ReactElement {
   const t = useText();
   const go = useGo();
   const { today } = useSchool();
-  const enrolments = usePages('listEnrollments', {
-    params: { id: classId },
-    query: { limit: LIMITS.pageSize },
-  });
+  const students = useStudents(classId);
+  const stays = useMemo(() => students.data?.flatMap(staysOf), [students.data]);
+  const tag = useMemo(() => personTags(students.data), [students.data]);
   const [wantsFormer, setFormer] = useState(false);
-  const [editing, setEditing] = useState<Enrollment>();
-  const hasLeft = (one: Enrollment): boolean => endedBefore(one, today);
-  const former = enrolments.data?.filter(hasLeft) ?? [];
-  const current = enrolments.data?.filter((one) => !hasLeft(one));
+  const [editing, setEditing] = useState<Stay>();
+  const former = stays?.filter((one) => endedBefore(one, today)) ?? [];
+  const current = stays?.filter((one) => !endedBefore(one, today));
   const showsFormer = wantsFormer && former.length > 0;
   const enrol = archived
     ? undefined
@@ -35,8 +86,8 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
   return (
     <>
       <List
-        reading={{ ...enrolments, data: showsFormer ? former : current }}
-        keyOf={byId}
+        reading={{ ...students, data: showsFormer ? former : current }}
+        keyOf={({ personId, since }) => personId + since}
         empty={{ icon: 'people', title: t('class.noStudents'), action: enrol }}
         header={
           <>
@@ -69,6 +120,7 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
             lead={<Avatar name={item.fullName} />}
             title={item.fullName}
             detail={dotted(
+              tag(item.personId),
               showAge(item.birthDate, today),
               item.since && t('class.since', { date: showDay(item.since) }),
               item.until && t('class.until', { date: showDay(item.until) }),
@@ -77,7 +129,9 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
           />
         )}
       />
-      {editing && <EnrolmentDialog enrolment={editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <StayDialog classId={classId} stay={editing} onClose={() => setEditing(undefined)} />
+      )}
     </>
   );
 }

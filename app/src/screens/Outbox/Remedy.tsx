@@ -1,0 +1,63 @@
+import type { Day } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import { Button, DateField } from '../../components/UI';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useText } from '../../hooks/useText';
+import type { TextKey } from '../../i18n';
+import type { Entry, QueuedChange } from '../../state/outbox/entries';
+
+/** A phone whose clock was wrong dated it wrongly, and the rest of it is still good. */
+function redated(change: QueuedChange, date: Day): QueuedChange {
+  switch (change.kind) {
+    case 'sheet':
+      return { ...change, date, baseRevision: 0, seen: undefined };
+    case 'move':
+      return { ...change, to: { ...change.to, date } };
+    case 'observationEdit':
+      return { ...change, date, edits: { ...change.edits, date } };
+    case 'student':
+    case 'observation':
+      return { ...change, date };
+  }
+}
+
+/** How a refused change can be sent all the same, once its user has read why it was refused. */
+function insisting(change: QueuedChange, code: string): [TextKey, QueuedChange?] {
+  if (change.kind === 'move' && code === 'sheet_exists')
+    return ['sync.joinSheets', { ...change, onto: true }];
+  if (change.kind === 'move' && code === 'sheet_changed')
+    return ['sync.moveAnyway', { ...change, anyway: true }];
+  if (change.kind === 'observationEdit' && code === 'changed_meanwhile')
+    return ['common.saveMine', { ...change, was: undefined }];
+  return ['common.retry'];
+}
+
+/** The way on for a parked entry. */
+export function Remedy({
+  entry: { key, change },
+  code,
+}: {
+  entry: Entry;
+  code: string;
+}): ReactElement {
+  const t = useText();
+  const { session, today } = useAccount();
+  const { run } = useAction();
+  const [date, setDate] = useState(today);
+  const retry = (next?: QueuedChange): void => run(() => session.outbox.retry(key, next));
+  if (code.endsWith('_in_future')) {
+    return (
+      <>
+        <DateField label={t('sync.rightDate')} max={today} value={date} onChange={setDate} />
+        <Button
+          label={t('sync.saveUnderDate')}
+          disabled={!date}
+          onPress={() => retry(redated(change, date))}
+        />
+      </>
+    );
+  }
+  const [label, next] = insisting(change, code);
+  return <Button icon="refresh" label={t(label)} onPress={() => retry(next)} />;
+}

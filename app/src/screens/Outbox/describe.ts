@@ -1,0 +1,77 @@
+import { SHEET_FIGURES } from '@sunday-school/core';
+import { translate as t } from '../../i18n';
+import type { ChangeOf, Entry, QueuedChange } from '../../state/outbox/entries';
+import { SKIPPED_MARKS } from '../../state/outbox/queue';
+import { showDay } from '../../utils/dates';
+import { personTags } from '../../utils/namesakes';
+import { dotted } from '../../utils/wording';
+import { writeFigure } from '../Sheet/figures';
+
+type Roll = NonNullable<ChangeOf<'sheet'>['roll']>;
+
+function rollLines(roll: Roll): string[] {
+  const tag = personTags(roll);
+  return [true, false].flatMap((side) => {
+    const names = roll
+      .filter(({ present }) => present === side)
+      .map(({ personId, fullName }) => [fullName, tag(personId)].filter(Boolean).join(' '));
+    const label = t(side ? 'sheet.present' : 'sheet.absent');
+    return names.length > 0 ? `${label} (${names.length}): ${names.join(', ')}` : [];
+  });
+}
+
+/** Release 0.1.0 kept no names with a save. */
+function countLine(marks: boolean[]): string {
+  const present = marks.filter(Boolean).length;
+  return dotted(
+    present > 0 && t('sheet.manyPresent', { count: present }),
+    present < marks.length && t('sheet.manyAbsent', { count: marks.length - present }),
+  );
+}
+
+function sheetLines({ roll, edits, reviewed }: ChangeOf<'sheet'>, isLeftOver: boolean): string[] {
+  const named = isLeftOver ? roll?.filter(({ personId }) => personId in edits.marks) : roll;
+  const figures = SHEET_FIGURES.map((figure) => {
+    const value = edits[figure];
+    return value !== undefined && `${t(`sheet.${figure}`)}: ${writeFigure(figure, value)}`;
+  });
+  const lines = [
+    ...(named ? rollLines(named) : [countLine(Object.values(edits.marks))]),
+    dotted(...figures),
+  ].filter(Boolean);
+  return lines.length === 0 && reviewed !== undefined ? [t('sync.reviewed')] : lines;
+}
+
+function linesOf(change: QueuedChange, isLeftOver: boolean): string[] {
+  switch (change.kind) {
+    case 'sheet':
+      return sheetLines(change, isLeftOver);
+    case 'move': {
+      const { className: name, date } = change.to;
+      return [t('sync.movesTo', { name, date: showDay(date) }), ...rollLines(change.roll ?? [])];
+    }
+    case 'student':
+      return [change.fullName];
+    case 'observation':
+      return [change.text];
+    case 'observationEdit':
+      return [change.edits.text ?? t('sync.otherDetails')];
+  }
+}
+
+/** What an entry holds, in words that need no access to its class. */
+export const describe = ({ change, parked }: Entry): string =>
+  linesOf(change, parked?.code === SKIPPED_MARKS).join('\n');
+
+/** Why a parked entry waits for its user. */
+export function causeOf(
+  { className: name, change }: Entry,
+  { code, message }: NonNullable<Entry['parked']>,
+): string {
+  if (code === SKIPPED_MARKS) return t('sync.skippedMarks');
+  if (code !== 'forbidden') return message;
+  const isElsewhere = change.kind === 'move' && change.to.className !== name;
+  return isElsewhere
+    ? t('sync.lostEitherClass', { name, other: change.to.className })
+    : t('sync.lostClass', { name });
+}
