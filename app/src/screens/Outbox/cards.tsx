@@ -46,7 +46,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const { share } = useSharing();
   const { key, change, className, parked } = entry;
   const title = dotted(t(`sync.${change.kind}`), className);
-  const text = describe(entry);
+  const text = describe(change);
   return (
     <ItemCard
       lead={ICONS[change.kind]}

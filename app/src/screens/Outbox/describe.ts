@@ -29,23 +29,22 @@ function countLine(marks: boolean[]): string {
   );
 }
 
-function sheetLines({ roll, edits, reviewed }: ChangeOf<'sheet'>, isLeftOver: boolean): string[] {
-  const named = isLeftOver ? roll?.filter(({ personId }) => personId in edits.marks) : roll;
+function sheetLines({ roll, edits, reviewed }: ChangeOf<'sheet'>): string[] {
   const figures = SHEET_FIGURES.map((figure) => {
     const value = edits[figure];
     return value !== undefined && `${t(`sheet.${figure}`)}: ${writeFigure(figure, value)}`;
   });
   const lines = [
-    ...(named ? rollLines(named) : [countLine(Object.values(edits.marks))]),
+    ...(roll ? rollLines(roll) : [countLine(Object.values(edits.marks))]),
     dotted(...figures),
   ].filter(Boolean);
   return lines.length === 0 && reviewed !== undefined ? [t('sync.reviewed')] : lines;
 }
 
-function linesOf(change: QueuedChange, isLeftOver: boolean): string[] {
+function linesOf(change: QueuedChange): string[] {
   switch (change.kind) {
     case 'sheet':
-      return sheetLines(change, isLeftOver);
+      return sheetLines(change);
     case 'move': {
       const { className: name, date } = change.to;
       return [t('sync.movesTo', { name, date: showDay(date) }), ...rollLines(change.roll ?? [])];
@@ -59,9 +58,8 @@ function linesOf(change: QueuedChange, isLeftOver: boolean): string[] {
   }
 }
 
-/** What an entry holds, in words that need no access to its class. */
-export const describe = ({ change, parked }: Entry): string =>
-  linesOf(change, parked?.code === SKIPPED_MARKS).join('\n');
+/** What a change holds, in words that need no access to its class. */
+export const describe = (change: QueuedChange): string => linesOf(change).join('\n');
 
 /** Why a parked entry waits for its user. */
 export function causeOf(
