@@ -78,7 +78,7 @@ export interface Tables {
     birthDate: Day | null;
     phone: string | null;
     archived: Bit;
-    /** A merged person's row stays, so that their id leads to the survivor. */
+    /** A merged person's row stays, so that their id leads to the survivor. 0 hides a person. */
     mergedIntoKey: number | null;
   };
   memberships: OfSchool & {
@@ -128,6 +128,8 @@ export interface Tables {
     /** Ended by archiving the person. Restoring them enrols them again until `pausedUntil`. */
     paused: Bit;
     pausedUntil: Day | null;
+    /** How sheets count it, where its dates do not say it all. */
+    parts: Json | null;
   };
   sheets: OfClass &
     Record<SheetFigure, number> & {
@@ -135,6 +137,15 @@ export interface Tables {
       revision: number;
       /** The revision that deleted it; null while it counts. */
       deletedIn: number | null;
+      /** When its roll was first taken; null while it has figures only. */
+      takenAt: number | null;
+      /** The first revision of what it holds. Earlier ones are of a sheet that was deleted or moved. */
+      beganIn: number;
+      /** The last revision that moved a sheet away from here, and where to. */
+      movedIn: number | null;
+      movedToKey: number | null;
+      /** The save that revived it, until someone has looked. */
+      revivedIn: number | null;
       /** The revision that set each of the numbers. */
       figureRevisions: Json;
       takenByKey: number;
@@ -160,9 +171,14 @@ export interface Tables {
     receivedAt: number;
     changes: Json;
     skipped: Json;
+    /** When it took the roll, if it did. */
+    rollAt: number | null;
+    /** Nothing before it is part of the version that it made. */
+    startsOver: Bit;
+    detail: Json | null;
   };
   /** Open disagreements. `personKey` is 0 for one of the sheet's numbers. */
-  disputes: {
+  disagreements: {
     sheetKey: number;
     field: 'present' | SheetFigure;
     personKey: number;
@@ -171,6 +187,24 @@ export interface Tables {
     keptByKey: number;
     other: number;
     otherByKey: number;
+    /** Its absent side was set, and not only left. */
+    unticked: Bit;
+    /** Someone has looked, so it is shown only to whoever lost. */
+    looked: Bit;
+  };
+  /** People who were enrolled by a sheet's save. */
+  newcomers: {
+    sheetKey: number;
+    personKey: number;
+    /** The save made the person too. */
+    created: Bit;
+    revision: number;
+    source: string;
+    /** Another of its newcomers who is likely this one, and since when, until someone has looked. */
+    likeKey: number | null;
+    likeIn: number | null;
+    /** While the sheet is deleted: the parts of the enrolment that went with it. */
+    withdrawn: Json | null;
   };
   observations: OfClass & {
     saveId: string;
@@ -248,7 +282,8 @@ export const TABLE_ORDER = Object.keys({
   sheets: 0,
   marks: 0,
   sheetEvents: 0,
-  disputes: 0,
+  disagreements: 0,
+  newcomers: 0,
   observations: 0,
   units: 0,
   lessons: 0,

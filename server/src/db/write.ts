@@ -71,6 +71,19 @@ export function writeToSchool<T>(
   });
 }
 
+/** Runs a step that can fail by itself: what it wrote is taken back, and the rest of the write stays. */
+export async function onItsOwn<T>({ db }: Write, step: () => Promise<T>): Promise<T> {
+  await sql`savepoint step`.execute(db);
+  const result = await step().catch(async (error: unknown) => {
+    // After a full disk SQLite may have rolled back everything, and the cause is what matters.
+    await sql`rollback to step`.execute(db).catch(() => Promise.reject(error));
+    await sql`release step`.execute(db);
+    throw error;
+  });
+  await sql`release step`.execute(db);
+  return result;
+}
+
 /** True the first time that the school sees `saveId`; false for a repeat. */
 export async function firstTime({ db, schoolKey }: Write, saveId: string): Promise<boolean> {
   const fresh = await db

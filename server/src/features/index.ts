@@ -12,6 +12,7 @@ import { observations } from './observations/routes';
 import { people } from './people/routes';
 import { peopleFile } from './peopleFile/routes';
 import { privacy } from './privacy/routes';
+import { queue } from './queue/routes';
 import { regions } from './regions/routes';
 import { reports } from './reports/routes';
 import { schools } from './schools/routes';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   enrollments,
   attendance,
   observations,
+  queue,
   changes,
   reports,
   units,

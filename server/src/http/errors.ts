@@ -6,7 +6,7 @@ import {
 } from '@sunday-school/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Conflict, InvalidInput, Refusal } from '../support/refusal';
-import { speaker, wordProblems } from '../support/words';
+import { speaker, wordRefusal } from '../support/words';
 import { failurePage } from './failurePage';
 
 /** What may be logged of an error. A database's message can quote a user's data; its code cannot. */
@@ -50,18 +50,12 @@ export function answerError(error: Error, request: FastifyRequest, reply: Fastif
         : ['application/json', answer];
     void reply.code(status).type(`${type}; charset=utf-8`).send(body);
   };
-  if (error instanceof InvalidInput) {
-    const fields = wordProblems(say, error.problems);
-    const message = Object.entries(fields).map(([field, problem]) =>
-      say('refusal.invalid_input', { field, problem }),
-    );
-    return send(400, { code: 'invalid_input', message: message.join('; '), fields });
-  }
-  const { code, values } = asRefusal(error as FastifyError, request);
+  if (error instanceof InvalidInput) return send(400, wordRefusal(say, error));
+  const refusal = asRefusal(error as FastifyError, request);
+  const { code, values } = refusal;
   if (code === 'too_many_tries') reply.header('retry-after', Number(values.minutes) * 60);
   send(refusalStatus(code), {
-    code,
-    message: say(`refusal.${code}`, values),
+    ...wordRefusal(say, refusal),
     ...(error instanceof Conflict && { stored: error.stored }),
   });
 }

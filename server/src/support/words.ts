@@ -6,9 +6,12 @@ import {
   type Language,
   type Phrases,
   type Problem,
+  type ErrorAnswer,
+  type RefusalCode,
 } from '@sunday-school/core';
 import { createInstance } from 'i18next';
 import { privacyPhrases } from './privacyPhrases';
+import { InvalidInput, type Refusal } from './refusal';
 
 const pagePhrases = {
   signIn: ['Sign in', 'Entrar'],
@@ -104,4 +107,17 @@ export function wordProblems(say: Say, problems: Record<string, Problem>): Recor
       say(`problem.${key}`, { limit }),
     ]),
   );
+}
+
+export function wordRefusal(
+  say: Say,
+  error: Refusal | InvalidInput,
+): ErrorAnswer & { code: RefusalCode } {
+  if (!(error instanceof InvalidInput))
+    return { code: error.code, message: say(`refusal.${error.code}`, error.values) };
+  const fields = wordProblems(say, error.problems);
+  const message = Object.entries(fields).map(([field, problem]) =>
+    say('refusal.invalid_input', { field, problem }),
+  );
+  return { code: 'invalid_input', message: message.join('; '), fields };
 }

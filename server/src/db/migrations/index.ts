@@ -3,6 +3,7 @@ import { OperatorError } from '../../support/refusal';
 import type { Connection, Engine } from '../connection';
 import { firstRelease } from './001-first-release';
 import { repeats } from './002-repeats';
+import { roll } from './003-roll';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
@@ -10,6 +11,7 @@ export type MigrationList = Record<string, (engine: Engine) => string[]>;
 export const MIGRATIONS: MigrationList = {
   '001-first-release': firstRelease,
   '002-repeats': repeats,
+  '003-roll': roll,
 };
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */

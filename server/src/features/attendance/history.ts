@@ -1,27 +1,8 @@
 import { toInstant, type Day, type Page, type SheetEvent } from '@sunday-school/core';
-import type { ClassRef } from '../../access/classes';
-import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
-import type { Db, Tables } from '../../db/schema';
+import type { Db } from '../../db/schema';
 import { keyIn, memberName } from '../../db/sql';
-import type { Write } from '../../db/write';
-import { Refusal } from '../../support/refusal';
-import { findSheet } from './sheets';
-
-export type Field = Tables['disputes']['field'];
-
-/** One item of a history row's `changes`. A sheet keeps one for each mark, so it is terse. */
-export type StoredChange = [
-  /** A mark's person key, or the name of a number. */
-  subject: number | Exclude<Field, 'present'>,
-  value: number,
-  was: number | null,
-  /** 1 where it lost to a later save, plus 2 where it was a disagreement. */
-  outcome: number,
-];
-
-export const OVERRULED = 1;
-export const DISPUTED = 2;
+import { DISPUTED, OVERRULED, readChanges, readDetail } from './events';
 
 export function readHistory(
   db: Db,
@@ -32,7 +13,7 @@ export function readHistory(
   const events = db
     .selectFrom('sheetEvents')
     .innerJoin('sheets', 'sheets.key', 'sheetEvents.sheetKey')
-    .select(['sheetEvents.revision', 'kind', 'rank', 'receivedAt', 'changes'])
+    .select(['sheetEvents.revision', 'kind', 'rank', 'receivedAt', 'changes', 'rollAt', 'detail'])
     .select(memberName('byKey').as('by'))
     .where('classKey', '=', classKey)
     .where('date', '=', date);
@@ -40,7 +21,8 @@ export function readHistory(
   return readPage(events, page, order, async (rows) => {
     const parsed = rows.map((row) => ({
       ...row,
-      changes: JSON.parse(row.changes) as StoredChange[],
+      // A whole version also lists what it left as it was.
+      changes: readChanges(row).filter(([, value, was]) => value !== was),
     }));
     const subjects = new Set(parsed.flatMap(({ changes }) => changes.map(([subject]) => subject)));
     const people = await db
@@ -54,8 +36,11 @@ export function readHistory(
       )
       .execute();
     const byKey = new Map<unknown, (typeof people)[number]>(people.map((one) => [one.key, one]));
-    return parsed.map(({ rank, receivedAt, changes, ...event }) => ({
+    return parsed.map(({ rank, receivedAt, changes, rollAt, detail, ...event }) => ({
       ...event,
+      place: readDetail({ detail }).place,
+      backTo: readDetail({ detail }).backTo,
+      ...(event.kind === 'save' && rollAt === null && { figuresOnly: true }),
       madeAt: toInstant(rank),
       receivedAt: toInstant(receivedAt),
       changes: changes.map(([subject, value, was, outcome]) => ({
@@ -69,42 +54,4 @@ export function readHistory(
       })),
     }));
   });
-}
-
-/** Deletes or restores a sheet. Its marks stay as they are; a repeat changes nothing. */
-export async function setSheetDeleted(
-  { db, now, changed }: Write,
-  member: Member,
-  klass: ClassRef,
-  date: Day,
-  deleted: boolean,
-): Promise<void> {
-  const sheet = await findSheet(db, klass.key, date);
-  if (!sheet) throw new Refusal('no_sheet');
-  if (deleted === (sheet.deletedIn !== null)) return;
-  const revision = sheet.revision + 1;
-  await db
-    .updateTable('sheets')
-    .set({ revision, deletedIn: deleted ? revision : null })
-    .where('key', '=', sheet.key)
-    .execute();
-  await db
-    .insertInto('sheetEvents')
-    .values({
-      sheetKey: sheet.key,
-      revision,
-      kind: deleted ? 'delete' : 'restore',
-      byKey: member.key,
-      rank: now,
-      peakRank: db
-        .selectFrom('sheetEvents')
-        .select('peakRank')
-        .where('sheetKey', '=', sheet.key)
-        .where('revision', '=', sheet.revision),
-      receivedAt: now,
-      changes: '[]',
-      skipped: '[]',
-    })
-    .execute();
-  changed('attendance', klass.id);
 }

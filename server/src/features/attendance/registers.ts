@@ -1,61 +1,157 @@
-import { SHEETS_IN_REGISTER, type Register } from '@sunday-school/core';
-import { inOwnClasses, type ClassRef } from '../../access/classes';
+import {
+  addDays,
+  endedBefore,
+  groupBy,
+  SHEETS_IN_REGISTER,
+  type Day,
+  type Register,
+} from '@sunday-school/core';
+import { sql, type Selectable } from 'kysely';
+import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import type { Db } from '../../db/schema';
+import type { Db, Tables } from '../../db/schema';
+import { keyIn } from '../../db/sql';
+import { loadNotices } from './notices';
 import { readRoll } from './roll';
-import { loadStudents } from './sheets';
+import { loadStudents, movedTo, type Student } from './sheets';
 
-export type RegisterVersion = Pick<Register, 'classId' | 'version'>;
+export type RegisterVersion = Pick<Register, 'classId' | 'version'> & { key: number };
+type StoredSheet = Selectable<Tables['sheets']>;
 
-/** A register's version is the revision at which its class's attendance last changed. */
+const LESSON_REACH_DAYS = 13 * 7;
+const ROLLS_AT_ONCE = 26;
+
+/** A register's version is the revision at which its class's attendance or lessons last changed. */
 export async function registerVersions(
   db: Db,
   member: Member,
   classIds?: string[],
-): Promise<(RegisterVersion & { key: number })[]> {
-  const rows = await db
+): Promise<RegisterVersion[]> {
+  if (classIds?.length === 0) return [];
+  const version = sql<number>`coalesce((select max(revision) from changes
+    where changes."schoolKey" = classes."schoolKey" and topic in ('attendance', 'units')
+      and scope = classes.id), 0)`;
+  return db
     .selectFrom('classes')
-    .leftJoin('changes', (join) =>
-      join
-        .onRef('changes.schoolKey', '=', 'classes.schoolKey')
-        .on('topic', '=', 'attendance')
-        .onRef('scope', '=', 'classes.id'),
-    )
-    .select(['classes.key', 'classes.id as classId', 'changes.revision'])
+    .select(['key', 'id as classId', version.as('version')])
     .where(inOwnClasses(member, 'classes'))
-    .where((eb) => (classIds ? eb('classes.id', 'in', classIds) : eb('archivedOn', 'is', null)))
+    .where((eb) => (classIds ? eb('id', 'in', classIds) : eb('archivedOn', 'is', null)))
     .execute();
-  return rows.map(({ key, classId, revision }) => ({ key, classId, version: revision ?? 0 }));
 }
 
+/** Each student's absences in a row on the rolls before a date. It reads back until every run has ended. */
+async function absencesBefore(
+  db: Db,
+  classKey: number,
+  students: readonly Student[],
+  date: Day,
+): Promise<Map<number, number>> {
+  const runs = new Map<number, number>();
+  let open = students.filter(({ spans }) => spans.some((span) => !endedBefore(span, date)));
+  let before = date;
+  for (let limit = ROLLS_AT_ONCE; open.length > 0; limit *= 4) {
+    const { rows } = await sql<{ date: Day; roll: string }>`select date, roll from sheets
+      where "classKey" = ${classKey} and date < ${before} and "deletedIn" is null
+      order by date desc limit ${limit}`.execute(db);
+    for (const sheet of rows) {
+      if (open.length === 0) break;
+      const roll = readRoll(sheet.roll);
+      for (const { key } of open)
+        if (roll.get(key) === false) runs.set(key, (runs.get(key) ?? 0) + 1);
+      open = open.filter(({ key }) => !roll.get(key));
+      before = sheet.date;
+    }
+    if (rows.length < limit) break;
+  }
+  return runs;
+}
+
+async function showSheets(
+  db: Db,
+  member: Member,
+  students: readonly Student[],
+  sheets: readonly StoredSheet[],
+): Promise<Register['sheets']> {
+  const { rows } = await sql<{ sheetKey: number; personKey: number }>`
+    select "sheetKey", "personKey" from marks where present = 0 and ${keyIn(
+      'sheetKey',
+      sheets.map(({ key }) => key),
+    )}`.execute(db);
+  const unticked = groupBy(rows, ({ sheetKey }) => sheetKey);
+  const notices = await loadNotices(db, member, sheets);
+  const positions = (has: (key: number) => unknown): number[] =>
+    students.flatMap(({ key }, index) => (has(key) ? [index] : []));
+  const shown: Register['sheets'] = [];
+  for (const sheet of sheets) {
+    const { date, revision, takenAt, visitors, bibles, offeringCents } = sheet;
+    const roll = readRoll(sheet.roll);
+    const absent = new Set(unticked.get(sheet.key)?.map(({ personKey }) => personKey));
+    shown.push({
+      ...{ date, revision, takenAt, visitors, bibles, offeringCents },
+      deleted: sheet.deletedIn !== null,
+      movedTo: await movedTo(db, sheet),
+      present: positions((key) => roll.get(key)),
+      absent: positions((key) => absent.has(key)),
+      ...notices.get(sheet.key),
+    });
+  }
+  return shown;
+}
+
+async function lessonsAround(
+  db: Db,
+  classKey: number,
+  today: Day,
+  date = today,
+): Promise<Register['lessons']> {
+  const [from, to] = [addDays(today, -LESSON_REACH_DAYS), addDays(today, LESSON_REACH_DAYS)];
+  const { rows } = await sql<Register['lessons'][number]>`
+    select l.id, l.title, l.date, l.status from units u join lessons l on l."unitKey" = u.key
+    where u."classKey" = ${classKey} and (l.date between ${from} and ${to} or l.date = ${date})
+    order by l.date, l.key`.execute(db);
+  return rows;
+}
+
+/** A class as a phone keeps it. It also holds the sheet of `date`, however old. */
 export async function readRegister(
   db: Db,
-  { key, classId, version }: RegisterVersion & Pick<ClassRef, 'key'>,
+  member: Member,
+  { key, classId, version }: RegisterVersion,
+  date?: Day,
 ): Promise<Register> {
   const students = await loadStudents(db, key);
-  const latest = await db
-    .selectFrom('sheets')
-    .select(['date', 'revision', 'deletedIn', 'visitors', 'bibles', 'offeringCents', 'roll'])
-    .where('classKey', '=', key)
+  const ofClass = db.selectFrom('sheets').selectAll().where('classKey', '=', key);
+  const latest = await ofClass
     .orderBy('date', 'desc')
     .limit(SHEETS_IN_REGISTER + 1)
     .execute();
-  const sheets = latest.slice(0, SHEETS_IN_REGISTER).map(({ roll, deletedIn, ...sheet }) => {
-    const marks = readRoll(roll);
-    const present = students.flatMap((student, index) => (marks.get(student.key) ? [index] : []));
-    return { ...sheet, deleted: deletedIn !== null, present, absent: [], takenAt: 0 };
-  });
+  const sheets = latest.slice(0, SHEETS_IN_REGISTER);
+  const completeFrom = latest.length > sheets.length ? (sheets.at(-1)?.date ?? null) : null;
+  if (date && completeFrom && date < completeFrom)
+    sheets.push(...(await ofClass.where('date', '=', date).execute()));
+  const runs = completeFrom ? await absencesBefore(db, key, students, completeFrom) : undefined;
   return {
     classId,
     version,
-    students: students.map(({ personId, fullName, birthDate, spans }) => ({
-      personId,
-      fullName,
-      birthDate,
-      spans,
+    students: students.map(({ key: personKey, spans, ...student }) => ({
+      ...student,
+      spans: spans.map(({ sheetKey: _, ...span }) => span),
+      absencesBefore: runs?.get(personKey),
     })),
-    sheets,
-    lessons: [],
-    completeFrom: latest.length > sheets.length ? (sheets.at(-1)?.date ?? null) : null,
+    sheets: await showSheets(db, member, students, sheets),
+    completeFrom,
+    lessons: await lessonsAround(db, key, member.today, date),
   };
+}
+
+/** Versions are read first, so a register is never older than the version that it bears. */
+export async function readRegisters(
+  db: Db,
+  member: Member,
+  versions: readonly RegisterVersion[],
+  date?: Day,
+): Promise<Register[]> {
+  const registers = [];
+  for (const version of versions) registers.push(await readRegister(db, member, version, date));
+  return registers;
 }

@@ -1,9 +1,10 @@
-import { groupBy, isOnRoster, type Day, type Span } from '@sunday-school/core';
-import type { Db } from '../../db/schema';
+import { isOnRoll, type RollMoment, type RosterSpan, type Tally } from '@sunday-school/core';
+import { sql, type RawBuilder } from 'kysely';
 
 /**
  * A sheet's roster with its marks, packed as "12,-13,14": person keys, negative where absent.
  * It is derived from marks and enrolments, so that a report reads one short text for each sheet.
+ * A sheet with figures only has an empty one. No other file knows this form.
  */
 export interface Roll {
   roll: string;
@@ -13,17 +14,21 @@ export interface Roll {
 
 export interface Enrolled {
   key: number;
-  spans: readonly Span[];
+  spans: readonly RosterSpan[];
 }
 
+/** `markOf` gives 1, 0, or undefined where nobody set a mark. */
 export function takeRoll(
   students: readonly Enrolled[],
-  date: Day,
-  isPresent: (personKey: number) => boolean,
+  sheet: RollMoment,
+  markOf: (personKey: number) => number | undefined,
 ): Roll {
-  const entries = students
-    .filter(({ key, spans }) => isOnRoster(spans, date, isPresent(key)))
-    .map(({ key }) => (isPresent(key) ? key : -key))
+  const entries = (sheet.takenAt === null ? [] : students)
+    .filter(({ key, spans }) => {
+      const mark = markOf(key);
+      return isOnRoll(spans, sheet, mark === undefined ? undefined : mark === 1);
+    })
+    .map(({ key }) => (markOf(key) === 1 ? key : -key))
     .sort((a, b) => Math.abs(a) - Math.abs(b));
   return {
     roll: entries.join(','),
@@ -38,30 +43,73 @@ export function readRoll(roll: string): Map<number, boolean> {
   return new Map(entries.map((entry) => [Math.abs(entry), entry > 0]));
 }
 
-/** Derives again the rolls of a class's sheets from `from` on, after its enrolments changed. */
-export async function recountSheets(
-  db: Db,
-  classKey: number,
-  students: readonly Enrolled[],
-  from: Day | null,
-): Promise<void> {
-  const inRange = db
-    .selectFrom('sheets')
-    .where('classKey', '=', classKey)
-    .where('date', '>=', from ?? '');
-  const sheets = await inRange.select(['key', 'date', 'roll']).execute();
-  if (sheets.length === 0) return;
-  const marks = await inRange
-    .innerJoin('marks', 'marks.sheetKey', 'sheets.key')
-    .select(['sheetKey', 'personKey'])
-    .where('marks.present', '=', 1)
-    .execute();
-  const marksBySheet = groupBy(marks, (mark) => mark.sheetKey);
-  for (const sheet of sheets) {
-    const present = new Set(marksBySheet.get(sheet.key)?.map((mark) => mark.personKey));
-    const counted = takeRoll(students, sheet.date, (key) => present.has(key));
-    if (counted.roll !== sheet.roll) {
-      await db.updateTable('sheets').set(counted).where('key', '=', sheet.key).execute();
+/** Whether the sheet in scope has a person as present, or as absent. */
+export function rollHas(personKey: number, present: boolean): RawBuilder<boolean | number> {
+  return sql`',' || roll || ',' like ${`%,${present ? personKey : -personKey},%`}`;
+}
+
+/** The sheets of a group as one text, for `countSheets`. */
+export const PACKED_SHEETS = sql<string>`string_agg("classKey" || ':' || roll, ';') || ';'`;
+
+export interface Counts {
+  byClass: Map<number, Tally>;
+  /** Two cells for each person key: times expected, then times present. */
+  cells: Int32Array;
+  personKeys: number[];
+}
+
+export function addToClass(
+  byClass: Map<number, Tally>,
+  key: number,
+  present: number,
+  expected: number,
+): void {
+  const tally = byClass.get(key);
+  if (!tally) return void byClass.set(key, { present, expected });
+  tally.present += present;
+  tally.expected += expected;
+}
+
+const [MINUS, ZERO, COLON, SEMICOLON] = [45, 48, 58, 59];
+
+/**
+ * Adds sheets, packed as "class:roll;class:roll;", to the counts and returns their total. A year's
+ * rolls can hold a million entries, so this reads them in one loop that makes no object for each.
+ */
+export function countSheets(packed: string, counts: Counts): Tally {
+  const total = { present: 0, expected: 0 };
+  let { cells } = counts;
+  let [classKey, key, came, present, expected] = [0, 0, 1, 0, 0];
+  for (let at = 0; at < packed.length; at++) {
+    const code = packed.charCodeAt(at);
+    if (code >= ZERO && code < COLON) {
+      key = key * 10 + code - ZERO;
+    } else if (code === MINUS) {
+      came = 0;
+    } else if (code === COLON) {
+      classKey = key;
+      key = 0;
+    } else {
+      // Keys start at 1, so 0 is the end of an empty roll.
+      if (key > 0) {
+        if (2 * key >= cells.length) {
+          cells = new Int32Array(4 * key);
+          cells.set(counts.cells);
+          counts.cells = cells;
+        }
+        if (cells[2 * key]!++ === 0) counts.personKeys.push(key);
+        cells[2 * key + 1]! += came;
+        present += came;
+        expected++;
+      }
+      key = 0;
+      came = 1;
+      if (code !== SEMICOLON) continue;
+      addToClass(counts.byClass, classKey, present, expected);
+      total.present += present;
+      total.expected += expected;
+      present = expected = 0;
     }
   }
+  return total;
 }

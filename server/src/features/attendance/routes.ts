@@ -1,45 +1,92 @@
-import { lastSheetDay, routes } from '@sunday-school/core';
+import { routes, type Day, type Sheet } from '@sunday-school/core';
 import { inOwnClasses, ownClass } from '../../access/classes';
+import type { Member } from '../../access/gate';
 import { readPage, wholeList } from '../../db/paging';
-import { permitted, Refusal } from '../../support/refusal';
+import type { Db } from '../../db/schema';
+import type { Write } from '../../db/write';
+import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { readHistory, setSheetDeleted } from './history';
-import { readRegister, registerVersions } from './registers';
+import { readHistory } from './history';
+import { moveSheet } from './move';
+import { mergeLookAlikes } from './newcomers';
+import { isFlagged } from './notices';
+import { readRegisters, registerVersions } from './registers';
 import { saveSheet } from './save';
-import { readSheet } from './sheets';
+import { isMoved, readSheet, showSheet, type Place, type SheetRow } from './sheets';
+import { putBackSheet, setSheetDeleted } from './undo';
 
-const withDeleted = <T extends { deletedIn: number | null }>({
+async function ownPlace(db: Db, member: Member, at: { id: string; date: Day }): Promise<Place> {
+  return { klass: await ownClass(db, member, at.id), date: at.date };
+}
+
+const STANDING = ['deletedIn', 'takenAt', 'present', 'expected'] as const;
+
+function standingOf({
   deletedIn,
-  ...sheet
-}: T): Omit<T, 'deletedIn'> & { deleted: boolean } => ({ ...sheet, deleted: deletedIn !== null });
+  takenAt,
+  present,
+  expected,
+}: Pick<SheetRow, (typeof STANDING)[number]>): {
+  deleted: boolean;
+  taken: boolean;
+  present: number;
+  expected: number;
+} {
+  return { deleted: deletedIn !== null, taken: takenAt !== null, present, expected };
+}
 
 export const attendance: Feature = ({ serve, write, db }) => {
   serve(routes.getSheet, async ({ caller, params }) =>
-    readSheet(db, await ownClass(db, caller, params.id), params.date),
+    readSheet(db, caller, await ownPlace(db, caller, params)),
   );
 
   serve(routes.saveSheet, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      const klass = await ownClass(tx.db, caller, params.id);
-      if (params.date > lastSheetDay(caller.today)) throw new Refusal('sheet_in_future');
-      return saveSheet(tx, caller, klass, params.date, body);
+      const place = await ownPlace(tx.db, caller, params);
+      const { saveId, skipped, stored, ...saved } = await saveSheet(tx, caller, place, body);
+      const sheet =
+        stored && saved.place === place
+          ? await showSheet(tx.db, caller, place, stored.students, stored.sheet)
+          : await readSheet(tx.db, caller, place);
+      return { ...sheet, saveId, skipped };
     }),
   );
 
-  for (const route of [routes.deleteSheet, routes.restoreSheet]) {
-    serve(route, ({ caller, params }) =>
-      write(caller, async (tx) => {
-        const klass = await ownClass(tx.db, caller, params.id);
-        await setSheetDeleted(tx, caller, klass, params.date, route === routes.deleteSheet);
-        return readSheet(tx.db, klass, params.date);
-      }),
-    );
-  }
+  serve(routes.moveSheet, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      const from = await ownPlace(tx.db, caller, params);
+      const to = await ownPlace(tx.db, caller, { id: body.toClassId, date: body.toDate });
+      const moved = await moveSheet(tx, caller, from, to, body);
+      return { ...(await readSheet(tx.db, caller, to)), ...moved };
+    }),
+  );
 
-  const { moveSheet, putBackSheet, mergeNewcomers, sendQueue, updateObservation } = routes;
-  for (const route of [moveSheet, putBackSheet, mergeNewcomers, sendQueue, updateObservation]) {
-    serve(route, () => Promise.reject(new Refusal('server_fault')));
-  }
+  /** Changes a sheet, and answers with it. */
+  const changeSheet = (
+    { caller, params }: { caller: Member; params: { id: string; date: Day } },
+    change: (tx: Write, place: Place) => Promise<void>,
+  ): Promise<Sheet> =>
+    write(caller, async (tx) => {
+      const place = await ownPlace(tx.db, caller, params);
+      await change(tx, place);
+      return readSheet(tx.db, caller, place);
+    });
+
+  serve(routes.deleteSheet, (call) =>
+    changeSheet(call, (tx, place) => setSheetDeleted(tx, call.caller, place, true)),
+  );
+
+  serve(routes.restoreSheet, (call) =>
+    changeSheet(call, (tx, place) => setSheetDeleted(tx, call.caller, place, false)),
+  );
+
+  serve(routes.putBackSheet, (call) =>
+    changeSheet(call, (tx, place) => putBackSheet(tx, call.caller, place, call.body)),
+  );
+
+  serve(routes.mergeNewcomers, (call) =>
+    changeSheet(call, (tx, place) => mergeLookAlikes(tx, call.caller, place, call.body)),
+  );
 
   serve(routes.listSheetHistory, async ({ caller, params, query }) =>
     readHistory(db, (await ownClass(db, caller, params.id)).key, params.date, query),
@@ -48,21 +95,30 @@ export const attendance: Feature = ({ serve, write, db }) => {
   serve(routes.listSheets, async ({ caller, params, query }) => {
     const sheets = db
       .selectFrom('sheets')
-      .select(['date', 'deletedIn', 'present', 'expected'])
+      .select(['date', 'movedIn', ...STANDING])
       .where('classKey', '=', (await ownClass(db, caller, params.id)).key);
     const order = { by: { date: 'text' }, descending: true } as const;
-    return readPage(sheets, query, order, (rows) => rows.map(withDeleted));
+    return readPage(sheets, query, order, (rows) =>
+      rows.map((row) => ({ date: row.date, ...standingOf(row), moved: isMoved(row) })),
+    );
   });
 
   serve(routes.getDaySheets, async ({ caller, params }) => {
     const sheets = await db
       .selectFrom('sheets')
       .innerJoin('classes', 'classes.key', 'sheets.classKey')
-      .select(['classes.id as classId', 'revision', 'deletedIn', 'present', 'expected'])
+      .select(['classes.id as classId', 'revision', ...STANDING, isFlagged(caller).as('flagged')])
       .where(inOwnClasses(caller, 'sheets'))
       .where('date', '=', params.date)
       .execute();
-    return wholeList(sheets.map(withDeleted));
+    return wholeList(
+      sheets.map(({ classId, revision, flagged, ...row }) => ({
+        classId,
+        revision,
+        ...standingOf(row),
+        flagged: Boolean(flagged),
+      })),
+    );
   });
 
   serve(routes.listRegisterVersions, async ({ caller }) => {
@@ -71,11 +127,8 @@ export const attendance: Feature = ({ serve, write, db }) => {
   });
 
   serve(routes.listRegisters, async ({ caller, query }) => {
-    // The versions are read first, so a register is never older than the version that it bears.
     const versions = await registerVersions(db, caller, query.classIds);
     permitted(versions.length === new Set(query.classIds).size);
-    const registers = [];
-    for (const version of versions) registers.push(await readRegister(db, version));
-    return wholeList(registers);
+    return wholeList(await readRegisters(db, caller, versions, query.date));
   });
 };

@@ -1,230 +1,263 @@
 import { randomUUID } from 'node:crypto';
 import {
-  dateSave,
+  isOnRoll,
+  lastSheetDay,
   rankSave,
   SHEET_FIGURES,
-  weigh,
-  type Answer,
-  type Day,
-  type routes,
+  takesRoll,
+  type Mark,
   type SheetSave,
 } from '@sunday-school/core';
-import { sql } from 'kysely';
-import type { ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { findPeople } from '../../access/people';
-import { bit, type Db, type Tables } from '../../db/schema';
-import { insertAll } from '../../db/sql';
+import { bit, type Db } from '../../db/schema';
 import type { Write } from '../../db/write';
-import { DISPUTED, OVERRULED, type StoredChange } from './history';
-import { takeRoll } from './roll';
-import { findSheet, loadStudents, showSheet, type SheetRow, type Student } from './sheets';
+import { Refusal } from '../../support/refusal';
 import {
+  leftByAuthor,
+  leftByOthers,
+  subjectOf,
+  updateDisputes,
+  weighValues,
+  type Dispute,
+  type Sight,
+} from './disputes';
+import { addEvent, type Subject } from './events';
+import { findDestination, type Destination } from './forward';
+import { admitNewcomers, bringBackNewcomers, withdrawnAmong } from './newcomers';
+import { reviewNotices } from './notices';
+import { readRoll } from './roll';
+import { isMoved, loadStudents, type Place, type SheetRow, type Student } from './sheets';
+import {
+  hasTakenRollSince,
   loadHeld,
-  loadSurroundings,
-  NO_SURROUNDINGS,
+  loadUnseen,
+  madeAtOf,
   sourceOf,
-  type Held,
-  type Subject,
+  type HeldValues,
+  type Stamp,
 } from './standing';
+import { addBlankSheet, clearSheet, storeSheet } from './store';
 
-type Saved = Answer<typeof routes.saveSheet>;
-type Dispute = Omit<Tables['disputes'], 'sheetKey'>;
+export interface Saved {
+  saveId: string;
+  skipped: Mark[];
+  /** Where it was applied, which after a move is not where it was sent. */
+  place: Place;
+  /** The sheet and its class's students afterwards, where the save changed a value. */
+  stored?: { sheet: SheetRow; students: Student[] };
+}
+
+/** A save in the terms of the sheet that it is applied to. */
+interface Reading {
+  students: Student[];
+  arriving: HeldValues;
+  skipped: Mark[];
+  sight: Sight;
+}
+
+/**
+ * Whoever saw the sheet deleted saw it blank, and must not inherit its marks. Any other save was
+ * made for the sheet as it stood, and revives it.
+ */
+function startsOver({ sheet, around, save }: Destination, rank: number): boolean {
+  if (!sheet || sheet.deletedIn === null) return false;
+  if (isMoved(sheet)) return true;
+  return save.baseRevision === undefined
+    ? rank >= (around.deletedAt ?? 0)
+    : save.baseRevision >= sheet.deletedIn;
+}
+
+/** The row that a save applies to: as it stands, new, emptied or revived. */
+async function openSheet(
+  write: Write,
+  member: Member,
+  { sheet, place }: Destination,
+  afresh: boolean,
+): Promise<SheetRow> {
+  if (!sheet) return addBlankSheet(write, member, place);
+  if (afresh) return clearSheet(write.db, sheet);
+  if (sheet.deletedIn === null) return sheet;
+  await bringBackNewcomers(write, place, sheet);
+  return { ...sheet, revivedIn: sheet.revision + 1 };
+}
+
+/** The class's students with the save's newcomers, and the keys of those. */
+async function enrolFrom(
+  write: Write,
+  member: Member,
+  { place, save }: Destination,
+  sheet: SheetRow,
+  stamp: Stamp,
+): Promise<{ students: Student[]; admitted: number[] }> {
+  const students = await loadStudents(write.db, place.klass.key);
+  const known = new Set(students.map(({ personId }) => personId));
+  const strangers = (save.marks ?? []).filter((mark) => mark.present && !known.has(mark.personId));
+  const wanted = [
+    ...(save.newcomers ?? []),
+    ...(await withdrawnAmong(write.db, place.klass.key, strangers)),
+  ];
+  if (wanted.length === 0) return { students, admitted: [] };
+  const by = { ...stamp, seen: save.baseRevision ?? 0, today: member.today };
+  const admitted = await admitNewcomers(write, place, sheet, wanted, by);
+  return { students: await loadStudents(write.db, place.klass.key), admitted };
+}
 
 /** Turns a save into values by subject. A mark for someone who was never in the class is skipped. */
-async function readValues(
+async function readSave(
   { db, schoolKey }: Write,
-  students: readonly Student[],
+  students: Student[],
   save: SheetSave,
-): Promise<{ values: Map<Subject, number>; skipped: Saved['skipped'] }> {
+  stamp: Stamp,
+): Promise<Reading> {
   const keys = new Map(students.map(({ personId, key }) => [personId, key]));
   const marks = save.marks ?? [];
   const strangers = marks.map(({ personId }) => personId).filter((id) => !keys.has(id));
   for (const [id, survivor] of await findPeople(db, schoolKey, strangers)) {
     if (keys.has(survivor.id)) keys.set(id, survivor.key);
   }
-  const values = new Map<Subject, number>();
+  const arriving: HeldValues = new Map();
+  const seen = new Map<Subject, number | undefined>();
+  const take = (subject: Subject, item: string, value: number): void => {
+    arriving.set(subject, { ...stamp, value });
+    seen.set(subject, save.seen?.[item]);
+  };
   for (const { personId, present } of marks) {
     const key = keys.get(personId);
     // Two marks lead to one person after a merge, and present wins.
-    if (key !== undefined) values.set(key, present ? 1 : (values.get(key) ?? 0));
+    if (key !== undefined && !arriving.get(key)?.value) take(key, personId, bit(present));
   }
   for (const figure of SHEET_FIGURES) {
-    if (save[figure] !== undefined) values.set(figure, save[figure]);
+    if (save[figure] !== undefined) take(figure, figure, save[figure]);
   }
-  return { values, skipped: marks.filter(({ personId }) => !keys.has(personId)) };
+  return {
+    students,
+    arriving,
+    skipped: marks.filter(({ personId }) => !keys.has(personId)),
+    sight: (subject) => seen.get(subject) ?? save.baseRevision,
+  };
 }
 
-const placeOf = (subject: Subject): Pick<Dispute, 'field' | 'personKey'> =>
-  typeof subject === 'number'
-    ? { field: 'present', personKey: subject }
-    : { field: subject, personKey: 0 };
-
-/** Puts each winning value into `held`, and says what happened to each. */
-function applyValues(
-  held: Map<Subject, Held>,
-  values: Map<Subject, number>,
-  stamp: Omit<Held, 'value'>,
-  baseRevision: number | undefined,
-): { changes: StoredChange[]; disputes: Dispute[] } {
-  const changes: StoredChange[] = [];
-  const disputes: Dispute[] = [];
-  for (const [subject, value] of values) {
-    const arriving = { ...stamp, value };
-    const before = held.get(subject);
-    const { wins, disputed } = weigh(arriving, before, baseRevision);
-    if (wins) held.set(subject, arriving);
-    if (before?.value === value) continue;
-    const outcome = (wins ? 0 : OVERRULED) + (disputed ? DISPUTED : 0);
-    changes.push([subject, value, before?.value ?? null, outcome]);
-    if (disputed && before) {
-      const [kept, other] = wins ? [arriving, before] : [before, arriving];
-      disputes.push({
-        ...placeOf(subject),
-        revision: stamp.revision,
-        kept: kept.value,
-        keptByKey: kept.byKey,
-        other: other.value,
-        otherByKey: other.byKey,
-      });
-    }
-  }
-  return { changes, disputes };
+/** When a save took the roll. One made this instant comes after all that is stored. */
+function rollTime(now: number, madeAt: number, students: readonly Student[]): number {
+  if (madeAt < now) return madeAt;
+  return students
+    .flatMap(({ spans }) => spans)
+    .reduce((at, { begunAt = 0, endedAt = 0 }) => Math.max(at, begunAt, endedAt), now);
 }
 
-/** A disagreement ends when someone who has seen it sets the value, or when the value moves on. */
-async function updateDisputes(
+/** Disagreements over rows that one side only left as they were. */
+async function findLeftRows(
   db: Db,
-  sheetKey: number,
-  held: Map<Subject, Held>,
-  { revision, seen }: { revision: number; seen: number },
-  fresh: Dispute[],
-): Promise<void> {
-  const { rows: open } = await sql<Tables['disputes']>`
-    select * from disputes where "sheetKey" = ${sheetKey}`.execute(db);
-  const renewed = new Set(fresh.map(({ field, personKey }) => field + personKey));
-  const staying = open.filter((dispute) => {
-    const now = held.get(dispute.field === 'present' ? dispute.personKey : dispute.field);
-    const settled = now?.revision === revision && seen >= dispute.revision;
-    return (
-      !settled && now?.value === dispute.kept && !renewed.has(dispute.field + dispute.personKey)
-    );
-  });
-  if (staying.length === open.length && fresh.length === 0) return;
-  await db.deleteFrom('disputes').where('sheetKey', '=', sheetKey).execute();
-  await insertAll(db, 'disputes', [...staying, ...fresh.map((one) => ({ ...one, sheetKey }))]);
+  sheet: SheetRow,
+  held: HeldValues,
+  { students, arriving, sight }: Reading,
+  { base, stamp, rollAt }: { base: number; stamp: Stamp; rollAt: number },
+): Promise<Dispute[]> {
+  const oldest = Math.min(base, ...[...arriving.keys()].map((one) => sight(one) ?? base));
+  const unseen = await loadUnseen(db, sheet, oldest, stamp.source);
+  if (unseen.length === 0) return [];
+  const roll = readRoll(sheet.roll);
+  const theirs = leftByOthers(held, arriving, unseen, sight, (key) => roll.has(key));
+  // What came after the author's own roll was weighed against that roll when it arrived.
+  if (await hasTakenRollSince(db, sheet, base, stamp.source)) return theirs;
+  const listed = students.filter(({ spans }) =>
+    isOnRoll(
+      spans.filter(({ sheetKey }) => sheetKey !== sheet.key),
+      { date: sheet.date, takenAt: rollAt },
+      undefined,
+    ),
+  );
+  const onScreen = new Set(listed.map(({ key }) => key));
+  const later = unseen.filter(({ revision }) => revision > base);
+  return [...theirs, ...leftByAuthor(held, arriving, later, stamp, (key) => onScreen.has(key))];
 }
 
-/** Applies one save to a sheet, once, together with its history row. */
+/** Sets a save's values on its sheet, with its disagreements and its history row. */
+async function applySave(
+  write: Write,
+  member: Member,
+  destination: Destination,
+  saveId: string,
+  madeAt: number,
+): Promise<Saved> {
+  const { db, now } = write;
+  const { place, around, save } = destination;
+  const rank = rankSave(madeAt, around);
+  const afresh = startsOver(destination, rank);
+  const before = await openSheet(write, member, destination, afresh);
+  const isBlank = afresh || before.revision === 0;
+  const revision = before.revision + 1;
+  const stamp = { rank, revision, byKey: member.key, source: sourceOf(save.queueId, member.key) };
+
+  const held: HeldValues = isBlank ? new Map() : await loadHeld(db, before);
+  const { students, admitted } = await enrolFrom(write, member, destination, before, stamp);
+  const reading = await readSave(write, students, save, stamp);
+  const { arriving, skipped, sight } = reading;
+  for (const key of admitted) {
+    if (!arriving.has(key) && !held.has(key)) arriving.set(key, { ...stamp, value: 0 });
+  }
+  const { after, changes, disputes } = weighValues(held, arriving, sight, revision);
+  const rollAt = takesRoll(save) ? rollTime(now, madeAt, students) : null;
+
+  if (!isBlank) {
+    const base = save.baseRevision;
+    if (base !== undefined && rollAt !== null)
+      disputes.push(...(await findLeftRows(db, before, held, reading, { base, stamp, rollAt })));
+    // A disagreement ends when someone who has seen it sets the value.
+    await updateDisputes(db, before.key, after, disputes, (one) => {
+      const subject = subjectOf(one);
+      return (
+        after.get(subject)?.revision === revision && (sight(subject) ?? revision) >= one.revision
+      );
+    });
+  }
+
+  const isLatest = rank >= (around.peak ?? rank);
+  const next: SheetRow = {
+    ...before,
+    ...(isLatest && { takenByKey: member.key, takenBy: member.id, updatedAt: Math.floor(rank) }),
+    revision,
+    takenAt: rollAt === null ? before.takenAt : Math.min(rollAt, before.takenAt ?? rollAt),
+  };
+  const sheet = await storeSheet(write, next, students, after, before.revision);
+  await addEvent(db, {
+    ...stamp,
+    sheetKey: sheet.key,
+    kind: 'save',
+    saveId,
+    queueId: save.queueId,
+    sequence: save.sequence,
+    receivedAt: now,
+    changes: JSON.stringify(changes),
+    skipped: JSON.stringify(skipped),
+    rollAt,
+    startsOver: bit(afresh),
+  });
+  write.changed('attendance', place.klass.id);
+  return { saveId, skipped, place, stored: { sheet, students } };
+}
+
+/** Applies one save, once, to the sheet that it was made for. */
 export async function saveSheet(
   write: Write,
   member: Member,
-  klass: ClassRef,
-  date: Day,
-  save: SheetSave,
+  sentTo: Place,
+  sent: SheetSave,
 ): Promise<Saved> {
-  const { db, now } = write;
-  const { saveId = randomUUID(), baseRevision } = save;
-  const students = await loadStudents(db, klass.key);
-  const before = await findSheet(db, klass.key, date);
-  const around = before ? await loadSurroundings(db, before, save) : NO_SURROUNDINGS;
-  if (around.repeat !== null) {
-    const skipped = JSON.parse(around.repeat) as Saved['skipped'];
-    return { ...(await showSheet(db, klass, date, students, before)), saveId, skipped };
+  if (sentTo.date > lastSheetDay(member.today)) throw new Refusal('sheet_in_future');
+  const { saveId = randomUUID() } = sent;
+  const madeAt = madeAtOf(write.now, sent);
+  const destination = await findDestination(write.db, sentTo, sent, madeAt);
+  const { place, sheet, around, save } = destination;
+  if (around.repeat !== null)
+    return { saveId, skipped: JSON.parse(around.repeat) as Mark[], place };
+
+  if (sheet && save.reviewed !== undefined) {
+    sheet.revivedIn = await reviewNotices(write.db, member, sheet, save.reviewed);
+    write.changed('attendance', place.klass.id);
   }
-
-  const sentAt = save.sentAt === undefined ? undefined : Date.parse(save.sentAt);
-  const rank = rankSave(dateSave(now, Date.parse(save.updatedAt), sentAt), around);
-  // Whoever saw the sheet deleted saw it blank, and must not inherit its marks. Any other save
-  // was made for the sheet as it stood, and revives it.
-  const startsOver =
-    before?.deletedIn != null &&
-    (baseRevision === undefined
-      ? rank >= (around.deletedAt ?? 0)
-      : baseRevision >= before.deletedIn);
-  if (startsOver) await db.deleteFrom('marks').where('sheetKey', '=', before.key).execute();
-
-  const revision = (before?.revision ?? 0) + 1;
-  const held = before && !startsOver ? await loadHeld(db, before) : new Map<Subject, Held>();
-  const { values, skipped } = await readValues(write, students, save);
-  const stamp = { rank, revision, byKey: member.key, source: sourceOf(save.queueId, member.key) };
-  const { changes, disputes } = applyValues(held, values, stamp, baseRevision);
-
-  const isLatest = !before || rank >= (around.peak ?? 0);
-  const state = {
-    ...takeRoll(students, date, (key) => held.get(key)?.value === 1),
-    visitors: held.get('visitors')?.value ?? 0,
-    bibles: held.get('bibles')?.value ?? 0,
-    offeringCents: held.get('offeringCents')?.value ?? 0,
-    figureRevisions: JSON.stringify(
-      Object.fromEntries(SHEET_FIGURES.map((figure) => [figure, held.get(figure)?.revision])),
-    ),
-    revision,
-    deletedIn: null,
-    takenByKey: isLatest ? member.key : before.takenByKey,
-    updatedAt: isLatest ? Math.floor(rank) : before.updatedAt,
-  };
-  const takenBy = isLatest ? member.id : before.takenBy;
-  let sheet: SheetRow;
-  if (before) {
-    await db.updateTable('sheets').set(state).where('key', '=', before.key).execute();
-    await updateDisputes(
-      db,
-      before.key,
-      held,
-      { revision, seen: baseRevision ?? revision },
-      disputes,
-    );
-    sheet = { ...before, ...state, takenBy };
-  } else {
-    const columns = {
-      ...state,
-      id: randomUUID(),
-      schoolKey: write.schoolKey,
-      classKey: klass.key,
-      date,
-    };
-    const { key } = await db
-      .insertInto('sheets')
-      .values(columns)
-      .returning('key')
-      .executeTakeFirstOrThrow();
-    sheet = { ...columns, key, takenBy };
-  }
-
-  const won = [...held].flatMap(([personKey, { value, revision: setIn }]) =>
-    typeof personKey === 'number' && setIn === revision
-      ? [{ sheetKey: sheet.key, personKey, present: bit(value === 1), revision }]
-      : [],
-  );
-  if (won.length > 0) {
-    await db
-      .insertInto('marks')
-      .values(won)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['sheetKey', 'personKey'])
-          .doUpdateSet({ present: sql`excluded.present`, revision }),
-      )
-      .execute();
-  }
-  await db
-    .insertInto('sheetEvents')
-    .values({
-      sheetKey: sheet.key,
-      revision,
-      kind: 'save',
-      byKey: member.key,
-      saveId,
-      queueId: save.queueId ?? null,
-      sequence: save.sequence ?? null,
-      rank,
-      peakRank: Math.max(rank, around.peak ?? rank),
-      receivedAt: now,
-      changes: JSON.stringify(changes),
-      skipped: JSON.stringify(skipped),
-    })
-    .execute();
-  write.changed('attendance', klass.id);
-  return { ...(await showSheet(db, klass, date, students, sheet)), saveId, skipped };
+  const hasValues = takesRoll(save) || SHEET_FIGURES.some((figure) => save[figure] !== undefined);
+  if (!hasValues) return { saveId, skipped: [], place };
+  return applySave(write, member, destination, saveId, madeAt);
 }

@@ -1,83 +1,105 @@
 import {
-  isOnRoster,
+  isOnRoll,
   toInstant,
   type Day,
-  type Disagreement,
   type Sheet,
+  type SheetPlace,
   type Span,
 } from '@sunday-school/core';
 import { sql, type Selectable } from 'kysely';
 import type { ClassRef } from '../../access/classes';
+import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
-import { memberName, membershipId } from '../../db/sql';
+import { membershipId } from '../../db/sql';
+import { readParts, type Part } from '../enrollments/parts';
+import { loadNotices, NO_NOTICES } from './notices';
 import { readRoll } from './roll';
+
+/** Where a sheet is, or could be. */
+export interface Place {
+  klass: ClassRef;
+  date: Day;
+}
 
 export interface Student {
   key: number;
   personId: string;
   fullName: string;
   birthDate: Day | null;
-  spans: Span[];
+  spans: Part[];
 }
 
 /** Everyone who was ever enrolled in a class, by name. */
 export async function loadStudents(db: Db, classKey: number): Promise<Student[]> {
-  const { rows } = await sql<Omit<Student, 'spans'> & Span>`
-    select p.key, p.id as "personId", p."fullName", p."birthDate", e.since, e.until
+  const { rows } = await sql<Omit<Student, 'spans'> & Span & { parts: string | null }>`
+    select p.key, p.id as "personId", p."fullName", p."birthDate", e.since, e.until, e.parts
     from enrollments e join people p on p.key = e."personKey"
     where e."classKey" = ${classKey} order by p."nameKey", p.key`.execute(db);
   const students: Student[] = [];
-  for (const { key, personId, fullName, birthDate, since, until } of rows) {
+  for (const row of rows) {
+    const { key, personId, fullName, birthDate } = row;
     const last = students.at(-1);
-    if (last?.key === key) last.spans.push({ since, until });
-    else students.push({ key, personId, fullName, birthDate, spans: [{ since, until }] });
+    if (last?.key === key) last.spans.push(...readParts(row));
+    else students.push({ key, personId, fullName, birthDate, spans: readParts(row) });
   }
   return students;
 }
 
 export type SheetRow = Selectable<Tables['sheets']> & { takenBy: string };
 
-export async function findSheet(
-  db: Db,
-  classKey: number,
-  date: Day,
-): Promise<SheetRow | undefined> {
+export async function findSheet(db: Db, { klass, date }: Place): Promise<SheetRow | undefined> {
   const { rows } = await sql<SheetRow>`select sheets.*, ${membershipId('takenByKey')} as "takenBy"
-    from sheets where "classKey" = ${classKey} and date = ${date}`.execute(db);
+    from sheets where "classKey" = ${klass.key} and date = ${date}`.execute(db);
   return rows[0];
 }
 
-async function loadDisagreements(db: Db, sheetKey: number): Promise<Disagreement[]> {
-  type Row = Pick<Disagreement, 'field' | 'personId' | 'fullName'> &
-    Record<'kept' | 'other', number> &
-    Record<'keptBy' | 'otherBy', string | null>;
-  const { rows } = await sql<Row>`
-    select field, p.id as "personId", p."fullName", kept, other,
-      ${memberName('keptByKey')} as "keptBy", ${memberName('otherByKey')} as "otherBy"
-    from disputes left join people p on p.key = disputes."personKey"
-    where "sheetKey" = ${sheetKey} order by field, p."nameKey"`.execute(db);
-  return rows.map(({ kept, keptBy, other, otherBy, ...subject }) => ({
-    ...subject,
-    kept: { value: kept, by: keptBy },
-    other: { value: other, by: otherBy },
-  }));
+type Standing = Pick<SheetRow, 'deletedIn' | 'movedIn'>;
+
+/** Whether it was moved away, and nobody has started another in its place. */
+export const isMoved = ({ deletedIn, movedIn }: Standing): boolean =>
+  deletedIn !== null && deletedIn === movedIn;
+
+export async function placeOfSheet(db: Db, sheetKey: number): Promise<Place> {
+  const { date, ...klass } = await db
+    .selectFrom('sheets')
+    .innerJoin('classes', 'classes.key', 'sheets.classKey')
+    .select(['date', 'classes.key', 'classes.id', 'name', 'archivedOn'])
+    .where('sheets.key', '=', sheetKey)
+    .executeTakeFirstOrThrow();
+  return { klass, date };
+}
+
+export const showPlace = ({ klass, date }: Place): SheetPlace => ({
+  classId: klass.id,
+  className: klass.name,
+  date,
+});
+
+export async function movedTo(
+  db: Db,
+  sheet: Standing & Pick<SheetRow, 'movedToKey'>,
+): Promise<SheetPlace | undefined> {
+  if (!isMoved(sheet) || sheet.movedToKey === null) return undefined;
+  return showPlace(await placeOfSheet(db, sheet.movedToKey));
 }
 
 export async function showSheet(
   db: Db,
-  { id: classId }: ClassRef,
-  date: Day,
+  member: Member,
+  { klass: { id: classId }, date }: Place,
   students: readonly Student[],
   row: SheetRow | undefined,
 ): Promise<Sheet> {
   const live = row?.deletedIn === null ? row : undefined;
+  const taken = !!live && live.takenAt !== null;
   const marks = readRoll(live?.roll ?? '');
-  const isPresent = (key: number): boolean => marks.get(key) === true;
+  const notices = live && (await loadNotices(db, member, [live])).get(live.key);
   return {
     classId,
     date,
     revision: row?.revision ?? 0,
     deleted: row !== undefined && !live,
+    movedTo: (row && (await movedTo(db, row))) ?? null,
     session: live
       ? {
           id: live.id,
@@ -86,20 +108,23 @@ export async function showSheet(
           visitors: live.visitors,
           bibles: live.bibles,
           offeringCents: live.offeringCents,
+          taken,
           takenBy: live.takenBy,
           updatedAt: toInstant(live.updatedAt),
           revision: live.revision,
         }
       : null,
     students: students
-      .filter(({ key, spans }) => isOnRoster(spans, date, isPresent(key)))
-      .map(({ key, personId, fullName }) => ({ personId, fullName, present: isPresent(key) })),
-    // It takes two saves to disagree.
-    disagreements: live && live.revision > 1 ? await loadDisagreements(db, live.key) : [],
+      .filter(({ key, spans }) =>
+        taken ? marks.has(key) : isOnRoll(spans, { date, takenAt: null }, undefined),
+      )
+      .map(({ key, personId, fullName }) => ({ personId, fullName, present: !!marks.get(key) })),
+    ...NO_NOTICES,
+    ...notices,
   };
 }
 
-export async function readSheet(db: Db, klass: ClassRef, date: Day): Promise<Sheet> {
-  const students = await loadStudents(db, klass.key);
-  return showSheet(db, klass, date, students, await findSheet(db, klass.key, date));
+export async function readSheet(db: Db, member: Member, place: Place): Promise<Sheet> {
+  const students = await loadStudents(db, place.klass.key);
+  return showSheet(db, member, place, students, await findSheet(db, place));
 }

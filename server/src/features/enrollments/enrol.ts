@@ -1,22 +1,47 @@
-import { addDays, isEmptySpan, type Day, type Span } from '@sunday-school/core';
+import { addDays, isEmptySpan, lastSheetDay, type Day, type Span } from '@sunday-school/core';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import type { PersonRow } from '../../access/people';
+import { findPeople, type PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
-import type { Write } from '../../db/write';
-import { InvalidInput, Refusal } from '../../support/refusal';
+import { firstTime, type Write } from '../../db/write';
+import { InvalidInput, permitted, Refusal } from '../../support/refusal';
+import type { Recount } from '../attendance/recount';
+import { insertPerson } from '../people/records';
+import { unhide } from '../people/withdrawn';
+import { endPart, type DefaultEnd } from './parts';
 import { newEnrolment, reshapeClass, type Enrolment } from './reshape';
 
 type Klass = Pick<ClassRef, 'key' | 'id'>;
 
-async function hasSheet(db: Db, classKey: number, date?: Day): Promise<boolean> {
-  let sheets = db
+async function hasSheet(db: Db, classKey: number): Promise<boolean> {
+  const sheet = await db
     .selectFrom('sheets')
     .select('key')
     .where('classKey', '=', classKey)
-    .where('deletedIn', 'is', null);
-  if (date) sheets = sheets.where('date', '=', date);
-  return (await sheets.limit(1).executeTakeFirst()) !== undefined;
+    .where('deletedIn', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return sheet !== undefined;
+}
+
+/**
+ * The time to put on what is done with default dates at `at`. It is later than every roll that the
+ * class has stored, whatever the clocks say, so none of them changes.
+ */
+export async function afterLastRoll(
+  db: Db,
+  classKey: number,
+  at: number,
+  { from = '', but = 0 }: { from?: Day; but?: number } = {},
+): Promise<number> {
+  const { last } = await db
+    .selectFrom('sheets')
+    .select(db.fn.max('takenAt').as('last'))
+    .where('classKey', '=', classKey)
+    .where('date', '>=', from)
+    .where('key', '<>', but)
+    .executeTakeFirstOrThrow();
+  return Math.max(at, (last ?? 0) + 1);
 }
 
 /** One of the member's classes that can take new students. */
@@ -30,8 +55,32 @@ export function requireUnarchived(person: Pick<PersonRow, 'archived' | 'fullName
   if (person.archived) throw new Refusal('person_archived', { name: person.fullName });
 }
 
+export async function enrollable({ db, schoolKey }: Write, ids: string[]): Promise<PersonRow[]> {
+  const found = await findPeople(db, schoolKey, ids);
+  const people = ids.map((id) => permitted(found.get(id)));
+  people.forEach(requireUnarchived);
+  return people;
+}
+
+/** Enrols people over a span. With `at`, it is done by default then, and changes no earlier roll. */
+export async function enrolOver(
+  write: Write,
+  klass: Klass,
+  personKeys: readonly number[],
+  span: Span,
+  at?: number,
+): Promise<Recount[]> {
+  if (isEmptySpan(span)) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
+  const part =
+    at === undefined ? span : { ...span, begunAt: await afterLastRoll(write.db, klass.key, at) };
+  return reshapeClass(write, klass, (all) => [
+    ...all,
+    ...personKeys.map((key) => newEnrolment(key, part)),
+  ]);
+}
+
 /**
- * Enrols people. Without a `since` they start today; while the class has no sheet they get an open
+ * Enrols people. Without a `since` they start now; while the class has no sheet they get an open
  * start, so that a new school can enter its paper rolls.
  */
 export async function enrol(
@@ -39,21 +88,43 @@ export async function enrol(
   klass: Klass,
   personKeys: readonly number[],
   today: Day,
-  dates: Partial<Span> = {},
+  { since, until = null }: Partial<Span> = {},
+): Promise<Recount[]> {
+  if (since !== undefined) return enrolOver(write, klass, personKeys, { since, until });
+  const start = (await hasSheet(write.db, klass.key)) ? today : null;
+  return enrolOver(write, klass, personKeys, { since: start, until }, write.now);
+}
+
+/** Enrols one person from a sheet's date, once. It may come from a queue, so an archived class takes it. */
+export async function addStudent(
+  write: Write,
+  member: Member,
+  klass: Klass,
+  {
+    saveId,
+    personId,
+    fullName,
+    since,
+  }: { saveId: string; personId: string; fullName?: string; since: Day },
+  madeAt = write.now,
 ): Promise<void> {
-  const { since = (await hasSheet(write.db, klass.key)) ? today : null, until = null } = dates;
-  if (isEmptySpan({ since, until })) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
-  await reshapeClass(write, klass, (all) => [
-    ...all,
-    ...personKeys.map((key) => newEnrolment(key, { since, until })),
-  ]);
+  if (!(await firstTime(write, saveId))) return;
+  await unhide(write, { ids: [personId] });
+  if (fullName) await insertPerson(write, personId, { fullName }, member.today);
+  const keys = (await enrollable(write, [personId])).map(({ key }) => key);
+  await enrolOver(write, klass, keys, { since, until: null }, madeAt);
+}
+
+/** Ending an enrolment now, which leaves its student on the rolls that were taken. */
+export async function endingNow(write: Write, klass: Klass, today: Day): Promise<DefaultEnd> {
+  const endedAt = await afterLastRoll(write.db, klass.key, write.now);
+  return { endedAt, keptUntil: lastSheetDay(today) };
 }
 
 /** The enrolment, ended on `last` at the latest. */
-export function endedBy(enrolment: Enrolment, last: Day): Enrolment {
-  return enrolment.until !== null && enrolment.until <= last
-    ? enrolment
-    : { ...enrolment, until: last };
+export function endedBy(one: Enrolment, last: Day, byDefault?: DefaultEnd): Enrolment {
+  const until = one.until !== null && one.until <= last ? one.until : last;
+  return { ...one, until, parts: one.parts.map((part) => endPart(part, last, byDefault)) };
 }
 
 /** Every class that a person was ever enrolled in. */
@@ -70,29 +141,31 @@ export function classesOf(db: Db, personKey: number): Promise<ClassRef[]> {
     .execute();
 }
 
-/** Archiving ends a person's enrolments yesterday or, where today's sheet is saved, today. */
+/** Archiving ends a person's enrolments now. */
 export async function pauseEnrolments(write: Write, personKey: number, today: Day): Promise<void> {
   for (const klass of await classesOf(write.db, personKey)) {
-    const last = (await hasSheet(write.db, klass.key, today)) ? today : addDays(today, -1);
+    const ending = await endingNow(write, klass, today);
     await reshapeClass(write, klass, (all) =>
       all.map((one) => {
-        const ended = one.personKey === personKey && !isEmptySpan(one) ? endedBy(one, last) : one;
-        return ended === one ? one : { ...ended, paused: 1, pausedUntil: one.until };
+        if (one.personKey !== personKey || isEmptySpan(one)) return one;
+        const ended = endedBy(one, addDays(today, -1), ending);
+        return ended.until === one.until ? one : { ...ended, paused: 1, pausedUntil: one.until };
       }),
     );
   }
 }
 
-/** Restoring takes up from today what archiving ended, so the gap is not counted. */
+/** Restoring takes up from now what archiving ended, so the gap is not counted. */
 export async function resumeEnrolments(write: Write, personKey: number, today: Day): Promise<void> {
   for (const klass of await classesOf(write.db, personKey)) {
+    const begunAt = await afterLastRoll(write.db, klass.key, write.now);
     await reshapeClass(write, klass, (all) =>
       all.flatMap((one): Enrolment[] => {
         if (one.personKey !== personKey || !one.paused) return [one];
         const since = one.since !== null && one.since > today ? one.since : today;
         return [
           { ...one, paused: 0, pausedUntil: null },
-          newEnrolment(personKey, { since, until: one.pausedUntil }),
+          newEnrolment(personKey, { since, until: one.pausedUntil, begunAt }),
         ];
       }),
     );

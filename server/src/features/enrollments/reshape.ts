@@ -14,17 +14,33 @@ import type { Tables } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { recountSheets } from '../attendance/roll';
+import { recountSheets, type Recount } from '../attendance/recount';
+import { canCount, packParts, prune, readParts, type Part } from './parts';
 
-export type Enrolment = Omit<Tables['enrollments'], 'key' | 'classKey'>;
+type Row = Omit<Tables['enrollments'], 'key' | 'classKey'>;
+export type Enrolment = Omit<Row, 'parts'> & { parts: Part[] };
 
-export function newEnrolment(personKey: number, span: Span): Enrolment {
-  return { id: randomUUID(), personKey, ...span, paused: 0, pausedUntil: null };
+export function newEnrolment(personKey: number, part: Part): Enrolment {
+  const { since, until } = part;
+  return { id: randomUUID(), personKey, since, until, paused: 0, pausedUntil: null, parts: [part] };
+}
+
+/** What is left of an enrolment when each of its parts is replaced. It may fall apart, or go. */
+export function withParts(one: Enrolment, replace: (part: Part) => Part[]): Enrolment[] {
+  const parts = one.parts.flatMap(replace);
+  if (parts.length === one.parts.length && parts.every((part, at) => part === one.parts[at]))
+    return [one];
+  return parts.map((part, index) => ({
+    ...newEnrolment(one.personKey, part),
+    ...(index === 0 && { id: one.id }),
+    ...(part.until === one.until && { paused: one.paused, pausedUntil: one.pausedUntil }),
+  }));
 }
 
 /**
  * One person's enrolments, with those that overlap or meet joined into the first of them. An empty
- * one stays only while it is the person's last tie to the class: it lets their marks apply.
+ * one stays while a sheet counts it, or while it is the person's last tie to the class, which lets
+ * their marks apply.
  */
 function tidy(enrolments: Enrolment[]): Enrolment[] {
   let joined: Enrolment[] = [];
@@ -35,47 +51,55 @@ function tidy(enrolments: Enrolment[]): Enrolment[] {
     const span = touching.reduce<Span>(joinSpans, next);
     joined = [
       ...joined.filter((one) => !touching.includes(one)),
-      { ...first, ...span, paused, pausedUntil },
+      {
+        ...first,
+        ...span,
+        paused,
+        pausedUntil,
+        parts: prune(touching.flatMap((one) => one.parts)),
+      },
     ];
   }
   const empty = enrolments.filter(isEmptySpan);
-  const kept = [...joined, ...empty.filter((one) => one.paused)];
+  const kept = [...joined, ...empty.filter((one) => one.paused || one.parts.some(canCount))];
   return kept.length > 0 ? kept : empty.slice(0, 1);
 }
 
-const fingerprint = (one: Enrolment): string =>
-  [one.id, one.personKey, one.since, one.until, one.paused, one.pausedUntil].join();
+const fingerprint = (one: Row): string =>
+  [one.id, one.personKey, one.since, one.until, one.paused, one.pausedUntil, one.parts].join();
 
 /**
  * Every change to a class's enrolments goes through here: `change` gets them all and returns what
- * they should be. This stores the difference and recounts the sheets that it can affect.
+ * they should be. This stores the difference and recounts the sheets that it can affect,
+ * and gives those whose counts changed.
  */
 export async function reshapeClass(
   { db, changed }: Write,
   klass: Pick<ClassRef, 'key' | 'id'>,
   change: (enrolments: Enrolment[]) => Enrolment[],
-): Promise<void> {
+): Promise<Recount[]> {
   const before = await db
     .selectFrom('enrollments')
-    .select(['id', 'personKey', 'since', 'until', 'paused', 'pausedUntil'])
+    .select(['id', 'personKey', 'since', 'until', 'paused', 'pausedUntil', 'parts'])
     .where('classKey', '=', klass.key)
     .orderBy('key')
     .execute();
-  const students = [...groupBy(change(before), (one) => one.personKey)].map(([key, all]) => ({
-    key,
-    spans: tidy(all),
-  }));
+  const wanted = change(before.map((row) => ({ ...row, parts: readParts(row) })));
+  const students = [...groupBy(wanted, (one) => one.personKey)].map(([key, all]) => {
+    const rows = tidy(all).map((one): Row => ({ ...one, parts: packParts(one.parts) }));
+    return { key, rows, spans: rows.flatMap(readParts) };
+  });
   if (students.length > LIMITS.marksPerSheet) {
     throw new Refusal('sheet_too_large', { limit: LIMITS.marksPerSheet });
   }
-  const after = students.flatMap(({ spans }) => spans);
-  const lacking = (these: Enrolment[], those: Enrolment[]): Enrolment[] => {
+  const after = students.flatMap(({ rows }) => rows);
+  const lacking = (these: Row[], those: Row[]): Row[] => {
     const known = new Set(those.map(fingerprint));
     return these.filter((one) => !known.has(fingerprint(one)));
   };
   const gone = lacking(before, after);
   const added = lacking(after, before);
-  if (gone.length + added.length === 0) return;
+  if (gone.length + added.length === 0) return [];
 
   for (const chunk of chunks(gone, 10_000)) {
     const ids = chunk.map(({ id }) => id);
@@ -91,12 +115,12 @@ export async function reshapeClass(
   const starts = [...gone, ...added].map(
     (one): Day => (stays.has(one.personKey) && one.since) || '',
   );
-  await recountSheets(
+  changed('attendance', klass.id);
+  changed('classes');
+  return recountSheets(
     db,
     klass.key,
     students,
     starts.reduce((a, b) => (a < b ? a : b)),
   );
-  changed('attendance', klass.id);
-  changed('classes');
 }

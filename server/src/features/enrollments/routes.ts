@@ -1,30 +1,22 @@
-import {
-  addDays,
-  covers,
-  isEmptySpan,
-  routes,
-  type Enrollment,
-  type Page,
-  type Span,
-} from '@sunday-school/core';
+import { isEmptySpan, routes, type Enrollment, type Page, type Span } from '@sunday-school/core';
 import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { findPeople, type PersonRow } from '../../access/people';
+import type { PersonRow } from '../../access/people';
 import { readPage, type PageRequest } from '../../db/paging';
 import { doOnce, noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
-import { firstTime, type Write } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
-import { InvalidInput, permitted, Refusal } from '../../support/refusal';
+import { InvalidInput, permitted } from '../../support/refusal';
 import { readRegister } from '../attendance/registers';
 import type { Feature } from '../feature';
-import { addPerson } from '../people/records';
-import { endedBy, enrol, openClass, requireUnarchived } from './enrol';
+import { requireNoRecount } from './askFirst';
+import { addStudent, enrol, enrollable, openClass, requireUnarchived } from './enrol';
+import { moveStudents } from './move';
+import { NO_DAYS, redate } from './parts';
 import { reshapeClass } from './reshape';
 
 const EVERY_ROW: PageRequest = { limit: 1_000_000 };
-const NO_DAYS: Span = { since: '1900-01-02', until: '1900-01-01' };
 
 function listEnrolments(
   db: Db,
@@ -43,13 +35,6 @@ function listEnrolments(
   return readPage(rows, page, order, (found) =>
     found.map((row) => ({ ...row, classId: klass.id })),
   );
-}
-
-async function enrollable({ db, schoolKey }: Write, ids: string[]): Promise<PersonRow[]> {
-  const found = await findPeople(db, schoolKey, ids);
-  const people = ids.map((id) => permitted(found.get(id)));
-  people.forEach(requireUnarchived);
-  return people;
 }
 
 async function ownEnrolment(
@@ -78,17 +63,20 @@ export const enrollments: Feature = ({ serve, write, db }) => {
     listEnrolments(db, await ownClass(db, caller, params.id), query),
   );
 
-  serve(routes.enroll, ({ caller, params, body }) =>
+  serve(routes.enroll, ({ caller, params, body: { askFirst, ...body }, language }) =>
     write(caller, async (tx) => {
       const { personIds, since, until } = body;
       const klass = await openClass(tx.db, caller, params.id);
       const keys = (await enrollable(tx, personIds)).map(({ key }) => key);
-      await doOnce(tx, caller, body, () => enrol(tx, klass, keys, caller.today, { since, until }));
+      await doOnce(tx, caller, body, async () => {
+        const recounts = await enrol(tx, klass, keys, caller.today, { since, until });
+        if (askFirst) requireNoRecount(recounts, [klass], language);
+      });
       return listEnrolments(tx.db, klass, EVERY_ROW, keys);
     }),
   );
 
-  serve(routes.updateEnrollment, ({ caller, params, body }) =>
+  serve(routes.updateEnrollment, ({ caller, params, body: { askFirst, ...body }, language }) =>
     write(caller, async (tx) => {
       const found = await ownEnrolment(tx.db, caller, params.id);
       const dates = { id: params.id, since: found.since, until: found.until };
@@ -96,79 +84,56 @@ export const enrollments: Feature = ({ serve, write, db }) => {
       if (isEmptySpan(span)) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
       if (span.until === null || span.until > caller.today) requireUnarchived(found);
       // The edited one goes first, so that it keeps its id if it now joins another.
-      await reshapeClass(tx, found, (all) => [
-        ...all.filter(({ id }) => id === params.id).map((one) => ({ ...one, ...span })),
+      const recounts = await reshapeClass(tx, found, (all) => [
+        ...all
+          .filter(({ id }) => id === params.id)
+          .map((one) => ({ ...one, ...span, parts: redate(one.parts, one, span) })),
         ...all.filter(({ id }) => id !== params.id),
       ]);
+      if (askFirst) requireNoRecount(recounts, [], language);
       const { items } = await listEnrolments(tx.db, found, EVERY_ROW, [found.personKey]);
       return permitted(items.find(({ id }) => id === params.id));
     }),
   );
 
-  serve(routes.deleteEnrollment, ({ caller, params }) =>
+  serve(routes.deleteEnrollment, ({ caller, params, query, language }) =>
     write(caller, async (tx) => {
-      await reshapeClass(tx, await ownEnrolment(tx.db, caller, params.id), (all) =>
-        all.map((one) => (one.id === params.id ? { ...one, ...NO_DAYS, paused: 0 } : one)),
+      const recounts = await reshapeClass(tx, await ownEnrolment(tx.db, caller, params.id), (all) =>
+        all.map((one) =>
+          one.id === params.id ? { ...one, ...NO_DAYS, parts: [NO_DAYS], paused: 0 } : one,
+        ),
       );
+      if (query.askFirst === 'true') requireNoRecount(recounts, [], language);
       await noteDeleted(tx, params.id);
       return {};
     }),
   );
 
-  serve(routes.moveStudents, ({ caller, params, body }) =>
+  serve(routes.moveStudents, ({ caller, params, body: { askFirst, ...body }, language }) =>
     write(caller, async (tx) => {
-      const { personIds, toClassId, date } = body;
       const source = await ownClass(tx.db, caller, params.id);
-      const target = await openClass(tx.db, caller, toClassId);
+      const target = await openClass(tx.db, caller, body.toClassId);
       if (source.key === target.key) throw new InvalidInput({ toClassId: { key: 'invalid' } });
-      const people = await enrollable(tx, personIds);
-      const moving = new Set(people.map(({ key }) => key));
+      const people = await enrollable(tx, body.personIds);
       await doOnce(tx, caller, body, async () => {
-        // Whoever left the day before can still be moved, unless that was a move to a third class.
-        const elsewhere = await tx.db
-          .selectFrom('enrollments')
-          .select('personKey')
-          .where(keyIn('personKey', moving))
-          .where('classKey', '<>', target.key)
-          .where('since', '=', date)
-          .execute();
-        const gone = new Set(elsewhere.map(({ personKey }) => personKey));
-        await reshapeClass(tx, source, (all) => {
-          const here = new Set(
-            all
-              .filter(
-                (one) =>
-                  covers(one, date) || (covers(one, addDays(date, -1)) && !gone.has(one.personKey)),
-              )
-              .map((one) => one.personKey),
-          );
-          const stranger = people.find(({ key }) => !here.has(key));
-          if (stranger) throw new Refusal('not_enrolled', { name: stranger.fullName });
-          return all.map((one) =>
-            moving.has(one.personKey) ? endedBy(one, addDays(date, -1)) : one,
-          );
-        });
-        await enrol(tx, target, [...moving], caller.today, { since: date });
+        const recounts = await moveStudents(tx, source, target, people, caller.today, body.date);
+        if (askFirst) requireNoRecount(recounts, [source, target], language);
       });
-      return listEnrolments(tx.db, target, EVERY_ROW, [...moving]);
+      return listEnrolments(
+        tx.db,
+        target,
+        EVERY_ROW,
+        people.map(({ key }) => key),
+      );
     }),
   );
 
-  // This comes from a phone's queue, so an archived class still takes it.
-  serve(routes.addStudent, ({ caller, params, body: { saveId, personId, fullName, since } }) =>
+  serve(routes.addStudent, ({ caller, params, body }) =>
     write(caller, async (tx) => {
       const klass = await ownClass(tx.db, caller, params.id);
-      if (await firstTime(tx, saveId)) {
-        if (fullName) await addPerson(tx, { id: personId, fullName }, caller.today);
-        const keys = (await enrollable(tx, [personId])).map(({ key }) => key);
-        await enrol(tx, klass, keys, caller.today, { since });
-      }
-      const register = await readRegister(tx.db, {
-        ...klass,
-        classId: klass.id,
-        version: tx.revision,
-      });
-      return { ...register, saveId };
+      await addStudent(tx, caller, klass, body);
+      const version = { key: klass.key, classId: klass.id, version: tx.revision };
+      return { ...(await readRegister(tx.db, caller, version)), saveId: body.saveId };
     }),
   );
 };

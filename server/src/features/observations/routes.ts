@@ -1,39 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { holds, LEADERS, routes, type Observation, type Page } from '@sunday-school/core';
-import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
-import { ownPerson } from '../../access/people';
-import { readPage, type PageRequest } from '../../db/paging';
+import { routes, type Observation } from '@sunday-school/core';
+import { inOwnClasses, ownClass } from '../../access/classes';
+import type { Member } from '../../access/gate';
 import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
-import { memberName, membershipId } from '../../db/sql';
-import { firstTime } from '../../db/write';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
+import {
+  addObservation,
+  editObservation,
+  findObservation,
+  listObservations,
+  mayChange,
+} from './records';
 
-function listObservations(
-  db: Db,
-  klass: ClassRef,
-  page: PageRequest,
-  saveId?: string,
-): Promise<Page<Observation>> {
-  let rows = db
-    .selectFrom('observations')
-    .leftJoin('people', 'people.key', 'observations.personKey')
-    .select([
-      'observations.id',
-      'saveId',
-      'date',
-      'text',
-      'people.id as personId',
-      'fullName as personName',
-    ])
-    .select([membershipId('authorKey').as('authorId'), memberName('authorKey').as('authorName')])
-    .where('classKey', '=', klass.key);
-  if (saveId) rows = rows.where('saveId', '=', saveId);
-  const order = { by: { date: 'text', 'observations.key': 'number' }, descending: true } as const;
-  return readPage(rows, page, order, (found) =>
-    found.map((row) => ({ ...row, classId: klass.id })),
+/** An observation that the member may edit or delete. */
+async function ownObservation(db: Db, member: Member, id: string): Promise<Observation> {
+  const { saveId, ...klass } = permitted(
+    await db
+      .selectFrom('observations')
+      .innerJoin('classes', 'classes.key', 'observations.classKey')
+      .select(['saveId', 'classes.key', 'classes.id'])
+      .where('observations.id', '=', id)
+      .where(inOwnClasses(member, 'observations'))
+      .executeTakeFirst(),
   );
+  const stored = permitted(await findObservation(db, klass, saveId));
+  return permitted(mayChange(member, stored) && stored);
 }
 
 export const observations: Feature = ({ serve, write, db }) => {
@@ -41,47 +34,26 @@ export const observations: Feature = ({ serve, write, db }) => {
     listObservations(db, await ownClass(db, caller, params.id), query),
   );
 
-  serve(
-    routes.addObservation,
-    ({ caller, params, body: { saveId = randomUUID(), personId, date, text } }) =>
-      write(caller, async (tx) => {
-        const klass = await ownClass(tx.db, caller, params.id);
-        if (await firstTime(tx, saveId)) {
-          const person = personId ? await ownPerson(tx.db, tx.schoolKey, personId) : undefined;
-          await tx.db
-            .insertInto('observations')
-            .values({
-              id: randomUUID(),
-              schoolKey: tx.schoolKey,
-              classKey: klass.key,
-              personKey: person?.key,
-              authorKey: caller.key,
-              saveId,
-              date,
-              text,
-            })
-            .execute();
-          tx.changed('observations', klass.id);
-        }
-        const { items } = await listObservations(tx.db, klass, { limit: 1 }, saveId);
-        return { ...items[0], saveId };
-      }),
+  serve(routes.addObservation, ({ caller, params, body: { saveId = randomUUID(), ...fields } }) =>
+    write(caller, async (tx) => {
+      const klass = await ownClass(tx.db, caller, params.id);
+      await addObservation(tx, caller, klass, { ...fields, saveId });
+      return { ...(await findObservation(tx.db, klass, saveId)), saveId };
+    }),
+  );
+
+  serve(routes.updateObservation, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      await editObservation(tx, caller, await ownObservation(tx.db, caller, params.id), body);
+      return ownObservation(tx.db, caller, params.id);
+    }),
   );
 
   serve(routes.deleteObservation, ({ caller, params }) =>
     write(caller, async (tx) => {
-      const { key, authorKey, classId } = permitted(
-        await tx.db
-          .selectFrom('observations')
-          .innerJoin('classes', 'classes.key', 'observations.classKey')
-          .select(['observations.key', 'authorKey', 'classes.id as classId'])
-          .where('observations.id', '=', params.id)
-          .where(inOwnClasses(caller, 'observations'))
-          .executeTakeFirst(),
-      );
-      permitted(authorKey === caller.key || holds(caller.role, LEADERS));
-      await tx.db.deleteFrom('observations').where('key', '=', key).execute();
-      await noteDeleted(tx, params.id);
+      const { id, classId } = await ownObservation(tx.db, caller, params.id);
+      await tx.db.deleteFrom('observations').where('id', '=', id).execute();
+      await noteDeleted(tx, id);
       tx.changed('observations', classId);
       return {};
     }),

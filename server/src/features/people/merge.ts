@@ -92,11 +92,39 @@ async function moveMarks(db: Db, classKey: number, from: number, to: number): Pr
     set present = excluded.present, revision = excluded.revision
     where ${standing('excluded')} > ${standing('marks')}`.execute(db);
   await sql`delete from marks where ${theirs}`.execute(db);
-  await sql`delete from disputes where ${theirs}`.execute(db);
-  await sql`delete from disputes where "personKey" = ${to} and kept = 0 and exists (
+  await sql`delete from disagreements where ${theirs}`.execute(db);
+  await sql`delete from disagreements where "personKey" = ${to} and kept = 0 and exists (
     select 1 from marks join sheets on sheets.key = marks."sheetKey"
-    where marks."sheetKey" = disputes."sheetKey" and marks."personKey" = ${to}
+    where marks."sheetKey" = disagreements."sheetKey" and marks."personKey" = ${to}
       and marks.present = 1 and "classKey" = ${classKey})`.execute(db);
+}
+
+/** The survivor goes with a deleted sheet only if sheets created both records. */
+async function moveNewcomers(db: Db, from: number, to: number): Promise<void> {
+  const both = sql`"personKey" in (${from}, ${to})`;
+  await sql`update newcomers set created = 0 where ${both} and 2 >
+    (select count(distinct "personKey") from newcomers where ${both} and created = 1)`.execute(db);
+  await sql`delete from newcomers where "personKey" = ${from}
+    and "sheetKey" in (select "sheetKey" from newcomers where "personKey" = ${to})`.execute(db);
+  await sql`update newcomers set "personKey" = ${to}, "likeKey" = null, "likeIn" = null
+    where "personKey" = ${from}`.execute(db);
+  const ofSheets = sql`"sheetKey" in (select "sheetKey" from newcomers where "personKey" = ${to})`;
+  await sql`update newcomers set "likeKey" = ${to} where ${ofSheets} and "likeKey" = ${from}`.execute(
+    db,
+  );
+  await sql`update newcomers set "likeKey" = null, "likeIn" = null
+    where "personKey" = ${to} and "likeKey" = ${to}`.execute(db);
+}
+
+/** Classes where a person has marks: their own, and those that they left with a deleted sheet. */
+async function classesWithMarks(db: Db, { gone, classes }: MergePlan): Promise<Set<number>> {
+  const left = await db
+    .selectFrom('newcomers')
+    .innerJoin('sheets', 'sheets.key', 'newcomers.sheetKey')
+    .select('classKey as key')
+    .where('personKey', '=', gone.key)
+    .execute();
+  return new Set([...classes, ...left].map(({ key }) => key));
 }
 
 /** A person has one submission to a test. Where both had one, the first counts. */
@@ -115,7 +143,8 @@ export async function mergePeople(write: Write, member: Member, plan: MergePlan)
   const { db, schoolKey, changed } = write;
   const [from, to] = [plan.gone.key, plan.survivor.key];
   const paused = (one: { paused: 0 | 1 }): 0 | 1 => plan.details.archived && one.paused;
-  for (const klass of plan.classes) await moveMarks(db, klass.key, from, to);
+  for (const classKey of await classesWithMarks(db, plan)) await moveMarks(db, classKey, from, to);
+  await moveNewcomers(db, from, to);
   const all = new Map([...plan.classes, ...(await classesOf(db, to))].map((one) => [one.key, one]));
   for (const klass of all.values()) {
     await reshapeClass(write, klass, (enrolments) =>

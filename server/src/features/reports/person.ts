@@ -7,6 +7,7 @@ import {
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
+import { rollHas } from '../attendance/roll';
 import { classesOf } from '../enrollments/enrol';
 
 const RECENT_MARKS = 8;
@@ -22,12 +23,12 @@ export async function attendanceOf(
     .select(['classKey', 'since', 'until'])
     .where('personKey', '=', personKey)
     .execute();
-  const lists = (entry: number): unknown => sql`',' || roll || ',' like ${`%,${entry},%`}`;
+  const [came, missed] = [rollHas(personKey, true), rollHas(personKey, false)];
   const result: ClassAttendance[] = [];
   for (const { key, id, name, archivedOn } of await classesOf(db, personKey)) {
     const { rows } = await sql<{ date: Day; present: boolean | number }>`
-      select date, ${lists(personKey)} as present from sheets
-      where "classKey" = ${key} and "deletedIn" is null and (${lists(personKey)} or ${lists(-personKey)})
+      select date, ${came} as present from sheets
+      where "classKey" = ${key} and "deletedIn" is null and (${came} or ${missed})
       order by date desc`.execute(db);
     const marks = rows.map(({ date, present }) => ({ date, present: Boolean(present) }));
     const enrolled =

@@ -112,9 +112,9 @@ export const reports: Feature = ({ serve, db }) => {
       tallies.byDate.reduce((total, row) => total + row[figure], 0);
     return {
       byClass: classRows(classes, tallies.byClass),
-      byDate: tallies.byDate.map(({ date, present, expected }) =>
-        withRate({ date, present, expected }),
-      ),
+      byDate: tallies.byDate
+        .filter(({ rolls }) => rolls > 0)
+        .map(({ date, present, expected }) => withRate({ date, present, expected })),
       top: await ranking(db, tallies),
       totals: { enrolled, visitors: sum('visitors'), offeringCents: sum('offeringCents') },
     };

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { SHEET_FIGURES, type SheetFigure } from '@sunday-school/core';
+import { sql } from 'kysely';
+import type { Member } from '../../access/gate';
+import type { Db } from '../../db/schema';
+import type { Write } from '../../db/write';
+import { CLEARED, type StoredChange } from './events';
+import { takeRoll } from './roll';
+import type { Place, SheetRow, Student } from './sheets';
+import type { HeldValues } from './standing';
+
+/** A row at revision 0, for a first save or move to fill. */
+export async function addBlankSheet(
+  { db, schoolKey, now }: Write,
+  member: Member,
+  { klass, date }: Place,
+): Promise<SheetRow> {
+  const { rows } = await sql<SheetRow>`insert into sheets (id, "schoolKey", "classKey", date,
+      present, expected, visitors, bibles, "offeringCents", roll, revision, "figureRevisions",
+      "takenByKey", "updatedAt")
+    values (${randomUUID()}, ${schoolKey}, ${klass.key}, ${date}, 0, 0, 0, 0, 0, '', 0, '{}',
+      ${member.key}, ${now}) returning *`.execute(db);
+  return { ...rows[0]!, takenBy: member.id };
+}
+
+/** Empties a deleted sheet, so that another can start in its place. Its history stays. */
+export async function clearSheet(db: Db, sheet: SheetRow): Promise<SheetRow> {
+  for (const table of ['marks', 'disagreements', 'newcomers'] as const) {
+    await db.deleteFrom(table).where('sheetKey', '=', sheet.key).execute();
+  }
+  return { ...sheet, figureRevisions: '{}', takenAt: null, beganIn: sheet.revision + 1 };
+}
+
+/** Stores a sheet as it is to count, with those of its marks that were set after revision `since`. */
+export async function storeSheet(
+  { db }: Write,
+  sheet: SheetRow,
+  students: readonly Student[],
+  held: HeldValues,
+  since: number,
+): Promise<SheetRow> {
+  const figures = <T>(pick: (figure: SheetFigure) => T): Record<SheetFigure, T> =>
+    Object.fromEntries(SHEET_FIGURES.map((one) => [one, pick(one)])) as Record<SheetFigure, T>;
+  const { key, revision, takenAt, beganIn, revivedIn, takenByKey, updatedAt } = sheet;
+  const state = {
+    ...takeRoll(students, sheet, (personKey) => held.get(personKey)?.value),
+    ...figures((figure) => held.get(figure)?.value ?? 0),
+    figureRevisions: JSON.stringify(figures((figure) => held.get(figure)?.revision)),
+    ...{ revision, takenAt, beganIn, revivedIn, takenByKey, updatedAt, deletedIn: null },
+  };
+  await db.updateTable('sheets').set(state).where('key', '=', key).execute();
+
+  const marks = [...held].flatMap(([personKey, mark]) =>
+    typeof personKey === 'number' && mark.revision > since
+      ? [sql`(${key}, ${personKey}, ${mark.value}, ${mark.revision})`]
+      : [],
+  );
+  if (marks.length > 0) {
+    await sql`insert into marks ("sheetKey", "personKey", present, revision) values ${sql.join(marks)}
+      on conflict ("sheetKey", "personKey")
+      do update set present = excluded.present, revision = excluded.revision`.execute(db);
+  }
+  return { ...sheet, ...state };
+}
+
+/** The changes of a history row that starts over: every value, so that it is a whole version. */
+export function wholeVersion(before: HeldValues, after: HeldValues): string {
+  const changes = [...new Set([...after.keys(), ...before.keys()])].map((subject): StoredChange => [
+    subject,
+    after.get(subject)?.value ?? 0,
+    before.get(subject)?.value ?? null,
+    after.has(subject) ? 0 : CLEARED,
+  ]);
+  return JSON.stringify(changes);
+}
