@@ -5,7 +5,7 @@ import type { Connection } from '../../server/src/db/connection';
 import type { Db } from '../../server/src/db/schema';
 import { insertAll } from '../../server/src/db/sql';
 import { writeToSchool, type Write } from '../../server/src/db/write';
-import { takeRoll } from '../../server/src/features/attendance/roll';
+import { ROLL_ENTRIES, takeRoll } from '../../server/src/features/attendance/roll';
 import { hashPassword, startSession } from '../../server/src/features/auth/accounts';
 import { openMembership, ownMembership } from '../../server/src/features/members/records';
 import { foundSchool } from '../../server/src/features/schools/records';
@@ -130,8 +130,9 @@ async function addSheets(
           .map(({ key }) => key)
           .filter((key) => random.chance(weather * (habit.get(key) ?? 0))),
       );
+      const takenAt = Date.parse(`${date}T12:00:00Z`);
       return {
-        ...takeRoll(roster, date, (key) => came.has(key)),
+        ...takeRoll(roster, { date, takenAt }, (key) => Number(came.has(key))),
         id: randomUUID(),
         schoolKey,
         classKey,
@@ -142,20 +143,22 @@ async function addSheets(
         revision: 1,
         figureRevisions: '{"visitors":1,"bibles":1,"offeringCents":1}',
         takenByKey,
-        updatedAt: Date.parse(`${date}T12:00:00Z`),
+        takenAt,
+        updatedAt: takenAt,
+        beganIn: 1,
       };
     });
     await insertAll(db, 'sheets', sheets);
   }
-  const entries = sql`json_each('[' || roll || ']')`;
+  const { from, personKey, present } = ROLL_ENTRIES;
   await sql`insert into marks ("sheetKey", "personKey", present, revision)
-    select sheets.key, abs(value), value > 0, 1 from sheets, ${entries} order by sheets.key`.execute(
+    select sheets.key, ${personKey}, ${present}, 1 from sheets, ${from} order by sheets.key`.execute(
     db,
   );
-  await sql`insert into "sheetEvents"
-      ("sheetKey", revision, kind, "byKey", "saveId", rank, "peakRank", "receivedAt", changes, skipped)
-    select sheets.key, 1, 'save', "takenByKey", sheets.id, "updatedAt", "updatedAt", "updatedAt",
-      (select json_group_array(json_array(abs(value), value > 0, null, 0)) from ${entries}), '[]'
+  await sql`insert into "sheetEvents" ("sheetKey", revision, kind, "byKey", "saveId", rank,
+      "peakRank", "receivedAt", "rollAt", changes, skipped)
+    select sheets.key, 1, 'save', "takenByKey", sheets.id, "takenAt", "takenAt", "takenAt", "takenAt",
+      (select json_group_array(json_array(${personKey}, ${present}, null, 0)) from ${from}), '[]'
     from sheets`.execute(db);
 }
 

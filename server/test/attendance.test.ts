@@ -277,6 +277,7 @@ describe('merging saves', () => {
         fullName: 'Ana',
         kept: { value: 1, by: 'Sara Secretary' },
         other: { value: 0, by: 'Tom Teacher' },
+        unticked: true,
       },
     ]);
     const { items } = await secretary.listSheetHistory({ params });

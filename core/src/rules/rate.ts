@@ -1,6 +1,3 @@
-import type { Day } from './dates';
-import { covers, type Span } from './spans';
-
 export interface Tally {
   present: number;
   expected: number;
@@ -30,11 +27,6 @@ export const RANKING_LENGTH = 10;
 /** The ranking's order up to the name: most present marks, then the higher rate. */
 export function compareStanding(a: Tally, b: Tally): number {
   return b.present - a.present || rateOf(b) - rateOf(a);
-}
-
-/** A sheet counts whoever is enrolled on its date, and any past or later student marked present. */
-export function isOnRoster(spans: readonly Span[], day: Day, present: boolean): boolean {
-  return spans.some((span) => present || covers(span, day));
 }
 
 /** From this many absences in a row, a student is flagged on the sheet. */

@@ -21,7 +21,9 @@ export async function findPeople(
     .where('asked.id', 'in', ids)
     .execute();
   return new Map(
-    rows.filter((row) => row.schoolKey === schoolKey).map(({ askedId, ...row }) => [askedId, row]),
+    rows
+      .filter((row) => row.schoolKey === schoolKey && row.mergedIntoKey === null)
+      .map(({ askedId, ...row }) => [askedId, row]),
   );
 }
 

@@ -155,6 +155,42 @@ export async function furnishedSchool(world) {
           baseRevision: 1,
           queueId: 'q',
           sequence: 1,
+          reviewed: 1,
+          newcomers: [{ personId: randomUUID(), fullName: 'Eva' }],
+        },
+      },
+    ],
+    moveSheet: [
+      CLASS_STAFF,
+      {
+        ...sheet,
+        body: {
+          toClassId: second.id,
+          toDate: TODAY,
+          saveId: 'm',
+          updatedAt: world.at(),
+          baseRevision: 1,
+        },
+      },
+    ],
+    putBackSheet: [CLASS_STAFF, { ...sheet, body: { revision: 1, baseRevision: 1 } }],
+    mergeNewcomers: [CLASS_STAFF, { ...sheet, body: { personId: ana.id, intoPersonId: ana.id } }],
+    sendQueue: [
+      own(STAFF),
+      {
+        body: {
+          sentAt: world.at(),
+          date: TODAY,
+          entries: [
+            {
+              kind: 'sheet',
+              saveId: 'q',
+              classId,
+              date: TODAY,
+              updatedAt: world.at(),
+              seen: { bibles: 0 },
+            },
+          ],
         },
       },
     ],
@@ -171,6 +207,7 @@ export async function furnishedSchool(world) {
     ],
     listObservations: [CLASS_STAFF, on(klass)],
     addObservation: [CLASS_STAFF, on(klass, { body: { ...note, personId: ana.id } })],
+    updateObservation: [CLASS_STAFF, on(made.observation, { body: { ...note, personId: ana.id } })],
     deleteObservation: [CLASS_STAFF, on(made.observation)],
     getAttendanceReport: [CLASS_STAFF, { query: { ...period, by: 'student', classId } }],
     getDashboard: [CLASS_STAFF, { query: { ...period, unitId: unit.id } }],

@@ -48,6 +48,13 @@ export function rollHas(personKey: number, present: boolean): RawBuilder<boolean
   return sql`',' || roll || ',' like ${`%,${present ? personKey : -personKey},%`}`;
 }
 
+/** A row for each entry of the sheet in scope, on SQLite, where the sample school is written in bulk. */
+export const ROLL_ENTRIES = {
+  from: sql`json_each('[' || roll || ']')`,
+  personKey: sql`abs(value)`,
+  present: sql`value > 0`,
+};
+
 /** The sheets of a group as one text, for `countSheets`. */
 export const PACKED_SHEETS = sql<string>`string_agg("classKey" || ':' || roll, ';') || ';'`;
 

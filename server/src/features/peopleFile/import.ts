@@ -63,7 +63,10 @@ function gather(entries: Entry[], say: Say): Listed[] {
 /** Pairs the file's people with the school's. Each stored person is taken once, so namesakes stay two. */
 function matchExisting(listed: Listed[], people: PersonRow[]): void {
   const byKey = new Map(people.map((person) => [person.key, person]));
-  const free = new Set(people);
+  // Someone who is hidden with a deleted sheet leads to nobody.
+  const free = new Set(
+    people.filter((one) => byKey.get(one.mergedIntoKey ?? one.key)?.mergedIntoKey === null),
+  );
   function pair(
     stored: (person: PersonRow) => string | null,
     sought: (one: Listed) => string,
