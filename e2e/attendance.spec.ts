@@ -197,7 +197,7 @@ test.describe('without a network', () => {
     await field(page, 'Observation').fill('Two visitors stayed');
     await button(page, 'Save').click();
     await sees(page, 'Two visitors stayed');
-    await sees(page, 'Offline – 4 changes pending');
+    await sees(page, 'Offline – 2 changes pending');
 
     await offline(page, false);
     await expect.poll(() => queued(page)).toEqual([]);
@@ -252,11 +252,10 @@ test.describe('without a network', () => {
     await page.clock.setSystemTime(Date.now() + 60_000);
     await markAndSave(other, 'Cai Tran', 'Ben Okafor', 'Ben Okafor');
     await Promise.all([offline(page, false), offline(other, false)]);
-    await card(page, 'Two people disagreed on 1 item').click();
+    await card(page, /^Two people disagreed/).click();
     expect(await stored()).toEqual(['Ana Souza', 'Cai Tran']);
-    await chip(page, /^Present.*Tom Teacher/).click();
-    await button(page, 'Done').click();
-    await markAndSave(page);
+    await chip(page.getByRole('radiogroup', { name: 'Ben Okafor' }), /^Present.*Tom/).click();
+    await confirm(page, 'Confirm');
     await expect(ticked(other)).toHaveCount(3);
     await expect(text(other, /disagreed/)).toBeHidden();
   });
@@ -303,16 +302,12 @@ test.describe('without a network', () => {
       await sees(page, 'Saved on this phone');
     }
     const held = [];
-    await page.route('**/attendance/*', (route) =>
-      route.request().method() === 'PUT' && route.request().postDataJSON().sequence === 4
-        ? held.push(route)
-        : route.continue(),
-    );
+    await page.route('**/api/queue', (route) => held.push(route), { times: 1 });
     await offline(page, false);
     await expect.poll(() => held).toHaveLength(1);
     await sees(page, /^Sending \d+ changes/);
     await markAndSave(page, 'Ben Okafor');
-    await sees(page, 'Sending 13 changes…');
+    await sees(page, 'Sending 16 changes…');
     await expect(ticked(page)).toHaveCount(2);
     await held[0].continue();
     await expect.poll(stored, { timeout: 60_000 }).toEqual(['Ana Souza', 'Ben Okafor']);
@@ -425,11 +420,7 @@ test.describe('when a save cannot go through', () => {
     await card(page, 'Sign out').click();
     expect([await stored(), (await queued(page)).length]).toEqual([[], 1]);
 
-    await page
-      .context()
-      .route('**/attendance/*', (route) =>
-        route.request().method() === 'PUT' ? route.abort() : route.continue(),
-      );
+    await page.context().route('**/api/queue', (route) => route.abort());
     await throughSignIn(page, teacher.user.email);
     await expect(page.getByRole('main')).toContainText('1 change pending');
     await page.goto('/profile');

@@ -42,7 +42,7 @@ async function begin(row, { server, phone }) {
   const school = await server.school();
   const world = { ...school, server, ...(await row.arrange?.(school, server)) };
   const page = await phone(world.user ?? school.secretary, row.path(world), SMALL_PHONE);
-  const line = await lineOf(page, row.route);
+  const line = await lineOf(page, row.isQueued ? 'sendQueue' : row.route);
   await row.fill?.(page, world);
   const opener = () => row.control(page, world);
   const control = () => (row.asks ? button(dialog(page), row.asks) : opener());

@@ -1,5 +1,5 @@
-import { button, readyForOffline, row, today } from './screen';
 import { presentIn } from '../../server/test/support/school';
+import { button, confirm, field, readyForOffline, row, today } from './screen';
 
 export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 export const NAMES = ['Ana Souza', 'Ben Okafor', 'Cai Tran', 'João da Conceição'];
@@ -51,3 +51,9 @@ export const smallTargets = (page) =>
 export const photograph = (page, name) =>
   process.env.SCREENSHOTS &&
   page.screenshot({ path: `${process.env.SCREENSHOTS}/sheet/${name}.png` });
+
+export async function addNewcomer(page, name) {
+  await field(page, 'Find a student').fill(name);
+  await button(page, `Add "${name}" to the class`).click();
+  await confirm(page, 'Add as a new person');
+}

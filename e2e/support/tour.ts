@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button, card, chip, daysAgo, field, sheetPath, today } from './screen';
 
 /** A small made-up school with something on every screen, and the stops of a tour through them. */
@@ -44,6 +45,22 @@ export async function tourOf(server) {
     },
     teacher,
   );
+  // A sheet with every notice: revived by a late save, and with a newcomer whom two takers added.
+  for (const by of [teacher, secretary]) {
+    const personId = randomUUID();
+    const body = {
+      newcomers: [{ personId, fullName: 'Zoe Campos' }],
+      marks: [{ personId, present: true }],
+    };
+    await klass.save(daysAgo(1), { baseRevision: 0, ...body }, by);
+    if (by === teacher) await secretary.deleteSheet({ params: { id: classId, date: daysAgo(1) } });
+  }
+  await others[1].save(daysAgo(2), { figuresOnly: true, offeringCents: 1250 });
+  await others[1].mark(daysAgo(3), others[1].students);
+  await secretary.moveSheet({
+    params: { id: others[1].id, date: daysAgo(3) },
+    body: { toClassId: others[1].id, toDate: daysAgo(4) },
+  });
   const pending = await school.apply('ana souza', 'student', { note: "I am Mary's daughter" });
   await school.apply('Samuel Wright', 'teacher');
   const rejected = await school.apply('Someone Else');
@@ -167,6 +184,13 @@ export async function tourOf(server) {
           ),
         ],
         ['sheet-disagreement', '/', tap(button, /disagreed|divergiram/)],
+        ['sheet-notices', '/', tap(button, /notices$|avisos$/)],
+        ['sheet-date', '/', tap(button, /Another date|Outra data/)],
+        [
+          'sheet-review',
+          sheetPath(klass, daysAgo(1)),
+          tap(button, /late save|atrasado|twice|duplicidade|disagreed|divergiram/),
+        ],
         ['no-access', '/finance'],
       ],
     ],
@@ -189,6 +213,10 @@ export async function tourOf(server) {
         ['attendance', '/attendance'],
         ['more', '/more'],
         ['sheet', sheetPath(others[1]), tap(button, /All present|Todos presentes/)],
+        ['sheet-figures-only', sheetPath(others[1], daysAgo(2))],
+        ['sheet-moved', sheetPath(others[1], daysAgo(3))],
+        ['sheet-lesson', sheetPath(klass, daysAgo(7))],
+        ['sheet-move', `${sheetPath(klass)}/history`, tap(button, /Move sheet|Mover chamada/)],
         ['sheet-history', `${sheetPath(klass)}/history`],
         ['changes', '/changes'],
         ['class-form', `/edit-class?classId=${classId}`],

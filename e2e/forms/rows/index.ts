@@ -20,7 +20,7 @@ import { TEST_ROWS } from './tests';
  *   `says` is what the user is told, if it was refused. `stays` where the button is then still in reach.
  * - `colleague`: `acts(world)` first. Then `clash` is shown and the user's value chosen, or `says` is
  *   shown, or neither; `saved` is stored. A text in its place says why no colleague can.
- * - `isQueued`: it goes through the queue, so it cannot fail for want of a line.
+ * - `isQueued`: it goes through the queue's route, so it cannot fail for want of a line.
  */
 export const ROWS = [
   ...FINANCE_ROWS,

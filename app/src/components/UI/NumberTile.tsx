@@ -48,7 +48,7 @@ export function NumberTile({ label, onChange, invalid, share, ...input }: Props)
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={usePalette().quiet}
-        style={[frame.input, styles.input]}
+        style={[frame.input, styles.input, input.value !== '' && styles.filled]}
       />
     </View>
   );
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
     paddingLeft: 10,
     paddingRight: 4,
-    fontWeight: '600',
   },
+  filled: { fontWeight: '600' },
 });

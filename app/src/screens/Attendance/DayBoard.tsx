@@ -4,7 +4,7 @@ import { DayChips } from '../../components/DayChips';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TallyCard } from '../../components/TallyCard';
-import { isTaken, STATUS_LOOKS } from '../../components/sheetStatus';
+import { showStanding } from '../../components/sheetStatus';
 import { Badge, Chips, ItemCard, Notice, SearchField, Txt } from '../../components/UI';
 import { useUnsavedNotices } from '../../components/UnsavedSheets';
 import { useClassSearch } from '../../hooks/useClasses';
@@ -34,8 +34,8 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
   const all = standings ?? [];
   const groups = {
     all,
-    untaken: all.filter(({ status }) => !isTaken(status)),
-    taken: all.filter(({ status }) => isTaken(status)),
+    untaken: all.filter(({ taken }) => !taken),
+    taken: all.filter(({ taken }) => taken),
   };
   const count = classes.data?.length ?? 0;
 
@@ -89,21 +89,21 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
             </>
           )
         }
-        renderItem={({ item: { id, name, status, unsaved, teacherNames, present, expected } }) => (
-          <ItemCard
-            lead={<Badge {...STATUS_LOOKS[status]} />}
-            title={name}
-            detail={dotted(
-              t(`sheet.${status}`),
-              unsaved && t('sheet.unsaved'),
-              teacherNames.join(', '),
-            )}
-            {...(isTaken(status) && {
-              trail: <Txt kind="strong" tone="success">{`${present}/${expected}`}</Txt>,
-            })}
-            onPress={() => go.navigate('Sheet', { classId: id, date })}
-          />
-        )}
+        renderItem={({ item }) => {
+          const { id, name, taken, unsaved, teacherNames, present, expected } = item;
+          const { text, ...look } = showStanding(item);
+          return (
+            <ItemCard
+              lead={<Badge {...look} />}
+              title={name}
+              detail={dotted(text, unsaved && t('sheet.unsaved'), teacherNames.join(', '))}
+              {...(taken && {
+                trail: <Txt kind="strong" tone="success">{`${present}/${expected}`}</Txt>,
+              })}
+              onPress={() => go.navigate('Sheet', { classId: id, date })}
+            />
+          );
+        }}
       />
     </Screen>
   );

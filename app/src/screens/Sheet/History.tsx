@@ -1,82 +1,27 @@
-import type { SheetEvent } from '@sunday-school/core';
-import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { SheetEvent, SheetPlace } from '@sunday-school/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { Button, ItemCard, Notice, Txt } from '../../components/UI';
-import { useSchool } from '../../hooks/useAccount';
+import { Button, Inline, Notice } from '../../components/UI';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { usePages, useRead } from '../../hooks/useRead';
+import { useGo } from '../../hooks/useGo';
+import { usePages } from '../../hooks/useRead';
+import { useSheet } from '../../hooks/useSheet';
 import { useText } from '../../hooks/useText';
+import { sheetDraftId, useDrafts } from '../../state/drafts';
 import { useOutbox } from '../../state/outbox';
-import { keepSheet } from '../../state/receipts';
+import type { Confirmation } from '../../state/prompts';
 import { sheetInput } from '../../state/registers';
 import { hasWaitingSave } from '../../state/roll';
 import type { ScreenProps } from '../../types/routes';
 import { showDay, showMoment } from '../../utils/dates';
-import { showSubject, showValue } from '../../utils/sheetValues';
-import { dotted, showAuthor } from '../../utils/wording';
-
-const ICONS = { save: 'create', delete: 'trash', restore: 'arrow-undo' } as const;
-
-function EventCard({
-  event: { kind, by, madeAt, receivedAt, changes },
-}: {
-  event: SheetEvent;
-}): ReactElement {
-  const t = useText();
-  const { currency } = useSchool().school;
-  const [made, received] = [showMoment(madeAt), showMoment(receivedAt)];
-  // First marks are many, and are listed by name. Corrections and disputes each get a line.
-  const isFirst = ({ field, was }: SheetEvent['changes'][number]): boolean =>
-    field === 'present' && was === null;
-  return (
-    <ItemCard
-      lead={ICONS[kind]}
-      mood={kind === 'delete' ? 'error' : 'primary'}
-      title={t(`sheet.${kind}By`, { name: showAuthor(by) })}
-      detail={dotted(made, made !== received && t('sheet.receivedAt', { time: received }))}
-    >
-      {[1, 0].map((value) => {
-        const names = changes
-          .filter((change) => isFirst(change) && change.value === value)
-          .map(showSubject);
-        return (
-          names.length > 0 && (
-            <Txt
-              key={value}
-              kind="small"
-              tone="text"
-            >{`${showValue({ field: 'present' }, value, currency)}: ${names.join(', ')}`}</Txt>
-          )
-        );
-      })}
-      {changes
-        .filter((change) => !isFirst(change))
-        .map((change) => {
-          const { value, was, applied, disputed } = change;
-          const [to, from] = [value, was].map(
-            (one) => one !== null && showValue(change, one, currency),
-          );
-          const text = `${showSubject(change)}: ${applied ? [from, to].filter(Boolean).join(' → ') : t('sheet.overruled', { to, from })}`;
-          const key = change.field + change.personId;
-          return disputed ? (
-            <Notice
-              key={key}
-              mood="warning"
-              icon="git-compare"
-              text={dotted(text, t('sheet.unseen'))}
-            />
-          ) : (
-            <Txt key={key} kind="small" tone="text">
-              {text}
-            </Txt>
-          );
-        })}
-    </ItemCard>
-  );
-}
+import { showPlace } from '../../utils/sheetValues';
+import { dotted } from '../../utils/wording';
+import { EventCard } from './components/EventCard';
+import { isSaved, MoveSheet } from './components/MoveSheet';
+import { tagsIn } from './tags';
 
 export function SheetHistoryScreen({
   route: {
@@ -84,57 +29,109 @@ export function SheetHistoryScreen({
   },
 }: ScreenProps<'SheetHistory'>): ReactElement {
   const t = useText();
+  const go = useGo();
   const send = useSend();
-  const client = useQueryClient();
-  const action = useAction();
+  const { session } = useAccount();
+  const { run, busy } = useAction();
+  const [moving, setMoving] = useState(false);
   const input = sheetInput(classId, date);
-  const sheet = useRead('getSheet', input).data;
+  const className = useClass(classId).data?.name ?? '';
+  const view = useSheet(classId, date).data?.view;
+  const tag = useMemo(() => view && tagsIn(view), [view]);
   const history = usePages('listSheetHistory', { ...input, query: { limit: 20 } });
   const waiting = useOutbox(({ entries }) => hasWaitingSave(classId, date, entries));
-  const change = (route: 'deleteSheet' | 'restoreSheet') => async (): Promise<void> =>
-    keepSheet(client, await send(route, input));
-  const question = {
-    title: t('sheet.deleteTitle'),
-    message: t('sheet.deleteText'),
-    action: t('sheet.delete'),
-    danger: true,
-  };
+  const drafted = useDrafts(({ drafts }) => !!drafts[sheetDraftId(classId, date)]);
+  const isSettled = view?.status === 'synced' && !waiting;
+  const latest = history.data?.[0]?.revision;
+  const movedTo = view?.movedTo;
+
+  const act = (work: () => Promise<unknown>, question?: Confirmation): void =>
+    run(() => work().then(() => session.refreshClass(classId)), question);
+  const open = (place: SheetPlace): void =>
+    go.popTo('Sheet', { classId: place.classId, date: place.date });
+  const remove = (): void =>
+    act(() => send('deleteSheet', input), {
+      title: t('sheet.deleteTitle'),
+      message: t('sheet.deleteText'),
+      action: t('sheet.delete'),
+      danger: true,
+    });
+  const putBack = ({ revision, madeAt }: SheetEvent): void =>
+    act(() => send('putBackSheet', { ...input, body: { revision, baseRevision: latest } }), {
+      title: t('sheet.putBackTitle', { time: showMoment(madeAt) }),
+      message: t('sheet.putBackText'),
+      action: t('sheet.putBack'),
+    });
+  const isEarlierVersion = ({ revision, kind }: SheetEvent): boolean =>
+    isSettled && revision !== latest && kind !== 'delete' && kind !== 'moveOut';
 
   return (
     <Screen
       list
       title={t('sheet.history')}
-      subtitle={dotted(useClass(classId).data?.name, showDay(date, 'weekday'))}
+      subtitle={dotted(className, showDay(date, 'weekday'))}
       dock={
-        waiting ? (
-          <Notice text={t('sheet.historyWaits')} />
-        ) : sheet?.deleted ? (
-          <Button
-            kind="main"
-            icon="arrow-undo"
-            label={t('sheet.restore')}
-            busy={action.busy}
-            onPress={() => action.run(change('restoreSheet'))}
-          />
-        ) : (
-          sheet?.session && (
-            <Button
-              danger
-              icon="trash-outline"
-              label={t('sheet.delete')}
-              busy={action.busy}
-              onPress={() => action.run(change('deleteSheet'), question)}
+        <>
+          {waiting && <Notice text={t('sheet.historyWaits')} />}
+          {movedTo && (
+            <Notice
+              icon="arrow-redo"
+              text={t('sheet.wasMoved', { place: showPlace(movedTo) })}
+              onPress={() => open(movedTo)}
             />
-          )
-        )
+          )}
+          {view?.status === 'deleted' && (
+            <Button
+              kind="main"
+              icon="arrow-undo"
+              label={t('sheet.restore')}
+              busy={busy}
+              onPress={() => act(() => send('restoreSheet', input))}
+            />
+          )}
+          {view && (isSaved(view) || drafted) && (
+            <Inline wrap>
+              <Button
+                grow
+                icon="arrow-redo-outline"
+                label={t('sheet.move')}
+                onPress={() => setMoving(true)}
+              />
+              {isSettled && (
+                <Button
+                  grow
+                  danger
+                  icon="trash-outline"
+                  label={t('sheet.delete')}
+                  busy={busy}
+                  onPress={remove}
+                />
+              )}
+            </Inline>
+          )}
+        </>
       }
     >
       <List
         reading={history}
         keyOf={({ revision }) => String(revision)}
-        renderItem={({ item }) => <EventCard event={item} />}
+        renderItem={({ item }) => (
+          <EventCard
+            event={item}
+            tag={tag}
+            onPutBack={isEarlierVersion(item) ? () => putBack(item) : undefined}
+          />
+        )}
         empty={{ icon: 'time', title: t('sheet.noHistory') }}
       />
+      {moving && view && (
+        <MoveSheet
+          from={{ classId, className, date }}
+          view={view}
+          onClose={() => setMoving(false)}
+          onMoved={(to) => (setMoving(false), open(to))}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,14 +4,15 @@ import type { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 import { DayDialog } from '../../components/DayChips';
 import { Screen } from '../../components/Screen';
-import { isTaken } from '../../components/sheetStatus';
 import { IconButton } from '../../components/UI';
 import { tick } from '../../device/haptics';
 import { useGo } from '../../hooks/useGo';
 import { useText } from '../../hooks/useText';
 import type { RosterRow, SheetView } from '../../state/roll';
+import type { MarkChanges, Newcomer } from '../../state/sheetDraft';
 import { showDay } from '../../utils/dates';
 import { AddStudent } from './components/AddStudent';
+import { Review } from './components/Review';
 import { Roster } from './components/Roster';
 import { SaveDock, type LastStep } from './components/SaveDock';
 import { Tools } from './components/Tools';
@@ -38,10 +39,11 @@ export const OpenSheet = memo(function OpenSheet({
 }: Props) {
   const t = useText();
   const go = useGo();
-  const marking = useMarking(classId, date, view.revision);
+  const marking = useMarking(classId, date, view);
   const rows = useSteadyRows(view.rows);
   const sheet = { classId, className, date, view, marking };
-  const { notices, dialog } = useSheetNotices(sheet);
+  const [reviewing, setReviewing] = useState(false);
+  const notices = useSheetNotices(sheet, () => setReviewing(true));
   // These two live in stores, so that a key or a tap draws what shows them and nothing else.
   const [search] = useState(() => createStore(() => ''));
   const [lastStep] = useState(() => createStore<LastStep | undefined>(() => undefined));
@@ -50,21 +52,34 @@ export const OpenSheet = memo(function OpenSheet({
   const field = useRef<TextInput>(null);
   const markSoleMatch = useRef<() => void>(null);
 
-  const setMark = useCallback(
-    ({ personId, fullName: name }: Pick<RosterRow, 'personId' | 'fullName'>, present: boolean) => {
-      tick();
-      const undo = marking.mark({ [personId]: present });
-      if (search.getState() === '') return;
-      // The row goes away with the search, so the dock says what was done.
+  /** A row that was searched for goes away with the search, so the dock says what was done. */
+  const tell = useCallback(
+    (name: string, present: boolean, undo: MarkChanges) => {
       lastStep.setState({
         text: t(present ? 'sheet.markedPresent' : 'sheet.markedAbsent', { name }),
         undo,
       });
+      if (search.getState() === '') return;
       search.setState('');
       field.current?.focus();
     },
-    [marking, search, lastStep, t],
+    [search, lastStep, t],
   );
+
+  const setMark = useCallback(
+    ({ personId, fullName }: RosterRow, present: boolean) => {
+      tick();
+      const undo = marking.mark({ [personId]: present });
+      if (search.getState() !== '') tell(fullName, present, undo);
+    },
+    [marking, search, tell],
+  );
+
+  function add(person: Newcomer): void {
+    tick();
+    setAdding(undefined);
+    tell(person.fullName, true, marking.add(person));
+  }
 
   const markEveryone = useCallback(
     (present: boolean) => {
@@ -107,16 +122,16 @@ export const OpenSheet = memo(function OpenSheet({
           onAllPresent={() => markEveryone(true)}
         />
       }
-      dock={<SaveDock {...sheet} {...{ search, lastStep }} />}
+      dock={<SaveDock {...{ sheet, search, lastStep }} />}
     >
       <Roster
         {...{ rows, marking, search, markSoleMatch }}
-        taken={isTaken(view.status)}
+        taken={view.taken}
         onMark={setMark}
         onAdd={setAdding}
         onClear={clear}
       />
-      {dialog}
+      {reviewing && <Review sheet={sheet} onClose={() => setReviewing(false)} />}
       {choosingDay && (
         <DayDialog
           value={date}
@@ -127,10 +142,10 @@ export const OpenSheet = memo(function OpenSheet({
       )}
       {adding !== undefined && (
         <AddStudent
-          {...{ classId, className, date, rows }}
+          {...{ className, view }}
           typed={adding}
           onClose={() => setAdding(undefined)}
-          onChosen={(person) => (setAdding(undefined), setMark(person, true))}
+          onChosen={add}
         />
       )}
     </Screen>

@@ -22,13 +22,8 @@ export function readFigures(
   typed: SheetDraft['typed'] = {},
 ): Checked<Partial<Record<SheetFigure, number>>> {
   const count = typedCount(headCount);
-  const reading = (stored: number): z.ZodType<number, string> =>
-    typedAmount(currentLanguage(), { currency: currency(), blank: 0, stored });
-  // Either side of a disagreement is on record, and may keep a fraction that the currency lacks.
-  const other = view.disagreements.find(({ field }) => field === 'offeringCents')?.other.value;
-  const isOther =
-    other !== undefined && typed.offeringCents === writeFigure('offeringCents', other);
-  const offering = reading(isOther ? other : view.offeringCents);
+  const stored = view.offeringCents;
+  const offering = typedAmount(currentLanguage(), { currency: currency(), blank: 0, stored });
   return check(
     z.object({ visitors: count, bibles: count, offeringCents: offering }).partial(),
     typed,

@@ -3,9 +3,15 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { sheetDraftId, useDrafts, type SheetDraft, type SheetDraftId } from '../../state/drafts';
 import type { RosterRow, SheetView } from '../../state/roll';
-
-/** Undefined takes a tap back, which leaves the row as it is saved. */
-export type MarkChanges = Record<string, boolean | undefined>;
+import {
+  afterSaving,
+  undoOf,
+  withMarks,
+  withPerson,
+  withTyped,
+  type MarkChanges,
+  type Newcomer,
+} from '../../state/sheetDraft';
 
 export interface Marking {
   draftId: SheetDraftId;
@@ -13,7 +19,13 @@ export interface Marking {
   isPresent(row: RosterRow): boolean;
   /** Returns the changes that would undo these. */
   mark(changes: MarkChanges): MarkChanges;
+  /** Marks someone present who may not be on the sheet yet. Returns the changes that would undo it. */
+  add(person: Newcomer): MarkChanges;
   type(figure: SheetFigure, text: string): void;
+  /** Drops what is in the queue by now. A tap made during the write stays for the next save. */
+  settle(saved: SheetDraft | undefined): void;
+  /** Drops the taps and typing on these people and figures. */
+  forget(subjects: string[]): void;
   clear(): void;
 }
 
@@ -30,37 +42,40 @@ export interface SheetInHand {
  * Edits a sheet's draft. It never changes, and reads the draft only when called, so a tap renders
  * nothing but the parts that select what it changed.
  */
-export function useMarking(classId: string, date: Day, revision: number): Marking {
+export function useMarking(classId: string, date: Day, view: SheetView): Marking {
   const { drafts } = useAccount().session;
-  const seen = useRef(revision);
-  useLayoutEffect(() => void (seen.current = revision));
+  const shown = useRef(view);
+  useLayoutEffect(() => void (shown.current = view));
 
   return useMemo(() => {
     const draftId = sheetDraftId(classId, date);
     const draft = (): SheetDraft | undefined => useDrafts.getState().drafts[draftId];
-    function edit({ marks, typed }: Pick<SheetDraft, 'marks' | 'typed'>): void {
-      const empty = Object.keys({ ...marks, ...typed }).length === 0;
-      drafts.set(draftId, empty ? undefined : { marks, typed, baseRevision: seen.current });
-    }
+    const keep = (next: SheetDraft | undefined): void => drafts.set(draftId, next);
     return {
       draftId,
       draft,
       isPresent: (row) => draft()?.marks[row.personId] ?? row.present,
       mark(changes) {
-        const { marks: before = {}, typed = {} } = draft() ?? {};
-        const marks = { ...before };
-        for (const [personId, present] of Object.entries(changes)) {
-          if (present === undefined) delete marks[personId];
-          else marks[personId] = present;
-        }
-        edit({ marks, typed });
-        return Object.fromEntries(
-          Object.keys(changes).map((personId) => [personId, before[personId]]),
-        );
+        const undo = undoOf(draft(), changes);
+        keep(withMarks(draft(), changes, shown.current.revision));
+        return undo;
       },
-      type: (figure, text) =>
-        edit({ marks: draft()?.marks ?? {}, typed: { ...draft()?.typed, [figure]: text } }),
-      clear: () => drafts.set(draftId, undefined),
+      add(person) {
+        const undo = undoOf(draft(), { [person.personId]: true });
+        keep(withPerson(draft(), person, shown.current));
+        return undo;
+      },
+      type: (figure, text) => keep(withTyped(draft(), figure, text, shown.current.revision)),
+      settle: (saved) => keep(afterSaving(draft(), saved)),
+      forget(subjects) {
+        const whole = draft();
+        if (!whole) return;
+        const part = <T extends object>(items: T): T =>
+          Object.fromEntries(Object.entries(items).filter(([key]) => subjects.includes(key))) as T;
+        const { marks, typed, baseRevision } = whole;
+        keep(afterSaving(whole, { marks: part(marks), typed: part(typed), baseRevision }));
+      },
+      clear: () => keep(undefined),
     };
   }, [classId, date, drafts]);
 }

@@ -1,102 +1,100 @@
-import { check, fold, fullName, likeliest, type Day } from '@sunday-school/core';
+import { check, fold, fullName, indexNames, likeliestIn, type Day } from '@sunday-school/core';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Avatar, Dialog, Field, ItemCard, Txt } from '../../../components/UI';
 import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
 import { useRead } from '../../../hooks/useRead';
 import { useSettled } from '../../../hooks/useSettled';
 import { useText } from '../../../hooks/useText';
 import { wordProblem } from '../../../i18n';
 import { directoryQuery } from '../../../state/registers';
-import type { RosterRow } from '../../../state/roll';
+import type { SheetView } from '../../../state/roll';
+import type { Newcomer } from '../../../state/sheetDraft';
+import { personTags } from '../../../utils/namesakes';
 import { capitalised, dotted, showAge } from '../../../utils/wording';
 
-type Named = Pick<RosterRow, 'personId' | 'fullName'>;
-type Similar = Named & { birthDate: Day | null; classNames?: string[] };
+interface Similar {
+  personId: string;
+  fullName: string;
+  birthDate: Day | null;
+  classNames?: string[];
+}
 
 interface Props {
-  classId: string;
   className: string;
-  date: Day;
-  rows: readonly RosterRow[];
+  view: SheetView;
   typed: string;
   onClose(): void;
-  onChosen(person: Named): void;
+  onChosen(person: Newcomer): void;
 }
 
 const MOST_SIMILAR = 4;
 
-/** People whom a name may mean: from the server where it answers, and else from what the phone holds. */
-function useSimilar(name: string, known: readonly Similar[]): Similar[] {
+/**
+ * People whom a name may mean, at once from what the phone holds. The server's answer adds their
+ * classes and whoever the phone lacks, and changes nobody's place.
+ */
+function useSimilar(name: string, { rows, others }: SheetView): Similar[] {
   const directory = useQuery(directoryQuery).data;
-  const fromServer = useRead(
+  const asked = useSettled(name);
+  const answer = useRead(
     'listSimilarPeople',
-    { query: { name } },
-    { enabled: name !== '', optional: true },
-  ).data?.items;
-  const held = useMemo(() => {
+    { query: { name: asked } },
+    { enabled: asked !== '', optional: true },
+  ).data;
+  const index = useMemo(() => {
     const listed = (directory ?? []).map(([personId, fullName, birthDate]): Similar => ({
       personId,
       fullName,
       birthDate,
     }));
-    const everyone = new Map([...listed, ...known].map((one) => [one.personId, one]));
-    return [...everyone.values()].map((one) => ({ ...one, nameKey: fold(one.fullName) }));
-  }, [directory, known]);
-  return useMemo(
-    () =>
-      fromServer
-        ?.filter(({ archived }) => !archived)
-        .map((one) => ({ ...one, personId: one.id })) ??
-      likeliest({ name }, held, MOST_SIMILAR).map(({ candidate }) => candidate),
-    [fromServer, name, held],
-  ).slice(0, MOST_SIMILAR);
+    const everyone = new Map([...listed, ...others, ...rows].map((one) => [one.personId, one]));
+    const candidates = [...everyone.values()].map((one) => ({
+      ...one,
+      nameKey: fold(one.fullName),
+    }));
+    return indexNames(candidates, ({ nameKey }) => nameKey);
+  }, [directory, rows, others]);
+  const held = useMemo(
+    () => likeliestIn(index, { name }, MOST_SIMILAR).map(({ candidate }): Similar => candidate),
+    [index, name],
+  );
+  const fromServer = (asked === name ? (answer?.items ?? []) : [])
+    .filter(({ archived }) => !archived)
+    .map((one): Similar => ({ ...one, personId: one.id }));
+  return [...new Map([...held, ...fromServer].map((one) => [one.personId, one])).values()].slice(
+    0,
+    MOST_SIMILAR,
+  );
 }
 
-/** Adds someone to the class from its sheet, through the queue, so it works offline. */
-export function AddStudent({
-  classId,
-  className,
-  date,
-  rows,
-  typed,
-  onClose,
-  onChosen,
-}: Props): ReactElement {
+/** Puts someone on the sheet, as a tap like any other: nothing is stored until Save. */
+export function AddStudent({ className, view, typed, onClose, onChosen }: Props): ReactElement {
   const t = useText();
-  const { session, today } = useAccount();
+  const { today } = useAccount();
   const [name, setName] = useState(capitalised(typed));
   const [tried, setTried] = useState(false);
   const { value: checked, problems } = check(fullName, name);
-  const similar = useSimilar(useSettled(checked ?? ''), rows);
-  const action = useAction({ quiet: true });
-  const onSheet = (person: Named): boolean =>
-    rows.some(({ personId }) => personId === person.personId);
+  const similar = useSimilar(checked ?? '', view);
+  const tag = personTags(similar);
 
-  function add({ personId, fullName }: Named, isNew: boolean): void {
-    action.run(async () => {
-      if (!onSheet({ personId, fullName })) {
-        await session.outbox.add({
-          classId,
-          className,
-          change: { kind: 'student', date, personId, fullName, isNew },
-        });
-      }
-      onChosen({ personId, fullName });
-    });
+  function standingOf({ personId, classNames }: Similar): string | undefined {
+    if (view.rows.some((row) => row.personId === personId)) return t('sheet.onThisSheet');
+    if (view.others.some((other) => other.personId === personId)) return t('sheet.guest');
+    return classNames?.join(', ');
   }
 
   return (
     <Dialog
       title={t('sheet.addTo', { name: className })}
       onClose={onClose}
-      error={action.error}
       action={{
         label: t('sheet.addAsNew'),
         onPress: () =>
-          checked ? add({ personId: randomUUID(), fullName: checked }, true) : setTried(true),
+          checked
+            ? onChosen({ personId: randomUUID(), fullName: checked, isNew: true })
+            : setTried(true),
       }}
     >
       <Field
@@ -106,6 +104,7 @@ export function AddStudent({
         autoCorrect={false}
         value={name}
         onChange={setName}
+        hint={t('sheet.joinsOnSave')}
         error={tried && problems?.body ? wordProblem(problems.body) : undefined}
       />
       {similar.length > 0 && <Txt kind="label">{t('sheet.isItOneOf')}</Txt>}
@@ -115,10 +114,13 @@ export function AddStudent({
           lead={<Avatar name={person.fullName} />}
           title={person.fullName}
           detail={dotted(
+            tag(person.personId),
             showAge(person.birthDate, today),
-            onSheet(person) ? t('sheet.onThisSheet') : person.classNames?.join(', '),
+            standingOf(person),
           )}
-          onPress={() => add(person, false)}
+          onPress={() =>
+            onChosen({ personId: person.personId, fullName: person.fullName, isNew: false })
+          }
         />
       ))}
     </Dialog>

@@ -10,6 +10,7 @@ import { translate } from '../../../i18n';
 import { useDrafts, type SheetDraftId } from '../../../state/drafts';
 import type { RosterRow } from '../../../state/roll';
 import { showDay } from '../../../utils/dates';
+import { tagOf } from '../../../utils/namesakes';
 import { dotted } from '../../../utils/wording';
 
 interface Props {
@@ -21,12 +22,14 @@ interface Props {
 const DOTS = 4;
 
 /** What tells a student from another of the same name. */
-function tellApart({ namesake, birthDate, spans: [span] }: RosterRow): string | false {
+function tellApart({ personId, namesake, birthDate, spans: [span] }: RosterRow): string | false {
   if (!namesake) return false;
-  if (birthDate) return translate('sheet.born', { date: showDay(birthDate) });
+  // The tag is always there, so that a row reads as it does in a disagreement and in the history.
   return dotted(
-    `#${namesake}`,
-    span?.since && translate('class.since', { date: showDay(span.since) }),
+    tagOf(personId),
+    birthDate
+      ? translate('sheet.born', { date: showDay(birthDate) })
+      : span?.since && translate('class.since', { date: showDay(span.since) }),
   );
 }
 

@@ -1,0 +1,36 @@
+import type { NoticeProps } from '../../components/UI';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import { useText } from '../../hooks/useText';
+import { useContact } from '../../state/contact';
+import { dotted } from '../../utils/wording';
+import type { SheetInHand } from './useMarking';
+
+/** Names the day's lesson. Online, a tap marks it done, and another takes that back. */
+export function useLessonNotice({
+  classId,
+  view: { lesson },
+}: SheetInHand): NoticeProps | undefined {
+  const t = useText();
+  const send = useSend();
+  const { session } = useAccount();
+  const { run } = useAction();
+  const reachable = useContact((contact) => contact.reachable);
+  if (!lesson) return undefined;
+  const { id, title, status } = lesson;
+  const isDone = status === 'done';
+
+  async function toggle(): Promise<void> {
+    await send('updateLesson', { params: { id }, body: { status: isDone ? 'planned' : 'done' } });
+    await session.refreshClass(classId);
+  }
+
+  return {
+    icon: isDone ? 'book' : 'book-outline',
+    text: dotted(title, status !== 'planned' && t(`unit.${status}`)),
+    ...(reachable && {
+      action: t(isDone ? 'sheet.reopenLesson' : 'sheet.markDone'),
+      onPress: () => run(toggle),
+    }),
+  };
+}

@@ -1,0 +1,47 @@
+import type { NoticeProps } from '../../components/UI';
+import { useUnsavedNotices } from '../../components/UnsavedSheets';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../hooks/useText';
+import { showPlace } from '../../utils/sheetValues';
+import { nameIn } from './components/Review';
+import { useLessonNotice } from './useLessonNotice';
+import type { SheetInHand } from './useMarking';
+
+/** What there is to know of a sheet, most pressing first. */
+export function useSheetNotices(sheet: SheetInHand, onReview: () => void): NoticeProps[] {
+  const t = useText();
+  const go = useGo();
+  const { classId, date, view } = sheet;
+  const { status, movedTo, disagreements, lookAlikes, revived } = view;
+  const unsaved = useUnsavedNotices((id, day) => id === classId && day === date);
+  const lesson = useLessonNotice(sheet);
+  const review = { mood: 'warning', onPress: onReview } as const;
+  const notices: (NoticeProps | false | undefined)[] = [
+    disagreements.length > 0 && {
+      ...review,
+      icon: 'git-compare',
+      text: t('sheet.disagreed', { count: disagreements.length }),
+    },
+    revived && { ...review, icon: 'arrow-undo', text: t('sheet.revived') },
+    ...lookAlikes.map(({ intoPersonId }): NoticeProps => ({
+      ...review,
+      icon: 'git-merge',
+      text: t('sheet.lookAlike', { name: nameIn(view, intoPersonId) }),
+    })),
+    movedTo && {
+      mood: 'warning',
+      icon: 'arrow-redo',
+      text: t('sheet.wasMoved', { place: showPlace(movedTo) }),
+      onPress: () => go.push('Sheet', { classId: movedTo.classId, date: movedTo.date }),
+    },
+    status === 'deleted' && {
+      mood: 'warning',
+      text: t('sheet.wasDeleted'),
+      onPress: () => go.navigate('SheetHistory', { classId, date }),
+    },
+    status === 'unknown' && { mood: 'warning', text: t('sheet.noCopy') },
+    ...unsaved,
+    lesson,
+  ];
+  return notices.filter((notice) => !!notice);
+}
