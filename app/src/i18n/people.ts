@@ -26,7 +26,7 @@ export const peoplePhrases = {
   ],
   eraseTitle: ['Erase the details of {{name}}?', 'Apagar os dados de {{name}}?'],
   everyone: ['All', 'Todas'],
-  familiarName: ['familiar form of the name', 'apelido ou forma familiar do nome'],
+  familiarName: ['familiar name', 'apelido comum'],
   fullName: ['Full name', 'Nome completo'],
   hasAccount: ['Has an account', 'Tem conta'],
   linkedTo: ['already linked to {{email}}', 'já vinculada a {{email}}'],

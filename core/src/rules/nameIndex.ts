@@ -62,10 +62,10 @@ export function spacingsOf({ vocabulary }: NameIndex<unknown>, text: string): st
     for (const parts of cuts(word, vocabulary, MOST_RUN_TOGETHER, !vocabulary.hasStart(word)))
       found.push([...typed.slice(0, at), ...parts, ...typed.slice(at + 1)]);
     typed.forEach((next, other) => {
-      if (other === at || !vocabulary.hasStart(word + next)) return;
-      found.push(
-        typed.map((one, n) => (n === at ? word + next : one)).filter((_, n) => n !== other),
-      );
+      const joined = word + next;
+      if (other === at || (joined.length < 4 && !isDense(joined)) || !vocabulary.hasStart(joined))
+        return;
+      found.push(typed.map((one, n) => (n === at ? joined : one)).filter((_, n) => n !== other));
     });
   }
   return found.slice(0, MOST_SPACINGS);
