@@ -15,6 +15,7 @@ describe('the sheet, People and the suggestions', () => {
   const NAMES = `Ana Lima, Anne-Marie Roy, Annabelle Cruz, Elizabeth Hall, Francisco Lima,
     João da Conceição, José Carlos Silva, José da Conceição, Juliana Prado, Mariana Costa,
     Raphael Dias, Robert Reed, Ruth Okafor, Sean O'Brien, Sebastião Rocha, Thiago Nunes, Ben Tan,
+    Minh Do, Minh Le,
     王小明, 李 华, 김민준, مُحَمَّد, أحمد علي, דָּוִד, サトウ ハナ, สมชาย ใจดี`.split(/,\s+/);
   let school;
   beforeAll(async () => {
@@ -39,6 +40,8 @@ describe('the sheet, People and the suggestions', () => {
     ['o brien', "Sean O'Brien"],
     ['O’Brien', "Sean O'Brien"],
     ['Jse Conceicao', 'José da Conceição'],
+    ['Minh Le', 'Minh Le'],
+    ['do', 'Minh Do'],
     ['Bne', 'Ben Tan'],
     ['Rafael', 'Raphael Dias'],
     ['Tiago', 'Thiago Nunes'],

@@ -45,6 +45,8 @@ export interface Sought {
 /** Below this score, two names share no more than strangers do. */
 const LIKELY = 0.5;
 const OTHER_SPACING = 0.92;
+/** Enough to put Minh Le before Minh Do. */
+const SAME_PARTICLE = 0.01;
 const SAME_BIRTH = 0.4;
 
 const isLiker = (a: Reading, b: Reading): boolean => a.likeness > b.likeness;
@@ -60,7 +62,7 @@ interface Comparison {
 /** From 0 to 1. People drop middle names far more often than the first or the last. */
 function compare(all: Pair[], typed: number, stored: string[], respaced: boolean): Comparison {
   const needed = neededOf(stored);
-  const pairs = all.filter((pair) => needed[pair.stored]);
+  const pairs = all.filter((pair) => needed[pair.stored] || pair.reading === READINGS.same);
   const [first, last] = [needed.indexOf(true), needed.lastIndexOf(true)];
   const length = needed.filter(Boolean).length;
   let score = 0;
@@ -103,11 +105,14 @@ export function likeliestIn<T extends Candidate>(
     const readings = spacing
       .filter((_, at) => needed[at])
       .map((word) => index.vocabulary.read(word, 'likeness'));
+    const minor = spacing.filter((_, at) => !needed[at]);
     for (let n = 0; n < index.items.length; n++) {
       if (!readings.some((one) => touches(index, n, one))) continue;
       const pairs = pairUp(index, n, readings, isLiker);
-      const found = compare(pairs, readings.length, wordsAt(index, n), nth > 0);
+      const stored = wordsAt(index, n);
+      const found = compare(pairs, readings.length, stored, nth > 0);
       if (nth > 0 && !found.covers) continue;
+      if (minor.some((word) => stored.includes(word))) found.score += SAME_PARTICLE;
       const birthDate = sought.birthDate && index.items[n]?.birthDate;
       if (birthDate && birthDate === sought.birthDate) found.score += SAME_BIRTH;
       else if (birthDate && found.score >= LIKELY)
