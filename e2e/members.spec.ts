@@ -89,6 +89,8 @@ test('several are decided together, and the one that another secretary took does
   await expect(chip(page, /^Ben Okafor/)).toBeChecked();
   for (const name of ['Ana Souza', 'Okafor Ben', 'Cai Tran'])
     await row(page, `Include ${name}`).click();
+  // This phone has not heard of it yet.
+  await page.route(/\/memberships\?/, (route) => route.abort());
   await other.rejectMembership({ params: ana.membership, body: { reason: 'Not ours' } });
   await button(page, 'Approve 3').click();
   await card(page, '1 request could not be decided').click();
@@ -129,6 +131,7 @@ test('nobody is included or approved before their suggestions are on screen', as
   await expect(button(page, 'Try again')).toBeVisible();
 
   await page.context().unroute('**/suggestions');
+  await page.reload();
   const person = await hold(`**/people/${old.membership.personId}`);
   await chip(page, /already linked to/).click();
   await expect(button(page, 'Approve as Student')).toBeDisabled();
