@@ -43,9 +43,12 @@ async function recount(schoolId, { from, to }) {
         (one) => one.classKey === sheet.classKey && one.personKey === person.key,
       );
       const present = marks.some((mark) => mark.personKey === person.key && mark.present === 1);
-      const enrolled = spans.some(
-        ({ since, until }) => (since ?? '0') <= sheet.date && sheet.date <= (until ?? '9'),
-      );
+      const marked = marks.some((mark) => mark.personKey === person.key);
+      const enrolled = spans
+        .flatMap((one) => JSON.parse(one.parts) ?? one)
+        .filter(({ begunAt }) => marked || !(begunAt > sheet.takenAt))
+        .map((one) => [one.since, one.endedAt > sheet.takenAt ? one.keptUntil : one.until])
+        .some(([since, until]) => (since ?? '0') <= sheet.date && sheet.date <= (until ?? '9'));
       if (enrolled || (present && spans.length > 0)) lines.push({ person, sheet, present });
       else expect(present, 'a present mark counts somewhere').toBe(false);
     }

@@ -13,7 +13,7 @@ import { bit, type Db, type Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted, Refusal } from '../../support/refusal';
-import { afterLastRoll } from '../enrollments/enrol';
+import { beginByDefault } from '../enrollments/defaults';
 import { NO_DAYS, notBefore, type Part } from '../enrollments/parts';
 import { newEnrolment, reshapeClass, withParts } from '../enrollments/reshape';
 import { mergePeople, planMerge } from '../people/merge';
@@ -52,7 +52,8 @@ async function tie(
   at = write.now,
 ): Promise<void> {
   if (parts.size === 0) return;
-  const begunAt = await afterLastRoll(write.db, klass.key, at, { from: date, but: sheetKey });
+  const reach = { classKey: klass.key, from: date, but: sheetKey };
+  const begunAt = await beginByDefault(write, reach, parts.keys(), at);
   await reshapeClass(write, klass, (all) => [
     ...all,
     ...[...parts].flatMap(([personKey, own]) =>
@@ -289,7 +290,11 @@ export async function carryNewcomers(
   if (rows.length === 0) return;
   const { sheetKey, date } = to;
   if (from.klass.key === to.klass.key) {
-    const begunAt = await afterLastRoll(db, to.klass.key, write.now);
+    const begunAt = await beginByDefault(
+      write,
+      { classKey: to.klass.key, from: date },
+      rows.map(({ personKey }) => personKey),
+    );
     // The days that it covered already count as they did; those that it gains are begun now.
     const follow = (part: Part): Part[] => [
       { ...notBefore(part, date), sheetKey },

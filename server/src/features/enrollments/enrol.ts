@@ -1,4 +1,4 @@
-import { addDays, isEmptySpan, lastSheetDay, type Day, type Span } from '@sunday-school/core';
+import { addDays, isEmptySpan, type Day, type Span } from '@sunday-school/core';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { findPeople, type PersonRow } from '../../access/people';
@@ -8,6 +8,7 @@ import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Recount } from '../attendance/recount';
 import { insertPerson } from '../people/records';
 import { unhide } from '../people/withdrawn';
+import { beginByDefault, endByDefault } from './defaults';
 import { endPart, type DefaultEnd } from './parts';
 import { newEnrolment, reshapeClass, type Enrolment } from './reshape';
 
@@ -22,26 +23,6 @@ async function hasSheet(db: Db, classKey: number): Promise<boolean> {
     .limit(1)
     .executeTakeFirst();
   return sheet !== undefined;
-}
-
-/**
- * The time to put on what is done with default dates at `at`. It is later than every roll that the
- * class has stored, whatever the clocks say, so none of them changes.
- */
-export async function afterLastRoll(
-  db: Db,
-  classKey: number,
-  at: number,
-  { from = '', but = 0 }: { from?: Day; but?: number } = {},
-): Promise<number> {
-  const { last } = await db
-    .selectFrom('sheets')
-    .select(db.fn.max('takenAt').as('last'))
-    .where('classKey', '=', classKey)
-    .where('date', '>=', from)
-    .where('key', '<>', but)
-    .executeTakeFirstOrThrow();
-  return Math.max(at, (last ?? 0) + 1);
 }
 
 /** One of the member's classes that can take new students. */
@@ -71,8 +52,11 @@ export async function enrolOver(
   at?: number,
 ): Promise<Recount[]> {
   if (isEmptySpan(span)) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
+  const reach = { classKey: klass.key, from: span.since };
   const part =
-    at === undefined ? span : { ...span, begunAt: await afterLastRoll(write.db, klass.key, at) };
+    at === undefined
+      ? span
+      : { ...span, begunAt: await beginByDefault(write, reach, personKeys, at) };
   return reshapeClass(write, klass, (all) => [
     ...all,
     ...personKeys.map((key) => newEnrolment(key, part)),
@@ -115,12 +99,6 @@ export async function addStudent(
   await enrolOver(write, klass, keys, { since, until: null }, madeAt);
 }
 
-/** Ending an enrolment now, which leaves its student on the rolls that were taken. */
-export async function endingNow(write: Write, klass: Klass, today: Day): Promise<DefaultEnd> {
-  const endedAt = await afterLastRoll(write.db, klass.key, write.now);
-  return { endedAt, keptUntil: lastSheetDay(today) };
-}
-
 /** The enrolment, ended on `last` at the latest. */
 export function endedBy(one: Enrolment, last: Day, byDefault?: DefaultEnd): Enrolment {
   const until = one.until !== null && one.until <= last ? one.until : last;
@@ -144,7 +122,7 @@ export function classesOf(db: Db, personKey: number): Promise<ClassRef[]> {
 /** Archiving ends a person's enrolments now. */
 export async function pauseEnrolments(write: Write, personKey: number, today: Day): Promise<void> {
   for (const klass of await classesOf(write.db, personKey)) {
-    const ending = await endingNow(write, klass, today);
+    const ending = await endByDefault(write, klass.key, today);
     await reshapeClass(write, klass, (all) =>
       all.map((one) => {
         if (one.personKey !== personKey || isEmptySpan(one)) return one;
@@ -158,7 +136,7 @@ export async function pauseEnrolments(write: Write, personKey: number, today: Da
 /** Restoring takes up from now what archiving ended, so the gap is not counted. */
 export async function resumeEnrolments(write: Write, personKey: number, today: Day): Promise<void> {
   for (const klass of await classesOf(write.db, personKey)) {
-    const begunAt = await afterLastRoll(write.db, klass.key, write.now);
+    const begunAt = await beginByDefault(write, { classKey: klass.key, from: today }, [personKey]);
     await reshapeClass(write, klass, (all) =>
       all.flatMap((one): Enrolment[] => {
         if (one.personKey !== personKey || !one.paused) return [one];

@@ -5,7 +5,8 @@ import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import type { Recount } from '../attendance/recount';
-import { endedBy, endingNow, enrolOver } from './enrol';
+import { endByDefault } from './defaults';
+import { endedBy, enrolOver } from './enrol';
 import { reshapeClass } from './reshape';
 
 /** Moves students from a chosen date on or, without one, from the next roll of each class. */
@@ -29,7 +30,7 @@ export async function moveStudents(
     .where('since', '=', date)
     .execute();
   const gone = new Set(elsewhere.map(({ personKey }) => personKey));
-  const ending = chosen ? undefined : await endingNow(write, source, today);
+  const ending = chosen ? undefined : await endByDefault(write, source.key, today);
   const left = await reshapeClass(write, source, (all) => {
     const here = new Set(
       all
