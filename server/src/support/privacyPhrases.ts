@@ -78,7 +78,7 @@ export const privacyPhrases = {
 
   howLong: ['For how long', 'Por quanto tempo'],
   kept: [
-    "Your account and the school's records stay until they are deleted. Leaving a school does not delete them. A deleted attendance sheet is kept, so that it can be restored.",
+    "Your account and the school's records stay until they are deleted. Leaving a school does not delete them. A deleted attendance sheet is kept, with the names of those who were added on it, so that it can be restored.",
     'Sua conta e os registros da escola ficam até serem excluídos. Sair de uma escola não os exclui. Uma chamada excluída fica guardada, para poder ser restaurada.',
   ],
   sessions: [

@@ -38,7 +38,8 @@ export function paperSchool() {
   /** A default enrolment does not wake an absent mark that had stopped counting. */
   function add(term) {
     const { klass, person, since, made } = term;
-    for (const sheet of made ? live() : []) {
+    for (const sheet of made ? sheets.values() : []) {
+      if (sheet.away.some((one) => one.person === person)) continue;
       if (sheet.klass !== klass || sheet.date < since || sheet === term.sheet) continue;
       if (
         sheet.values.get(person)?.value === 0 &&

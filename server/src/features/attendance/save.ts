@@ -98,7 +98,8 @@ async function enrolFrom(
     ...(await withdrawnAmong(write.db, place.klass.key, strangers)),
   ];
   if (wanted.length === 0) return { students, admitted: [] };
-  const by = { ...stamp, seen: save.baseRevision ?? 0, today: member.today };
+  const seen = wanted.map(({ personId }) => save.seen?.[personId] ?? save.baseRevision ?? 0);
+  const by = { ...stamp, seen: Math.min(...seen), today: member.today };
   const admitted = await admitNewcomers(write, place, sheet, wanted, by);
   return { students: await loadStudents(write.db, place.klass.key), admitted };
 }

@@ -1,4 +1,5 @@
 import { lastSheetDay, type Day } from '@sunday-school/core';
+import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
@@ -43,7 +44,9 @@ async function dropIdleMarks(
     .where('classKey', '=', classKey)
     .where('date', '>=', from ?? '')
     .where('sheets.key', '<>', but)
-    .where('deletedIn', 'is', null)
+    // A deleted sheet keeps the marks of its own newcomers, who come back with it.
+    .where(sql<boolean>`"personKey" not in (select "personKey" from newcomers
+      where "sheetKey" = sheets.key and withdrawn is not null)`)
     .where('marks.present', '=', 0)
     .where(keyIn('personKey', people))
     .execute();
