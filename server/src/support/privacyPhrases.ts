@@ -79,7 +79,7 @@ export const privacyPhrases = {
   howLong: ['For how long', 'Por quanto tempo'],
   kept: [
     "Your account and the school's records stay until they are deleted. Leaving a school does not delete them. A deleted attendance sheet is kept, with the names of those who were added on it, so that it can be restored.",
-    'Sua conta e os registros da escola ficam até serem excluídos. Sair de uma escola não os exclui. Uma chamada excluída fica guardada, para poder ser restaurada.',
+    'Sua conta e os registros da escola ficam até serem excluídos. Sair de uma escola não os exclui. Uma chamada excluída fica guardada, com os nomes de quem foi adicionado nela, para poder ser restaurada.',
   ],
   sessions: [
     'A sign-in ends when you sign out, or after {{sessionDays}} days without use.',
