@@ -5,9 +5,12 @@ export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 export const NAMES = ['Ana Souza', 'Ben Okafor', 'Cai Tran', 'João da Conceição'];
 
 /** A class with its one teacher, whose small phone is on today's sheet and ready to go offline. */
-export async function setUp({ server, phone }, { details, options, names = NAMES, arrange } = {}) {
+export async function setUp(
+  { server, phone },
+  { details, dates, options, names = NAMES, arrange } = {},
+) {
   const school = await server.school(details);
-  const klass = await school.addClass('Juniors', names);
+  const klass = await school.addClass('Juniors', names, dates);
   const teacher = await school.admit('Tom Teacher', 'teacher', { classIds: [klass.id] });
   const more = await arrange?.({ school, klass, teacher });
   const page = await phone(teacher, '/', { ...SMALL_PHONE, ...options });

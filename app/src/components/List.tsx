@@ -7,7 +7,10 @@ import { BottomRoom } from './bottomRoom';
 import { Unanswered } from './Loaded';
 import { Button, EmptyState, Stack, type EmptyProps } from './UI';
 
-interface Props<T> extends Pick<FlatListProps<T>, 'windowSize' | 'initialNumToRender'> {
+interface Props<T> extends Pick<
+  FlatListProps<T>,
+  'windowSize' | 'initialNumToRender' | 'onViewableItemsChanged'
+> {
   ref?: Ref<FlatList<T>>;
   reading: PagedReading<T>;
   renderItem: ListRenderItem<NoInfer<T>>;

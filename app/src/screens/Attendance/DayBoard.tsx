@@ -30,7 +30,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
   const [filter, setFilter] = useState<'all' | 'untaken' | 'taken'>('all');
   const [query, setQuery] = useState('');
   const { standings, recent } = useDayStandings(useClassSearch(classes.data, query), date);
-  const unsavedElsewhere = useUnsavedNotices((_, day) => day === date);
+  const unsavedElsewhere = useUnsavedNotices(date);
   const all = standings ?? [];
   const groups = {
     all,

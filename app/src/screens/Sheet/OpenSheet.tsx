@@ -16,7 +16,7 @@ import { Review } from './components/Review';
 import { Roster } from './components/Roster';
 import { SaveDock, type LastStep } from './components/SaveDock';
 import { Tools } from './components/Tools';
-import { useMarking } from './useMarking';
+import { useMarking, type Undo } from './useMarking';
 import { useSheetNotices } from './useSheetNotices';
 import { useSteadyRows } from './useSteadyRows';
 
@@ -54,7 +54,7 @@ export const OpenSheet = memo(function OpenSheet({
 
   /** A row that was searched for goes away with the search, so the dock says what was done. */
   const tell = useCallback(
-    (name: string, present: boolean, undo: MarkChanges) => {
+    (name: string, present: boolean, undo: Undo) => {
       lastStep.setState({
         text: t(present ? 'sheet.markedPresent' : 'sheet.markedAbsent', { name }),
         undo,
@@ -86,9 +86,11 @@ export const OpenSheet = memo(function OpenSheet({
       tick();
       const changed = rows.filter((row) => marking.isPresent(row) !== present);
       if (changed.length === 0) return;
+      const changes: MarkChanges = {};
+      for (const { personId } of changed) changes[personId] = present;
       lastStep.setState({
         text: t(present ? 'sheet.manyPresent' : 'sheet.manyAbsent', { count: changed.length }),
-        undo: marking.mark(Object.fromEntries(changed.map(({ personId }) => [personId, present]))),
+        undo: marking.mark(changes),
       });
     },
     [rows, marking, lastStep, t],

@@ -13,7 +13,7 @@ export function useSheetNotices(sheet: SheetInHand, onReview: () => void): Notic
   const go = useGo();
   const { classId, date, view } = sheet;
   const { status, movedTo, disagreements, lookAlikes, revived } = view;
-  const unsaved = useUnsavedNotices((id, day) => id === classId && day === date);
+  const unsaved = useUnsavedNotices(date, classId);
   const lesson = useLessonNotice(sheet);
   const review = { mood: 'warning', onPress: onReview } as const;
   const notices: (NoticeProps | false | undefined)[] = [

@@ -9,7 +9,7 @@ import {
   useState,
   type Ref,
 } from 'react';
-import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
+import { StyleSheet, View, type FlatList, type ListRenderItem, type ViewToken } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { List } from '../../../components/List';
 import { TIGHT_GAP } from '../../../components/Screen';
@@ -43,6 +43,18 @@ const byPerson = ({ personId }: RosterRow): string => personId;
 const nameOf = ({ fullName }: RosterRow): string => fullName;
 const NO_ROWS: RosterRow[] = [];
 
+/** Follows which rows the list has in view. */
+function watchSight(): {
+  note(change: { viewableItems: ViewToken[] }): void;
+  has(id: string): boolean;
+} {
+  let inView = new Set<string>();
+  return {
+    note: ({ viewableItems }) => void (inView = new Set(viewableItems.map(({ key }) => key))),
+    has: (id) => inView.has(id),
+  };
+}
+
 /** The students, narrowed by the search and the filter. */
 export const Roster = memo(function Roster({
   rows,
@@ -57,11 +69,12 @@ export const Roster = memo(function Roster({
   const t = useText();
   const list = useRef<FlatList<RosterRow>>(null);
   const filter = useMarkFilter(marking, rows);
+  const [sight] = useState(watchSight);
   const [expanded, setExpanded] = useState<string>();
   const query = useStore(search).trim();
   const searching = query !== '';
   const find = useMemo(() => nameSearch(rows, nameOf), [rows]);
-  const found = searching ? find(query) : rows;
+  const found = useMemo(() => (query === '' ? rows : find(query)), [rows, find, query]);
   const passing = useMemo(() => new Set(filter.rows), [filter.rows]);
   const fitting = searching ? found.filter((row) => passing.has(row)) : filter.rows;
   // The first results are plain rows that each key fills anew: a list would measure them all again.
@@ -78,8 +91,10 @@ export const Roster = memo(function Roster({
     if (only) onMark(only, true);
   });
   const renderItem = useCallback<ListRenderItem<RosterRow>>(
-    ({ item }) => <StudentRow row={item} draftId={marking.draftId} onMark={onMark} />,
-    [marking, onMark],
+    ({ item }) => (
+      <StudentRow row={item} draftId={marking.draftId} isInView={sight.has} onMark={onMark} />
+    ),
+    [marking, sight, onMark],
   );
 
   const add = {
@@ -104,6 +119,7 @@ export const Roster = memo(function Roster({
         windowSize={3}
         initialNumToRender={FIRST_ROWS}
         reading={atHand(first ? NO_ROWS : (fitting as RosterRow[]))}
+        onViewableItemsChanged={sight.note}
         keyOf={byPerson}
         renderItem={renderItem}
         empty={

@@ -4,8 +4,7 @@ import { TIGHT_GAP } from '../../../components/Screen';
 import { Button, IconButton, Inline, Notice, Stack } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
-import type { MarkChanges } from '../../../state/sheetDraft';
-import { useIsEdited, type SheetInHand } from '../useMarking';
+import { useIsEdited, type SheetInHand, type Undo } from '../useMarking';
 import { useSaving } from '../useSaving';
 import { Figures } from './Figures';
 import { UndoTile } from './UndoTile';
@@ -13,7 +12,7 @@ import { UndoTile } from './UndoTile';
 /** What was last done that cannot be seen in one row, and how to take it back. */
 export interface LastStep {
   text: string;
-  undo: MarkChanges;
+  undo: Undo;
 }
 
 interface Props {
@@ -44,8 +43,7 @@ export function SaveDock({ sheet, search, lastStep }: Props): ReactElement {
       />
     </Stack>
   ) : (
-    edited &&
-    step && <UndoTile text={step.text} onPress={() => (marking.mark(step.undo), forgetStep())} />
+    edited && step && <UndoTile text={step.text} onPress={() => (step.undo(), forgetStep())} />
   );
   return (
     <>

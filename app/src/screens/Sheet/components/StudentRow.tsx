@@ -7,19 +7,23 @@ import { RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useText } from '../../../hooks/useText';
 import { translate } from '../../../i18n';
-import { useDrafts, type SheetDraftId } from '../../../state/drafts';
+import type { SheetDraftId } from '../../../state/drafts';
 import type { RosterRow } from '../../../state/roll';
 import { showDay } from '../../../utils/dates';
 import { tagOf } from '../../../utils/namesakes';
 import { dotted } from '../../../utils/wording';
+import { useDraftMark } from '../useMarking';
 
 interface Props {
   row: RosterRow;
   draftId: SheetDraftId;
+  /** Left out for a row that always is. */
+  isInView?(personId: string): boolean;
   onMark(row: RosterRow, present: boolean): void;
 }
 
 const DOTS = 4;
+const always = (): boolean => true;
 
 /** What tells a student from another of the same name. */
 function tellApart({ personId, namesake, birthDate, spans: [span] }: RosterRow): string | false {
@@ -37,12 +41,13 @@ function tellApart({ personId, namesake, birthDate, spans: [span] }: RosterRow):
 function MarkToggle({
   row,
   draftId,
+  isInView = always,
   onMark,
   label,
   children,
 }: Props & { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const present = useDrafts(({ drafts }) => drafts[draftId]?.marks[row.personId]) ?? row.present;
+  const present = useDraftMark(draftId, row.personId, isInView) ?? row.present;
   return (
     <Tap
       role="checkbox"
