@@ -284,6 +284,15 @@ test('the offering is saved without taking the roll', async ({ server, phone }) 
   await sees(page, '75%');
 });
 
+test('a tap that was taken back does not make the figures a roll', async ({ server, phone }) => {
+  const { page, klass } = await setUp({ server, phone });
+  await field(page, 'Visitors').fill('2');
+  await markAndSave(page, 'Ana Souza', 'Ana Souza');
+  await confirm(page, 'Save only the figures');
+  await sees(page, 'Figures synced · roll not taken');
+  expect((await klass.sheet(today())).session).toMatchObject({ visitors: 2, taken: false });
+});
+
 test("the day's lesson is named, also offline, and is done in one tap", async ({
   server,
   phone,

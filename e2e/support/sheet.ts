@@ -53,7 +53,7 @@ export const smallTargets = (page) =>
 /** Keeps a picture where SCREENSHOTS names a folder. */
 export const photograph = (page, name) =>
   process.env.SCREENSHOTS &&
-  page.screenshot({ path: `${process.env.SCREENSHOTS}/sheet/${name}.png` });
+  page.screenshot({ path: `${process.env.SCREENSHOTS}/sheet/${name}.png`, animations: 'disabled' });
 
 export async function addNewcomer(page, name) {
   await field(page, 'Find a student').fill(name);

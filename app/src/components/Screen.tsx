@@ -129,7 +129,7 @@ export function Screen({
               {title}
             </Txt>
             {!!subtitle && (
-              <Txt kind="small" numberOfLines={2}>
+              <Txt kind="small" numberOfLines={line ? 1 : 2} maxFontSizeMultiplier={line && 1.3}>
                 {subtitle}
               </Txt>
             )}

@@ -156,6 +156,7 @@ export const sheetPhrases = {
   samePlace: ['Choose another date or class', 'Escolha outra data ou classe'],
   saveAnyway: ['Save anyway', 'Salvar mesmo assim'],
   saveBy: ['Saved by {{name}}', 'Salva por {{name}}'],
+  saveFigures: ['Save only the figures', 'Salvar só os números'],
   savedHere: ['Saved on this phone', 'Salva neste celular'],
   savedSynced: ['Saved and synced', 'Salva e enviada'],
   search: ['Find a student', 'Buscar aluno'],

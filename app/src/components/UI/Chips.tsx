@@ -66,6 +66,7 @@ export function Chips<T>({
               kind="label"
               tone={chosen ? 'primary' : 'quiet'}
               centred
+              maxFontSizeMultiplier={even ? 1.3 : undefined}
               style={even && styles.evenText}
             >
               {option.count === undefined ? option.label : `${option.label} ${option.count}`}

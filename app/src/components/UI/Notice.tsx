@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
   },
   brief: { minHeight: TARGET, paddingVertical: 4, paddingRight: 6 },
-  briefText: { fontSize: 13, lineHeight: 17 },
+  briefText: { fontSize: 13 },
   closable: { flexDirection: 'row', alignItems: 'center', borderRadius: 10 },
   tappable: { minHeight: TARGET },
   text: { flex: 1 },

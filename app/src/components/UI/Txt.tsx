@@ -48,7 +48,7 @@ const kinds = StyleSheet.create({
   body: { fontSize: 16 },
   label: { fontSize: 14, fontWeight: '600' },
   small: { fontSize: 14 },
-  caption: { fontSize: 12, lineHeight: 15 },
+  caption: { fontSize: 12 },
   overline: { fontSize: 13, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
 });
 

@@ -12,7 +12,6 @@ import { useSheet } from '../../hooks/useSheet';
 import { useText } from '../../hooks/useText';
 import { sheetDraftId, useDrafts } from '../../state/drafts';
 import { useOutbox } from '../../state/outbox';
-import type { Confirmation } from '../../state/prompts';
 import { sheetInput } from '../../state/registers';
 import { hasWaitingSave } from '../../state/roll';
 import type { ScreenProps } from '../../types/routes';
@@ -33,6 +32,7 @@ export function SheetHistoryScreen({
   const send = useSend();
   const { session } = useAccount();
   const { run, busy } = useAction();
+  const puttingBack = useAction();
   const [moving, setMoving] = useState(false);
   const input = sheetInput(classId, date);
   const className = useClass(classId).data?.name ?? '';
@@ -45,23 +45,26 @@ export function SheetHistoryScreen({
   const latest = history.data?.[0]?.revision;
   const movedTo = view?.movedTo;
 
-  const act = (work: () => Promise<unknown>, question?: Confirmation): void =>
-    run(() => work().then(() => session.refreshClass(classId)), question);
+  const refresh = (): Promise<void> => session.refreshClass(classId);
   const open = (place: SheetPlace): void =>
     go.popTo('Sheet', { classId: place.classId, date: place.date });
   const remove = (): void =>
-    act(() => send('deleteSheet', input), {
+    run(() => send('deleteSheet', input).then(refresh), {
       title: t('sheet.deleteTitle'),
       message: t('sheet.deleteText'),
       action: t('sheet.delete'),
       danger: true,
     });
   const putBack = ({ revision, madeAt }: SheetEvent): void =>
-    act(() => send('putBackSheet', { ...input, body: { revision, baseRevision: latest } }), {
-      title: t('sheet.putBackTitle', { time: showMoment(madeAt) }),
-      message: t('sheet.putBackText'),
-      action: t('sheet.putBack'),
-    });
+    puttingBack.run(
+      () =>
+        send('putBackSheet', { ...input, body: { revision, baseRevision: latest } }).then(refresh),
+      {
+        title: t('sheet.putBackTitle', { time: showMoment(madeAt) }),
+        message: t('sheet.putBackText'),
+        action: t('sheet.putBack'),
+      },
+    );
   const isEarlierVersion = ({ revision, kind }: SheetEvent): boolean =>
     isSettled && revision !== latest && kind !== 'delete' && kind !== 'moveOut';
 
@@ -86,7 +89,7 @@ export function SheetHistoryScreen({
               icon="arrow-undo"
               label={t('sheet.restore')}
               busy={busy}
-              onPress={() => act(() => send('restoreSheet', input))}
+              onPress={() => run(() => send('restoreSheet', input).then(refresh))}
             />
           )}
           {view && (isSaved(view) || drafted) && (

@@ -31,14 +31,22 @@ export function useSaving(
     const { value: figures } = readFigures(view, draft?.typed);
     if (!figures) return setError(figureProblem(view, draft?.typed));
     if (date > lastSheetDay(today)) return setError(t('refusal.sheet_in_future'));
-    const figuresOnly = !!draft && Object.keys(draft.marks).length === 0;
+    let figuresOnly = !!draft && Object.keys(draft.marks).length === 0;
     // A roll with nobody on it counts everyone as absent, which a stray tap on Save must not do.
     if (!figuresOnly && !view.taken && !view.rows.some(marking.isPresent)) {
-      const question = { title: t('sheet.emptyTitle'), message: t('sheet.emptyText') };
-      if (!(await confirm({ ...question, action: t('sheet.saveAnyway') }))) return;
+      const hasFigures = Object.keys(figures).length > 0 && !draft?.newcomers;
+      const alternative = { label: t('sheet.saveFigures'), onPress: () => (figuresOnly = true) };
+      const agreed = await confirm({
+        title: t('sheet.emptyTitle'),
+        message: t('sheet.emptyText'),
+        action: t('sheet.saveAnyway'),
+        ...(hasFigures && { alternative }),
+      });
+      if (!agreed && !figuresOnly) return;
     }
     try {
-      const change = saveOf(draft, view, date, { figures, figuresOnly });
+      const saved = draft && figuresOnly ? { ...draft, marks: {} } : draft;
+      const change = saveOf(saved, view, date, { figures, figuresOnly });
       await session.outbox.add({ classId, className, change });
     } catch (failure) {
       reportError(failure);

@@ -42,20 +42,22 @@ function Choice({ about, label, chosen, onChoose }: ChoiceProps): ReactElement {
   return (
     <Stack gap={6} role="radiogroup" aria-label={label}>
       <Txt kind="strong">{label}</Txt>
-      {[about.kept, about.other].map(({ value, by }) => (
-        <CheckRow
-          key={value}
-          single
-          title={showValue(about, value, currency)}
-          detail={dotted(
-            showAuthor(by),
-            isLeft && !value && t('sheet.leftUnticked'),
-            value === about.kept.value && t('sheet.countsNow'),
-          )}
-          checked={value === chosen}
-          onPress={() => onChoose(value)}
-        />
-      ))}
+      {[about.kept, about.other]
+        .sort((a, b) => b.value - a.value)
+        .map(({ value, by }) => (
+          <CheckRow
+            key={value}
+            single
+            title={showValue(about, value, currency)}
+            detail={dotted(
+              showAuthor(by),
+              isLeft && !value && t('sheet.leftUnticked'),
+              value === about.kept.value && t('sheet.countsNow'),
+            )}
+            checked={value === chosen}
+            onPress={() => onChoose(value)}
+          />
+        ))}
     </Stack>
   );
 }

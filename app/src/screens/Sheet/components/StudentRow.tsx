@@ -76,9 +76,7 @@ export const StudentRow = memo(function StudentRow(props: Props) {
   return (
     <MarkToggle {...props} label={[fullName, hint, flag || lately].filter(Boolean).join(', ')}>
       <View style={styles.text}>
-        <Txt kind="strong" style={styles.name}>
-          {fullName}
-        </Txt>
+        <Txt kind="strong">{fullName}</Txt>
         {(hint || flag) && (
           <Txt kind="caption" tone={flag ? 'accent' : 'quiet'}>
             {dotted(hint, flag)}
@@ -114,7 +112,6 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   present: { backgroundColor: palette.successTint },
-  name: { lineHeight: 20 },
   ticked: {
     ...CIRCLE,
     color: palette.surface,
