@@ -41,6 +41,8 @@ export interface ServerCache {
   flushed(): Promise<unknown>;
   /** Runs a write that matters more than the cache. If storage is full, the cache makes way. */
   makingRoom(write: () => Promise<void>): Promise<void>;
+  /** Stores again what made way, and whatever storage refused. */
+  refill(): Promise<unknown>;
   /** Drops answers from memory and disk. Screens that show them fetch again. */
   forget(which: (query: Query) => boolean): void;
   /** Takes up what another tab stored under this name, if `wanted` agrees. Gives what it found. */
@@ -79,21 +81,23 @@ function createClient(onForbidden: (query: Query) => void): QueryClient {
   return client;
 }
 
-/** `earlier` is what must have happened on disk before this cache's first write. */
+/** It removes from disk all that is not `found`, once the `earlier` cache's writes have ended. */
 function createCache(
   disk: Disk,
   standing: string,
   found: Required<Found>[],
-  earlier: Promise<unknown>,
+  earlier: Promise<unknown> = Promise.resolve(),
 ): ServerCache {
   const { storage } = disk;
   const prefix = cachePrefix(disk.account);
   const onDisk = new Map<string, { size: number; worth: number; at: number }>();
   /** What storage has refused so far: a text to write, or null to remove. */
   const owed = new Map<string, string | null>();
+  const madeWay = new Set<string>();
   let open = true;
+  let isSwept = false;
   let adopting = false;
-  let turns: Promise<unknown> = earlier.catch(() => undefined);
+  let turns: Promise<unknown> = earlier;
 
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
     const turn = turns.then(work);
@@ -107,6 +111,13 @@ function createCache(
       if (text === undefined) return;
       await (text === null ? storage.remove(name) : storage.write(name, text));
       if (owed.get(name) === text) owed.delete(name);
+    }).catch(() => undefined);
+
+  const sweep = (): void =>
+    void inTurn(async () => {
+      if (isSwept || !open) return;
+      await storage.removeMany((await storage.keys(prefix)).filter((name) => !onDisk.has(name)));
+      isSwept = true;
     }).catch(() => undefined);
 
   function store(name: string, text: string | null): void {
@@ -166,6 +177,7 @@ function createCache(
   }
 
   found.forEach(adopt);
+  sweep();
   trim();
   // What was carried over from the first format is stored as it is now.
   for (const { name, kept } of found) {
@@ -185,15 +197,26 @@ function createCache(
   return {
     client,
     standing,
-    flushed() {
+    flushed: () => turns,
+    refill() {
+      sweep();
       for (const name of owed.keys()) pay(name);
+      for (const name of madeWay) {
+        const query = queryCache.get(name.slice(prefix.length));
+        if (query?.state.data !== undefined && !onDisk.has(name)) keep(query as Query);
+      }
+      madeWay.clear();
       return turns;
     },
     makingRoom: (write) =>
       write().catch(async () => {
         // The lesser answers go first, since the registers are what a teacher needs offline.
         for (const most of [2, ESSENTIAL - 1]) {
-          for (const [name, { worth }] of onDisk) if (worth <= most) drop(name);
+          for (const [name, { worth }] of onDisk) {
+            if (worth > most) continue;
+            drop(name);
+            madeWay.add(name);
+          }
           await turns;
           if (
             await write().then(
@@ -219,15 +242,7 @@ function createCache(
       }),
     succeed(me) {
       close();
-      const next = standingOf(me);
-      // Another tab may have begun to fill the new cache.
-      const swept = inTurn(async () => {
-        const old = (await readAllKept(disk)).filter(
-          ({ name, kept }) => kept?.standing !== next && name !== prefix + hashKey(ME),
-        );
-        await storage.removeMany(old.map(({ name }) => name));
-      });
-      const cache = createCache(disk, next, [], swept);
+      const cache = createCache(disk, standingOf(me), [], turns);
       cache.client.setQueryData(ME, me);
       return cache;
     },
@@ -244,6 +259,5 @@ export async function openCache(disk: Disk): Promise<ServerCache> {
   const standing = standingOf(found.find(({ kept }) => kept?.key[0] === ME[0])?.kept?.data as Me);
   const isOwn = (one: Found): one is Required<Found> =>
     !!one.kept && (one.kept.standing ?? standing) === standing;
-  const others = found.filter((one) => !isOwn(one)).map(({ name }) => name);
-  return createCache(disk, standing, found.filter(isOwn), disk.storage.removeMany(others));
+  return createCache(disk, standing, found.filter(isOwn));
 }

@@ -54,7 +54,13 @@ export function createWriter(
   let due = false;
 
   const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
-    parts.lock(`${queuePrefix(parts.account)}send`, work);
+    // The next turn may be another tab's, so the disk must be current by then.
+    parts.lock(`${queuePrefix(parts.account)}send`, () =>
+      work().finally(() => cacheNow().flushed()),
+    );
+
+  const forbidden = (): Failure =>
+    new Failure('refused', { code: 'forbidden', message: parts.forbiddenText() });
 
   function answer(which: Iterable<Ask>, error?: unknown): void {
     for (const ask of [...which]) {
@@ -102,13 +108,13 @@ export function createWriter(
     const served = [...asks];
     const parked = entries.filter(awaitsClass);
     due = false;
-    if (!takesRolls(cache.client)) return answer(served);
+    if (!takesRolls(cache.client)) return answer(served, forbidden());
     try {
       const asked = served.map(({ classId }) => classId);
       const survey = await shelf.survey(cache, asked, parked.flatMap(classesOf), signal);
       answer(
         served.filter(({ classId }) => !survey.own.has(classId)),
-        new Failure('refused', { code: 'forbidden', message: parts.forbiddenText() }),
+        forbidden(),
       );
       const back = parked.filter((entry) => classesOf(entry).every((id) => survey.own.has(id)));
       for (const { key } of back) await queue.retry(key);
@@ -135,7 +141,7 @@ export function createWriter(
         // Where no answer comes, a fetch would only hold up the next try.
         if (failure instanceof Failure && failure.kind === 'offline') answer(asks, failure);
         else if (due && !signal.aborted) await fetchAll(entries, signal);
-        await cacheNow().flushed();
+        if (!failure) await cacheNow().refill();
         return !failure;
       }),
     { after: parts.after },
@@ -154,10 +160,13 @@ export function createWriter(
   return {
     nudge,
     recheck,
-    drain: () => (
-      fetching.abort(),
-      inTurn(sendAll).then(({ failure }) => (loop.nudge(), !failure))
-    ),
+    async drain() {
+      fetching.abort();
+      const { failure } = await inTurn(sendAll);
+      // The loop takes up the fetch again, and what is left.
+      loop.nudge();
+      return !failure;
+    },
     checkClass: (classId) =>
       new Promise((resolve, reject) => {
         if (closing.signal.aborted) return reject(new Failure('signedOut'));
@@ -170,7 +179,10 @@ export function createWriter(
       const unwatch = shelf.watch(watch);
       const look = (): void => void (shelf.lacksDate(cacheNow()) && recheck());
       look();
-      return () => (unwatch(), look());
+      return () => {
+        unwatch();
+        look();
+      };
     },
     mayTakeUp: ({ key, data }) => key[0] === 'register' && shelf.suffices(data as HeldRegister),
     giveWay: () => fetching.abort(),
