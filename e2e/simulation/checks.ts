@@ -1,97 +1,105 @@
 import assert from 'node:assert/strict';
-import { viewSheet } from '../../app/src/state/roll';
-import { DATES } from './history';
+import { isReview } from '../../app/src/state/overlay';
+import { checkCopies, checkScreens } from './copyChecks';
+import { lineageOf, storedEvents } from './lineage';
 
-/** What the server stored of a history, joined to what the phones were told to save. */
-async function storedSaves({ world, klass, phones, made }) {
-  const events = await world.db
-    .selectFrom('sheetEvents')
-    .innerJoin('sheets', 'sheets.key', 'sheetKey')
-    .innerJoin('classes', 'classes.key', 'classKey')
-    .select(['date', 'kind', 'saveId', 'sheetEvents.revision', 'receivedAt', 'skipped'])
-    .where('classes.id', '=', klass.id)
-    .orderBy('sheetEvents.revision')
-    .execute();
-  const entries = new Map(phones.flatMap((phone) => [...phone.stored]));
-  return events.map((event) => {
-    if (event.kind !== 'save') return event;
-    const entry = entries.get(event.saveId);
-    assert(entry, 'applied twice: the server holds a save that no phone stored');
-    const { marks, visitors } = entry.change.edits;
-    const skipped = JSON.parse(event.skipped).map(({ personId }) => personId);
-    const values = Object.entries({ ...marks, visitors }).filter(
-      ([subject, value]) => value !== undefined && !skipped.includes(subject),
-    );
-    return {
-      ...event,
-      ...made.find(({ label }) => label === entry.className),
-      entry,
-      values: new Map(values),
-    };
-  });
-}
+/** What only its user can decide: marks of people outside the class, and a move that cannot be made. */
+const FOR_THE_USER = ['skipped_marks', 'sheet_exists', 'sheet_changed', 'sheet_moved', 'no_sheet'];
 
 /** Orders that are certain, worked out without the server's ranks. */
-function mustBeat(later, earlier) {
-  if (later.phone === earlier.phone) return later.entry.sequence > earlier.entry.sequence;
-  const hadSeenIt = later.entry.change.baseRevision >= earlier.revision;
+function mustBeat(later, earlier, { joined }) {
+  const oneSheet = later.sheetKey === earlier.sheetKey;
+  if (later.phone === earlier.phone && (oneSheet || !joined))
+    return later.entry.sequence > earlier.entry.sequence;
+  const hadSeenIt =
+    oneSheet && !later.followed && later.entry.change.baseRevision >= earlier.revision;
   return hadSeenIt || (!later.phone.clockMoved && later.madeAt > earlier.receivedAt + 1);
 }
 
-function checkValues(events, sheet, merge) {
-  // Someone who saw the sheet deleted started it over.
-  const start = events.findLastIndex(
-    (event, index) =>
-      events[index - 1]?.kind === 'delete' &&
-      event.entry?.change.baseRevision >= events[index - 1].revision,
-  );
-  const saves = events.slice(Math.max(0, start)).filter(({ entry }) => entry);
+function checkValues(lineage, sheet, merge) {
   const shown = new Map([
     ...sheet.students.map(({ personId, present }) => [personId, present]),
     ['visitors', sheet.session?.visitors],
   ]);
   const survivorOf = (subject) => (subject === merge?.gone ? merge.kept : subject);
-  const claims = saves.flatMap((save) =>
-    [...save.values].map(([subject, value]) => ({ save, subject, value })),
-  );
+  const claims = lineage.saves
+    .flatMap((save) => [...save.values].map(([subject, value]) => ({ save, subject, value })))
+    // A sheet that went to another class left the marks of the first one's students behind.
+    .filter(({ subject }) => subject === 'visitors' || !lineage.crossed);
   for (const subject of new Set(claims.map((claim) => survivorOf(claim.subject)))) {
     const rivals = claims.filter((claim) => survivorOf(claim.subject) === subject);
     // Until the merge, the two records are marked apart, and a mark on one corrects none on the other.
     const corrects = (a, b) =>
-      (a.subject === b.subject || a.save.receivedAt > merge.at) && mustBeat(a.save, b.save);
+      (a.subject === b.subject || a.save.receivedAt > merge.at) &&
+      mustBeat(a.save, b.save, lineage);
     const allowed = rivals
       .filter((claim) => !rivals.some((other) => corrects(other, claim)))
       .map(({ value }) => value);
     const markedUnderBoth = rivals.some(
       (a) => a.value && rivals.some((b) => b.save === a.save && b.subject !== a.subject),
     );
+    const value = shown.get(subject) ?? false;
     assert(
-      allowed.includes(shown.get(subject)) || (markedUnderBoth && shown.get(subject)),
+      allowed.includes(value) || (markedUnderBoth && value),
       'a correction lost to an earlier save',
     );
   }
 }
 
-/** Throws unless every promise of the queue held in a history. Returns how many saves it checked. */
-export async function checkHistory(played) {
-  const { secretary, klass, phones, made, merge } = played;
-  const events = await storedSaves(played);
-  const observations = (await secretary.listObservations({ params: klass })).items;
-  const [register] = (await secretary.listRegisters({ query: { classIds: klass.id } })).items;
+const enrols = (change) => (change.kind === 'student' ? [change] : (change.newcomers ?? []));
 
-  for (const { label, change, saidSaved } of made) {
+/** Nobody who was enrolled by default after a roll was taken is absent from it, unless someone said so. */
+function checkAbsentees({ enrolled, made, datedAt }, { saves }, { classId, students, session }) {
+  if (!session?.taken) return;
+  const rolls = saves.filter(({ entry }) => !entry.change.figuresOnly);
+  const takenAt = Math.min(...rolls.map(({ saveId }) => datedAt.get(saveId)));
+  for (const { personId, present } of students) {
+    if (present || saves.some(({ entry }) => personId in entry.change.edits.marks)) continue;
+    const times = [
+      ...enrolled.filter((one) => one.personId === personId && one.classId === classId),
+      ...made
+        .filter(({ change }) => enrols(change).some((one) => one.personId === personId))
+        .map(({ phone, madeAt }) => ({ at: phone.clockMoved ? -Infinity : madeAt })),
+    ];
+    assert(
+      times.length === 0 || times.some(({ at }) => at <= takenAt),
+      'a saved sheet gained an absentee',
+    );
+  }
+}
+
+/** Each change that a phone called saved was applied once, or is still there for its user to read. */
+async function checkDeliveries({ school, classes, phones, made, datedAt, leftParked }, events) {
+  const held = phones.flatMap(({ tabs: [tab] }) => tab.entries());
+  for (const { parked } of [...leftParked, ...held])
+    assert(FOR_THE_USER.includes(parked?.code), `still waiting: ${parked?.code ?? 'in line'}`);
+  const [observations, students] = [[], []];
+  for (const { id } of classes) {
+    observations.push(...(await school.secretary.listObservations({ params: { id } })).items);
+    students.push(...phones[0].tabs[0].register(id).students);
+  }
+
+  for (const { phone, label, change, saidSaved } of made) {
     const applied = events.filter((event) => event.label === label);
+    const left = held.filter(({ className }) => className === label);
+    const reached = () =>
+      Number(
+        [...phone.stored.values()].some(
+          (one) => one.className === label && datedAt.has(one.saveId),
+        ),
+      );
     const times = {
       sheet: () => [
-        applied.length && 1,
+        isReview(change) ? reached() : applied.length && 1,
         ...Object.keys(change.edits.marks).map(
-          (id) => applied.filter(({ values }) => values.has(id)).length,
+          (id) =>
+            applied.filter(({ values }) => values.has(id)).length ||
+            left.filter((entry) => id in entry.change.edits.marks).length,
         ),
       ],
+      move: () => [reached() || left.length],
       observation: () => [observations.filter(({ text }) => text === change.text).length],
-      student: () => [
-        register.students.filter(({ personId }) => personId === change.personId).length,
-      ],
+      student: () => [Number(students.some(({ personId }) => personId === change.personId))],
     }[change.kind]();
     assert(
       times.every((count) => count <= 1),
@@ -99,42 +107,38 @@ export async function checkHistory(played) {
     );
     assert(!saidSaved || times.every((count) => count === 1), `lost: ${label}`);
   }
-  for (const phone of phones)
-    assert.deepEqual(
-      [...phone.disk.keys()].filter((key) => key.includes(':entry:')),
-      [],
-      'still waiting',
+  const saved = JSON.stringify(made.map(({ change }) => enrols(change)));
+  for (const { personId, fullName } of students)
+    assert(
+      !fullName.startsWith('Guest') || saved.includes(personId),
+      'an unsaved newcomer left a trace',
     );
+}
 
-  for (const date of DATES) {
-    const own = events.filter((event) => event.date === date);
-    const params = { id: klass.id, date };
-    const sheet = await secretary.getSheet({ params });
-    assert.equal(
-      sheet.deleted,
-      own.at(-1)?.kind === 'delete',
-      'a queued save did not revive its sheet',
+/** Throws unless every promise of syncing held in a history. Returns how many saves it checked. */
+export async function checkHistory(history) {
+  const { school, places, made, merge, recounts } = history;
+  for (const [before, after] of recounts)
+    assert.deepEqual(after, before, 'a saved sheet gained an absentee, or lost one');
+  await checkCopies(history);
+  const events = await storedEvents(history);
+  await checkDeliveries(history, events);
+
+  const sheets = [];
+  for (const { classId: id, date } of places)
+    sheets.push(await school.secretary.getSheet({ params: { id, date } }));
+  checkScreens(history, sheets);
+  for (const sheet of sheets) {
+    const lineage = lineageOf(events, sheet);
+    assert.equal(sheet.deleted, lineage.deleted, 'a queued save did not revive its sheet');
+    checkAbsentees(history, lineage, sheet);
+    if (sheet.movedTo) continue;
+    const params = { id: sheet.classId, date: sheet.date };
+    checkValues(
+      lineage,
+      sheet.deleted ? await school.secretary.restoreSheet({ params }) : sheet,
+      merge,
     );
-    for (const phone of phones) {
-      // Each phone has the new register, and still its own last copy of the sheet.
-      const view = viewSheet(
-        register,
-        date,
-        merge ? undefined : phone.seen.get(date),
-        phone.contents.entries,
-      );
-      const rows = view.rows.map(({ personId, fullName, present }) => ({
-        personId,
-        fullName,
-        present,
-      }));
-      assert.deepEqual(
-        [rows, view.visitors],
-        [sheet.students, sheet.session?.visitors ?? 0],
-        'the phones disagree',
-      );
-    }
-    checkValues(own, sheet.deleted ? await secretary.restoreSheet({ params }) : sheet, merge);
   }
   return made.filter(({ saidSaved }) => saidSaved).length;
 }

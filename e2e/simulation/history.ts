@@ -1,160 +1,190 @@
-import { randomUUID } from 'node:crypto';
 import { seeded } from '../../scripts/sample/random';
-import { START } from '../../server/test/support/world';
+import { START, TODAY } from '../../server/test/support/world';
+import { officeActions, phoneActions, screenOf, sheetActions } from './actions';
+import { createFront } from './front';
 import { createPhone } from './phone';
 
-export const DATES = ['2027-02-28', '2027-03-07'];
 const USER_ACTIONS = 36;
+/** More steps than this without coming to rest is a loop that never ends. */
+const MOST_STEPS = 50_000;
 
 const settle = () => new Promise(setImmediate);
 
-/** Plays one seeded history of three phones against the real server, heals all, and returns what happened. */
-export async function playHistory(
-  { world, school, teachers },
-  seed,
-  tamper = (send, delivery) => send(delivery),
-) {
-  world.now = START;
-  const random = seeded(seed);
-  const { secretary } = school;
-  const klass = await school.addClass(`Class ${seed}`, ['Ana', 'Anna', 'Ben']);
-  const assign = (members) =>
-    secretary.updateClass({
-      params: klass,
-      body: { teacherMembershipIds: members.map((one) => one.membership.id) },
-    });
-  await assign(teachers);
-
-  const steps = [];
-  const history = {
-    world,
-    random,
-    tamper,
-    healed: false,
-    schedule: (run, { slow } = {}) => steps.push({ run, slow }),
-  };
-  const phones = teachers.map((user, index) =>
-    createPhone({ name: `phone${index}`, user, history, tabs: index === 0 ? 2 : 1 }),
-  );
-  const known = new Map(phones.map((phone) => [phone, [...klass.students]]));
-  const made = [];
-  const sheetAt = (date) => ({ params: { id: klass.id, date } });
-  let merge;
+/** Every step of every phone waits here, and the seed says which comes next. */
+function createScheduler(history) {
+  const { random, world } = history;
+  const [quick, slow] = [[], []];
 
   async function step() {
-    const index = random.below(steps.length);
-    if (steps[index].slow && !history.healed && random.chance(0.9)) return;
-    world.now += random.pick([1, 5, 2_000]);
-    await steps.splice(index, 1)[0].run();
+    const isSlow =
+      quick.length === 0 || random.below(20 * quick.length + slow.length) < slow.length;
+    const steps = isSlow ? slow : quick;
+    world.now += random.chance(0.02) ? 2_000 : 1;
+    await steps.splice(random.below(steps.length), 1)[0]();
     await settle();
   }
 
-  /** `className` labels the entry, so that the checks can find it in storage. */
-  function add(phone, change, then) {
-    const save = {
-      phone,
-      change,
-      label: `save ${made.length}`,
-      madeAt: world.now,
-      saidSaved: false,
-    };
-    made.push(save);
-    const queue = phone.queue();
-    queue.add({ classId: klass.id, className: save.label, change }).then(
-      () => {
-        save.saidSaved = true;
-        then?.();
-        return queue.drain();
-      },
-      () => undefined,
-    );
-  }
-
-  const userActions = {
-    save(phone, date) {
-      const marks = Object.fromEntries(
-        known
-          .get(phone)
-          .filter(() => random.chance(0.5))
-          .map((id) => [id, random.chance(0.5)]),
-      );
-      const edits = { marks, ...(random.chance(0.5) && { visitors: made.length + 1 }) };
-      add(phone, { kind: 'sheet', date, edits, baseRevision: phone.seen.get(date)?.revision ?? 0 });
+  return {
+    schedule: (run, options) => void (options?.slow ? slow : quick).push(run),
+    /** What is slow often outlasts the pause between two of the users' actions. */
+    async run(count) {
+      await settle();
+      for (; count > 0 && quick.length + slow.length > 0; count--) {
+        if (quick.length === 0 && random.chance(0.5)) return;
+        await step();
+      }
     },
-    observe: (phone, date) =>
-      add(phone, {
-        kind: 'observation',
-        date,
-        text: `save ${made.length}`,
-        personId: random.pick([null, ...klass.students]),
-      }),
-    addStudent(phone) {
-      const personId = randomUUID();
-      add(
-        phone,
-        {
-          kind: 'student',
-          date: DATES[0],
-          personId,
-          fullName: `Guest ${made.length}`,
-          isNew: true,
-        },
-        () => known.get(phone).push(personId),
-      );
-    },
-    reconnect: (phone) => void phone.queue().drain(),
-    look: async (phone, date) => phone.see(await secretary.getSheet(sheetAt(date))),
-    kill(phone) {
-      phone.kill();
-      void phone.queue().drain();
-    },
-    wait: () => (world.now += random.pick([60_000, 3_600_000])),
-    resetClock: (phone) =>
-      Object.assign(phone, {
-        skew: random.pick([0, 1, -1]) * random.below(400 * 86_400_000),
-        clockMoved: true,
-      }),
-    expireToken: (phone) => (phone.expired = !phone.expired),
-    reassign: () => assign(teachers.filter(() => random.chance(0.7))),
-    deleteSheet: (_, date) => secretary.try('deleteSheet', sheetAt(date)),
-    async mergePeople() {
-      if (merge) return;
-      const [gone, kept] = klass.students;
-      await secretary.mergePeople({ params: { id: gone }, body: { intoPersonId: kept } });
-      merge = { gone, kept, at: world.now++ };
+    async rest() {
+      await settle();
+      for (let count = 0; quick.length + slow.length > 0; count++) {
+        if (count > MOST_STEPS) throw new Error('the phones never come to rest');
+        await step();
+      }
     },
   };
-  const often = [...Array(8).fill('save'), ...Array(4).fill('reconnect'), 'kill', 'look'];
-  const menu = [...often, ...Object.keys(userActions)];
+}
 
-  for (let action = 0; action < USER_ACTIONS; action++) {
-    await userActions[random.pick(menu)](
-      random.pick(phones),
-      random.pick([...DATES, DATES[1], DATES[1]]),
-    );
-    await settle();
-    for (let count = random.below(22); count > 0 && steps.length > 0; count--) await step();
+async function setUp(world, seed, tamper) {
+  world.now = START;
+  const random = seeded(seed);
+  const school = await world.school();
+  const { secretary } = school;
+  const classes = [
+    await school.addClass('Juniors', ['Ana', 'Anna', 'Ben', 'Cai']),
+    await school.addClass('Youth', ['Dov']),
+  ];
+  const hex = (length) => Array.from({ length }, () => random.below(16).toString(16)).join('');
+  const history = {
+    ...{ world, random, school, classes, tamper },
+    places: classes.flatMap(({ id }) =>
+      ['2027-02-28', TODAY].map((date) => ({ classId: id, date })),
+    ),
+    healed: false,
+    faulty: (probability) => !history.healed && random.chance(probability),
+    newId: () => `${seed.toString(16).padStart(8, '0')}-${hex(4)}-4${hex(3)}-8${hex(3)}-${hex(12)}`,
+    // A move mixes two sheets' revisions, so histories without one are held to more.
+    movesSheets: random.chance(0.5),
+    /** What the users did, for the checks. */
+    ...{ made: [], enrolled: [], recounts: [], setBacks: [] },
+    assign: ({ id }, phones) =>
+      secretary.updateClass({
+        params: { id },
+        body: { teacherMembershipIds: phones.map(({ user }) => user.membership.id) },
+      }),
+    async setRole(phone, role) {
+      if (role !== phone.role)
+        await secretary.updateMembership({ params: phone.user.membership, body: { role } });
+      phone.role = role;
+    },
+    counts: () =>
+      world.db
+        .selectFrom('sheets')
+        .innerJoin('classes', 'classes.key', 'classKey')
+        .select(['classKey', 'date', 'present', 'expected'])
+        .where(
+          'classes.id',
+          'in',
+          classes.map(({ id }) => id),
+        )
+        .orderBy('sheets.key')
+        .execute(),
+    /** Notes a stored register that is older than the one which it replaces. */
+    onStored(phone, key, text) {
+      if (!key.includes('"register"')) return;
+      const { standing, data } = JSON.parse(text);
+      const versions = (phone.versions ??= new Map());
+      // A write that failed is made again later, when another tab may have stored more.
+      const mayLag = phone.diskFailed && phone.tabs.length > 1;
+      if (data.version < versions.get(standing + key) && !mayLag) history.setBacks.push(key);
+      versions.set(standing + key, data.version);
+    },
+  };
+  Object.assign(history, createScheduler(history));
+  Object.assign(history, createFront(history));
+
+  history.phones = [];
+  for (const [index, role] of ['teacher', 'teacher', 'coordinator'].entries()) {
+    const classIds = role === 'teacher' ? classes.map(({ id }) => id) : undefined;
+    const user = await school.admit(`Teacher ${index}`, role, { classIds });
+    const tabCount = index === 0 && random.chance(0.5) ? 2 : 1;
+    history.phones.push(Object.assign(createPhone({ user, history, tabCount }), { role }));
   }
+  return history;
+}
 
+/** Gives the phones a sound line and a sound disk, and lets them finish. */
+async function heal(history) {
   history.healed = true;
-  await assign(teachers);
-  async function finish(work) {
-    const finished = work();
-    for (await settle(); steps.length > 0;) await step();
-    return finished;
+  for (const phone of history.phones) {
+    const wasCutOff = phone.offline || phone.expired || !phone.inFront;
+    phone.expired = false;
+    // The others get no hint, and must catch up by themselves.
+    if (wasCutOff || phone.diskFailed) phone.reconnect();
   }
-  for (const phone of phones) phone.expired = false;
-  await finish(() => undefined);
-  for (const phone of phones) {
-    const [queue] = phone.queues;
-    // The user taps "Try again" on whatever was parked.
-    for (let round = 0; round < 2; round++) {
-      await finish(async () => {
-        for (const { key, parked } of (await queue.load()).entries)
-          if (parked) await queue.retry(key);
-        await queue.drain();
-      });
+  await history.rest();
+}
+
+/** Gives everyone every class back. The users then insist on whatever is still parked. */
+async function restoreRights(history) {
+  const { phones, classes } = history;
+  for (const phone of phones) if (phone.role === 'student') await history.setRole(phone, 'teacher');
+  for (const klass of classes) await history.assign(klass, phones);
+  history.changed();
+  await history.rest();
+  const parked = () =>
+    phones.flatMap(({ tabs: [tab] }) => tab.entries().map((entry) => ({ ...entry, tab })));
+  history.leftParked = parked();
+  for (let round = 0; round < 2; round++) {
+    for (const { tab, key, change } of parked())
+      void tab.outbox.retry(
+        key,
+        change.kind === 'move' ? { ...change, onto: true, anyway: true } : change,
+      );
+    await history.rest();
+  }
+}
+
+/**
+ * Plays one seeded history of three phones against the real server. `check.copies` is called once the
+ * faults have ended, and `check.all` once everyone also has their classes back.
+ */
+export async function playHistory(
+  world,
+  seed,
+  check,
+  tamper = (line, ...request) => line(...request),
+) {
+  const history = await setUp(world, seed, tamper);
+  const { random, phones, places } = history;
+  const [onSheet, onPhone, inOffice] = [sheetActions, phoneActions, officeActions].map((of) =>
+    of(history),
+  );
+  const often = [...Array(10).fill('takeRoll'), ...Array(3).fill('reconnect'), 'moveSheet', 'tap'];
+  const menu = [...often, ...Object.keys({ ...onSheet, ...onPhone, ...inOffice })];
+
+  try {
+    // Most phones have been online before.
+    history.healed = true;
+    await history.rest();
+    history.healed = false;
+    for (const phone of phones) phone.offline = random.chance(0.4);
+
+    for (let count = 0; count < USER_ACTIONS; count++) {
+      const [action, phone] = [random.pick(menu), random.pick(phones)];
+      const place = random.pick([...places, places[0], ...Array(3).fill(places[1])]);
+      if (action in onSheet) {
+        const screen = screenOf(history, phone, place);
+        if (screen) onSheet[action](screen);
+      } else if (action in onPhone) onPhone[action](phone);
+      else await inOffice[action](phone, place).then(history.changed);
+      await history.run(random.below(60));
     }
+
+    await heal(history);
+    await check.copies(history);
+    await restoreRights(history);
+    return await check.all(history);
+  } finally {
+    for (const phone of phones) phone.switchOff();
   }
-  return { world, secretary, klass, phones, made, merge };
 }

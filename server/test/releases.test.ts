@@ -5,6 +5,8 @@ import { gunzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { createLock } from '../../app/src/kv/turns';
 import { createQueue } from '../../app/src/state/outbox/queue';
+import { createSender } from '../../app/src/state/outbox/sender';
+import { storageOver } from '../../e2e/simulation/tab';
 import { cleanUp, scratchFolder } from './support/process';
 import { presentIn } from './support/school';
 import { createWorld } from './support/world';
@@ -28,28 +30,21 @@ test.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))(
 
     const { account, token, classId: id, storage } = JSON.parse(read('phone.json'));
     const teacher = world.clientFor(token);
-    const queue = createQueue({
+    const parts = {
       account,
-      storage: {
-        read: async (key) => storage[key] ?? null,
-        write: async (key, text) => void (storage[key] = text),
-        remove: async (key) => void delete storage[key],
-        keys: async (prefix) => Object.keys(storage).filter((key) => key.startsWith(prefix)),
-      },
+      storage: storageOver(new Map(Object.entries(storage))),
       lock: createLock(),
       newId: randomUUID,
       now: () => world.now,
-      send: ({ name, input }) => teacher[name](input),
-      keepReceipt: async () => {},
-      show() {},
-    });
+      call: (name, input) => teacher[name](input),
+    };
+    const queue = createQueue(parts, () => {});
     const { entries } = await queue.load();
     expect(entries.map(({ parked }) => !!parked)).toEqual([true, false, false]);
     await queue.retry(entries[0].key);
-    expect([await queue.drain(), await queue.load()]).toEqual([
-      true,
-      { entries: [], unreadable: [] },
-    ]);
+    const { sent, results } = await createSender(parts)((await queue.load()).entries);
+    await queue.settle(sent, results);
+    expect(await queue.load()).toEqual({ entries: [], unreadable: [] });
     const sheet = await teacher.getSheet({ params: { id, date: '2027-02-28' } });
     expect([presentIn(sheet), sheet.session]).toMatchObject([
       ['Ben', 'Eva'],
