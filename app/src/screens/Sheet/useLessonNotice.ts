@@ -2,7 +2,6 @@ import type { NoticeProps } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
-import { useContact } from '../../state/contact';
 import { dotted } from '../../utils/wording';
 import type { SheetInHand } from './useMarking';
 
@@ -15,7 +14,6 @@ export function useLessonNotice({
   const send = useSend();
   const { session } = useAccount();
   const { run } = useAction();
-  const reachable = useContact((contact) => contact.reachable);
   if (!lesson) return undefined;
   const { id, title, status } = lesson;
   const isDone = status === 'done';
@@ -28,9 +26,7 @@ export function useLessonNotice({
   return {
     icon: isDone ? 'book' : 'book-outline',
     text: dotted(title, status !== 'planned' && t(`unit.${status}`)),
-    ...(reachable && {
-      action: t(isDone ? 'sheet.reopenLesson' : 'sheet.markDone'),
-      onPress: () => run(toggle),
-    }),
+    action: t(isDone ? 'sheet.reopenLesson' : 'sheet.markDone'),
+    onPress: () => run(toggle),
   };
 }
