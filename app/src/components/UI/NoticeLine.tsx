@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TARGET } from '../../constants/shape';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
+import { dotted } from '../../utils/wording';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { Notice, type NoticeProps } from './Notice';
@@ -16,6 +17,7 @@ export function NoticeLine({ notices }: { notices: readonly NoticeProps[] }): Re
   const [open, setOpen] = useState(false);
   const [first, ...others] = notices;
   if (!first) return null;
+  const more = others.length > 0 && `+${others.length}`;
   const { mood = 'primary', onPress = () => setOpen(true) } = first;
   return (
     <View style={[styles.line, { backgroundColor: palette[`${mood}Tint`] }]}>
@@ -23,12 +25,14 @@ export function NoticeLine({ notices }: { notices: readonly NoticeProps[] }): Re
         <Notice {...first} brief onPress={onPress} />
       </View>
       <Tap
-        aria-label={t('sheet.showNotices', { count: notices.length })}
+        aria-label={dotted(more, t('sheet.showNotices', { count: notices.length }))}
         onPress={() => setOpen(true)}
         style={[styles.opener, { borderColor: palette.background }]}
       >
-        {others.length > 0 ? (
-          <Txt kind="label" tone={mood}>{`+${others.length}`}</Txt>
+        {more ? (
+          <Txt kind="label" tone={mood}>
+            {more}
+          </Txt>
         ) : (
           <Icon name="chevron-up" tone={mood} size={18} />
         )}

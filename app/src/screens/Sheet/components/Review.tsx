@@ -16,6 +16,9 @@ type Decision = [about: Disagreement, value: number];
 
 const subjectOf = ({ field, personId }: Disagreement): string => personId ?? field;
 
+/** One side only left the row unticked, as whoever takes half the room does. */
+const isLeft = ({ field, unticked }: Disagreement): boolean => field === 'present' && !unticked;
+
 export const nameIn = ({ rows, others }: SheetView, id: string): string =>
   [...rows, ...others].find(({ personId }) => personId === id)?.fullName ?? '';
 
@@ -38,7 +41,6 @@ interface ChoiceProps {
 function Choice({ about, label, chosen, onChoose }: ChoiceProps): ReactElement {
   const t = useText();
   const { currency } = useSchool().school;
-  const isLeft = about.field === 'present' && !about.unticked;
   return (
     <Stack gap={6} role="radiogroup" aria-label={label}>
       <Txt kind="strong">{label}</Txt>
@@ -51,7 +53,7 @@ function Choice({ about, label, chosen, onChoose }: ChoiceProps): ReactElement {
             title={showValue(about, value, currency)}
             detail={dotted(
               showAuthor(by),
-              isLeft && !value && t('sheet.leftUnticked'),
+              isLeft(about) && !value && t('sheet.leftUnticked'),
               value === about.kept.value && t('sheet.countsNow'),
             )}
             checked={value === chosen}
@@ -147,15 +149,17 @@ export function Review({
           }
         />
       )}
-      {disagreements.map((about) => (
-        <Choice
-          key={subjectOf(about)}
-          about={about}
-          label={showSubject(about, tag)}
-          chosen={chosen[subjectOf(about)] ?? about.kept.value}
-          onChoose={(value) => setChosen({ ...chosen, [subjectOf(about)]: value })}
-        />
-      ))}
+      {[...disagreements]
+        .sort((a, b) => Number(isLeft(a)) - Number(isLeft(b)))
+        .map((about) => (
+          <Choice
+            key={subjectOf(about)}
+            about={about}
+            label={showSubject(about, tag)}
+            chosen={chosen[subjectOf(about)] ?? about.kept.value}
+            onChoose={(value) => setChosen({ ...chosen, [subjectOf(about)]: value })}
+          />
+        ))}
     </Dialog>
   );
 }
