@@ -31,6 +31,12 @@ export async function clearSheet(db: Db, sheet: SheetRow): Promise<SheetRow> {
   return { ...sheet, figureRevisions: '{}', takenAt: null, beganIn: sheet.revision + 1 };
 }
 
+const CHANGING = [
+  ...(['roll', 'present', 'expected', ...SHEET_FIGURES, 'figureRevisions', 'revision'] as const),
+  ...(['takenAt', 'beganIn', 'deletedIn', 'revivedIn', 'takenByKey', 'updatedAt'] as const),
+];
+const CHANGING_NAMES = sql.raw(CHANGING.map((column) => `"${column}"`).join());
+
 /** Stores a sheet as it is to count, with those of its marks that were set after revision `since`. */
 export async function storeSheet(
   { db }: Write,
@@ -41,18 +47,21 @@ export async function storeSheet(
 ): Promise<SheetRow> {
   const figures = <T>(pick: (figure: SheetFigure) => T): Record<SheetFigure, T> =>
     Object.fromEntries(SHEET_FIGURES.map((one) => [one, pick(one)])) as Record<SheetFigure, T>;
-  const { key, revision, takenAt, beganIn, revivedIn, takenByKey, updatedAt } = sheet;
-  const state = {
+  const stored: SheetRow = {
+    ...sheet,
     ...takeRoll(students, sheet, (personKey) => held.get(personKey)?.value),
     ...figures((figure) => held.get(figure)?.value ?? 0),
     figureRevisions: JSON.stringify(figures((figure) => held.get(figure)?.revision)),
-    ...{ revision, takenAt, beganIn, revivedIn, takenByKey, updatedAt, deletedIn: null },
+    deletedIn: null,
   };
-  await db.updateTable('sheets').set(state).where('key', '=', key).execute();
+  const values = sql.join(CHANGING.map((column) => stored[column]));
+  await sql`update sheets set (${CHANGING_NAMES}) = (${values}) where key = ${sheet.key}`.execute(
+    db,
+  );
 
   const marks = [...held].flatMap(([personKey, mark]) =>
     typeof personKey === 'number' && mark.revision > since
-      ? [sql`(${key}, ${personKey}, ${mark.value}, ${mark.revision})`]
+      ? [sql`(${sheet.key}, ${personKey}, ${mark.value}, ${mark.revision})`]
       : [],
   );
   if (marks.length > 0) {
@@ -60,7 +69,7 @@ export async function storeSheet(
       on conflict ("sheetKey", "personKey")
       do update set present = excluded.present, revision = excluded.revision`.execute(db);
   }
-  return { ...sheet, ...state };
+  return stored;
 }
 
 /** The changes of a history row that starts over: every value, so that it is a whole version. */
