@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { addDays, DAY, MINUTE } from '@sunday-school/core';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { juniors, newcomer, tick, untick } from './support/juniors';
+import { cleanUp, scratchFolder } from './support/process';
 import { presentIn } from './support/school';
-import { refusal, TODAY, useWorld } from './support/world';
+import { createWorld, refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld();
+afterAll(cleanUp);
 const weeksAgo = (count) => addDays(TODAY, -7 * count);
 const TOMORROW = addDays(TODAY, 1);
 const namesOn = (sheet) => sheet.students.map(({ fullName }) => fullName);
@@ -348,4 +353,33 @@ describe('an observation', () => {
     world.now += DAY;
     expect((await add()).body.text).toBe('One');
   });
+});
+
+test('the sheets of 0.1.0 are all taken, keep their counts through a default enrolment, and have versions', async () => {
+  const fixture = (name) => readFileSync(join(import.meta.dirname, 'fixtures/0.1.0', name));
+  const file = join(scratchFolder(), 'school.sqlite');
+  writeFileSync(file, gunzipSync(fixture('school.sqlite.gz')));
+  const old = await createWorld({}, file);
+  const { token, classId: id } = JSON.parse(fixture('phone.json'));
+  const teacher = old.clientFor(token);
+  const list = async () => (await teacher.listSheets({ params: { id } })).items;
+  const before = await list();
+  expect(new Set(before.map(({ taken }) => taken))).toEqual(new Set([true]));
+  const body = { saveId: 'new', personId: randomUUID(), fullName: 'Gil', since: '2020-01-01' };
+  await teacher.addStudent({ params: { id }, body });
+  for (const { date } of before.filter(({ deleted }) => !deleted)) {
+    const params = { id, date };
+    const { revision, students, session } = await teacher.getSheet({ params });
+    const marks = students.map(({ personId, present }) => ({ personId, present: !present }));
+    await teacher.saveSheet({
+      params,
+      body: { updatedAt: old.at(), baseRevision: revision, marks, bibles: 99 },
+    });
+    expect(await teacher.putBackSheet({ params, body: { revision } })).toMatchObject({
+      students,
+      session: { bibles: session.bibles, offeringCents: session.offeringCents },
+    });
+  }
+  expect(await list()).toEqual(before);
+  await old.close();
 });
