@@ -148,3 +148,23 @@ test('Enter marks a name that is typed or begun, and never one that is only near
   await expect(ticked(page)).toHaveText([/Ruth/]);
   await expect(row(page, 'Gabriel Lima')).not.toBeChecked();
 });
+
+test('the search puts the right name first, however it is typed', async ({ server, phone }) => {
+  const sought = {
+    'Ana Lima': ['ana'],
+    'João da Conceição': ['joao conceicao', 'conceicao joao', 'concei', 'joao concecao'],
+    王小明: ['小明'],
+    'Anne-Marie Roy': ['annemarie'],
+    'Robert Reed': ['Bob Reed'],
+    'Thiago Dias': ['Tiago'],
+  };
+  const names = [...Object.keys(sought), 'Mariana Reis', 'Sebastião Luz'];
+  const { page } = await setUp({ server, phone }, { names });
+  for (const [name, spellings] of Object.entries(sought)) {
+    for (const typed of spellings) {
+      await field(page, 'Find a student').fill(typed);
+      await expect(button(page, `Add "${typed}" to the class`)).toBeVisible();
+      await expect(page.getByRole('checkbox').first()).toHaveAccessibleName(name);
+    }
+  }
+});

@@ -72,6 +72,21 @@ test('whoever is enrolled or moved after the roll leaves it at 4 of 4', async ({
   expect(await tally(world)).toBe('4/4');
 });
 
+test('an absentee who is archived later is gone from the new sheet only', async ({
+  server,
+  phone,
+}) => {
+  const { page, school, klass } = await setUp({ server, phone });
+  await klass.mark(daysAgo(7), klass.students.slice(1));
+  await school.secretary.updatePerson({
+    params: { id: klass.students[0] },
+    body: { archived: true },
+  });
+  await expect(chip(page, 'All 3')).toBeVisible();
+  await page.goto(sheetPath(klass, daysAgo(7)));
+  await expect(page.getByRole('radio')).toHaveText(['All 4', 'Present 3', 'Absent 1']);
+});
+
 test('a newcomer leaves no trace when the taps are discarded or the sheet deleted', async ({
   server,
   phone,

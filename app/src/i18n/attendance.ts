@@ -108,7 +108,7 @@ export const sheetPhrases = {
     'No students on this date – add your first student',
     'Nenhum aluno nesta data – adicione o primeiro',
   ],
-  nobodyMatches: ['Nobody in this class matches', 'Ninguém desta classe corresponde'],
+  nobodyMatches: ['Nobody on this sheet matches', 'Ninguém desta chamada corresponde'],
   noneInFilter: ['Nobody under this filter', 'Ninguém neste filtro'],
   noneReported: ['No class has reported yet', 'Nenhuma classe fez a chamada ainda'],
   notices: ['Notices', 'Avisos'],
