@@ -23,8 +23,6 @@ export interface Copy extends Pick<Writer, 'watch' | 'checkClass'> {
    * resolves if the register cannot be fetched now, since the change itself was made.
    */
   refreshClass(classId: string): Promise<void>;
-  /** Has the writer look for registers that are old. */
-  recheck(): void;
   /** Follows the server's changes into the present cache. Returns how to stop. */
   follow(onChanges: OnChanges): () => void;
   /** Takes up what another tab did under this storage key. */
@@ -114,7 +112,6 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
     watch: writer.watch,
     checkClass: writer.checkClass,
     refreshClass: (classId) => writer.checkClass(classId).catch(() => undefined),
-    recheck: writer.recheck,
     follow: (onChanges) => followChanges(parts, cache.client, writer.recheck, onChanges),
     async hear(key) {
       if (key.startsWith(entryPrefix(account))) reload.nudge();
