@@ -12,12 +12,13 @@ import { prefer } from '../state/preferences';
 import { Notice, type NoticeProps } from './UI';
 
 /** Staff in a browser may install, unless something is unsent: on iOS it would be left behind. */
-export function useMayInstall(): boolean {
+export function useMayInstall(asked = true): boolean {
   const membership = useContext(AccountContext)?.me?.membership;
   const isHolding = useOutbox((outbox) => countHeld(outbox) > 0);
-  const isDrafting = useDrafts(({ drafts }) => Object.values(drafts).some(Boolean));
+  // Where nobody asks, a sheet's first tap need not draw the screen again.
+  const isDrafting = useDrafts(({ drafts }) => asked && Object.values(drafts).some(Boolean));
   const isStaff = membership?.status === 'active' && holds(membership.role, STAFF);
-  return !!browser && !browser.isInstalled && isStaff && !isHolding && !isDrafting;
+  return asked && !!browser && !browser.isInstalled && isStaff && !isHolding && !isDrafting;
 }
 
 export function useInstallOffer(): NoticeProps {

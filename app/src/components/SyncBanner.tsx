@@ -37,8 +37,8 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const expires = useBrowserStorage((storage) => storage.expires);
   const misfit = useServer((choice) => choice.misfit);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const mayInstall = useMayInstall();
   const offersInstall = usePreferences((preferences) => preferences.offersInstall);
+  const mayInstall = useMayInstall(inTabs && reachable && offersInstall);
   const installOffer = useInstallOffer();
   const go = useGo();
   const account = useContext(AccountContext);
@@ -70,5 +70,5 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   if (troubled > 0) return { ...banner, text, mood: 'error', icon: 'alert-circle' };
   if (offline) return { ...banner, text, mood: 'warning', icon: 'cloud-offline' };
   if (text) return { ...banner, text, mood: 'primary', icon: 'cloud-upload' };
-  return inTabs && mayInstall && offersInstall ? installOffer : undefined;
+  return mayInstall ? installOffer : undefined;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { Chips } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
@@ -29,7 +29,7 @@ export function useMarkFilter(marking: Marking, rows: readonly RosterRow[]): Mar
   }
   return {
     kind,
-    pick: (picked) => setFilter({ kind: picked, shown: new Set() }),
+    pick: useCallback((picked: Kind) => setFilter({ kind: picked, shown: new Set() }), []),
     rows: useMemo(() => {
       if (kind === 'all') return rows;
       const byId = new Map(rows.map((row) => [row.personId, row]));
@@ -39,7 +39,8 @@ export function useMarkFilter(marking: Marking, rows: readonly RosterRow[]): Mar
 }
 
 interface Props {
-  filter: MarkFilter;
+  kind: Kind;
+  onPick(kind: Kind): void;
   marking: Marking;
   /** Those that the search found. */
   rows: readonly RosterRow[];
@@ -47,7 +48,13 @@ interface Props {
 }
 
 /** The sheet's live counts. Before the roll is begun nobody is present or absent, so those have none. */
-export function FilterChips({ filter, marking, rows, taken }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  kind,
+  onPick,
+  marking,
+  rows,
+  taken,
+}: Props) {
   const t = useText();
   const present = usePresentCount(marking, rows);
   const isBegun = taken || Object.keys(marking.draft()?.marks ?? {}).length > 0;
@@ -57,8 +64,8 @@ export function FilterChips({ filter, marking, rows, taken }: Props): ReactEleme
       even
       label={t('common.filter')}
       options={KINDS.map((value) => ({ value, label: t(`sheet.${value}`), count: counts[value] }))}
-      value={filter.kind}
-      onChange={filter.pick}
+      value={kind}
+      onChange={onPick}
     />
   );
-}
+});

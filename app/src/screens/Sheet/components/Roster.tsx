@@ -2,6 +2,7 @@ import { nameSearch, soleMatch } from '@sunday-school/core';
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -9,11 +10,18 @@ import {
   useState,
   type Ref,
 } from 'react';
-import { StyleSheet, View, type FlatList, type ListRenderItem, type ViewToken } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatList,
+  type ListRenderItem,
+  type ViewToken,
+} from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { List } from '../../../components/List';
 import { TIGHT_GAP } from '../../../components/Screen';
-import { Button, Inline, Stack } from '../../../components/UI';
+import { Button, EmptyState, Inline } from '../../../components/UI';
 import { COLUMN, GUTTER } from '../../../constants/shape';
 import { atHand } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
@@ -41,7 +49,6 @@ const FIRST_ROWS = 13;
 
 const byPerson = ({ personId }: RosterRow): string => personId;
 const nameOf = ({ fullName }: RosterRow): string => fullName;
-const NO_ROWS: RosterRow[] = [];
 
 /** Follows which rows the list has in view. */
 function watchSight(): {
@@ -75,11 +82,12 @@ export const Roster = memo(function Roster({
   const searching = query !== '';
   const find = useMemo(() => nameSearch(rows, nameOf), [rows]);
   const found = useMemo(() => (query === '' ? rows : find(query)), [rows, find, query]);
+  // The counts follow once the results are drawn.
+  const counted = useDeferredValue(found);
   const passing = useMemo(() => new Set(filter.rows), [filter.rows]);
   const fitting = searching ? found.filter((row) => passing.has(row)) : filter.rows;
   // The first results are plain rows that each key fills anew: a list would measure them all again.
-  const first =
-    searching && query !== expanded && fitting.length > 0 && fitting.slice(0, FIRST_RESULTS);
+  const first = searching && query !== expanded && fitting.slice(0, FIRST_RESULTS);
 
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -108,69 +116,69 @@ export const Roster = memo(function Roster({
       : searching
         ? 'sheet.nobodyMatches'
         : 'sheet.noStudents';
+  const empty = {
+    icon: 'people',
+    title: t(emptyTitle),
+    action: found.length === 0 ? add : undefined,
+    low: true,
+  } as const;
+  const footer = fitting.length > 0 && (
+    <Inline wrap gap={0} style={styles.footer}>
+      {first && first.length < fitting.length && (
+        <Button
+          grow
+          kind="bare"
+          label={t('sheet.showAll', { count: fitting.length })}
+          onPress={() => setExpanded(query)}
+        />
+      )}
+      <Button grow kind="bare" {...add} />
+      {!searching && (
+        <Button
+          grow
+          kind="bare"
+          icon="ellipse-outline"
+          label={t('sheet.clear')}
+          onPress={onClear}
+        />
+      )}
+    </Inline>
+  );
   return (
     <>
-      <View style={styles.chips}>
-        <FilterChips {...{ filter, marking, taken }} rows={found} />
+      <View style={styles.column}>
+        <FilterChips
+          {...{ marking, taken }}
+          kind={filter.kind}
+          onPick={filter.pick}
+          rows={counted}
+        />
       </View>
-      <List
-        flush
-        ref={list}
-        windowSize={3}
-        initialNumToRender={FIRST_ROWS}
-        reading={atHand(first ? NO_ROWS : (fitting as RosterRow[]))}
-        onViewableItemsChanged={sight.note}
-        keyOf={byPerson}
-        renderItem={renderItem}
-        empty={
-          first
-            ? undefined
-            : {
-                icon: searching ? 'search' : 'people',
-                title: t(emptyTitle),
-                action: found.length === 0 ? add : undefined,
-                low: true,
-              }
-        }
-        header={
-          first && (
-            <Stack gap={0}>
-              {first.map((row, place) => (
-                <StudentRow key={place} row={row} draftId={marking.draftId} onMark={onMark} />
-              ))}
-            </Stack>
-          )
-        }
-        footer={
-          fitting.length > 0 && (
-            <Inline wrap gap={0} style={styles.footer}>
-              {first && first.length < fitting.length && (
-                <Button
-                  grow
-                  kind="bare"
-                  label={t('sheet.showAll', { count: fitting.length })}
-                  onPress={() => setExpanded(query)}
-                />
-              )}
-              <Button grow kind="bare" {...add} />
-              {!searching && (
-                <Button
-                  grow
-                  kind="bare"
-                  icon="ellipse-outline"
-                  label={t('sheet.clear')}
-                  onPress={onClear}
-                />
-              )}
-            </Inline>
-          )
-        }
-      />
+      {first ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+          {first.map((row, place) => (
+            <StudentRow key={place} row={row} draftId={marking.draftId} onMark={onMark} />
+          ))}
+          {first.length === 0 && <EmptyState {...empty} />}
+          {footer}
+        </ScrollView>
+      ) : (
+        <List
+          flush
+          ref={list}
+          windowSize={3}
+          initialNumToRender={FIRST_ROWS}
+          reading={atHand(fitting as RosterRow[])}
+          onViewableItemsChanged={sight.note}
+          keyOf={byPerson}
+          {...{ renderItem, empty, footer }}
+        />
+      )}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  chips: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: TIGHT_GAP },
+  column: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: TIGHT_GAP },
   footer: { paddingTop: TIGHT_GAP },
 });
