@@ -5,6 +5,7 @@ import { useContext } from 'react';
 import { AccountContext } from '../hooks/useAccount';
 import { useGo } from '../hooks/useGo';
 import { useSettled } from '../hooks/useSettled';
+import { useSheetDrafts } from '../hooks/useSheetDrafts';
 import { useText } from '../hooks/useText';
 import { SAFE_DAYS, useBrowserStorage } from '../state/browserStorage';
 import { useContact } from '../state/contact';
@@ -31,7 +32,8 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const reachable = useContact((contact) => contact.reachable);
   const stuck = useOutbox((outbox) => outbox.stuck);
   const count = useOutbox(({ entries }) => entries.filter(isWaiting).length);
-  const troubled = useOutbox(countHeld) - count;
+  const stranded = useSheetDrafts(({ isStranded }) => isStranded).length;
+  const troubled = useOutbox(countHeld) - count + stranded;
   const slow = useSettled(count > 0, QUICK_MS);
   const { name } = useRoute();
   const expires = useBrowserStorage((storage) => storage.expires);

@@ -8,6 +8,9 @@ import { translate } from '../i18n';
 import { StorageFull } from '../state/cache';
 import { confirm, type Confirmation } from '../state/prompts';
 
+/** Thrown by work that the user called off. The screen stays as it is, and shows no error. */
+export class CalledOff extends Error {}
+
 /** Why something did not work, in the user's words. */
 export function explain(error: unknown): string {
   if (error instanceof StorageFull) return translate('sync.storageFull');
@@ -50,6 +53,7 @@ export function useAction({ quiet = false } = {}): Action {
       await work();
       setState({ busy: false });
     } catch (failure) {
+      if (failure instanceof CalledOff) return setState({ busy: false });
       if (!(failure instanceof Failure)) reportError(failure);
       setState({ busy: false, error: quiet ? explain(failure) : undefined });
       if (!quiet) void confirm({ title: translate('common.notDone'), message: explain(failure) });

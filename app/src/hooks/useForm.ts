@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { Failure } from '../api/failure';
 import { translate as t, wordProblem } from '../i18n';
 import type { Bound } from '../types/forms';
-import { explain } from './useAction';
+import { CalledOff, explain } from './useAction';
 import { useFormDraft } from './useFormDraft';
 import type { UnsavedWork } from './useLeaveGuard';
 
@@ -48,9 +48,6 @@ export interface FormOptions<Values, Schema extends z.ZodType> {
   draft?: string;
   onSubmit(checked: z.output<Schema>, submission: Submission<Values>): Promise<unknown>;
 }
-
-/** Thrown by a save that the user called off. The form stays as it is, and shows no error. */
-export class CalledOff extends Error {}
 
 type Errors = Record<string, string>;
 type Wording = { label: string; show(value: never): string };

@@ -4,7 +4,8 @@ import type { z } from 'zod';
 import { storedIn } from '../api/failure';
 import { translate as t } from '../i18n';
 import { confirm } from '../state/prompts';
-import { CalledOff, useForm, type Form, type FormOptions, type Submission } from './useForm';
+import { CalledOff } from './useAction';
+import { useForm, type Form, type FormOptions, type Submission } from './useForm';
 
 type Fields = Record<string, unknown>;
 

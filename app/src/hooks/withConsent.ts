@@ -1,8 +1,7 @@
 import { failedWith } from '../api/failure';
 import { translate as t } from '../i18n';
 import { confirm, type Confirmation } from '../state/prompts';
-import { explain } from './useAction';
-import { CalledOff } from './useForm';
+import { CalledOff, explain } from './useAction';
 
 /**
  * For a request that the server refuses with `code` until the user has heard what it would cost.

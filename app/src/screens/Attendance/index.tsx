@@ -1,6 +1,6 @@
 import type { Day } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { useUnsavedSheets } from '../../components/UnsavedSheets';
+import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useSchool } from '../../hooks/useAccount';
 import { useClasses } from '../../hooks/useClasses';
 import { RollCall } from '../Sheet/RollCall';
@@ -9,7 +9,7 @@ import { DayBoard } from './DayBoard';
 /** The chosen date. When a new day begins it moves on to that, unless taps on the old one are unsaved. */
 function useSheetDay(): [Day, (day: Day) => void] {
   const { today } = useSchool();
-  const unsaved = useUnsavedSheets();
+  const unsaved = useSheetDrafts();
   const [{ day, since }, setState] = useState({ day: today, since: today });
   if (since !== today)
     setState({ day: unsaved.some(({ date }) => date === day) ? day : today, since: today });

@@ -1,6 +1,6 @@
 import type { Day, SchoolClass } from '@sunday-school/core';
 import type { Output } from '../../api/client';
-import { useUnsavedSheets } from '../../components/UnsavedSheets';
+import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useRead } from '../../hooks/useRead';
 import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
 import { standingOfSheet, type SheetStanding } from '../../state/roll';
@@ -30,7 +30,7 @@ export function useDayStandings(
   const registers = useHeldRegisters(ids);
   const overlay = useOverlay(registers);
   const unsaved = new Set(
-    useUnsavedSheets().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
+    useSheetDrafts().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
   );
   const held = registers.map((register) => register && standingOfSheet(overlay, register, date));
   const known = held.map((standing) => (standing?.status === 'unknown' ? undefined : standing));
