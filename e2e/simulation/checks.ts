@@ -13,7 +13,7 @@ function mustBeat(later, earlier, { joined }) {
     return later.entry.sequence > earlier.entry.sequence;
   const hadSeenIt =
     oneSheet && !later.followed && later.entry.change.baseRevision >= earlier.revision;
-  return hadSeenIt || (!later.phone.clockMoved && later.madeAt > earlier.receivedAt + 1);
+  return hadSeenIt || (!later.phone.clockMoved && later.madeAt > earlier.madeBy + 1);
 }
 
 function checkValues(lineage, sheet, merge) {

@@ -5,12 +5,11 @@ import { replyOf } from './tab';
 export function createFront({ world, schedule }) {
   const replies = new Map();
   const datedAt = new Map();
-  let polls = [];
+  const polls = [];
 
   function changed() {
     replies.clear();
-    for (const poll of polls) schedule(poll, { slow: true });
-    polls = [];
+    for (const { wake } of polls.splice(0)) schedule(wake, { slow: true });
   }
 
   async function deliver(token, input) {
@@ -33,7 +32,9 @@ export function createFront({ world, schedule }) {
     datedAt,
     /** To be called after each write that does not come this way. */
     changed,
-    atNextChange: (poll) => polls.push(poll),
+    holdPoll: (poll) => polls.push(poll),
+    /** As the server does after some seconds without a change. */
+    endPolls: () => polls.splice(0).forEach(({ end }) => end()),
     async reach(token, name, input) {
       if (name === 'sendQueue') return deliver(token, input);
       const key = keyOf(token, name, input);

@@ -122,6 +122,8 @@ async function heal(history) {
     if (wasCutOff || phone.diskFailed) phone.reconnect();
   }
   await history.rest();
+  history.endPolls();
+  await history.rest();
 }
 
 /** Gives everyone every class back. The users then insist on whatever is still parked. */

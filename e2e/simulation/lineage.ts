@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 /** What the server stored of a history, each save joined to what a phone was told to save. */
-export async function storedEvents({ world, classes, phones, made }) {
+export async function storedEvents({ world, classes, phones, made, datedAt, movesSheets }) {
   const events = await world.db
     .selectFrom('sheetEvents')
     .innerJoin('sheets', 'sheets.key', 'sheetKey')
@@ -27,6 +27,13 @@ export async function storedEvents({ world, classes, phones, made }) {
         revision < move.arrivedIn,
     );
 
+  /** The latest time that the server can give a save. One after a move ranks above all that the move saw. */
+  function madeBy(phone, { sequence }, receivedAt) {
+    if (phone.clockMoved || movesSheets) return receivedAt;
+    const upToIt = [...phone.stored.values()].filter((other) => other.sequence <= sequence);
+    return Math.min(receivedAt, Math.max(...upToIt.map(({ saveId }) => datedAt.get(saveId) ?? 0)));
+  }
+
   return events
     .filter((event) => !isCopy(event))
     .map((event) => {
@@ -49,6 +56,7 @@ export async function storedEvents({ world, classes, phones, made }) {
         ...event,
         ...{ phone, entry, label: entry.className, values: new Map(values) },
         madeAt: made.find(({ label }) => label === entry.className)?.madeAt,
+        madeBy: madeBy(phone, entry, event.receivedAt),
         followed: entry.classId !== event.classId || entry.change.date !== event.date,
       };
     });

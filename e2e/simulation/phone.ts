@@ -42,7 +42,7 @@ function lineOf(phone, history, whileAlive) {
         const reply = await deliver();
         // The server holds a poll that has nothing to say.
         if (name === 'pollChanges' && input.query.wait !== 0 && reply.data.changes?.length === 0)
-          return history.atNextChange(arrive);
+          return history.holdPoll({ wake: arrive, end: () => answer(reply) });
         if (timesOut) return;
         const lost = faulty(1.5 * often);
         // An answer can be slow too, so that later ones could overtake it.
