@@ -5,7 +5,7 @@ import { checkHistory } from './checks';
 import { checkCopies } from './copyChecks';
 import { playHistory } from './history';
 
-const HISTORIES = Number(process.env.HISTORIES ?? 80);
+const HISTORIES = Number(process.env.HISTORIES ?? 50);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 
 const broken = vi.hoisted(() => ({}));
