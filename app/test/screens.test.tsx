@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { presentIn } from '../../server/test/support/school';
 import { navigator } from '../src/navigation/StageStack';
 import { MEMBER_SCREENS } from '../src/navigation/screens';
-import { useDrafts } from '../src/state/drafts';
+import { useOutbox } from '../src/state/outbox';
 import { launch, newSchool, press, sees, type } from './support/app';
 import { pickDate } from './support/native/datePicker';
 import { blockNotifications } from './support/native/notifications';
@@ -98,19 +98,17 @@ test('with notifications denied, the feed works and Profile gives a hint', async
 });
 
 test('a crash offers a way back, and leaves the queue alone', async () => {
-  const { klass, teacher } = await teacherWithClass();
+  const { teacher } = await teacherWithClass();
   const key = `outbox:${teacher.user.id}:entry:0000000001:kept`;
   await AsyncStorage.setItem(key, 'not readable');
   await launch(teacher);
   await sees('Ana Souza');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const drafts = Object.defineProperty({}, `sheet:${klass.id}:${today()}`, {
-    get: () => undefined.marks,
-  });
-  act(() => useDrafts.setState({ drafts }));
+  const { entries } = useOutbox.getState();
+  act(() => useOutbox.setState({ entries: null }));
   await sees('Something went wrong');
   quiet.mockRestore();
-  useDrafts.setState({ drafts: {} });
+  useOutbox.setState({ entries });
   await press('Back to the start');
   await sees('1 change needs attention');
   expect(await AsyncStorage.getItem(key)).toBe('not readable');

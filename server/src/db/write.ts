@@ -12,6 +12,8 @@ export interface Write {
   now: number;
   /** Tells the school's open apps, once this commits. `scope` is a class's or a membership's id. */
   changed(topic: Topic, scope?: string): void;
+  /** What was read of people and their classes, for as long as this write changes neither. */
+  rosters: Map<number, unknown>;
 }
 
 export interface TopicChange {
@@ -45,12 +47,17 @@ export function writeToSchool<T>(
       where key = ${schoolKey} returning revision`.execute(db);
     const { revision } = permitted(rows[0]);
     const changed = new Map<string, TopicChange>();
+    const rosters = new Map<number, unknown>();
     const result = await work({
       db,
       schoolKey,
       revision,
       now,
-      changed: (topic, scope = '') => changed.set(topic + scope, { topic, scope }),
+      rosters,
+      changed(topic, scope = '') {
+        changed.set(topic + scope, { topic, scope });
+        if (topic === 'people' || topic === 'classes') rosters.clear();
+      },
     });
     const changes = [...changed.values()];
     for (const chunk of chunks(changes, 1_000)) {
@@ -72,9 +79,10 @@ export function writeToSchool<T>(
 }
 
 /** Runs a step that can fail by itself: what it wrote is taken back, and the rest of the write stays. */
-export async function onItsOwn<T>({ db }: Write, step: () => Promise<T>): Promise<T> {
+export async function onItsOwn<T>({ db, rosters }: Write, step: () => Promise<T>): Promise<T> {
   await sql`savepoint step`.execute(db);
   const result = await step().catch(async (error: unknown) => {
+    rosters.clear();
     // After a full disk SQLite may have rolled back everything, and the cause is what matters.
     await sql`rollback to step`.execute(db).catch(() => Promise.reject(error));
     await sql`release step`.execute(db);

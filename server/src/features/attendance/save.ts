@@ -27,7 +27,7 @@ import { findDestination, type Destination } from './forward';
 import { admitNewcomers, bringBackNewcomers, withdrawnAmong } from './newcomers';
 import { reviewNotices } from './notices';
 import { readRoll } from './roll';
-import { isMoved, loadStudents, type Place, type SheetRow, type Student } from './sheets';
+import { isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
 import {
   hasTakenRollSince,
   loadHeld,
@@ -90,7 +90,7 @@ async function enrolFrom(
   sheet: SheetRow,
   stamp: Stamp,
 ): Promise<{ students: Student[]; admitted: number[] }> {
-  const students = await loadStudents(write.db, place.klass.key);
+  const students = await studentsIn(write, place.klass.key);
   const known = new Set(students.map(({ personId }) => personId));
   const strangers = (save.marks ?? []).filter((mark) => mark.present && !known.has(mark.personId));
   const wanted = [
@@ -101,7 +101,7 @@ async function enrolFrom(
   const seen = wanted.map(({ personId }) => save.seen?.[personId] ?? save.baseRevision ?? 0);
   const by = { ...stamp, seen: Math.min(...seen), today: member.today };
   const admitted = await admitNewcomers(write, place, sheet, wanted, by);
-  return { students: await loadStudents(write.db, place.klass.key), admitted };
+  return { students: await studentsIn(write, place.klass.key), admitted };
 }
 
 /** Turns a save into values by subject. A mark for someone who was never in the class is skipped. */

@@ -11,6 +11,7 @@ import type { ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
 import { membershipId } from '../../db/sql';
+import type { Write } from '../../db/write';
 import { readParts, type Part } from '../enrollments/parts';
 import { loadNotices, NO_NOTICES } from './notices';
 import { readRoll } from './roll';
@@ -43,6 +44,12 @@ export async function loadStudents(db: Db, classKey: number): Promise<Student[]>
     else students.push({ key, personId, fullName, birthDate, spans: readParts(row) });
   }
   return students;
+}
+
+/** The same, read once for all the saves of a backlog. */
+export async function studentsIn({ db, rosters }: Write, classKey: number): Promise<Student[]> {
+  if (!rosters.has(classKey)) rosters.set(classKey, await loadStudents(db, classKey));
+  return rosters.get(classKey) as Student[];
 }
 
 export type SheetRow = Selectable<Tables['sheets']> & { takenBy: string };
