@@ -101,7 +101,7 @@ test("a unit's progress reaches its students, and a done lesson is not dropped u
   await button(page, 'Edit unit').click();
   await field(page, /Number of lessons/).fill('2');
   await button(page, 'Save').click();
-  await sees(page, 'This would delete lessons that are done: Lesson 3');
+  await sees(page, 'This would delete lessons that were worked on: Lesson 3');
   await confirm(page, 'Delete');
   await sees(student, '0 of 2 lessons done');
 });
