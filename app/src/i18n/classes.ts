@@ -17,6 +17,10 @@ export const classPhrases = {
   chooseStudents: ['Choose at least one student', 'Escolha pelo menos um aluno'],
   current: ['Current', 'Atuais'],
   deleteObservationTitle: ['Delete this observation?', 'Excluir esta observação?'],
+  earlierMissing: [
+    'Earlier observations are not shown: {{cause}}',
+    'As observações anteriores não aparecem: {{cause}}',
+  ],
   edit: ['Edit class', 'Editar classe'],
   editObservation: ['Edit observation', 'Editar observação'],
   enrol: ['Enrol students', 'Matricular alunos'],

@@ -1,10 +1,18 @@
 import { LEADERS, type SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { List } from '../../../components/List';
-import { Unanswered } from '../../../components/Loaded';
-import { Button, IconButton, Inline, ItemCard, Txt } from '../../../components/UI';
+import {
+  Button,
+  IconButton,
+  Inline,
+  ItemCard,
+  Notice,
+  Skeleton,
+  Txt,
+} from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
-import { useAction, useSend } from '../../../hooks/useAction';
+import { explain, useAction, useSend } from '../../../hooks/useAction';
+import { useReportFailure } from '../../../hooks/useFailedReads';
 import { useGo } from '../../../hooks/useGo';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
@@ -19,6 +27,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const { run } = useAction();
   const { membership, is } = useSchool();
   const { shown, stored } = useObservations(of.id);
+  useReportFailure(stored.error);
   const [editing, setEditing] = useState<ShownObservation>();
   const write = {
     label: t('class.observe'),
@@ -38,7 +47,17 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
         keyOf={({ saveId }) => saveId}
         // Writing works offline, so it does not wait for the earlier ones.
         header={<Button {...write} />}
-        footer={!stored.data && <Unanswered reading={stored} />}
+        footer={
+          !stored.data &&
+          (stored.error ? (
+            <Notice
+              icon="cloud-offline"
+              text={t('class.earlierMissing', { cause: explain(stored.error) })}
+            />
+          ) : (
+            <Skeleton cards={1} />
+          ))
+        }
         empty={stored.data && { icon: 'chatbox', title: t('class.noObservations') }}
         renderItem={({ item }) => {
           const { id, date, text, personName, authorId, authorName, waiting } = item;

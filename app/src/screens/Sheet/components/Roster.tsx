@@ -50,15 +50,15 @@ const FIRST_ROWS = 13;
 const byPerson = ({ personId }: RosterRow): string => personId;
 const nameOf = ({ fullName }: RosterRow): string => fullName;
 
-/** Follows which rows the list has in view. */
+/** Follows which rows the list has in view. Until it has said, any may be. */
 function watchSight(): {
   note(change: { viewableItems: ViewToken[] }): void;
   has(id: string): boolean;
 } {
-  let inView = new Set<string>();
+  let inView: Set<string> | undefined;
   return {
     note: ({ viewableItems }) => void (inView = new Set(viewableItems.map(({ key }) => key))),
-    has: (id) => inView.has(id),
+    has: (id) => inView?.has(id) ?? true,
   };
 }
 
