@@ -1,4 +1,12 @@
-import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
@@ -29,16 +37,28 @@ export function Field({
   const [focused, setFocused] = useState(false);
   // In a dialog, `value` follows a keystroke one render late. A phone's input would be set back to
   // the old text for that render, and lose its caret.
-  const [justTyped, setJustTyped] = useState<string>();
-  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
+  const justTyped = useRef<string>(undefined);
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useLayoutEffect(() => {
+    const isAhead = (justTyped.current ?? value) !== value;
+    justTyped.current = undefined;
+    if (isAhead) redraw();
+  });
+
+  function type(text: string): void {
+    justTyped.current = text;
+    redraw();
+    onChange(text);
+  }
+
   return (
     <FieldFrame {...{ label, unlabelled, icon, hint, error, focused, low }}>
       <TextInput
         {...input}
         aria-label={label}
         aria-invalid={!!error}
-        value={justTyped ?? value}
-        onChangeText={(text) => (setJustTyped(text), onChange(text))}
+        value={justTyped.current ?? value}
+        onChangeText={type}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={usePalette().quiet}

@@ -1,19 +1,18 @@
 import type { Day } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
-import { useSheetDrafts } from '../../hooks/useSheetDrafts';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useAccount';
 import { useClasses } from '../../hooks/useClasses';
+import { sheetDraftIds } from '../../hooks/useSheetDrafts';
 import { RollCall } from '../Sheet/RollCall';
 import { DayBoard } from './DayBoard';
 
 /** The chosen date. When a new day begins it moves on to that, unless taps on the old one are unsaved. */
 function useSheetDay(): [Day, (day: Day) => void] {
   const { today } = useSchool();
-  const unsaved = useSheetDrafts();
   const [{ day, since }, setState] = useState({ day: today, since: today });
   if (since !== today)
-    setState({ day: unsaved.some(({ date }) => date === day) ? day : today, since: today });
-  return [day, (chosen) => setState({ day: chosen, since })];
+    setState({ day: sheetDraftIds().some((id) => id.endsWith(day)) ? day : today, since: today });
+  return [day, useCallback((chosen) => setState({ day: chosen, since }), [since])];
 }
 
 export function AttendanceScreen(): ReactElement {

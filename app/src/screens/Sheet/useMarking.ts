@@ -20,6 +20,7 @@ import {
   type MarkChanges,
   type Newcomer,
 } from '../../state/sheetDraft';
+import { afterPaint } from './afterPaint';
 
 export type Undo = () => void;
 
@@ -88,9 +89,6 @@ export function useMarking(classId: string, date: Day, view: SheetView): Marking
     };
   }, [classId, date, drafts]);
 }
-
-/** Runs once the frame that is being made is on screen. */
-const afterPaint = (work: () => void): void => void requestAnimationFrame(() => setTimeout(work));
 
 /**
  * How many of these rows are present, unsaved taps included. It follows a single tap once the row is

@@ -2,7 +2,6 @@ import { nameSearch, soleMatch } from '@sunday-school/core';
 import {
   memo,
   useCallback,
-  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -26,6 +25,7 @@ import { COLUMN, GUTTER } from '../../../constants/shape';
 import { atHand } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import type { RosterRow } from '../../../state/roll';
+import { useAfterPaint } from '../afterPaint';
 import type { Marking } from '../useMarking';
 import { FilterChips, useMarkFilter } from './FilterChips';
 import { StudentRow } from './StudentRow';
@@ -83,7 +83,7 @@ export const Roster = memo(function Roster({
   const find = useMemo(() => nameSearch(rows, nameOf), [rows]);
   const found = useMemo(() => (query === '' ? rows : find(query)), [rows, find, query]);
   // The counts follow once the results are drawn.
-  const counted = useDeferredValue(found);
+  const counted = useAfterPaint(found);
   const passing = useMemo(() => new Set(filter.rows), [filter.rows]);
   const fitting = searching ? found.filter((row) => passing.has(row)) : filter.rows;
   // The first results are plain rows that each key fills anew: a list would measure them all again.
