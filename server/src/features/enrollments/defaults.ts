@@ -45,8 +45,10 @@ async function dropIdleMarks(
     .where('date', '>=', from ?? '')
     .where('sheets.key', '<>', but)
     // A deleted sheet keeps the marks of its own newcomers, who come back with it.
-    .where(sql<boolean>`"personKey" not in (select "personKey" from newcomers
-      where "sheetKey" = sheets.key and withdrawn is not null)`)
+    .where(
+      sql<boolean>`"personKey" not in (select "personKey" from newcomers
+      where "sheetKey" = sheets.key and withdrawn is not null)`,
+    )
     .where('marks.present', '=', 0)
     .where(keyIn('personKey', people))
     .execute();
