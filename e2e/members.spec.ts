@@ -104,6 +104,19 @@ test('several are decided together, and the one that another secretary took does
   expect((await ben.getMe()).membership.personId).toBe(students[1]);
 });
 
+test('a near name, a familiar one and one of two namesakes are offered, and never chosen', async ({
+  server,
+  phone,
+}) => {
+  const school = await server.school();
+  await school.addClass('Juniors', ['Daniel Costa', 'Robert Reed', 'Maria Silva', 'Maria Silva']);
+  for (const name of ['Daniela Costa', 'Bob Reed', 'Maria Silva']) await school.apply(name);
+  const page = await phone(school.secretary, '/review-requests');
+  await expect(row(page, /^Include/)).toHaveCount(3);
+  await expect(chip(page, /^(Daniel Costa|Robert Reed|Maria Silva)/)).toHaveCount(4);
+  await expect(page.getByRole('main').getByRole('radio', { checked: true })).toHaveCount(0);
+});
+
 test('nobody is included or approved before their suggestions are on screen', async ({
   server,
   phone,

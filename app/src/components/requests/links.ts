@@ -1,5 +1,6 @@
 import {
   isCloseMatch,
+  isSameName,
   type MemberRecord,
   type Person,
   type PersonDetails,
@@ -26,15 +27,14 @@ export function useSuggestions({ id }: MemberRecord): Reading<PersonMatch[]> {
 
 export const isFree = ({ hasAccount, archived }: Person): boolean => !hasAccount && !archived;
 
-/** A link to put up for review, where there is only one sensible choice. The app never makes it by itself. */
+/**
+ * A link to put up for review: the only person of that very name, or a new one where nobody is near.
+ * A near name may be a relative's, so it is offered and never chosen.
+ */
 export function proposeLink(request: MemberRecord, matches: PersonMatch[]): Link | undefined {
-  const [best, second] = matches.filter(({ reasons }) => isCloseMatch(reasons));
-  if (!best) return { newPerson: newPersonFrom(request) };
-  const sure = (match?: PersonMatch): boolean =>
-    !!match?.reasons.some((reason) => reason === 'sameName' || reason === 'otherOrder');
-  const bornAlike = (match?: PersonMatch): boolean => !!match?.reasons.includes('sameBirthDate');
-  const clear = !second || (sure(best) && !sure(second)) || (bornAlike(best) && !bornAlike(second));
-  return clear && isFree(best) && !best.reasons.includes('otherBirthDate')
-    ? linkTo(best)
-    : undefined;
+  if (!matches.some(({ reasons }) => isCloseMatch(reasons)))
+    return { newPerson: newPersonFrom(request) };
+  const [only, namesake] = matches.filter(({ reasons }) => isSameName(reasons));
+  const isClear = only && !namesake && isFree(only) && !only.reasons.includes('otherBirthDate');
+  return isClear ? linkTo(only) : undefined;
 }
