@@ -11,6 +11,7 @@ import { useText } from '../../hooks/useText';
 import type { RosterRow, SheetView } from '../../state/roll';
 import type { MarkChanges, Newcomer } from '../../state/sheetDraft';
 import { showDay } from '../../utils/dates';
+import { afterPaint } from './afterPaint';
 import { AddStudent } from './components/AddStudent';
 import { Review } from './components/Review';
 import { Roster } from './components/Roster';
@@ -88,9 +89,13 @@ export const OpenSheet = memo(function OpenSheet({
       if (changed.length === 0) return;
       const changes: MarkChanges = {};
       for (const { personId } of changed) changes[personId] = present;
-      lastStep.setState({
-        text: t(present ? 'sheet.manyPresent' : 'sheet.manyAbsent', { count: changed.length }),
-        undo: marking.mark(changes),
+      const undo = marking.mark(changes);
+      // The rows are drawn first.
+      afterPaint(() => {
+        const text = t(present ? 'sheet.manyPresent' : 'sheet.manyAbsent', {
+          count: changed.length,
+        });
+        lastStep.setState({ text, undo });
       });
     },
     [rows, marking, lastStep, t],

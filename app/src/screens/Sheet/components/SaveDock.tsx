@@ -4,7 +4,6 @@ import { TIGHT_GAP } from '../../../components/Screen';
 import { Button, IconButton, Inline, Notice, Stack } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
-import { useAfterPaint } from '../afterPaint';
 import { useIsEdited, type SheetInHand, type Undo } from '../useMarking';
 import { useSaving } from '../useSaving';
 import { Figures } from './Figures';
@@ -26,7 +25,7 @@ interface Props {
 export function SaveDock({ sheet, search, lastStep }: Props): ReactElement {
   const t = useText();
   const { view, marking } = sheet;
-  const step = useAfterPaint(useStore(lastStep));
+  const step = useStore(lastStep);
   const searching = useStore(search, (typed) => typed !== '');
   const edited = useIsEdited(marking);
   const unkept = useDrafts((state) => state.unkept);
