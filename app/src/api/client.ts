@@ -9,13 +9,13 @@ import {
   type Sent,
 } from '@sunday-school/core';
 import axios from 'axios';
+import { SILENCE_MS } from '../constants/patience';
 import { currentLanguage, translate } from '../i18n';
 import { failedWith, Failure, readReply } from './failure';
 
 export type Input<Name extends RouteName> = Sent<Routes[Name]>;
 export type Output<Name extends RouteName> = Answer<Routes[Name]>;
 
-const SILENCE_MS = 15_000;
 const FILE_UPLOAD_MS = 120_000;
 
 /** A token never travels without its server, so it cannot reach another. */

@@ -1,6 +1,5 @@
 import { SIGNED_IN_PATH } from '@sunday-school/core';
-
-const SILENCE_MS = 15_000;
+import { SILENCE_MS } from '../constants/patience';
 
 export function returnAddress(): string {
   return `${window.location.origin}/${SIGNED_IN_PATH}`;
