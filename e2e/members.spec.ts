@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
 import { PASSWORD } from '../server/test/support/client';
-import { workbook } from '../server/test/support/workbook';
 import { expect, test } from './support/fixtures';
 import {
   button,
@@ -14,7 +12,6 @@ import {
   sees,
   tab,
   text,
-  today,
 } from './support/screen';
 
 const statusOf = async (member) => (await member.getMe()).membership?.status;
@@ -255,91 +252,4 @@ test('the join code is copied and replaced', async ({ server, phone }) => {
   await confirm(page, 'Replace code');
   await expect(text(page, school.joinCode)).toBeHidden();
   await sees(page, (await school.secretary.getMe()).school.joinCode);
-});
-
-test('two people are merged after a preview, and the survivor is archived and restored', async ({
-  server,
-  phone,
-}) => {
-  const school = await server.school();
-  const klass = await school.addClass('Juniors', ['Ana Sousa', 'Ana Souza']);
-  await klass.mark(today(), [klass.students[0]]);
-  const page = await phone(school.secretary, '/people');
-  await card(page, 'Ana Sousa').click();
-  await card(page, 'Merge into another person').click();
-  await chip(page, /Ana Souza/).click();
-  await sees(page, '1 present mark moves');
-  await confirm(page, 'Merge');
-  await expect(page.getByRole('heading', { name: 'Ana Souza' })).toBeVisible();
-  await sees(page, '1 of 1 present');
-  await card(page, 'Archive').click();
-  await confirm(page, 'Archive');
-  await button(page, 'Back').click();
-  await chip(page, 'Archived').click();
-  await card(page, /Ana Souza/).click();
-  await card(page, 'Restore').click();
-  await expect(card(page, 'Archive')).toBeVisible();
-});
-
-test('people come in from a workbook or pasted names, and go out as a CSV', async ({
-  server,
-  phone,
-}) => {
-  const school = await server.school();
-  const page = await phone(school.secretary, '/people');
-  await button(page, 'Import').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  const buffer = Buffer.from(
-    workbook({
-      A1: 'Nome',
-      B1: 'Nascimento',
-      C1: 'Turma',
-      A2: 'Inês Simões',
-      B2: '02/11/2015',
-      C2: 'Juniores',
-    }),
-  );
-  await chooser.setFiles({ name: 'people.xlsx', mimeType: 'application/octet-stream', buffer });
-  await confirm(page, /^Day first/);
-  await sees(page, 'Classes that will be created: Juniores');
-  await sees(page, /Nov 2, 2015/);
-  await button(page, 'Import').click();
-  await sees(page, '1 person added');
-
-  await button(page, 'Import').click();
-  await field(page, 'Rows from a spreadsheet').fill('Rui Lima\ninês simões');
-  await button(page, 'Preview').click();
-  await button(page, 'Each line is just a name').click();
-  await expect(chip(page, 'Already here 1')).toBeVisible();
-  await button(page, 'Import').click();
-  await sees(page, 'Rui Lima');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Export').click(),
-  ]);
-  expect(readFileSync(await download.path(), 'utf8')).toMatch(
-    /^\ufeff"Name",[^]*"Inês Simões","2015-11-02","","Juniores"/,
-  );
-});
-
-test('data is deleted from Waiting, and with the school by its only member', async ({
-  server,
-  phone,
-}) => {
-  const school = await server.school();
-  for (const [user, path, confirmations] of [
-    [await school.apply('Ana'), '/', ['Delete my data']],
-    [school.secretary, '/profile', ['Delete my data', 'Erase the school too']],
-  ]) {
-    const page = await phone(user, path);
-    await card(page, 'Request data deletion').click();
-    for (const label of confirmations) await confirm(page, label);
-    await sees(page, 'Your data was deleted');
-    await expect(button(page, 'Sign in')).toBeVisible();
-    expect((await user.try('getMe')).status).toBe(401);
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.user.id);
-  }
 });

@@ -6,6 +6,7 @@ export * from './contract/auth';
 export * from './contract/changes';
 export * from './contract/classes';
 export * from './contract/fields';
+export * from './contract/fileReading';
 export * from './contract/finance';
 export * from './contract/members';
 export * from './contract/observations';

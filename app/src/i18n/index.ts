@@ -12,9 +12,10 @@ import { accessPhrases, profilePhrases } from './account';
 import { sheetPhrases } from './attendance';
 import { classPhrases, reportPhrases } from './classes';
 import { commonPhrases } from './common';
+import { importPhrases } from './import';
 import { memberPhrases } from './members';
 import { financePhrases, newsPhrases } from './office';
-import { importPhrases, peoplePhrases } from './people';
+import { peoplePhrases } from './people';
 import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
 

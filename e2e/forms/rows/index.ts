@@ -1,5 +1,6 @@
 import { CLASS_ROWS } from './classes';
 import { FINANCE_ROWS } from './finance';
+import { IMPORT_ROWS } from './import';
 import { MEMBER_ROWS } from './members';
 import { OFFICE_ROWS } from './office';
 import { PEOPLE_ROWS } from './people';
@@ -26,6 +27,7 @@ export const ROWS = [
   ...FINANCE_ROWS,
   ...CLASS_ROWS,
   ...PEOPLE_ROWS,
+  ...IMPORT_ROWS,
   ...MEMBER_ROWS,
   ...SHEET_ROWS,
   ...TEST_ROWS,

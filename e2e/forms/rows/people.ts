@@ -1,4 +1,4 @@
-import { button, card, chip, sees } from '../../support/screen';
+import { card, chip, sees } from '../../support/screen';
 import { leaves, named, NEW_RECORD, save, shows, types } from './steps';
 
 const people = {
@@ -93,22 +93,5 @@ export const PEOPLE_ROWS = [
         secretary.mergePeople({ params: twin, body: { intoPersonId: other.id } }),
       says: /merged/,
     },
-  },
-  {
-    name: 'Import people',
-    file: ['screens/ImportPeople/index.tsx', 'screens/ImportPeople/ImportPreview.tsx'],
-    route: 'importPeople',
-    path: () => '/import-people',
-    async fill(screen) {
-      await screen.getByRole('textbox').fill('Name\nEva Reis');
-      await button(screen, 'Preview').click();
-      await sees(screen, 'Eva Reis');
-    },
-    leave: 'Back',
-    control: named(/^Import/),
-    stored: people.stored,
-    saved: ['Eva Reis'],
-    ends: leaves('Preview'),
-    colleague: { acts: ({ addPerson }) => addPerson('Eva Reis') },
   },
 ];

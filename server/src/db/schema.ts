@@ -80,7 +80,12 @@ export interface Tables {
     archived: Bit;
     /** A merged person's row stays, so that their id leads to the survivor. 0 hides a person. */
     mergedIntoKey: number | null;
+    erased: Generated<Bit>;
+    /** When the details are to be erased, at the wish of the account that was linked to them. */
+    eraseAt: Generated<number | null>;
   };
+  /** Whom a row of an earlier import became, by a digest of what the row said of them. */
+  importedRows: { schoolKey: number; digest: string; personKey: number };
   memberships: OfSchool & {
     userKey: number | null;
     personKey: number | null;
@@ -273,6 +278,7 @@ export const TABLE_ORDER = Object.keys({
   receipts: 0,
   repeats: 0,
   people: 0,
+  importedRows: 0,
   memberships: 0,
   decisions: 0,
   passwordLinks: 0,

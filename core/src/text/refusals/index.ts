@@ -1,7 +1,9 @@
 import type { Phrase } from '../phrases';
 import { attendanceRefusals } from './attendance';
 import { commonRefusals } from './common';
+import { importRefusals } from './import';
 import { memberRefusals } from './members';
+import { peopleRefusals } from './people';
 import { peopleFileRefusals } from './peopleFile';
 import { teachingRefusals } from './teaching';
 
@@ -9,7 +11,9 @@ const refusals = {
   ...commonRefusals,
   ...attendanceRefusals,
   ...memberRefusals,
+  ...peopleRefusals,
   ...peopleFileRefusals,
+  ...importRefusals,
   ...teachingRefusals,
 };
 

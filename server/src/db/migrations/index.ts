@@ -4,6 +4,7 @@ import type { Connection, Engine } from '../connection';
 import { firstRelease } from './001-first-release';
 import { repeats } from './002-repeats';
 import { roll } from './003-roll';
+import { people } from './004-people';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
@@ -12,6 +13,7 @@ export const MIGRATIONS: MigrationList = {
   '001-first-release': firstRelease,
   '002-repeats': repeats,
   '003-roll': roll,
+  '004-people': people,
 };
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */

@@ -52,7 +52,7 @@ function gather(entries: Entry[], say: Say): Listed[] {
     if (first) {
       first.classNames.push(...entry.classNames);
       entry.status = 'existing';
-      entry.notes.push(say('file.sameAsLine', { line: first.entry.line }));
+      entry.notes.push(say('import.sameAsLine', { line: first.entry.line }));
     } else {
       listed.set(identity, { entry, nameKey, classNames: [...entry.classNames] });
     }
@@ -126,7 +126,7 @@ export async function planImport(
   for (const one of listed) {
     if ((one.person?.archived ?? one.entry.archived) && one.classNames.length > 0) {
       one.classNames = [];
-      one.entry.notes.push(say('file.notEnrolled'));
+      one.entry.notes.push(say('import.notEnrolled'));
     }
     for (const name of one.classNames) {
       const key = fold(name);

@@ -1,0 +1,25 @@
+import { button, sees } from '../../support/screen';
+import { leaves, named } from './steps';
+
+export const IMPORT_ROWS = [
+  {
+    name: 'Import people',
+    file: ['screens/ImportPeople/index.tsx', 'screens/ImportPeople/ImportPreview.tsx'],
+    route: 'importPeople',
+    path: () => '/import-people',
+    async fill(screen) {
+      await screen.getByRole('textbox').fill('Name\nEva Reis');
+      await button(screen, 'Preview').click();
+      await sees(screen, 'Eva Reis');
+    },
+    leave: 'Back',
+    control: named(/^Import/),
+    stored: async ({ secretary }) =>
+      (await secretary.listPeople({ query: { hasAccount: 'false' } })).items.map(
+        ({ fullName }) => fullName,
+      ),
+    saved: ['Eva Reis'],
+    ends: leaves('Preview'),
+    colleague: { acts: ({ addPerson }) => addPerson('Eva Reis') },
+  },
+];
