@@ -2,7 +2,19 @@ import { z } from 'zod';
 import { MATCH_REASONS } from '../rules/matching';
 import { ROLES, SECRETARY, STAFF } from '../rules/rights';
 import { problem } from '../text/problems';
-import { byId, counts, day, flag, editOf, id, line, optional, pageOf, paging } from './fields';
+import {
+  byId,
+  counts,
+  day,
+  flag,
+  editOf,
+  id,
+  instant,
+  line,
+  optional,
+  pageOf,
+  paging,
+} from './fields';
 import type { RouteTable } from './route';
 
 export const person = z.object({
@@ -13,6 +25,10 @@ export const person = z.object({
   phone: z.string().nullable(),
   archived: z.boolean(),
   hasAccount: z.boolean(),
+  /** The name is a stand-in, and the record is kept only so that its marks count. */
+  erased: z.boolean(),
+  /** When the details are to be erased, as their deleted account asked. Sent to secretaries only. */
+  eraseAt: instant.nullable(),
 });
 export type Person = z.output<typeof person>;
 

@@ -18,6 +18,16 @@ export const peopleRefusals = {
   ],
   same_person: [409, 'These are already the same person', 'Estes registros já são a mesma pessoa'],
   person_merged: [409, 'This person was merged into {{name}}', 'Esta pessoa foi unida a {{name}}'],
+  person_erased: [
+    409,
+    "This person's details were erased, so the record cannot be used or changed. If they come back, add them as a new person.",
+    'Os dados desta pessoa foram apagados, por isso o cadastro não pode ser usado nem alterado. Se ela voltar, adicione-a como nova pessoa.',
+  ],
+  erasure_requested: [
+    409,
+    'The account that was linked to {{name}} asked for that name, birth date and phone to be erased, which happens on {{date, datetime(dateStyle: long; timeZone: UTC)}}. Going on keeps them, and calls the erasure off.',
+    'A conta que estava vinculada a {{name}} pediu que esse nome, a data de nascimento e o telefone fossem apagados, o que acontece em {{date, datetime(dateStyle: long; timeZone: UTC)}}. Continuar mantém esses dados e cancela a exclusão.',
+  ],
   person_has_account: [
     409,
     '{{name}} has an active account. Remove the member first.',

@@ -102,9 +102,14 @@ export async function erasePerson(
 ): Promise<void> {
   const blank = { fullName: standIn, birthDate: null, phone: null };
   await editPerson(write, person, { ...blank, archived: true }, today);
+  await write.db
+    .updateTable('people')
+    .set({ erased: 1, eraseAt: null })
+    .where('key', '=', person.key)
+    .execute();
   const merged = await write.db
     .updateTable('people')
-    .set({ ...blank, nameKey: fold(standIn) })
+    .set({ ...blank, nameKey: fold(standIn), erased: 1 })
     .where('schoolKey', '=', write.schoolKey)
     .where('mergedIntoKey', '=', person.key)
     .returning('id')

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fold, type Day, type Person, type PersonDetails } from '@sunday-school/core';
+import { fold, toInstant, type Day, type Person, type PersonDetails } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import { ownPerson, type PersonRow } from '../../access/people';
@@ -10,11 +10,24 @@ import { InvalidInput, Refusal } from '../../support/refusal';
 export const HAS_ACCOUNT = sql<boolean>`exists (select 1 from memberships
   where memberships."personKey" = people.key and memberships.status = 'active')`;
 
-type Shown = Pick<PersonRow, 'id' | 'fullName' | 'birthDate' | 'phone' | 'archived'>;
+type Shown = Pick<
+  PersonRow,
+  'id' | 'fullName' | 'birthDate' | 'phone' | 'archived' | 'erased' | 'eraseAt'
+>;
 
-export function showPerson({ schoolId }: Member, row: Shown, hasAccount: boolean): Person {
-  const { id, fullName, birthDate, phone, archived } = row;
-  return { id, schoolId, fullName, birthDate, phone, archived: archived === 1, hasAccount };
+export function showPerson({ schoolId, role }: Member, row: Shown, hasAccount: boolean): Person {
+  const { id, fullName, birthDate, phone, archived, erased, eraseAt } = row;
+  return {
+    id,
+    schoolId,
+    fullName,
+    birthDate,
+    phone,
+    archived: archived === 1,
+    hasAccount,
+    erased: erased === 1,
+    eraseAt: role === 'secretary' && eraseAt !== null ? toInstant(eraseAt) : null,
+  };
 }
 
 export function activeMembershipOf(

@@ -25,6 +25,8 @@ const SHOWN = [
   'birthDate',
   'phone',
   'archived',
+  'erased',
+  'eraseAt',
   HAS_ACCOUNT.as('linked'),
 ] as const;
 
