@@ -1,3 +1,4 @@
+import { call } from '../api/client';
 import { failedWith } from '../api/failure';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
@@ -14,14 +15,25 @@ export const countHeldChanges = (): number =>
   countHeld(useOutbox.getState()) + sheetDraftIds().length;
 
 /** The two ways out that every signed-in user has. */
-export function useExits(): { signOut(): void; deleteData(): void } {
+export function useExits(): { signOut(): void; deleteData(erasePerson: boolean): void } {
   const t = useText();
   const { session } = useAccount();
   const { run } = useAction();
 
-  async function erase(): Promise<void> {
+  async function request(eraseSchool: boolean, erasePerson: boolean): Promise<void> {
+    if (erasePerson) {
+      await call('requestDeletion', { body: { eraseSchool, erasePerson } }).catch(
+        (error: unknown) => {
+          if (!failedWith(error, 'account_erased')) throw error;
+        },
+      );
+    }
+    await eraseAccount(session, eraseSchool);
+  }
+
+  async function erase(erasePerson: boolean): Promise<void> {
     try {
-      await eraseAccount(session, false);
+      await request(false, erasePerson);
     } catch (error) {
       if (!failedWith(error, 'confirm_school_erasure')) throw error;
       const question = {
@@ -31,7 +43,7 @@ export function useExits(): { signOut(): void; deleteData(): void } {
         danger: true,
       };
       if (!(await confirm(question))) return;
-      await eraseAccount(session, true);
+      await request(true, erasePerson);
     }
   }
 
@@ -49,18 +61,6 @@ export function useExits(): { signOut(): void; deleteData(): void } {
       };
       run(signOut, count > 0 ? warning : undefined);
     },
-    deleteData() {
-      const count = countHeldChanges();
-      const message = paragraphs(
-        t('profile.deleteText'),
-        count > 0 && t('sync.lostOnDelete', { count }),
-      );
-      run(erase, {
-        title: t('profile.deleteTitle'),
-        message,
-        action: t('profile.deleteAction'),
-        danger: true,
-      });
-    },
+    deleteData: (erasePerson) => run(() => erase(erasePerson)),
   };
 }

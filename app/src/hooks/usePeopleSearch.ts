@@ -1,4 +1,4 @@
-import type { Person } from '@sunday-school/core';
+import type { ListedPerson } from '@sunday-school/core';
 import type { Input } from '../api/client';
 import { usePages, type PagedReading } from './useRead';
 import { useSettled } from './useSettled';
@@ -10,7 +10,7 @@ export function usePeopleSearch(
   typed: string,
   filter: Filter = {},
   enabled = true,
-): PagedReading<Person> {
+): PagedReading<ListedPerson> {
   const name = useSettled(typed.trim());
   return usePages(
     'listPeople',

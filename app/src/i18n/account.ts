@@ -138,8 +138,8 @@ export const profilePhrases = {
   ],
   deleteSchoolTitle: ['Delete {{school}}?', 'Excluir {{school}}?'],
   deleteText: [
-    'Your account, its sign-ins and your test answers are erased now. What you wrote for the school stays, by "removed user". Your record in the school\'s list of people stays until a secretary erases it. This cannot be undone.',
-    'Sua conta, seus acessos e suas respostas de provas são apagados agora. O que você escreveu para a escola permanece, como "usuário removido". Seu registro na lista de pessoas fica até a secretaria apagá-lo. Isto não pode ser desfeito.',
+    'Your account, its sign-ins and your test answers are erased now. What you wrote for the school stays, by "removed user". This cannot be undone.',
+    'Sua conta, seus acessos e suas respostas de provas são apagados agora. O que você escreveu para a escola permanece, como "usuário removido". Isto não pode ser desfeito.',
   ],
   deleteTitle: ['Delete your data?', 'Excluir seus dados?'],
   dropsRequests_one: [
@@ -149,6 +149,10 @@ export const profilePhrases = {
   dropsRequests_other: [
     '{{count}} requests to join are waiting, and go with it.',
     '{{count}} pedidos de entrada estão aguardando e serão excluídos junto.',
+  ],
+  erasePerson: [
+    'Erase my name, birth date and phone too',
+    'Apagar também meu nome, nascimento e telefone',
   ],
   eraseSchool: ['Erase the school too', 'Apagar a escola também'],
   eraseSchoolTitle: ['Erase the whole school?', 'Apagar a escola inteira?'],
@@ -170,6 +174,14 @@ export const profilePhrases = {
   notificationsUnasked: [
     'Announcements can be shown as notifications.',
     'Os avisos podem aparecer como notificações.',
+  ],
+  personGoes: [
+    "They are erased after {{days}} days, unless the secretary, who is told, finds that the record is somebody else's or still in use. Attendance counts without your name.",
+    'Serão apagados após {{days}} dias, a menos que a secretaria, que é avisada, veja que o registro é de outra pessoa ou ainda está em uso. As presenças contam sem seu nome.',
+  ],
+  personStays: [
+    "Otherwise they stay in the school's list of people until a secretary erases them.",
+    'Caso contrário, eles ficam na lista de pessoas da escola até a secretaria apagá-los.',
   ],
   privacy: ['Privacy', 'Privacidade'],
   repeatedTime: [

@@ -3,6 +3,7 @@ import { STAFF } from '@sunday-school/core';
 import type { ComponentType, ReactElement } from 'react';
 import { FloatingTabs, type TabLook } from '../components/FloatingTabs';
 import { useSchool } from '../hooks/useAccount';
+import { useErasures } from '../hooks/useErasures';
 import { usePendingCount } from '../hooks/usePendingCount';
 import { useText } from '../hooks/useText';
 import { AnnouncementsScreen } from '../screens/Announcements';
@@ -22,7 +23,7 @@ type TabSet = Record<string, TabLook & { component: ComponentType<never> }>;
 export function HomeTabs(): ReactElement {
   const t = useText();
   const { is, membership } = useSchool();
-  const pending = usePendingCount();
+  const pending = usePendingCount() + useErasures().length;
   const tabs: TabSet = is(STAFF)
     ? {
         Dashboard: {

@@ -6,7 +6,8 @@ import { dotted, showAge } from './wording';
 export function describePerson(person: Person & Partial<PersonMatch>, today: Day): string {
   return dotted(
     showAge(person.birthDate, today),
-    person.classNames ? person.classNames.join(', ') : person.phone,
+    person.classNames?.join(', '),
+    !person.reasons && person.phone,
     person.archived && t('people.archived'),
     person.account
       ? t('people.linkedTo', { email: person.account.email })

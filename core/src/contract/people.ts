@@ -35,6 +35,12 @@ export type Person = z.output<typeof person>;
 /** Sent to secretaries only. */
 const account = z.object({ membershipId: id, email: z.string(), role: z.enum(ROLES) }).nullable();
 
+const listedPerson = person.extend({
+  /** The classes that they are in or are about to begin, of those that the caller may see. */
+  classNames: z.array(z.string()),
+});
+export type ListedPerson = z.output<typeof listedPerson>;
+
 export const personMatch = person.extend({
   account,
   /** Their present classes, of those that the caller may see. */
@@ -70,14 +76,23 @@ export const peopleRoutes = {
     method: 'GET',
     path: '/people',
     summary:
-      'People by name. With q, the closest first: names whose words start with those of q, then other spellings, familiar names, parts of words and typos.',
+      'People by name, without the erased. With q, the closest first: names whose words start with those of q, then other spellings, familiar names, parts of words and typos.',
     who: STAFF,
     query: z.object({
       q: line(0, 120).optional(),
       archived: flag.default('false'),
       hasAccount: flag.optional(),
+      /** Of the classes that the caller may see: for a teacher, their own. */
+      inClass: flag.optional(),
       ...paging,
     }),
+    answer: pageOf(listedPerson),
+  },
+  listErasures: {
+    method: 'GET',
+    path: '/people/erasures',
+    summary: 'The people whose deleted account asked for their details to be erased, soonest first',
+    who: SECRETARY,
     answer: pageOf(person),
   },
   listSimilarPeople: {
@@ -125,6 +140,8 @@ export const peopleRoutes = {
     query: mergeTarget,
     answer: z.object({
       survivor: person,
+      /** The merged person's details that differ from the survivor's, and would be lost. */
+      dropped: person.pick({ birthDate: true, phone: true }),
       classNames: z.array(z.string()),
       presentMarks: z.int(),
       /** Sheets that count both people today, and would count one. */
@@ -139,13 +156,27 @@ export const peopleRoutes = {
     summary: 'Moves all that is recorded of this person to another, and answers with that one',
     who: SECRETARY,
     params: byId,
-    body: mergeTarget,
+    body: mergeTarget.extend({
+      /** What the survivor is to have, in place of their own. */
+      birthDate: day.optional(),
+      phone: phoneNumber.optional(),
+      /** Goes on although the erasure of either was asked for, which calls it off. */
+      keepDetails: z.boolean().optional(),
+    }),
     answer: person,
   },
   erasePerson: {
     method: 'POST',
     path: '/people/:id/erase',
     summary: "Erases a person's name, birth date and phone, and archives them. Their marks count.",
+    who: SECRETARY,
+    params: byId,
+    answer: person,
+  },
+  callOffErasure: {
+    method: 'DELETE',
+    path: '/people/:id/erase',
+    summary: "Keeps a person's details: the account that asked to erase them was somebody else's",
     who: SECRETARY,
     params: byId,
     answer: person,

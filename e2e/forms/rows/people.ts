@@ -74,6 +74,26 @@ export const PEOPLE_ROWS = [
     colleague: { acts: ({ secretary, ana }) => secretary.erasePerson({ params: ana }) },
   },
   {
+    name: 'Call off an erasure',
+    file: 'screens/Person/ErasureRequest.tsx',
+    route: 'callOffErasure',
+    async arrange(school) {
+      const member = await school.admit('Ana Souza', 'student');
+      await member.requestDeletion({ body: { erasePerson: true } });
+      return { ana: { id: member.membership.personId } };
+    },
+    path: page.path,
+    control: named('It was the wrong person'),
+    asks: 'Keep the details',
+    stored: async ({ secretary }) => (await secretary.listErasures()).items.length,
+    saved: 0,
+    ends: (screen) => sees(screen, 'The erasure is called off'),
+    colleague: {
+      acts: ({ secretary, ana }) => secretary.erasePerson({ params: ana }),
+      says: /details were erased/,
+    },
+  },
+  {
     ...people,
     name: 'Merge people',
     file: 'screens/Person/MergePeople.tsx',

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, rename, rm } from 'node:fs/promises';
-import { dayIn } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { automaticBackupFile, listAutomaticBackups, saveBackup } from '../db/backups';
 import type { Connection } from '../db/connection';
@@ -9,14 +8,15 @@ import { databaseFile } from '../db/open';
 import type { Tables } from '../db/schema';
 import { openSqlite } from '../db/sqlite';
 import { writeToSchool } from '../db/write';
-import { erasePerson, eraseSchool, eraseUser } from '../features/account/erase';
+import { eraseSchool, eraseUser } from '../features/account/erase';
 import { currentMembership, isOpen } from '../features/members/records';
 import { endMembership } from '../features/members/standing';
+import { erasePerson } from '../features/people/erasure';
 import { OperatorError, Refusal } from '../support/refusal';
 import { digest } from '../support/secrets';
 import type { Settings } from '../support/settings';
-import { speaker } from '../support/words';
 import { requireEmbedded, requireUnused } from './embedded';
+import { keepPendingErasures, readPendingErasures } from './pendingErasures';
 
 type Erasure = Tables['erasures'];
 
@@ -67,24 +67,14 @@ async function eraseAgain(
     }
     await eraseUser(db, user.key, now);
   }
-  const people = db
-    .selectFrom('people')
-    .innerJoin('schools', 'schools.key', 'people.schoolKey')
-    .selectAll('people')
-    .select('timeZone');
-  for (const person of erased(await people.execute())) {
+  for (const person of erased(await db.selectFrom('people').selectAll().execute())) {
     await writeToSchool(connection, person.schoolKey, now, async (write) => {
       await write.db
         .updateTable('memberships')
         .set({ personKey: null })
         .where('personKey', '=', person.key)
         .execute();
-      await erasePerson(
-        write,
-        person,
-        speaker('en')('term.removedPerson'),
-        dayIn(person.timeZone, now),
-      );
+      await erasePerson(write, person);
     });
   }
   // An older backup may be restored next, and must be cleaned by these too.
@@ -115,8 +105,9 @@ export async function restore(settings: Settings, source: string, force: boolean
   if (replaces) await requireUnused(target);
   const now = Date.now();
   const erasures: Erasure[] = [];
-  for (const { file } of [{ file: target }, ...(await listAutomaticBackups(settings))])
-    erasures.push(...(await erasuresIn(file)));
+  const files = [target, ...(await listAutomaticBackups(settings)).map(({ file }) => file)];
+  for (const file of files) erasures.push(...(await erasuresIn(file)));
+  const pending = await readPendingErasures(files);
 
   await mkdir(settings.backupDir, { recursive: true, mode: 0o700 });
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
@@ -128,6 +119,7 @@ export async function restore(settings: Settings, source: string, force: boolean
     connection = openSqlite(staged, { standalone: true });
     await requireSound(connection);
     await migrate(connection);
+    await keepPendingErasures(connection, pending, now);
     const notes = await eraseAgain(connection, erasures, now);
     await connection.close();
     if (replaces) {

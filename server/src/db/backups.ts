@@ -1,12 +1,12 @@
 import { chmod, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY, toInstant } from '@sunday-school/core';
+import { DAY, ERASURE_DAYS, toInstant } from '@sunday-school/core';
 import type { Settings } from '../support/settings';
 import type { Connection } from './connection';
 import { openSqlite } from './sqlite';
 
-/** A day short of 30, so that no hourly sweep lets erased data outlive that promise. */
-export const BACKUPS_KEPT_FOR = 29 * DAY;
+/** With the wait for a person's erasure, a day short of the 30 that users are promised. */
+export const BACKUPS_KEPT_FOR = (29 - ERASURE_DAYS) * DAY;
 
 type Occasion = 'daily' | 'upgrade' | 'restore';
 type Place = Pick<Settings, 'backupDir'>;
@@ -65,16 +65,26 @@ export async function listAutomaticBackups({ backupDir }: Place): Promise<Backup
     .sort((a, b) => a.madeAt - b.madeAt);
 }
 
+const isFinished = ({ file }: BackupFile): boolean => file.endsWith('.sqlite');
+
+/** The newest finished one stays at any age, so that a school is never left without. */
+async function expireBackups(place: Place, now: number): Promise<void> {
+  const all = await listAutomaticBackups(place);
+  const newest = all.findLast(isFinished);
+  for (const one of all)
+    if (one !== newest && now - one.madeAt > BACKUPS_KEPT_FOR) await rm(one.file, { force: true });
+}
+
 /** Expires old automatic backups, and makes one if the last is a day old. */
 export async function keepDailyBackup(
   connection: Connection,
   place: Place,
   now: number,
 ): Promise<void> {
-  let due = true;
-  for (const { file, occasion, madeAt } of await listAutomaticBackups(place)) {
-    if (now - madeAt > BACKUPS_KEPT_FOR) await rm(file, { force: true });
-    else if (occasion === 'daily' && file.endsWith('.sqlite') && now - madeAt < DAY) due = false;
-  }
-  if (due) await saveAutomaticBackup(connection, place, 'daily', now);
+  await expireBackups(place, now);
+  const isRecent = (one: BackupFile): boolean =>
+    one.occasion === 'daily' && isFinished(one) && now - one.madeAt < DAY;
+  if ((await listAutomaticBackups(place)).some(isRecent)) return;
+  await saveAutomaticBackup(connection, place, 'daily', now);
+  await expireBackups(place, now);
 }

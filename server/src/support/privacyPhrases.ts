@@ -86,8 +86,8 @@ export const privacyPhrases = {
     'Uma sessão termina quando você sai da conta, ou após {{sessionDays}} dias sem uso.',
   ],
   backups: [
-    "The server's automatic backups are deleted after {{backupDays}} days, and until then hold what was erased since. Any other copy is the operator's to delete.",
-    'Os backups automáticos do servidor são excluídos após {{backupDays}} dias e, até lá, contêm o que foi apagado nesse meio-tempo. Outras cópias ficam a cargo de quem administra o servidor.',
+    "The server's automatic backups are deleted after {{backupDays}} days, and until then hold what was erased since. The newest stays until there is a newer. Any other copy is the operator's to delete.",
+    'Os backups automáticos do servidor são excluídos após {{backupDays}} dias e, até lá, contêm o que foi apagado nesse meio-tempo. O mais recente fica até haver outro mais novo. Outras cópias ficam a cargo de quem administra o servidor.',
   ],
   operatorBackups: [
     'Backups of this server are up to its operator, who decides how long they are kept. They may hold what was erased since.',
@@ -100,12 +100,16 @@ export const privacyPhrases = {
     'No aplicativo, no celular ou no navegador, escolha "Solicitar exclusão de dados" em Perfil ou nas telas em que você escolhe uma escola ou aguarda aprovação. Sua conta, suas sessões, suas respostas e notas de provas e o que você informou ao pedir para entrar são apagados na hora.',
   ],
   whatStays: [
-    'What you wrote for the school stays, by "{{removedUser}}". So does your record among the school\'s people.',
-    'O que você escreveu para a escola permanece, como de "{{removedUser}}". Seu cadastro entre as pessoas da escola também permanece.',
+    'What you wrote for the school stays, by "{{removedUser}}".',
+    'O que você escreveu para a escola permanece, como de "{{removedUser}}".',
+  ],
+  deleteRecord: [
+    "You choose whether the name, birth date and phone in your record among the school's people go too, also in a school that you have left. If so, the secretary is shown whose record it is, and they are erased after {{erasureDays}} days, or sooner by the secretary. They stay if the secretary finds that the record is somebody else's or chooses to link or merge it, and while another account is linked to it.",
+    'Você escolhe se o nome, a data de nascimento e o telefone do seu cadastro entre as pessoas da escola também são apagados, mesmo em uma escola da qual já saiu. Se sim, a secretaria vê de quem é o cadastro, e eles são apagados após {{erasureDays}} dias, ou antes, por ela. Eles ficam se a secretaria concluir que o cadastro é de outra pessoa ou decidir vinculá-lo ou uni-lo a outro, e enquanto outra conta estiver vinculada a ele.',
   ],
   deletePerson: [
-    "Ask the secretary to erase that record's name, birth date and phone, or your child's. Attendance then counts without a name. Observations stay until the school deletes them.",
-    'Peça à secretaria que apague o nome, a data de nascimento e o telefone desse cadastro, ou do de seu filho ou filha. A presença passa a contar sem nome. As observações ficam até a escola excluí-las.',
+    "You can also ask the secretary to erase those details, or your child's. Either way, attendance then counts without a name. Observations stay until the school deletes them.",
+    'Você também pode pedir à secretaria que apague esses dados, ou os de seu filho ou filha. Nos dois casos, a presença passa a contar sem nome. As observações ficam até a escola excluí-las.',
   ],
   deleteSchool: [
     "A school's last secretary hands over the role first. Its only member erases the whole school with their account, or deletes the school alone by leaving it.",

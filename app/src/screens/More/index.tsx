@@ -1,5 +1,6 @@
 import { LEADERS, SECRETARY } from '@sunday-school/core';
 import type { ReactElement } from 'react';
+import { ErasureNotices } from '../../components/ErasureNotices';
 import { Screen } from '../../components/Screen';
 import { Group, MenuRow, Pill } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
@@ -14,6 +15,7 @@ export function MoreScreen(): ReactElement {
   const count = usePendingCount();
   return (
     <Screen title={t('common.more')} subtitle={school.name}>
+      <ErasureNotices />
       <Group title={t('member.community')}>
         {is(SECRETARY) && (
           <MenuRow

@@ -1,6 +1,7 @@
-import { LEADERS } from '@sunday-school/core';
+import { LEADERS, type Person } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
+import { ErasureNotices } from '../../components/ErasureNotices';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import {
@@ -10,6 +11,7 @@ import {
   IconButton,
   Inline,
   ItemCard,
+  Notice,
   SearchField,
 } from '../../components/UI';
 import { shareCsv } from '../../device/files';
@@ -21,14 +23,40 @@ import { useText } from '../../hooks/useText';
 import { personTags } from '../../utils/namesakes';
 import { describePerson } from '../../utils/people';
 import { dotted } from '../../utils/wording';
+import { useArchivedMatches } from './useArchivedMatches';
 
 const FILTERS = {
   everyone: {},
+  inNoClass: { inClass: 'false' },
   withAccount: { hasAccount: 'true' },
   withoutAccount: { hasAccount: 'false' },
   archivedOnes: { archived: 'true' },
 } as const;
 type Filter = keyof typeof FILTERS;
+
+/** Leads to the one archived person whom a search finds, or to the list of several. */
+function ArchivedNotice({
+  people,
+  hasMore,
+  onShowAll,
+}: {
+  people: Person[];
+  hasMore: boolean;
+  onShowAll(): void;
+}): ReactElement | null {
+  const t = useText();
+  const go = useGo();
+  const [first, second] = people;
+  if (!first) return null;
+  const names = people.map(({ fullName }) => fullName).join(', ') + (hasMore ? '…' : '');
+  return (
+    <Notice
+      icon="archive"
+      text={t('people.archivedMatches', { names })}
+      onPress={second ? onShowAll : () => go.navigate('Person', { personId: first.id })}
+    />
+  );
+}
 
 export function PeopleScreen(): ReactElement {
   const t = useText();
@@ -38,6 +66,11 @@ export function PeopleScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('everyone');
   const people = usePeopleSearch(query, FILTERS[filter]);
+  const archived = useArchivedMatches(filter === 'everyone' ? query : '');
+  const isNarrowed = query !== '' || filter !== 'everyone';
+  // A teacher cannot know of other classes, so their filter says what it does know.
+  const nameOf = (one: Filter): string =>
+    t(`people.${one === 'inNoClass' && !is(LEADERS) ? 'notInMyClasses' : one}`);
   const tag = useMemo(() => personTags(people.data), [people.data]);
   const add = {
     label: t('people.add'),
@@ -63,8 +96,12 @@ export function PeopleScreen(): ReactElement {
       <List
         reading={people}
         keyOf={byId}
-        narrowed={query !== '' || filter !== 'everyone'}
-        empty={{ icon: 'people', title: t('people.none'), action: { ...add, icon: 'add' } }}
+        narrowed={isNarrowed && archived.people.length === 0}
+        empty={
+          isNarrowed
+            ? undefined
+            : { icon: 'people', title: t('people.none'), action: { ...add, icon: 'add' } }
+        }
         header={
           <>
             <Chips
@@ -72,11 +109,13 @@ export function PeopleScreen(): ReactElement {
               label={t('common.filter')}
               options={(Object.keys(FILTERS) as Filter[]).map((value) => ({
                 value,
-                label: t(`people.${value}`),
+                label: nameOf(value),
               }))}
               value={filter}
               onChange={setFilter}
             />
+            {!isNarrowed && <ErasureNotices />}
+            <ArchivedNotice {...archived} onShowAll={() => setFilter('archivedOnes')} />
             {is(LEADERS) && !query && (
               <Inline wrap>
                 <Button

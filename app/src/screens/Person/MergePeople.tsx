@@ -11,8 +11,14 @@ import { explain, useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
+import { withConsent } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
+import { showDay } from '../../utils/dates';
 import { describePerson } from '../../utils/people';
+import { DetailChoice } from './DetailChoice';
+
+const DETAILS = ['birthDate', 'phone'] as const;
+type Chosen = Partial<Record<(typeof DETAILS)[number], string>>;
 
 function Preview({
   gone,
@@ -30,8 +36,22 @@ function Preview({
   const action = useAction({ quiet: true });
   const [params, target] = [{ id: gone.id }, { intoPersonId: kept.id }];
   const { data, error } = useRead('previewMerge', { params, query: target }, { optional: true });
+  const [picked, setPicked] = useState<Chosen>({});
+  const choices = DETAILS.flatMap((field) => {
+    const [own, other] = [data?.survivor[field], data?.dropped[field]];
+    return own && other ? [{ field, options: [own, other], value: picked[field] ?? own }] : [];
+  });
+  const question = {
+    title: t('people.mergeKeepsTitle'),
+    action: t('people.mergeKeeps'),
+    danger: true,
+  };
   const merge = (): Promise<void> =>
-    send('mergePeople', { params, body: target }).then(onClose).then(go.goBack);
+    withConsent('erasure_requested', question, (keepDetails) =>
+      send('mergePeople', { params, body: { ...target, ...picked, keepDetails } }),
+    )
+      .then(onClose)
+      .then(go.goBack);
   return (
     <Dialog
       title={t('people.mergeTitle', { gone: gone.fullName, kept: kept.fullName })}
@@ -52,8 +72,29 @@ function Preview({
             lead="person"
             mood="success"
             title={t('people.stays', { name: data.survivor.fullName })}
-            detail={describePerson(data.survivor, today)}
+            detail={describePerson({ ...data.survivor, ...picked }, today)}
           />
+          {[gone, data.survivor].map(
+            ({ id, eraseAt, fullName: name }) =>
+              !!eraseAt && (
+                <Notice
+                  key={id}
+                  mood="warning"
+                  icon="trash"
+                  text={t('people.mergeErasure', { name })}
+                />
+              ),
+          )}
+          {!!data.dropped.birthDate && <Notice mood="error" text={t('people.bornApart')} />}
+          {choices.map(({ field, ...choice }) => (
+            <DetailChoice
+              key={field}
+              {...choice}
+              label={t(`people.${field}Choice`)}
+              show={field === 'birthDate' ? showDay : undefined}
+              onChange={(value) => setPicked({ ...picked, [field]: value })}
+            />
+          ))}
           <Line
             lead="school"
             title={t('people.movedClasses', { count: data.classNames.length })}
@@ -73,9 +114,6 @@ function Preview({
             title={t('people.movedObservations', { count: data.observations })}
           />
           {data.movesAccount && <Line lead="shield-checkmark" title={t('people.movedAccount')} />}
-          {!!gone.birthDate && gone.birthDate !== data.survivor.birthDate && (
-            <Notice mood="error" text={t('people.bornApart')} />
-          )}
           <Notice mood="warning" text={t('people.mergeWarning')} />
         </>
       )}

@@ -24,6 +24,34 @@ import type { ScreenProps } from '../../types/routes';
 import { showDay } from '../../utils/dates';
 import { tagOf } from '../../utils/namesakes';
 import { showAge } from '../../utils/wording';
+import { ErasureRequest } from './ErasureRequest';
+
+function Classes({ classes }: Pick<Output<'getPerson'>, 'classes'>): ReactElement {
+  const t = useText();
+  const go = useGo();
+  return (
+    <>
+      <SectionTitle>{t('class.title')}</SectionTitle>
+      {classes.length === 0 && <Txt kind="small">{t('people.noClasses')}</Txt>}
+      {classes.map((attendance) => (
+        <ClassAttendanceCard
+          key={attendance.classId}
+          attendance={attendance}
+          onPress={() => go.navigate('ClassDetail', { classId: attendance.classId })}
+        />
+      ))}
+    </>
+  );
+}
+
+function ErasedPage({ person }: { person: Output<'getPerson'> }): ReactElement {
+  return (
+    <Screen title={person.fullName} subtitle={tagOf(person.id)}>
+      <Notice icon="trash" text={useText()('people.erasedText')} />
+      <Classes classes={person.classes} />
+    </Screen>
+  );
+}
 
 function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
   const t = useText();
@@ -45,6 +73,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
     action: t('people.erase'),
     danger: true,
   };
+  const erase = (): void => run(() => send('erasePerson', { params }), eraseQuestion);
 
   return (
     <Screen
@@ -58,6 +87,9 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
         />
       }
     >
+      {!!person.eraseAt && (
+        <ErasureRequest person={person} eraseAt={person.eraseAt} onErase={erase} />
+      )}
       {archived && <Notice mood="warning" icon="archive" text={t('people.archivedText')} />}
       {!!(birthDate || phone) && (
         <Card>
@@ -79,15 +111,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
       ) : (
         <ItemCard lead="person" title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')} />
       )}
-      <SectionTitle>{t('class.title')}</SectionTitle>
-      {classes.length === 0 && <Txt kind="small">{t('people.noClasses')}</Txt>}
-      {classes.map((attendance) => (
-        <ClassAttendanceCard
-          key={attendance.classId}
-          attendance={attendance}
-          onPress={() => go.navigate('ClassDetail', { classId: attendance.classId })}
-        />
-      ))}
+      <Classes classes={classes} />
       <Group title={t('people.record')}>
         {is(SECRETARY) && (
           <MenuRow
@@ -107,12 +131,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
           }
         />
         {is(SECRETARY) && (
-          <MenuRow
-            lead="trash"
-            mood="error"
-            title={t('people.erase')}
-            onPress={() => run(() => send('erasePerson', { params }), eraseQuestion)}
-          />
+          <MenuRow lead="trash" mood="error" title={t('people.erase')} onPress={erase} />
         )}
       </Group>
     </Screen>
@@ -123,7 +142,7 @@ export function PersonScreen({ route: { params } }: ScreenProps<'Person'>): Reac
   const person = useRead('getPerson', { params: { id: params.personId } });
   return (
     <LoadedScreen title={useText()('people.one')} reading={person}>
-      {(data) => <PersonPage person={data} />}
+      {(data) => (data.erased ? <ErasedPage person={data} /> : <PersonPage person={data} />)}
     </LoadedScreen>
   );
 }

@@ -28,6 +28,11 @@ export const peopleRefusals = {
     'The account that was linked to {{name}} asked for that name, birth date and phone to be erased, which happens on {{date, datetime(dateStyle: long; timeZone: UTC)}}. Going on keeps them, and calls the erasure off.',
     'A conta que estava vinculada a {{name}} pediu que esse nome, a data de nascimento e o telefone fossem apagados, o que acontece em {{date, datetime(dateStyle: long; timeZone: UTC)}}. Continuar mantém esses dados e cancela a exclusão.',
   ],
+  merge_in_people: [
+    409,
+    'Only a secretary can merge these two, in People.',
+    'Só a secretaria pode unir estes dois registros, em Pessoas.',
+  ],
   person_has_account: [
     409,
     '{{name}} has an active account. Remove the member first.',

@@ -1,34 +1,13 @@
 import { routes, toInstant } from '@sunday-school/core';
-import type { Notice, Write } from '../../db/write';
+import { wasErased } from '../../db/erasures';
+import type { Notice } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
-import { currentMembership, isOpen, searchKeyOf } from '../members/records';
-import { endMembership } from '../members/standing';
-import { readSchool } from '../schools/records';
-import { eraseSchool, eraseUser, wasErased } from './erase';
-
-async function hasOtherMember({ db, schoolKey }: Write, ownKey: number): Promise<boolean> {
-  const other = await db
-    .selectFrom('memberships')
-    .select('key')
-    .where('schoolKey', '=', schoolKey)
-    .where('status', '=', 'active')
-    .where('key', '<>', ownKey)
-    .limit(1)
-    .executeTakeFirst();
-  return other !== undefined;
-}
-
-/** Ends the user's place in their school. Says whether they are the only one left in it. */
-async function withdraw(write: Write, userKey: number): Promise<{ alone: boolean }> {
-  const own = await currentMembership(write.db, userKey);
-  if (!own || !isOpen(own)) return { alone: false };
-  const alone = !(await hasOtherMember(write, own.key));
-  if (!alone) await endMembership(write, own, own.key);
-  return { alone };
-}
+import { searchKeyOf } from '../members/records';
+import { deleteAccount, hasOtherMember, schoolsWithRecord } from './deletion';
+import { eraseSchool } from './erase';
 
 export const account: Feature = ({ serve, write, db, connection }) => {
   /** An erased school has no feed left to write to, so those who wait on it are only woken. */
@@ -59,19 +38,14 @@ export const account: Feature = ({ serve, write, db, connection }) => {
     return user;
   });
 
-  serve(routes.requestDeletion, async ({ caller: { userKey, membership }, body, now }) => {
+  serve(routes.previewDeletion, async ({ caller }) => ({
+    schoolNames: (await schoolsWithRecord(db, caller.userKey)).map(({ name }) => name),
+  }));
+
+  serve(routes.requestDeletion, async ({ caller, body, now }) => {
+    const { userKey, membership } = caller;
     const { id: userId } = await readUser(db, userKey);
-    const id = !membership
-      ? await connection.transact((trx) => eraseUser(trx, userKey, now))
-      : await write(membership, async (tx) => {
-          if ((await withdraw(tx, userKey)).alone) {
-            const school = await readSchool(tx.db, membership);
-            if (!body?.eraseSchool)
-              throw new Refusal('confirm_school_erasure', { school: school.name });
-            await eraseSchool(tx.db, { key: tx.schoolKey, id: school.id }, now);
-          }
-          return eraseUser(tx.db, userKey, now);
-        });
+    const id = await deleteAccount(connection, caller, body, now);
     if (membership && body?.eraseSchool) await wakeApplicants(membership.schoolKey);
     await connection.forgetDeleted?.();
     return { id, userId, requestedAt: toInstant(now), status: 'done' as const };

@@ -7,7 +7,7 @@ import { enrolledBetween } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { classesOf, pauseEnrolments, resumeEnrolments } from '../enrollments/enrol';
-import { requireNoAccount, requirePastBirth } from './records';
+import { requireNoAccount, requirePastBirth, requireUnerased } from './records';
 
 type Edit = Partial<PersonDetails> & { archived?: boolean };
 
@@ -37,6 +37,7 @@ export async function editPerson(
   today: Day,
 ): Promise<void> {
   const { db, changed } = write;
+  requireUnerased(person);
   requirePastBirth(details.birthDate, today);
   if (archived && !person.archived) {
     await requireNoAccount(db, person);

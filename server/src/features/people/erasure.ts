@@ -1,28 +1,136 @@
-import { dayIn } from '@sunday-school/core';
+import { DAY, dayIn, ERASURE_DAYS, fold, type Language, type Person } from '@sunday-school/core';
+import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
+import { recordErasure } from '../../db/erasures';
+import { forgetRequests } from '../../db/repeats';
+import type { Db, Tables } from '../../db/schema';
+import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
+import { speaker } from '../../support/words';
+import { recordDecision } from '../members/decisions';
+import { editPerson } from './edit';
+import { activeMembershipOf, HAS_ACCOUNT, requireUnerased, showPerson } from './records';
+
+type Region = Pick<Tables['schools'], 'timeZone' | 'currency'>;
+
+/** No membership has this key, so the history names a removed user. */
+const WHOEVER_ASKED = 0;
+
+const PORTUGUESE_CURRENCIES = ['AOA', 'BRL', 'CVE', 'MZN', 'STN'];
+const PORTUGUESE_ZONES = ['Atlantic/Azores', 'Atlantic/Madeira', 'Europe/Lisbon'];
+
+/** A school has no language of its own, so where no caller has one, its region decides. */
+const languageOf = ({ timeZone, currency }: Region): Language =>
+  PORTUGUESE_CURRENCIES.includes(currency) || PORTUGUESE_ZONES.includes(timeZone) ? 'pt' : 'en';
+
+const regionOf = ({ db, schoolKey }: Write): Promise<Region> =>
+  db
+    .selectFrom('schools')
+    .select(['timeZone', 'currency'])
+    .where('key', '=', schoolKey)
+    .executeTakeFirstOrThrow();
+
+/** Erases a person's details, and those of everyone merged into them. Their marks still count. */
+export async function erasePerson(
+  write: Write,
+  person: PersonRow,
+  language?: Language,
+): Promise<void> {
+  const { db, schoolKey, now } = write;
+  if (person.erased) return;
+  const region = await regionOf(write);
+  const fullName = speaker(language ?? languageOf(region))('term.removedPerson');
+  const blank = { fullName, birthDate: null, phone: null };
+  await editPerson(write, person, { ...blank, archived: true }, dayIn(region.timeZone, now));
+  const erased = await db
+    .updateTable('people')
+    .set({ ...blank, nameKey: fold(fullName), erased: 1, eraseAt: null })
+    .where('schoolKey', '=', schoolKey)
+    .where((eb) => eb.or([eb('key', '=', person.key), eb('mergedIntoKey', '=', person.key)]))
+    .returning(['key', 'id'])
+    .execute();
+  const keys = erased.map(({ key }) => key);
+  await db.deleteFrom('importedRows').where(keyIn('personKey', keys)).execute();
+  for (const { id } of erased) {
+    await forgetRequests(write, id);
+    await recordErasure(db, 'person', id, now);
+  }
+  write.changed('observations');
+}
+
+/** Sets the date for erasing the people whom an account is or was linked to. An earlier date stays. */
+export async function askForErasure(
+  { db, schoolKey, now, changed }: Write,
+  userKey: number,
+): Promise<void> {
+  const linked = db
+    .selectFrom('memberships')
+    .select('personKey')
+    .where('userKey', '=', userKey)
+    .where('schoolKey', '=', schoolKey);
+  await db
+    .updateTable('people')
+    .set({ eraseAt: now + ERASURE_DAYS * DAY })
+    .where('key', 'in', linked)
+    .where('erased', '=', 0)
+    .where('eraseAt', 'is', null)
+    .execute();
+  changed('people');
+}
+
+export async function callOffErasure({ db, changed }: Write, person: PersonRow): Promise<void> {
+  await db.updateTable('people').set({ eraseAt: null }).where('key', '=', person.key).execute();
+  changed('people');
+}
 
 /**
  * For whatever gives a person's details a new use. Where their erasure was asked for, the secretary
  * hears of it first, and going on with `keepDetails` calls it off.
  */
 export async function requireLinkable(
-  { db, schoolKey, changed }: Write,
+  write: Write,
   person: PersonRow,
   keepDetails = false,
 ): Promise<void> {
-  if (person.erased) throw new Refusal('person_erased');
+  requireUnerased(person);
   if (person.eraseAt === null) return;
-  if (!keepDetails) {
-    const { timeZone } = await db
-      .selectFrom('schools')
-      .select('timeZone')
-      .where('key', '=', schoolKey)
-      .executeTakeFirstOrThrow();
-    const date = Date.parse(dayIn(timeZone, person.eraseAt));
-    throw new Refusal('erasure_requested', { name: person.fullName, date });
-  }
-  await db.updateTable('people').set({ eraseAt: null }).where('key', '=', person.key).execute();
-  changed('people');
+  if (keepDetails) return callOffErasure(write, person);
+  const date = Date.parse(dayIn((await regionOf(write)).timeZone, person.eraseAt));
+  throw new Refusal('erasure_requested', { name: person.fullName, date });
+}
+
+/** The school's people whose erasure was asked for, the soonest first. */
+export async function listErasures(db: Db, member: Member): Promise<Person[]> {
+  const rows = await db
+    .selectFrom('people')
+    .selectAll()
+    .select(HAS_ACCOUNT.as('linked'))
+    .where('eraseAt', '>', 0)
+    .where('schoolKey', '=', member.schoolKey)
+    .orderBy('eraseAt')
+    .orderBy('key')
+    .execute();
+  return rows.map((row) => showPerson(member, row, Boolean(row.linked)));
+}
+
+export function dueErasures(db: Db, now: number): Promise<{ key: number; schoolKey: number }[]> {
+  return db.selectFrom('people').select(['key', 'schoolKey']).where('eraseAt', '<=', now).execute();
+}
+
+/**
+ * Looks again under the school's lock, since a secretary or another process may have come first.
+ * A person whom another account uses waits for the secretary. Says whether it erased.
+ */
+export async function eraseIfDue(write: Write, key: number): Promise<boolean> {
+  const person = await write.db
+    .selectFrom('people')
+    .selectAll()
+    .where('key', '=', key)
+    .where('eraseAt', '<=', write.now)
+    .executeTakeFirst();
+  if (!person || (await activeMembershipOf(write.db, key))) return false;
+  await erasePerson(write, person);
+  await recordDecision(write, WHOEVER_ASKED, { kind: 'erased', personKey: key });
+  return true;
 }

@@ -10,7 +10,8 @@ import { readRoll } from '../attendance/roll';
 import { classesOf } from '../enrollments/enrol';
 import { reshapeClass } from '../enrollments/reshape';
 import { recordDecision } from '../members/decisions';
-import { activeMembershipOf } from './records';
+import { requireLinkable } from './erasure';
+import { activeMembershipOf, requireUnerased } from './records';
 
 export interface MergePlan {
   gone: PersonRow;
@@ -33,6 +34,7 @@ export async function planMerge(
   if (gone.key === survivor.key) throw new Refusal('same_person');
   // Somebody merged this one meanwhile. Going on would merge away a person whom nobody chose.
   if (gone.id !== id) throw new Refusal('person_merged', { name: gone.fullName });
+  [gone, survivor].forEach(requireUnerased);
   const movesAccount = !!(await activeMembershipOf(db, gone.key));
   const keepsAccount = !!(await activeMembershipOf(db, survivor.key));
   if (movesAccount && keepsAccount) throw new Refusal('both_have_accounts');
@@ -47,6 +49,16 @@ export async function planMerge(
     classes: await classesOf(db, gone.key),
     movesAccount,
     hasAccount: movesAccount || keepsAccount,
+  };
+}
+
+const digitsOf = (phone: string | null): string | undefined => phone?.replace(/\D/g, '');
+
+/** The details of the merged person that the survivor would not have. */
+export function droppedBy({ gone, details }: MergePlan): Pick<PersonRow, 'birthDate' | 'phone'> {
+  return {
+    birthDate: gone.birthDate === details.birthDate ? null : gone.birthDate,
+    phone: digitsOf(gone.phone) === digitsOf(details.phone) ? null : gone.phone,
   };
 }
 
@@ -139,8 +151,18 @@ async function moveSubmissions(db: Db, from: number, to: number): Promise<void> 
     .execute();
 }
 
-export async function mergePeople(write: Write, member: Member, plan: MergePlan): Promise<void> {
+/** `consent` comes from a caller that can ask the secretary about a pending erasure. */
+export async function mergePeople(
+  write: Write,
+  member: Member,
+  plan: MergePlan,
+  consent?: { keepDetails?: boolean },
+): Promise<void> {
   const { db, schoolKey, changed } = write;
+  for (const person of [plan.gone, plan.survivor]) {
+    if (person.eraseAt !== null && !consent) throw new Refusal('merge_in_people');
+    await requireLinkable(write, person, consent?.keepDetails);
+  }
   const [from, to] = [plan.gone.key, plan.survivor.key];
   const paused = (one: { paused: 0 | 1 }): 0 | 1 => plan.details.archived && one.paused;
   for (const classKey of await classesWithMarks(db, plan)) await moveMarks(db, classKey, from, to);

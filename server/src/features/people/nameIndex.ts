@@ -38,8 +38,9 @@ export const byName = (a: Pick<Listed, 'nameKey' | 'key'>, b: Listed): number =>
   compareKeys(a.nameKey, b.nameKey) || a.key - b.key;
 
 /**
- * The names of a school's people, the archived last. Each call asks the database when `people`
- * last changed, so it is exact whichever process wrote. It is not for use inside a write.
+ * The names of a school's people, the archived last and the erased left out. Each call asks the
+ * database when `people` last changed, so it is exact whichever process wrote. It is not for use
+ * inside a write.
  */
 export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<NameIndex<Listed>> {
   // The revision is read first: rows that are newer than it are only read once more.
@@ -53,6 +54,8 @@ export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<
     .select(['key', 'nameKey', 'birthDate', 'archived'])
     .where('schoolKey', '=', schoolKey)
     .where('mergedIntoKey', 'is', null)
+    // Only the archived can be erased, and the index alone answers for the others.
+    .where((eb) => eb.or([eb('archived', '=', 0), eb('erased', '=', 0)]))
     .execute();
   people.sort((a, b) => a.archived - b.archived || byName(a, b));
   const index = indexNames(people, ({ nameKey }) => nameKey);

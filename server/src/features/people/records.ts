@@ -10,7 +10,7 @@ import { InvalidInput, Refusal } from '../../support/refusal';
 export const HAS_ACCOUNT = sql<boolean>`exists (select 1 from memberships
   where memberships."personKey" = people.key and memberships.status = 'active')`;
 
-type Shown = Pick<
+export type Shown = Pick<
   PersonRow,
   'id' | 'fullName' | 'birthDate' | 'phone' | 'archived' | 'erased' | 'eraseAt'
 >;
@@ -51,6 +51,10 @@ export async function requireNoAccount(db: Db, person: PersonRow): Promise<void>
   if (await activeMembershipOf(db, person.key)) {
     throw new Refusal('person_has_account', { name: person.fullName });
   }
+}
+
+export function requireUnerased(person: Pick<PersonRow, 'erased'>): void {
+  if (person.erased) throw new Refusal('person_erased');
 }
 
 export function requirePastBirth(birthDate: Day | null | undefined, today: Day): void {

@@ -2,19 +2,21 @@ import { routes } from '@sunday-school/core';
 import { ownClasses } from '../../access/classes';
 import { ownPerson } from '../../access/people';
 import { wholeList } from '../../db/paging';
-import { createOnce, forgetRequests } from '../../db/repeats';
+import { createOnce } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
-import { erasePerson } from '../account/erase';
 import type { Feature } from '../feature';
 import { recordDecision } from '../members/decisions';
 import { attendanceOf } from '../reports/person';
 import { editPersonAs } from './edit';
+import { callOffErasure, dueErasures, eraseIfDue, erasePerson, listErasures } from './erasure';
 import { accountsOf, findMatches } from './matches';
-import { countMoved, mergePeople, planMerge } from './merge';
-import { insertPerson, readPerson, showPerson } from './records';
+import { countMoved, droppedBy, mergePeople, planMerge } from './merge';
+import { insertPerson, readPerson, requireUnerased, showPerson } from './records';
 import { listPeople } from './search';
 
-export const people: Feature = ({ serve, write, db }) => {
+const HOURLY = '7 * * * *';
+
+export const people: Feature = ({ serve, write, every, db, connection }) => {
   serve(routes.listPeople, ({ caller, query }) => listPeople(db, caller, query));
 
   serve(routes.listSimilarPeople, async ({ caller, query }) =>
@@ -59,28 +61,55 @@ export const people: Feature = ({ serve, write, db }) => {
     return {
       ...(await countMoved(db, plan)),
       survivor: showPerson(caller, { ...plan.survivor, ...plan.details }, plan.hasAccount),
+      dropped: droppedBy(plan),
       classNames: plan.classes.map(({ name }) => name),
       movesAccount: plan.movesAccount,
     };
   });
 
-  serve(routes.mergePeople, ({ caller, params, body }) =>
+  serve(routes.mergePeople, ({ caller, params, body: { intoPersonId, keepDetails, ...chosen } }) =>
     write(caller, async (tx) => {
       const { id } = await ownPerson(tx.db, tx.schoolKey, params.id);
-      const isRepeat = id !== params.id && id === body.intoPersonId;
-      if (!isRepeat)
-        await mergePeople(tx, caller, await planMerge(tx.db, caller, params.id, body.intoPersonId));
-      return readPerson(tx.db, caller, body.intoPersonId);
+      const isRepeat = id !== params.id && id === intoPersonId;
+      if (!isRepeat) {
+        const plan = await planMerge(tx.db, caller, params.id, intoPersonId);
+        await mergePeople(tx, caller, plan, { keepDetails });
+      }
+      if (chosen.birthDate || chosen.phone) await editPersonAs(tx, caller, intoPersonId, chosen);
+      return readPerson(tx.db, caller, intoPersonId);
     }),
   );
 
-  serve(routes.erasePerson, ({ caller, params, say }) =>
+  serve(routes.erasePerson, async ({ caller, params, language }) => {
+    const erased = await write(caller, async (tx) => {
+      const person = await ownPerson(tx.db, tx.schoolKey, params.id);
+      if (!person.erased) {
+        await erasePerson(tx, person, language);
+        await recordDecision(tx, caller.key, { kind: 'erased', personKey: person.key });
+      }
+      return readPerson(tx.db, caller, person.id);
+    });
+    await connection.forgetDeleted?.();
+    return erased;
+  });
+
+  serve(routes.listErasures, async ({ caller }) => wholeList(await listErasures(db, caller)));
+
+  serve(routes.callOffErasure, ({ caller, params }) =>
     write(caller, async (tx) => {
       const person = await ownPerson(tx.db, tx.schoolKey, params.id);
-      await erasePerson(tx, person, say('term.removedPerson'), caller.today);
-      await forgetRequests(tx, person.id);
-      await recordDecision(tx, caller.key, { kind: 'erased', personKey: person.key });
+      requireUnerased(person);
+      if (person.eraseAt !== null) {
+        await callOffErasure(tx, person);
+        await recordDecision(tx, caller.key, { kind: 'cancelled', personKey: person.key });
+      }
       return readPerson(tx.db, caller, person.id);
     }),
   );
+
+  every(HOURLY, 'erasePeople', async (now) => {
+    for (const due of await dueErasures(db, now)) {
+      if (await write(due, (tx) => eraseIfDue(tx, due.key))) await connection.forgetDeleted?.();
+    }
+  });
 };

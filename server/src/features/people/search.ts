@@ -1,25 +1,27 @@
 import {
   fold,
   searchNames,
+  type ListedPerson,
   type Page,
-  type Person,
   type Received,
   type routes,
 } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Member } from '../../access/gate';
 import { readPage } from '../../db/paging';
 import { bit, type Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import { InvalidInput } from '../../support/refusal';
+import { classNamesOf, isInClass } from './classNames';
 import { byName, namesOf, type Listed } from './nameIndex';
-import { HAS_ACCOUNT, showPerson } from './records';
+import { HAS_ACCOUNT, showPerson, type Shown } from './records';
 
 type Query = Received<typeof routes.listPeople>['query'];
 type Ranked = { item: Listed; cost: number };
 
 const SHOWN = [
+  'key',
   'id',
   'fullName',
   'birthDate',
@@ -56,7 +58,23 @@ async function linkedKeys(db: Db, { schoolKey }: Member): Promise<Set<number | n
   return new Set(rows.map(({ personKey }) => personKey));
 }
 
-async function rankedPage(db: Db, member: Member, query: Query): Promise<Page<Person>> {
+async function withClasses(
+  db: Db,
+  member: Member,
+  rows: (Shown & { key: number; linked: boolean })[],
+): Promise<ListedPerson[]> {
+  const classNames = await classNamesOf(
+    db,
+    member,
+    rows.map(({ key }) => key),
+  );
+  return rows.map((row) => ({
+    ...showPerson(member, row, Boolean(row.linked)),
+    classNames: classNames.get(row.key) ?? [],
+  }));
+}
+
+async function rankedPage(db: Db, member: Member, query: Query): Promise<Page<ListedPerson>> {
   const archived = bit(query.archived === 'true');
   let found = searchNames(await namesOf(db, member), query.q ?? '').filter(
     ({ item }) => item.archived === archived,
@@ -66,33 +84,44 @@ async function rankedPage(db: Db, member: Member, query: Query): Promise<Page<Pe
     const linked = await linkedKeys(db, member);
     found = found.filter(({ item }) => String(linked.has(item.key)) === query.hasAccount);
   }
+  if (query.inClass) {
+    const enrolled = await classNamesOf(
+      db,
+      member,
+      found.map(({ item }) => item.key),
+    );
+    found = found.filter(({ item }) => String(enrolled.has(item.key)) === query.inClass);
+  }
   const keys = found.slice(0, query.limit).map(({ item }) => item.key);
-  const rows = await db
-    .selectFrom('people')
-    .select(['key', ...SHOWN])
-    .where(keyIn('key', keys))
-    .execute();
-  const shown = new Map(rows.map((row) => [row.key, showPerson(member, row, Boolean(row.linked))]));
+  const rows = await db.selectFrom('people').select(SHOWN).where(keyIn('key', keys)).execute();
+  const shown = new Map(rows.map((row) => [row.key, row]));
   const last = found.length > query.limit && found[query.limit - 1];
   return {
-    items: keys.flatMap((key) => shown.get(key) ?? []),
+    items: await withClasses(
+      db,
+      member,
+      keys.flatMap((key) => shown.get(key) ?? []),
+    ),
     nextCursor: last ? cursorAt(last) : null,
   };
 }
 
+const asFlagged = (flag: 'true' | 'false', test: Expression<SqlBool>): Expression<SqlBool> =>
+  flag === 'true' ? test : sql`not ${test}`;
+
 /** A page of the school's people: by name or, where a name is sought, the closest first. */
-export function listPeople(db: Db, member: Member, query: Query): Promise<Page<Person>> {
+export function listPeople(db: Db, member: Member, query: Query): Promise<Page<ListedPerson>> {
   if (fold(query.q ?? '') !== '') return rankedPage(db, member, query);
   let rows = db
     .selectFrom('people')
     .select(SHOWN)
     .where('schoolKey', '=', member.schoolKey)
     .where('archived', '=', bit(query.archived === 'true'))
-    .where('mergedIntoKey', 'is', null);
-  if (query.hasAccount) {
-    rows = rows.where(query.hasAccount === 'true' ? HAS_ACCOUNT : sql<boolean>`not ${HAS_ACCOUNT}`);
-  }
+    .where('mergedIntoKey', 'is', null)
+    .where('erased', '=', 0);
+  if (query.hasAccount) rows = rows.where(asFlagged(query.hasAccount, HAS_ACCOUNT));
+  if (query.inClass) rows = rows.where(asFlagged(query.inClass, isInClass(member)));
   return readPage(rows, query, { by: { nameKey: 'text', key: 'number' } }, (found) =>
-    found.map((row) => showPerson(member, row, Boolean(row.linked))),
+    withClasses(db, member, found),
   );
 }

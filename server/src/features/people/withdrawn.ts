@@ -15,7 +15,7 @@ export async function hideUnused({ db, changed }: Write, keys: number[]): Promis
     (table) => sql`not exists (select 1 from ${sql.table(table)} where "personKey" = people.key)`,
   );
   await sql`update people set "mergedIntoKey" = ${NOBODY} where ${keyIn('key', keys)}
-    and "mergedIntoKey" is null and "birthDate" is null and phone is null
+    and "mergedIntoKey" is null and "birthDate" is null and phone is null and "eraseAt" is null
     and ${sql.join(unused, sql` and `)}`.execute(db);
   changed('people');
 }

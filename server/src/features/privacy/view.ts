@@ -1,4 +1,4 @@
-import { DAY, MINUTE, type Language } from '@sunday-school/core';
+import { DAY, ERASURE_DAYS, MINUTE, type Language } from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
 import { THROTTLE_WINDOW } from '../../access/throttle';
 import { BACKUPS_KEPT_FOR } from '../../db/backups';
@@ -18,6 +18,7 @@ export function privacyView(
   const figures = {
     sessionDays: SESSION_IDLE_LIMIT / DAY,
     backupDays: BACKUPS_KEPT_FOR / DAY,
+    erasureDays: ERASURE_DAYS,
     throttleMinutes: THROTTLE_WINDOW / MINUTE,
     removedUser: say('term.removedUser'),
   };
@@ -43,7 +44,14 @@ export function privacyView(
         section('whoSees', 'secretaries', 'leaders', 'teachers', 'students', 'operator'),
         section('thirdParties', 'noTracking', 'crashReports', relay ? 'relay' : 'noRelay'),
         section('howLong', 'kept', 'sessions', databaseUrl ? 'operatorBackups' : 'backups'),
-        section('howToDelete', 'deleteAccount', 'whatStays', 'deletePerson', 'deleteSchool'),
+        section(
+          'howToDelete',
+          'deleteAccount',
+          'whatStays',
+          'deleteRecord',
+          'deletePerson',
+          'deleteSchool',
+        ),
       ]}
       <h3>${word('contact')}</h3>
       <p>${word(operatorContact ? 'askOperator' : 'askSecretary')}</p>
