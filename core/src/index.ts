@@ -31,6 +31,7 @@ export * from './rules/merge';
 export * from './rules/money';
 export { indexNames, type NameIndex } from './rules/nameIndex';
 export * from './rules/names';
+export * from './rules/proposals';
 export * from './rules/rate';
 export * from './rules/rights';
 export * from './rules/roster';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { matchingAccuracy } from '../../bench/matching';
+import { measureMatching } from '../../bench/matching';
 import { sampleName } from '../../scripts/sample/names';
 import { seeded } from '../../scripts/sample/random';
 import { fold, isSameName, likeliest, nameSearch, soleMatch } from '../src';
@@ -170,7 +170,9 @@ describe('likely people', () => {
     expect(match('Ana Souza', 'Hannah Mensah')).toEqual([]);
   });
 
-  test('among 2,000 generated people, the right one is in the top three for 98% of applicants', () => {
-    expect(matchingAccuracy(1)).toBeGreaterThanOrEqual(0.98);
+  test('among 2,000 generated people, the right one is in the top three for 98% of applicants, and no near name is proposed', () => {
+    const { topThree, wrong } = measureMatching(1);
+    expect(topThree).toBeGreaterThanOrEqual(0.98);
+    expect(wrong).toBe(0);
   });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MATCH_REASONS } from '../rules/matching';
 import { REQUESTABLE_ROLES, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
 import {
@@ -93,6 +94,56 @@ export const joinForm = z.object({
 
 export const rejectForm = z.object({ reason: prose(1, 500) });
 
+const suggestions = z.object({
+  items: z.array(personMatch),
+  nextCursor: z.string().nullable(),
+  /** What may be preselected, with all waiting requests in mind: a person's id, or a new person. */
+  proposal: z.union([id, z.literal('new')]).nullable(),
+  /** Other waiting requests that may be from the same person. */
+  alike: z.array(
+    z.object({
+      membershipId: id,
+      name: z.string(),
+      email: z.string(),
+      birthDate: day.nullable(),
+      reasons: z.array(z.enum(MATCH_REASONS)),
+    }),
+  ),
+  /** Marks the list of people that this answer was drawn from. */
+  listedUpTo: z.int(),
+});
+export type Suggestions = z.output<typeof suggestions>;
+
+const seen = z.object({
+  listedUpTo: z.int32().min(0),
+  /** People who were listed since, and are known to be somebody else. */
+  personIds: z.array(id).max(500).optional(),
+});
+export type Seen = z.output<typeof seen>;
+
+const linkConsents = z.object({
+  /** Restores the person in the same step, if they are archived. */
+  restore: z.boolean().optional(),
+  /** Calls off the erasure of the person's details, if one is asked for. */
+  keepDetails: z.boolean().optional(),
+});
+export type LinkConsents = z.output<typeof linkConsents>;
+
+const relinkPreview = z.object({
+  restores: z.boolean(),
+  /** The person's classes, which become the account's. */
+  classNames: z.array(z.string()),
+  /** What the account submitted. It is dropped where the person has a submission already. */
+  tests: z.array(
+    z.object({
+      title: z.string(),
+      className: z.string(),
+      fate: z.enum(['moved', 'movedOutsideClass', 'dropped']),
+    }),
+  ),
+});
+export type RelinkPreview = z.output<typeof relinkPreview>;
+
 export const memberRoutes = {
   joinSchool: {
     method: 'POST',
@@ -144,7 +195,7 @@ export const memberRoutes = {
     summary: 'The people whom an applicant may be, likeliest first',
     who: SECRETARY,
     params: byId,
-    answer: pageOf(personMatch),
+    answer: suggestions,
   },
   approveMembership: {
     method: 'POST',
@@ -161,6 +212,9 @@ export const memberRoutes = {
         classIds: z.array(id).max(100).optional(),
         /** The person's present membership, which is removed so that this one takes its place. */
         replacesMembershipId: id.optional(),
+        /** From the suggestions. A new person is refused if somebody like them was listed since. */
+        seen: seen.optional(),
+        ...linkConsents.shape,
       })
       .refine(
         ({ personId, newPerson }) => !personId !== !newPerson,
@@ -177,13 +231,22 @@ export const memberRoutes = {
     body: rejectForm,
     answer: member,
   },
+  previewRelink: {
+    method: 'GET',
+    path: '/memberships/:id/relink',
+    summary: 'What linking an active member to another person would change',
+    who: SECRETARY,
+    params: byId,
+    query: z.object({ personId: id }),
+    answer: relinkPreview,
+  },
   updateMembership: {
     method: 'PATCH',
     path: '/memberships/:id',
-    summary: "Changes an active member's role, or links them to another person",
+    summary: "Changes an active member's role, or links them and their tests to another person",
     who: SECRETARY,
     params: byId,
-    body: editOf(z.object({ role, personId: id })),
+    body: editOf(z.object({ role, personId: id })).extend(linkConsents.shape),
     answer: member,
   },
   endMembership: {

@@ -116,6 +116,7 @@ export async function furnishedSchool(world) {
       on(made.applicant, { body: { role: 'student', personId: ana.id, classIds } }),
     ],
     rejectMembership: [SECRETARY, on(made.applicant, { body: { reason: 'No' } })],
+    previewRelink: [SECRETARY, on(made.member, { query: { personId: made.member.personId } })],
     updateMembership: [SECRETARY, on(made.member, { body: { role: 'teacher' } })],
     endMembership: [SECRETARY, on(made.member)],
     issuePasswordLink: [SECRETARY, on(made.member)],

@@ -37,6 +37,11 @@ export const memberRefusals = {
     'Only its author, a coordinator or a secretary can cancel this announcement',
     'Só quem escreveu, a coordenação ou a secretaria pode cancelar este aviso',
   ],
+  listed_meanwhile: [
+    409,
+    '{{name}} has just been added to People, and may be this applicant. Look at the suggestions and choose again.',
+    '{{name}} acaba de entrar em Pessoas e pode ser quem fez este pedido. Veja as sugestões e escolha de novo.',
+  ],
   person_linked: [
     409,
     '{{name}} is already linked to another account',

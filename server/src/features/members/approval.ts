@@ -1,14 +1,18 @@
-import type { Received, routes } from '@sunday-school/core';
+import type { Day, LinkConsents, Received, routes } from '@sunday-school/core';
 import type { Member } from '../../access/gate';
 import { ownPerson, type PersonRow } from '../../access/people';
+import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import type { Say } from '../../support/words';
 import { enrol, openClass, requireUnarchived } from '../enrollments/enrol';
+import { editPerson } from '../people/edit';
+import { requireLinkable } from '../people/erasure';
 import { activeMembershipOf, addPerson } from '../people/records';
 import { listDecisions, recordDecision } from './decisions';
 import { ownMembership, type MembershipRow } from './records';
 import { changeMembership, endMembership } from './standing';
+import { requireNoneListedSince } from './suggestions';
 
 /** A request that is still waiting. Of one that is not, the refusal says who decided what. */
 export async function pendingRequest(
@@ -29,18 +33,32 @@ export async function pendingRequest(
   });
 }
 
-/** A person whom an account can be linked to. `replaces` names a present link that may go. */
-export async function linkablePerson(
-  { db, schoolKey }: Write,
+type Linkable = PersonRow & { holder?: MembershipRow };
+
+/** A person who has no account, or only the one that `replaces` names. */
+export async function unlinkedPerson(
+  db: Db,
+  schoolKey: number,
   id: string,
   replaces?: string,
-): Promise<PersonRow & { holder?: MembershipRow }> {
+): Promise<Linkable> {
   const person = await ownPerson(db, schoolKey, id);
-  requireUnarchived(person);
   const holder = await activeMembershipOf(db, person.key);
   if (!holder) return person;
   if (holder.id !== replaces) throw new Refusal('person_linked', { name: person.fullName });
   return { ...person, holder: await ownMembership(db, schoolKey, holder.id) };
+}
+
+/** Readies a person for an account, as far as the secretary has agreed to what that takes. */
+export async function readyForLink(
+  write: Write,
+  person: PersonRow,
+  { restore, keepDetails }: LinkConsents,
+  today: Day,
+): Promise<void> {
+  await requireLinkable(write, person, keepDetails);
+  if (!restore) requireUnarchived(person);
+  if (person.archived) await editPerson(write, person, { archived: false }, today);
 }
 
 async function assign(
@@ -64,12 +82,16 @@ export async function approve(
     newPerson,
     classIds = [],
     replacesMembershipId,
+    seen,
+    ...consents
   }: Received<typeof routes.approveMembership>['body'],
 ): Promise<void> {
   const { db } = write;
-  const person: Awaited<ReturnType<typeof linkablePerson>> = newPerson
+  if (newPerson && seen) await requireNoneListedSince(write, newPerson, seen);
+  const person: Linkable = newPerson
     ? await addPerson(write, newPerson, secretary.today)
-    : await linkablePerson(write, personId, replacesMembershipId);
+    : await unlinkedPerson(db, write.schoolKey, personId, replacesMembershipId);
+  await readyForLink(write, person, consents, secretary.today);
   const classes = [];
   for (const id of classIds) classes.push(await openClass(db, secretary, id));
   const taught = await db

@@ -123,7 +123,9 @@ export function listMembers(
     rows = rows.where(
       sql<boolean>`(${matchesWords('searchKey', q)} or ${matchesWords('nameKey', q)})`,
     );
-  const first: Order['by'] = status === 'pending' ? {} : { searchKey: 'text' };
+  // An active member is shown by their person's name, and anyone else by their account's.
+  const name = status === 'active' ? 'nameKey' : 'searchKey';
+  const first: Order['by'] = status === 'pending' ? {} : { [name]: 'text' };
   const by: Order['by'] = { ...first, 'memberships.key': 'number' };
   return readPage(rows, page, { by }, async (found) => {
     const waiting = found.flatMap((row) =>

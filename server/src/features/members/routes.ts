@@ -1,14 +1,12 @@
 import { dayIn, ROLES, routes, type Role } from '@sunday-school/core';
 import { refundTry, spendTry } from '../../access/throttle';
-import { wholeList } from '../../db/paging';
 import type { Write } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
 import { issuePasswordLink } from '../auth/passwordLinks';
 import type { Feature } from '../feature';
-import { findMatches } from '../people/matches';
 import { requirePastBirth } from '../people/records';
-import { approve, linkablePerson, pendingRequest } from './approval';
+import { approve, pendingRequest, readyForLink, unlinkedPerson } from './approval';
 import { listDecisions, recordDecision } from './decisions';
 import {
   currentMembership,
@@ -20,10 +18,12 @@ import {
   readMembership,
   type MembershipRow,
 } from './records';
+import { previewRelink, relink } from './relink';
 import { changeMembership, endMembership } from './standing';
+import { suggest } from './suggestions';
 
 async function activeMember(
-  { db, schoolKey }: Write,
+  { db, schoolKey }: Pick<Write, 'db' | 'schoolKey'>,
   id: string,
 ): Promise<MembershipRow & { userKey: number }> {
   const { userKey, ...member } = await ownMembership(db, schoolKey, id);
@@ -78,10 +78,7 @@ export const members: Feature = ({ serve, write, db }) => {
     return { pending: byRole('pending'), active: byRole('active') };
   });
 
-  serve(routes.listSuggestions, async ({ caller, params }) => {
-    const { displayName, birthDate } = await readMember(db, caller.schoolKey, params.id);
-    return wholeList(await findMatches(db, caller, { name: displayName ?? '', birthDate }));
-  });
+  serve(routes.listSuggestions, ({ caller, params }) => suggest(db, caller, params.id));
 
   serve(routes.approveMembership, ({ caller, params, body, say }) =>
     write(caller, async (tx) => {
@@ -103,7 +100,13 @@ export const members: Feature = ({ serve, write, db }) => {
     }),
   );
 
-  serve(routes.updateMembership, ({ caller, params, body }) =>
+  serve(routes.previewRelink, async ({ caller, params, query }) => {
+    const member = await activeMember({ db, schoolKey: caller.schoolKey }, params.id);
+    const person = await unlinkedPerson(db, caller.schoolKey, query.personId, member.id);
+    return previewRelink(db, caller, member, person);
+  });
+
+  serve(routes.updateMembership, ({ caller, params, body: { restore, keepDetails, ...body } }) =>
     write(caller, async (tx) => {
       const member = await activeMember(tx, params.id);
       const { role, personId } = requireNoClash(
@@ -111,10 +114,10 @@ export const members: Feature = ({ serve, write, db }) => {
         body,
       );
       const about = { membershipKey: member.key };
-      const person = personId ? await linkablePerson(tx, personId, member.id) : undefined;
+      const person = personId && (await unlinkedPerson(tx.db, tx.schoolKey, personId, member.id));
       if (person && person.key !== member.personKey) {
-        await changeMembership(tx, member, { personKey: person.key });
-        await recordDecision(tx, caller.key, { ...about, kind: 'relinked', personKey: person.key });
+        await readyForLink(tx, person, { restore, keepDetails }, caller.today);
+        await relink(tx, caller, member, person.key);
       }
       if (role && role !== member.role) {
         await changeMembership(tx, member, { role });

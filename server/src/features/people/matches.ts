@@ -1,4 +1,10 @@
-import { groupBy, likeliestIn, type PersonMatch, type Sought } from '@sunday-school/core';
+import {
+  groupBy,
+  isSameName,
+  likeliestIn,
+  type PersonMatch,
+  type Sought,
+} from '@sunday-school/core';
 import { sql } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
@@ -29,9 +35,11 @@ export async function accountsOf(
   });
 }
 
-/** The school's people whom a name most likely means, archived ones included. */
+/** The school's people whom a name most likely means and all who bear it, archived ones included. */
 export async function findMatches(db: Db, member: Member, sought: Sought): Promise<PersonMatch[]> {
-  const matches = likeliestIn(await namesOf(db, member), sought, MOST_MATCHES);
+  const matches = likeliestIn(await namesOf(db, member), sought, Infinity).filter(
+    ({ reasons }, place) => place < MOST_MATCHES || isSameName(reasons),
+  );
   const keys = matches.map(({ candidate }) => candidate.key);
   const people = await db.selectFrom('people').selectAll().where(keyIn('key', keys)).execute();
   const accountOf = await accountsOf(db, member, keys);
