@@ -229,6 +229,9 @@ test("a password link from the secretary sets a new password, and signs the memb
     }),
   ];
   await card(page, 'Issue a password link').click();
+  await sees(dialog(page), /^It replaces the last one/);
+  await confirm(page, 'Issue link');
+  await expect(card(page, 'Issue a password link')).toBeHidden();
   await button(page, 'Copy link').click();
   await sees(page, 'Copied');
   const browser = await phone(undefined, await page.evaluate(() => navigator.clipboard.readText()));

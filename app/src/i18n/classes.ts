@@ -65,6 +65,19 @@ export const classPhrases = {
   ],
   noTeacher: ['Nobody yet', 'Ninguém ainda'],
   none: ['No classes yet – add your first class', 'Nenhuma classe ainda – adicione a primeira'],
+  noneAssigned: ['You have no class yet', 'Você ainda não tem classe'],
+  noneAssignedText: [
+    'Ask the secretary to give you your class. It then appears here.',
+    'Peça à secretaria que atribua a sua classe. Ela aparecerá aqui.',
+  ],
+  unassigned_one: [
+    '{{count}} teacher has no class: {{names}}. Edit a class to choose its teachers.',
+    '{{count}} professor está sem classe: {{names}}. Edite uma classe para escolher os professores.',
+  ],
+  unassigned_other: [
+    '{{count}} teachers have no class: {{names}}. Edit a class to choose its teachers.',
+    '{{count}} professores estão sem classe: {{names}}. Edite uma classe para escolher os professores.',
+  ],
   noneOfMine: ['You are not in a class yet', 'Você ainda não está em uma classe'],
   noneOfMineText: [
     'Ask a teacher or the secretary to enrol you.',

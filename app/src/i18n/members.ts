@@ -3,6 +3,14 @@ import type { Phrases } from '@sunday-school/core';
 export const memberPhrases = {
   active: ['Members', 'Membros'],
   admitted: ['Approved: {{name}}', 'Aprovado: {{name}}'],
+  alike_one: [
+    'Another request may be from the same person: {{names}}. If it is, approve only one.',
+    'Outro pedido pode ser da mesma pessoa: {{names}}. Se for, aprove só um.',
+  ],
+  alike_other: [
+    '{{count}} other requests may be from the same person: {{names}}. If they are, approve only one.',
+    'Outros {{count}} pedidos podem ser da mesma pessoa: {{names}}. Se forem, aprove só um.',
+  ],
   alreadyDecided: [
     'This request has just been decided. History says by whom.',
     'Este pedido acaba de ser decidido. O Histórico mostra por quem.',
@@ -10,20 +18,36 @@ export const memberPhrases = {
   approveAs: ['Approve as {{role}}', 'Aprovar como {{role}}'],
   approveCount: ['Approve {{count}}', 'Aprovar {{count}}'],
   approved: ['Approved', 'Aprovado'],
+  areAccounts: [
+    'These are the accounts that use the app, not the church’s membership. Everyone else is in People.',
+    'Estas são as contas que usam o aplicativo, não o rol de membros da igreja. Os demais estão em Pessoas.',
+  ],
+  asListed: ['as {{name}}, from People', 'como {{name}}, de Pessoas'],
+  asNew: ['as a new person', 'como nova pessoa'],
   asPerson: ['person: {{name}}', 'pessoa: {{name}}'],
-  assignTo: ['Assign to classes (optional)', 'Atribuir classes (opcional)'],
+  asRestored: [
+    'as {{name}}, who is archived and will be restored',
+    'como {{name}}, cujo cadastro arquivado será restaurado',
+  ],
+  assignTo: ['Assign to classes', 'Atribuir classes'],
   by: ['By {{name}}', 'Por {{name}}'],
   cancelled: ['Request cancelled', 'Pedido cancelado'],
   changeRole: ['Change role', 'Alterar função'],
   chooseFirst: ['Choose who this is', 'Escolha quem é'],
-  chosenArchived: [
-    'This person is archived. Tap to restore and approve.',
-    'Esta pessoa está arquivada. Toque para restaurar e aprovar.',
-  ],
   chosenLinked: [
     'This person already has an account. Tap to move them to this one.',
     'Esta pessoa já tem uma conta. Toque para passá-la para esta.',
   ],
+  chosenTwice: [
+    'This person is also chosen for {{email}}, and can have only one account. This request will not be approved.',
+    'Esta pessoa também foi escolhida para {{email}} e só pode ter uma conta. Este pedido não será aprovado.',
+  ],
+  classlessAction: ['Approve without a class', 'Aprovar sem classe'],
+  classlessText: [
+    'No class is chosen for {{names}}. A teacher cannot take attendance until they have one.',
+    'Nenhuma classe foi escolhida para {{names}}. Sem classe, não é possível fazer a chamada.',
+  ],
+  classlessTitle: ['Approve without a class?', 'Aprovar sem classe?'],
   community: ['Community', 'Comunidade'],
   coordinatorRights: [
     'A coordinator sees and edits every class, person, report and announcement, and holds the join code. Not finance or members.',
@@ -34,6 +58,10 @@ export const memberPhrases = {
   decideTogether: ['Decide several together', 'Decidir vários de uma vez'],
   decided_one: ['{{count}} request decided', '{{count}} pedido decidido'],
   decided_other: ['{{count}} requests decided', '{{count}} pedidos decididos'],
+  droppedTests: [
+    '{{person}} has taken these tests already, and that result stays. This account’s answers are deleted: {{names}}.',
+    '{{person}} já fez estas provas, e esse resultado permanece. As respostas desta conta serão apagadas: {{names}}.',
+  ],
   duplicateWarning: [
     'Someone with a very similar name is already listed. Add a new person only if this is somebody else.',
     'Já existe alguém com nome muito parecido. Crie uma nova pessoa só se for outra pessoa.',
@@ -51,9 +79,17 @@ export const memberPhrases = {
     'People scan this or type the code. Nobody gets in until a secretary approves them.',
     'As pessoas escaneiam isto ou digitam o código. Ninguém entra sem a aprovação da secretaria.',
   ],
+  issueAction: ['Issue link', 'Gerar link'],
   issueLink: ['Issue a password link', 'Gerar link de senha'],
   issueLinkText: ['For a forgotten password', 'Para quem esqueceu a senha'],
+  issueReplaces: [
+    'It replaces the last one: any earlier link for this account stops working.',
+    'Ele substitui o último: qualquer link anterior desta conta deixa de funcionar.',
+  ],
+  issueTitle: ['Issue a password link for {{name}}?', 'Gerar um link de senha para {{name}}?'],
   joinCode: ['Join code', 'Código de entrada'],
+  keepAction: ['Keep and link', 'Manter e vincular'],
+  keepTitle: ['Keep this person’s details?', 'Manter os dados desta pessoa?'],
   keepsClasses: ['They go on teaching: {{names}}.', 'Continua dando aula em: {{names}}.'],
   left: ['Left', 'Saiu'],
   linkMessage: [
@@ -67,6 +103,7 @@ export const memberPhrases = {
   linkedPerson: ['Linked person', 'Pessoa vinculada'],
   losesClasses: ['They will no longer teach: {{names}}.', 'Deixará de dar aula em: {{names}}.'],
   merged: ['Merged', 'Unido'],
+  moreMatches: ['Show {{count}} more', 'Mostrar mais {{count}}'],
   moreOptions: ['More options', 'Mais opções'],
   moveAction: ['Move and approve', 'Transferir e aprovar'],
   moveText: [
@@ -74,6 +111,14 @@ export const memberPhrases = {
     '{{from}} sai da escola e {{to}} fica no lugar. O histórico e as matrículas da pessoa permanecem.',
   ],
   moveTitle: ['Move {{name}} to this account?', 'Passar {{name}} para esta conta?'],
+  movedOutsideClassTests: [
+    'These tests move to {{person}} with their scores, though {{person}} is not in that class: {{names}}.',
+    'Estas provas passam para {{person}}, com as notas, embora {{person}} não esteja nessa classe: {{names}}.',
+  ],
+  movedTests: [
+    'These tests were taken with this account, and move to {{person}} with their scores: {{names}}.',
+    'Estas provas foram feitas com esta conta e passam para {{person}}, com as notas: {{names}}.',
+  ],
   newPerson: ['New person', 'Nova pessoa'],
   noClass: ['None', 'Nenhuma'],
   noHistory: ['No decisions yet', 'Nenhuma decisão ainda'],
@@ -100,6 +145,15 @@ export const memberPhrases = {
   rejected: ['Rejected', 'Recusado'],
   relink: ['Link to another person', 'Vincular a outra pessoa'],
   relinkAction: ['Link', 'Vincular'],
+  relinkClasses: ['{{person}} is a student of: {{names}}.', '{{person}} estuda em: {{names}}.'],
+  relinkNoClass: [
+    '{{person}} is not a student of any class.',
+    '{{person}} não estuda em nenhuma classe.',
+  ],
+  relinkRestores: [
+    '{{person}} is archived, and will be restored.',
+    'O cadastro de {{person}} está arquivado e será restaurado.',
+  ],
   relinkText: [
     'Each person keeps their own attendance and classes. If the two are the same person, merge them instead.',
     'Cada pessoa mantém a própria frequência e as próprias classes. Se forem a mesma pessoa, una os registros.',
@@ -146,6 +200,7 @@ export const memberPhrases = {
     'A secretaria vê e edita tudo, inclusive finanças, e pode aprovar ou remover qualquer pessoa, até você.',
   ],
   shareLink: ['Share link', 'Compartilhar link'],
+  somebodyElse: ['Find somebody else', 'Buscar outra pessoa'],
   studentRights: [
     'A student sees only their own classes, attendance and tests, and announcements.',
     'Alunos veem só as próprias classes, frequência e provas, e os avisos.',
@@ -159,6 +214,10 @@ export const memberPhrases = {
     "A teacher sees everyone's name, birth date and phone, and runs attendance, tests and reminders in their own classes.",
     'Professores veem nome, nascimento e telefone de todos, e cuidam de chamada, provas e lembretes nas próprias classes.',
   ],
+  teachesNothing: [
+    'This teacher has no class. To give them one, open it in Classes and edit its teachers.',
+    'Ainda sem classe. Para atribuir uma, abra-a em Classes e edite os professores.',
+  ],
   title: ['Members', 'Membros'],
   unverified: [
     'Names and e-mails are as the applicants typed them. Approve only people you recognise.',
@@ -171,5 +230,7 @@ export const memberPhrases = {
   ],
   waited: ['Waiting {{time}}', 'Aguarda há {{time}}'],
   waitingCount: ['{{count}} waiting', '{{count}} aguardando'],
+  whoIs: ['Who is {{name}}?', 'Quem é {{name}}?'],
   whoIsIt: ['Who is this?', 'Quem é?'],
+  withoutClass: ['no class', 'sem classe'],
 } as const satisfies Phrases;

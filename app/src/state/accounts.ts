@@ -83,9 +83,12 @@ export async function noteSignOut(account: string, email: string | undefined): P
   if (kept !== known.email) await writeJson(PREFIX + account, { ...known, email: kept });
 }
 
+/** Holds the join code that the account last typed, which the server sends to leaders only. */
+export const typedCodeKey = (account: string): string => `typedCode:${account}`;
+
 export async function forgetAccount(account: string): Promise<void> {
   await Promise.all(
     [queuePrefix(account), draftPrefix(account), inboxPrefix(account)].map(removeAll),
   );
-  await storage.remove(PREFIX + account);
+  await storage.removeMany([typedCodeKey(account), PREFIX + account]);
 }

@@ -35,6 +35,7 @@ export const READS = {
   listSimilarPeople: MATCHES,
   listSuggestions: MATCHES,
   previewMerge: { on: [] },
+  previewRelink: { on: ['members', 'people', 'classes', 'tests', 'results'] },
   listMemberships: MEMBERS,
   getMembership: MEMBERS,
   countMemberships: MEMBERS,

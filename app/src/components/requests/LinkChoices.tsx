@@ -1,47 +1,68 @@
-import { isCloseMatch, type MemberRecord, type PersonMatch } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { isCloseMatch, type MemberRecord, type Suggestions } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import { explain } from '../../hooks/useAction';
 import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { MatchRows } from '../MatchRows';
-import { CheckRow, Notice, Skeleton, Stack } from '../UI';
-import { linkTo, newPersonFrom, type Link } from './links';
+import { Button, CheckRow, Notice, Skeleton, Stack } from '../UI';
+import { AlikeNotice } from './AlikeNotice';
+import { newPersonFrom, type Link } from './links';
 
 interface Props {
   request: MemberRecord;
-  suggestions: Reading<PersonMatch[]>;
+  suggestions: Reading<Suggestions>;
   link?: Link;
   onChange(link: Link): void;
 }
 
-const MOST_OFFERED = 3;
+const FIRST_OFFERED = 3;
 
-/** The likeliest people for an applicant, and a new person. */
+/** The likeliest people for an applicant, and a new person. Whoever is chosen is always among them. */
 export function LinkChoices({
   request,
-  suggestions: { data: matches, error },
+  suggestions: { data: shown, error, refetch },
   link,
   onChange,
 }: Props): ReactElement {
   const t = useText();
-  if (!matches)
-    return error ? <Notice mood="warning" text={explain(error)} /> : <Skeleton cards={1} />;
-  const newPerson = link?.newPerson ?? newPersonFrom(request);
+  const [showsAll, setShowsAll] = useState(false);
+  if (!shown && !error) return <Skeleton cards={1} />;
+  if (!shown) {
+    const retry = { action: t('common.retry'), onPress: () => void refetch() };
+    return <Notice mood="warning" text={explain(error)} {...retry} />;
+  }
+  const { items } = shown;
+  const chosen = link?.person;
+  const offered = items.filter(
+    ({ id }, place) => showsAll || place < FIRST_OFFERED || id === chosen?.id,
+  );
+  const sought = chosen && !items.some(({ id }) => id === chosen.id) ? [chosen] : [];
+  const newPerson = newPersonFrom(request);
   return (
     <Stack gap={8} role="radiogroup" aria-label={t('member.whoIsIt')}>
+      <AlikeNotice alike={shown.alike} />
       <MatchRows
-        matches={matches.slice(0, MOST_OFFERED)}
-        chosenId={link?.personId}
-        onChoose={(person) => onChange(linkTo(person))}
+        matches={[...offered, ...sought]}
+        among={[...items, ...sought]}
+        chosenId={chosen?.id}
+        onChoose={(person) => onChange({ person })}
       />
+      {offered.length < items.length && (
+        <Button
+          low
+          kind="bare"
+          label={t('member.moreMatches', { count: items.length - offered.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       <CheckRow
         single
         title={t('member.newPerson')}
         detail={newPerson.fullName}
         checked={!!link?.newPerson}
-        onPress={() => onChange({ newPerson })}
+        onPress={() => onChange({ newPerson, shown })}
       />
-      {link?.newPerson && matches.some(({ reasons }) => isCloseMatch(reasons)) && (
+      {link?.newPerson && items.some(({ reasons }) => isCloseMatch(reasons)) && (
         <Notice mood="warning" text={t('member.duplicateWarning')} />
       )}
     </Stack>

@@ -7,6 +7,7 @@ import { TallyCard } from '../../components/TallyCard';
 import { showStanding } from '../../components/sheetStatus';
 import { Badge, Chips, ItemCard, Notice, SearchField, Txt } from '../../components/UI';
 import { useUnsavedNotices } from '../../components/UnsavedSheets';
+import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useClassSearch } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import type { Reading } from '../../hooks/useRead';
@@ -31,6 +32,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const { standings, recent } = useDayStandings(useClassSearch(classes.data, query), date);
   const unsavedElsewhere = useUnsavedNotices(date);
+  const noClasses = useNoClassesPrompt();
   const all = standings ?? [];
   const groups = {
     all,
@@ -56,15 +58,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
                 icon: 'checkmark-done',
                 title: t(filter === 'untaken' ? 'sheet.allReported' : 'sheet.noneReported'),
               }
-            : {
-                icon: 'school',
-                title: t('class.none'),
-                action: {
-                  label: t('class.add'),
-                  icon: 'add',
-                  onPress: () => go.navigate('ClassForm'),
-                },
-              }
+            : noClasses
         }
         header={
           count > 0 && (

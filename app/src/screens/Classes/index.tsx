@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Chips, IconButton, ItemCard, SearchField } from '../../components/UI';
+import { UnassignedTeachers } from '../../components/UnassignedTeachers';
+import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useClasses, useClassSearch } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useText } from '../../hooks/useText';
@@ -16,6 +18,7 @@ export function ClassesScreen(): ReactElement {
   const hasArchived = !!shelved.data?.length;
   const archived = wantsArchived && hasArchived;
   const found = useClassSearch((archived ? shelved : inUse).data, query);
+  const noClasses = useNoClassesPrompt();
   const add = {
     label: t('class.add'),
     icon: 'add-circle',
@@ -32,19 +35,22 @@ export function ClassesScreen(): ReactElement {
         reading={{ ...inUse, data: found }}
         keyOf={byId}
         narrowed={query !== ''}
-        empty={{ icon: 'school', title: t('class.none'), action: { ...add, icon: 'add' } }}
+        empty={noClasses}
         header={
-          hasArchived && (
-            <Chips
-              label={t('common.filter')}
-              options={[
-                { value: false, label: t('class.inUse'), count: inUse.data?.length },
-                { value: true, label: t('class.archivedOnes'), count: shelved.data?.length },
-              ]}
-              value={archived}
-              onChange={setArchived}
-            />
-          )
+          <>
+            <UnassignedTeachers />
+            {hasArchived && (
+              <Chips
+                label={t('common.filter')}
+                options={[
+                  { value: false, label: t('class.inUse'), count: inUse.data?.length },
+                  { value: true, label: t('class.archivedOnes'), count: shelved.data?.length },
+                ]}
+                value={archived}
+                onChange={setArchived}
+              />
+            )}
+          </>
         }
         renderItem={({ item }) => (
           <ItemCard

@@ -8,13 +8,14 @@ import { ShareButtons } from '../../components/ShareButtons';
 import { Avatar, Card, Group, ItemCard, MenuRow, Notice, Stack, Txt } from '../../components/UI';
 import { RoleChips } from '../../components/requests/RoleChips';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useTaughtBy } from '../../hooks/useClasses';
+import { useClasses, useTaughtBy } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { paragraphs } from '../../utils/paragraphs';
 import { showAuthor } from '../../utils/wording';
+import { RelinkDialog } from './RelinkDialog';
 
 function MemberPage({ member }: { member: MemberRecord }): ReactElement {
   const t = useText();
@@ -22,11 +23,15 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
   const send = useSend();
   const { run } = useAction();
   const [relinking, setRelinking] = useState(false);
-  const [link, setLink] = useState<string>();
+  const [sought, setSought] = useState<Person>();
+  const [issued, setIssued] = useState<{ role: string; url: string }>();
   const { id, email, role, status, personId, personName } = member;
   const name = showAuthor(member.displayName);
+  // A change of role ends a password link.
+  const link = issued?.role === role ? issued.url : undefined;
   const params = { id };
   const taught = useTaughtBy(id);
+  const hasClasses = !!useClasses().data?.length;
   const loss = taught && t('member.losesClasses', { names: taught });
 
   function changeRole(chosen: MemberRecord['role']): void {
@@ -39,19 +44,15 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
     });
   }
 
-  function relink(person: Person): void {
+  function issueLink(): void {
     const question = {
-      title: t('member.relinkTitle', { name, person: person.fullName }),
-      message: t('member.relinkText'),
-      action: t('member.relinkAction'),
+      title: t('member.issueTitle', { name }),
+      message: t('member.issueReplaces'),
+      action: t('member.issueAction'),
     };
-    run(
-      () =>
-        send('updateMembership', { params, body: { personId: person.id, was: { personId } } }).then(
-          () => setRelinking(false),
-        ),
-      question,
-    );
+    run(async () => {
+      setIssued({ role, url: (await send('issuePasswordLink', { params })).url });
+    }, question);
   }
 
   function remove(): void {
@@ -82,19 +83,30 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
         />
       )}
       <RoleChips value={role} onChange={changeRole} />
+      {role === 'teacher' && hasClasses && !taught && (
+        <Notice mood="warning" text={t('member.teachesNothing')} />
+      )}
       <Group>
         <MenuRow lead="link" title={t('member.relink')} onPress={() => setRelinking(!relinking)} />
-        <MenuRow
-          lead="lock-open"
-          title={t('member.issueLink')}
-          detail={t('member.issueLinkText')}
-          onPress={() =>
-            run(async () => setLink((await send('issuePasswordLink', { params })).url))
-          }
-        />
+        {!link && (
+          <MenuRow
+            lead="lock-open"
+            title={t('member.issueLink')}
+            detail={t('member.issueLinkText')}
+            onPress={issueLink}
+          />
+        )}
         <MenuRow lead="person-remove" mood="error" title={t('member.remove')} onPress={remove} />
       </Group>
-      {relinking && <PeopleChooser exceptId={personId ?? undefined} onChoose={relink} />}
+      {relinking && <PeopleChooser exceptId={personId ?? undefined} onChoose={setSought} />}
+      {sought && (
+        <RelinkDialog
+          member={member}
+          person={sought}
+          onDone={() => (setSought(undefined), setRelinking(false))}
+          onClose={() => setSought(undefined)}
+        />
+      )}
       {!!link && (
         <Card>
           <Notice mood="warning" text={t('member.linkWarning', { name })} />

@@ -1,60 +1,20 @@
-import type { MemberRecord } from '@sunday-school/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
 import { byId, List } from '../../components/List';
-import { Applicant } from '../../components/requests/Applicant';
-import { LinkChoices } from '../../components/requests/LinkChoices';
-import { proposeLink, useSuggestions, type Link } from '../../components/requests/links';
+import { askBeforeKeeping, isOnePerson, linkFields } from '../../components/requests/links';
 import { RejectDialog } from '../../components/requests/RejectDialog';
-import { RightsNotice } from '../../components/requests/RightsNotice';
+import { useClasslessQuestion } from '../../components/requests/useClasslessQuestion';
 import { Screen } from '../../components/Screen';
-import { Button, Card, CheckRow, Inline, Notice, Txt } from '../../components/UI';
-import { explain, useAction } from '../../hooks/useAction';
+import { Button, Inline, Notice, Txt } from '../../components/UI';
+import { CalledOff, explain, useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { confirm, flash } from '../../state/prompts';
 import { dotted } from '../../utils/wording';
-
-/** A request that the secretary has ticked, with the link that was on screen. */
-interface Ticked {
-  request: MemberRecord;
-  link?: Link;
-}
-
-function ReviewCard({
-  request,
-  ticked,
-  onChange,
-}: {
-  request: MemberRecord;
-  ticked?: Ticked;
-  onChange(ticked?: Ticked): void;
-}): ReactElement {
-  const t = useText();
-  const suggestions = useSuggestions(request);
-  const { data: matches, error } = suggestions;
-  const link = ticked ? ticked.link : matches && proposeLink(request, matches);
-  return (
-    <Card>
-      <Applicant request={request} />
-      <LinkChoices
-        {...{ request, suggestions, link }}
-        onChange={(chosen) => onChange({ request, link: chosen })}
-      />
-      <RightsNotice role={request.role} />
-      {/* A tick keeps the link on screen, so there is none to give while the link is on its way. */}
-      {(matches || error || ticked) && (
-        <CheckRow
-          title={t('member.include', { name: request.displayName })}
-          checked={!!ticked}
-          onPress={() => onChange(ticked ? undefined : { request, link })}
-        />
-      )}
-    </Card>
-  );
-}
+import { obstacleTo, type Choice } from './choice';
+import { ReviewCard } from './components/ReviewCard';
 
 /** Decides several requests at once. Each is ticked by itself, so that none gets in unseen. */
 export function ReviewRequestsScreen(): ReactElement {
@@ -62,44 +22,72 @@ export function ReviewRequestsScreen(): ReactElement {
   const client = useQueryClient();
   const action = useAction();
   const requests = usePages('listMemberships', { query: { status: 'pending' } });
-  const [ticked, setTicked] = useState<Record<string, Ticked | undefined>>({});
+  const classless = useClasslessQuestion();
+  /** In the order in which they were ticked. */
+  const [ticked, setTicked] = useState<Choice[]>([]);
+  /** The people made for requests that were approved here. */
+  const [made] = useState(() => new Map<string, string | null>());
   const [failures, setFailures] = useState<string[]>([]);
   const [rejecting, setRejecting] = useState(false);
-  const chosen = (requests.data ?? []).flatMap(({ id }) => ticked[id] ?? []);
+  const waiting = new Set(requests.data?.map(byId));
+  const chosen = ticked.filter(({ request }) => waiting.has(request.id));
+  const obstacles = new Map(
+    chosen.map((one, place) => [one.request.id, obstacleTo(one, chosen.slice(0, place))]),
+  );
+  const ready = chosen.flatMap(({ link, ...one }) =>
+    link && !obstacles.get(one.request.id) ? { ...one, link } : [],
+  );
   const count = chosen.length;
   useLeaveGuard({ dirty: count > 0 });
 
-  /** One that fails does not stop the others, and keeps its choices. */
-  async function decideEach(decide: (one: Ticked) => Promise<unknown> | string): Promise<void> {
-    const failed: string[] = [];
-    for (const one of chosen) {
-      const outcome = decide(one);
-      const cause =
-        typeof outcome === 'string' ? outcome : await outcome.then(() => undefined, explain);
-      if (cause) failed.push(`${one.request.displayName}: ${cause}`);
-      else setTicked((all) => ({ ...all, [one.request.id]: undefined }));
-    }
-    await client.invalidateQueries();
-    setFailures(failed);
-    if (failed.length < count) flash(t('member.decided', { count: count - failed.length }));
+  function tick(id: string, choice?: Choice): void {
+    setTicked((all) => [
+      ...all.filter(({ request }) => request.id !== id),
+      ...(choice ? [choice] : []),
+    ]);
   }
 
-  const approve = (): Promise<void> =>
-    decideEach(({ request: { id, role }, link }) =>
-      link
-        ? call('approveMembership', { params: { id }, body: { role, ...link } })
-        : t('member.chooseFirst'),
-    );
+  /** One that fails does not stop the others, and keeps its choices. Gives the errors. */
+  async function decideEach<One extends Choice>(
+    some: One[],
+    decide: (one: One) => Promise<unknown>,
+  ): Promise<unknown[]> {
+    const failed: { name: string | null; error: unknown }[] = [];
+    let decided = 0;
+    for (const one of some) {
+      try {
+        await decide(one);
+        tick(one.request.id);
+        decided++;
+      } catch (error) {
+        if (!(error instanceof CalledOff)) failed.push({ name: one.request.displayName, error });
+      }
+    }
+    await client.invalidateQueries();
+    setFailures(failed.map(({ name, error }) => `${name}: ${explain(error)}`));
+    if (decided > 0) flash(t('member.decided', { count: decided }));
+    return failed.map(({ error }) => error);
+  }
+
+  const approve = (): Promise<unknown> =>
+    decideEach(ready, async ({ request: { id, role }, link, classIds }) => {
+      const { personId } = await askBeforeKeeping((keepDetails) =>
+        call('approveMembership', {
+          params: { id },
+          body: { role, classIds, keepDetails, ...linkFields(link, made) },
+        }),
+      );
+      made.set(id, personId);
+      // Another request for the same person has to be looked at again.
+      setTicked((all) => all.filter((other) => !other.link || !isOnePerson(link, other.link)));
+    });
 
   /** A failure leaves the dialog open, with the reason as it was typed. */
   async function reject(reason: string): Promise<void> {
-    const sent: Promise<unknown>[] = [];
-    await decideEach(({ request: { id } }) => {
-      const request = call('rejectMembership', { params: { id }, body: { reason } });
-      sent.push(request);
-      return request;
-    });
-    await Promise.all(sent);
+    const [error] = await decideEach(chosen, ({ request: { id } }) =>
+      call('rejectMembership', { params: { id }, body: { reason } }),
+    );
+    if (error) throw error;
   }
 
   return (
@@ -131,10 +119,15 @@ export function ReviewRequestsScreen(): ReactElement {
             <Button
               grow
               kind="main"
-              label={t('member.approveCount', { count })}
-              disabled={count === 0}
+              label={t('member.approveCount', { count: ready.length })}
+              disabled={ready.length === 0}
               busy={action.busy}
-              onPress={() => action.run(approve)}
+              onPress={() =>
+                action.run(
+                  approve,
+                  classless(ready.map(({ request, classIds }) => ({ ...request, classIds }))),
+                )
+              }
             />
           </Inline>
         </>
@@ -149,8 +142,9 @@ export function ReviewRequestsScreen(): ReactElement {
         renderItem={({ item }) => (
           <ReviewCard
             request={item}
-            ticked={ticked[item.id]}
-            onChange={(one) => setTicked((all) => ({ ...all, [item.id]: one }))}
+            ticked={chosen.find(({ request }) => request.id === item.id)}
+            obstacle={obstacles.get(item.id)}
+            onChange={(one) => tick(item.id, one)}
           />
         )}
       />

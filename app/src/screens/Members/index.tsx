@@ -1,35 +1,59 @@
-import { REQUESTABLE_ROLES, ROLES, type MemberRecord, type Role } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import {
+  isSameValue,
+  REQUESTABLE_ROLES,
+  ROLES,
+  type MemberRecord,
+  type Role,
+} from '@sunday-school/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { byId, List } from '../../components/List';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { Screen } from '../../components/Screen';
 import { Avatar, Button, Chips, IconButton, ItemCard, SearchField, Txt } from '../../components/UI';
+import { UnassignedTeachers } from '../../components/UnassignedTeachers';
 import { useSend } from '../../hooks/useAction';
+import { useClasses } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { sumOf } from '../../hooks/usePendingCount';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
 import { useText } from '../../hooks/useText';
 import { dotted, showAuthor } from '../../utils/wording';
+import type { Choice } from './choice';
+import { ApproveDock } from './components/ApproveDock';
 import { DecisionList } from './components/DecisionList';
 import { RequestCard } from './components/RequestCard';
 
-function MemberList({
-  status,
-  counts,
-}: {
+interface ListProps {
   status: 'pending' | 'active';
   counts?: Record<Role, number>;
-}): ReactElement {
+  choice?: Choice;
+  onChoice(choice?: Choice): void;
+}
+
+function MemberList({ status, counts, choice, onChoice }: ListProps): ReactElement {
   const t = useText();
   const go = useGo();
   const send = useSend();
+  const classes = useClasses().data;
   const [query, setQuery] = useState('');
   const [role, setRole] = useState<Role>();
   // Held here and not in the card, which goes away when another secretary decides first.
   const [rejecting, setRejecting] = useState<MemberRecord>();
   const q = useSettled(query.trim()) || undefined;
   const members = usePages('listMemberships', { query: { status, role, q } }, { steady: true });
+  // A choice goes with its card, and with a request that the applicant corrects.
+  const listed = members.data?.find(({ id }) => id === choice?.request.id);
+  useEffect(() => {
+    if (choice && !isSameValue(listed, choice.request)) onChoice(undefined);
+  }, [choice, listed, onChoice]);
+  const taughtBy = ({ id }: MemberRecord): string | undefined =>
+    classes &&
+    (classes
+      .filter(({ teacherMembershipIds }) => teacherMembershipIds.includes(id))
+      .map(({ name }) => name)
+      .join(', ') ||
+      t('member.withoutClass'));
   const pending = status === 'pending';
   const total = sumOf(counts);
   const roles = (pending ? REQUESTABLE_ROLES : ROLES).map((value) => ({
@@ -58,16 +82,23 @@ function MemberList({
         header={
           total > 0 && (
             <>
-              <SearchField label={t('member.search')} value={query} onChange={setQuery} />
-              <Chips<Role | undefined>
-                scrolls
-                label={t('member.role')}
-                options={[{ value: undefined, label: t('sheet.all'), count: total }, ...roles]}
-                value={role}
-                onChange={setRole}
-              />
+              {!pending && <Txt kind="small">{t('member.areAccounts')}</Txt>}
+              {!pending && <UnassignedTeachers />}
+              {(total > 1 || !!query || !!role) && (
+                <>
+                  <SearchField label={t('member.search')} value={query} onChange={setQuery} />
+                  <Chips<Role | undefined>
+                    scrolls
+                    label={t('member.role')}
+                    options={[{ value: undefined, label: t('sheet.all'), count: total }, ...roles]}
+                    value={role}
+                    onChange={setRole}
+                  />
+                </>
+              )}
               {pending && total > 1 && (
                 <Button
+                  low
                   icon="checkmark-done"
                   label={t('member.decideTogether')}
                   onPress={() => go.navigate('ReviewRequests')}
@@ -79,12 +110,20 @@ function MemberList({
         }
         renderItem={({ item }) =>
           pending ? (
-            <RequestCard request={item} onReject={() => setRejecting(item)} />
+            <RequestCard
+              choice={choice?.request.id === item.id ? choice : { request: item, classIds: [] }}
+              onChange={onChoice}
+              onReject={() => setRejecting(item)}
+            />
           ) : (
             <ItemCard
               lead={<Avatar name={item.personName ?? ''} />}
               title={item.personName ?? showAuthor(item.displayName)}
-              detail={dotted(t(`term.${item.role}`), item.email)}
+              detail={dotted(
+                t(`term.${item.role}`),
+                item.role === 'teacher' && taughtBy(item),
+                item.email,
+              )}
               onPress={() => go.navigate('Member', { membershipId: item.id })}
             />
           )
@@ -108,6 +147,8 @@ export function MembersScreen(): ReactElement {
   const go = useGo();
   const counts = useRead('countMemberships').data;
   const [section, setSection] = useState<'pending' | 'active' | 'history'>('pending');
+  const [choice, setChoice] = useState<Choice>();
+  const isDeciding = section === 'pending' && (!!choice || sumOf(counts?.pending) > 0);
   return (
     <Screen
       list
@@ -137,12 +178,19 @@ export function MembersScreen(): ReactElement {
           onChange={setSection}
         />
       }
+      dock={isDeciding && <ApproveDock choice={choice} />}
       needsConnection
     >
       {section === 'history' ? (
         <DecisionList />
       ) : (
-        <MemberList key={section} status={section} counts={counts?.[section]} />
+        <MemberList
+          key={section}
+          status={section}
+          counts={counts?.[section]}
+          choice={choice}
+          onChoice={setChoice}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { personForm, type PersonDetails } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/FormScreen';
 import { PersonFields } from '../../components/PersonFields';
-import { linkTo, type Link } from '../../components/requests/links';
+import type { Link } from '../../components/requests/links';
 import { useForm } from '../../hooks/useForm';
 import { useText } from '../../hooks/useText';
 
@@ -32,7 +32,7 @@ export function NewPersonDialog({
       action={t('member.useNewPerson')}
       onClose={onClose}
     >
-      <PersonFields form={form} onSimilar={(match) => finish(linkTo(match))} />
+      <PersonFields form={form} onSimilar={(match) => finish({ person: match })} />
     </FormDialog>
   );
 }

@@ -3,24 +3,24 @@ import { useRef, useState, type ReactElement } from 'react';
 import { LoadedScreen, Unanswered } from '../../components/Loaded';
 import { MatchRows } from '../../components/MatchRows';
 import { PeopleChooser } from '../../components/PeopleChooser';
+import { AlikeNotice } from '../../components/requests/AlikeNotice';
+import { ClassChoice } from '../../components/requests/ClassChoice';
 import { Applicant } from '../../components/requests/Applicant';
 import { RoleChips } from '../../components/requests/RoleChips';
-import { linkTo, newPersonFrom, useSuggestions, type Link } from '../../components/requests/links';
+import {
+  askBeforeKeeping,
+  linkFields,
+  newPersonFrom,
+  useSuggestions,
+  type Link,
+} from '../../components/requests/links';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { RightsNotice } from '../../components/requests/RightsNotice';
+import { useClasslessQuestion } from '../../components/requests/useClasslessQuestion';
 import { Screen } from '../../components/Screen';
-import {
-  Button,
-  Card,
-  CheckRow,
-  Inline,
-  MultiSelectField,
-  Notice,
-  SectionTitle,
-  Txt,
-} from '../../components/UI';
+import { Button, Card, CheckRow, Inline, Notice, SectionTitle, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useClasses, useTaughtBy } from '../../hooks/useClasses';
+import { useTaughtBy } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRead } from '../../hooks/useRead';
@@ -35,29 +35,28 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
   const go = useGo();
   const send = useSend();
   const action = useAction();
-  const classes = useClasses().data ?? [];
+  const classless = useClasslessQuestion();
   const suggestions = useSuggestions(request);
   const [role, setRole] = useState<Role>(request.role);
-  const [link, setLink] = useState<Link | undefined>(personId ? { personId } : undefined);
+  const [picked, setLink] = useState<Link>();
+  const chosenId = picked ? picked.person?.id : personId;
   const [classIds, setClassIds] = useState<string[]>([]);
   const [dialog, setDialog] = useState<'person' | 'reject'>();
   const { data: person, error: personError } = useRead(
     'getPerson',
-    { params: { id: link?.personId ?? '' } },
-    { enabled: !!link?.personId },
+    { params: { id: chosenId ?? '' } },
+    { enabled: !!chosenId },
   );
+  const link: Link | undefined = person ? { person } : picked;
   // The person's record says whether approving takes over an account or restores them.
-  const isReady = !!link && (!link.personId || !!person || !!personError);
+  const isReady = !!link && (!chosenId || !!person || !!personError);
   const holder = request.status === 'pending' ? person?.account : undefined;
   const params = { id: request.id };
   const decided = useRef(false);
   useLeaveGuard({
     dirty:
       request.status === 'pending' &&
-      (role !== request.role ||
-        classIds.length > 0 ||
-        !!link?.newPerson ||
-        link?.personId !== personId),
+      (role !== request.role || classIds.length > 0 || !!link?.newPerson || chosenId !== personId),
     isHandedOver: () => decided.current,
   });
 
@@ -67,12 +66,16 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
   }
 
   async function approve(): Promise<void> {
-    if (person?.archived)
-      await send('updatePerson', { params: { id: person.id }, body: { archived: false } });
-    const { personName } = await send('approveMembership', {
-      params,
-      body: { role, classIds, replacesMembershipId: holder?.membershipId, ...link },
-    });
+    if (!link) return;
+    const fields = {
+      role,
+      classIds,
+      replacesMembershipId: holder?.membershipId,
+      ...linkFields(link),
+    };
+    const { personName } = await askBeforeKeeping((keepDetails) =>
+      send('approveMembership', { params, body: { ...fields, keepDetails } }),
+    );
     flash(t('member.admitted', { name: personName }));
     finish();
   }
@@ -88,7 +91,9 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
     action: t('member.moveAction'),
     danger: true,
   };
-  const unlisted = person && !suggestions.data?.some(({ id }) => id === person.id) ? [person] : [];
+  const question = takeOver ?? classless([{ ...request, role, classIds }]);
+  const matches = suggestions.data?.items ?? [];
+  const unlisted = person && !matches.some(({ id }) => id === person.id) ? [person] : [];
   return (
     <Screen
       needsConnection
@@ -98,7 +103,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
           {request.status !== 'pending' && !action.busy && (
             <Notice mood="warning" text={t('member.alreadyDecided')} />
           )}
-          {takeOver && (
+          {holder && (
             <Notice mood="warning" text={t('member.takesOver', { email: holder.email })} />
           )}
           {person?.archived && <Notice mood="warning" icon="archive" text={t('member.restores')} />}
@@ -108,11 +113,13 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
               grow
               kind="main"
               label={
-                link ? t('member.approveAs', { role: t(`term.${role}`) }) : t('member.chooseFirst')
+                link || chosenId
+                  ? t('member.approveAs', { role: t(`term.${role}`) })
+                  : t('member.chooseFirst')
               }
               disabled={!isReady}
               busy={action.busy}
-              onPress={() => action.run(approve, takeOver || undefined)}
+              onPress={() => action.run(approve, question)}
             />
           </Inline>
         </>
@@ -124,20 +131,14 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
       </Card>
       <RoleChips value={role} onChange={setRole} />
       <RightsNotice role={role} />
-      <MultiSelectField
-        label={t(role === 'student' ? 'member.enrolIn' : 'member.assignTo')}
-        icon="school-outline"
-        placeholder={t('member.noClass')}
-        options={classes}
-        value={classIds}
-        onChange={setClassIds}
-      />
+      <ClassChoice role={role} value={classIds} onChange={setClassIds} />
       <SectionTitle>{t('member.whoIsIt')}</SectionTitle>
-      <PeopleChooser chosenId={link?.personId} onChoose={(chosen) => setLink(linkTo(chosen))}>
+      <AlikeNotice alike={suggestions.data?.alike} />
+      <PeopleChooser chosenId={chosenId} onChoose={(chosen) => setLink({ person: chosen })}>
         <MatchRows
-          matches={[...unlisted, ...(suggestions.data ?? [])]}
-          chosenId={link?.personId}
-          onChoose={(chosen) => setLink(linkTo(chosen))}
+          matches={[...unlisted, ...matches]}
+          chosenId={chosenId}
+          onChoose={(chosen) => setLink({ person: chosen })}
         />
         {!suggestions.data && <Unanswered reading={suggestions} />}
       </PeopleChooser>
@@ -150,7 +151,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
       {dialog === 'person' && (
         <NewPersonDialog
           details={link?.newPerson ?? newPersonFrom(request)}
-          onLink={setLink}
+          onLink={(one) => setLink(one.person ? one : { ...one, shown: suggestions.data })}
           onClose={() => setDialog(undefined)}
         />
       )}

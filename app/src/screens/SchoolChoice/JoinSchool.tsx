@@ -1,29 +1,35 @@
 import { joinForm, REQUESTABLE_ROLES } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { Chips, DateField, Field } from '../../components/UI';
+import { reportError } from '../../device/crashReports';
 import { useAccount } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
+import { readJson, writeJson } from '../../kv';
+import { typedCodeKey } from '../../state/accounts';
 import { useInvitation } from '../../state/invitation';
 
-export function JoinSchoolScreen(): ReactElement {
+function JoinForm({ typedCode }: { typedCode: string }): ReactElement {
   const t = useText();
   const send = useSend();
   const me = useRead('getMe');
-  const { today } = useAccount();
+  const { today, session, me: known } = useAccount();
+  const earlier = known?.membership;
   const form = useForm({
     schema: joinForm,
     initial: {
-      code: useInvitation.getState().code ?? '',
-      role: 'student',
-      birthDate: '',
-      note: '',
+      code: useInvitation.getState().code ?? (earlier ? typedCode : ''),
+      role: REQUESTABLE_ROLES.find((role) => role === earlier?.role) ?? 'student',
+      birthDate: earlier?.birthDate ?? '',
+      note: earlier?.note ?? '',
     },
     fieldOf: { unknown_code: 'code' },
     async onSubmit(body) {
+      // Kept first, because the request may be stored even if its answer is lost.
+      await writeJson(typedCodeKey(session.account), body.code).catch(reportError);
       await send('joinSchool', { body });
       await me.refetch();
       useInvitation.setState({ code: undefined });
@@ -55,4 +61,14 @@ export function JoinSchoolScreen(): ReactElement {
       />
     </FormScreen>
   );
+}
+
+/** Asks to join. After a rejection or a removal, it starts from what was asked before. */
+export function JoinSchoolScreen(): ReactElement | null {
+  const { account } = useAccount().session;
+  const [typedCode, setTypedCode] = useState<string>();
+  useEffect(() => {
+    void readJson<string>(typedCodeKey(account)).then((code) => setTypedCode(code ?? ''));
+  }, [account]);
+  return typedCode === undefined ? null : <JoinForm typedCode={typedCode} />;
 }
