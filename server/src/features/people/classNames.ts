@@ -5,17 +5,13 @@ import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
 
-/**
- * Enrolments that have not ended, in open classes that the member may see. A cross join makes
- * SQLite start from the person's few enrolments, and not from every class of the school.
- */
-const inClasses = (member: Member): Expression<unknown> => sql`enrollments cross join classes
-  where classes.key = enrollments."classKey" and "archivedOn" is null
-    and ${enrolledBetween(member.today)} and ${inOwnClasses(member, 'classes')}`;
+/** Joins enrolments that have not ended to the open classes that the member may see. */
+const current = (member: Member): Expression<SqlBool> => sql`classes.key = enrollments."classKey"
+  and "archivedOn" is null and ${enrolledBetween(member.today)} and ${inOwnClasses(member, 'classes')}`;
 
 /** Holds for a row of `people` who is in such a class. */
 export const isInClass = (member: Member): Expression<SqlBool> =>
-  sql`exists (select 1 from ${inClasses(member)} and "personKey" = people.key)`;
+  sql`(people.key in (select "personKey" from classes cross join enrollments where ${current(member)}))`;
 
 /** The names of those classes for each of these people. One who is in none is left out. */
 export async function classNamesOf(
@@ -23,9 +19,10 @@ export async function classNamesOf(
   member: Member,
   keys: number[],
 ): Promise<Map<number, string[]>> {
+  // A cross join makes SQLite start from these people, and not from every class of the school.
   const { rows } = await sql<{ personKey: number; name: string }>`
-    select distinct "personKey", name, "nameKey" from ${inClasses(member)}
-    and ${keyIn('personKey', keys)} order by "nameKey"`.execute(db);
+    select distinct "personKey", name, "nameKey" from enrollments cross join classes
+    where ${current(member)} and ${keyIn('personKey', keys)} order by "nameKey"`.execute(db);
   const byPerson = groupBy(rows, ({ personKey }) => personKey);
   return new Map([...byPerson].map(([key, own]) => [key, own.map(({ name }) => name)]));
 }

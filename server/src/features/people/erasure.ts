@@ -1,4 +1,5 @@
 import { DAY, dayIn, ERASURE_DAYS, fold, type Language, type Person } from '@sunday-school/core';
+import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
 import { recordErasure } from '../../db/erasures';
@@ -107,7 +108,8 @@ export async function listErasures(db: Db, member: Member): Promise<Person[]> {
     .selectAll()
     .select(HAS_ACCOUNT.as('linked'))
     .where('eraseAt', '>', 0)
-    .where('schoolKey', '=', member.schoolKey)
+    // The sum keeps SQLite on the index of the few to erase, and off that of the whole school.
+    .where(sql`"schoolKey" + 0`, '=', member.schoolKey)
     .orderBy('eraseAt')
     .orderBy('key')
     .execute();

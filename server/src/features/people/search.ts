@@ -117,8 +117,8 @@ export function listPeople(db: Db, member: Member, query: Query): Promise<Page<L
     .select(SHOWN)
     .where('schoolKey', '=', member.schoolKey)
     .where('archived', '=', bit(query.archived === 'true'))
-    .where('mergedIntoKey', 'is', null)
-    .where('erased', '=', 0);
+    .where('mergedIntoKey', 'is', null);
+  if (query.archived === 'true') rows = rows.where('erased', '=', 0);
   if (query.hasAccount) rows = rows.where(asFlagged(query.hasAccount, HAS_ACCOUNT));
   if (query.inClass) rows = rows.where(asFlagged(query.inClass, isInClass(member)));
   return readPage(rows, query, { by: { nameKey: 'text', key: 'number' } }, (found) =>
