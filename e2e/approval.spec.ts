@@ -171,6 +171,7 @@ for (const [locale, approve] of [
     await chip(page, /^Maria Silva/)
       .first()
       .click();
+    await expect(chip(page, /^Maria Silva/).first()).toBeInViewport({ ratio: 0.5 });
     await expect(button(page, approve)).toBeInViewport({ ratio: 1 });
   });
 }
@@ -195,6 +196,22 @@ test('an archived person is restored with the approval, and not without it', asy
   await button(page, 'Approve as Student').click();
   await sees(page, 'Approved: Ana Souza');
   expect((await school.secretary.getPerson({ params })).archived).toBe(false);
+});
+
+test('linking a person whose erasure is asked for asks first', async ({ server, phone }) => {
+  const school = await server.school();
+  const gone = await school.admit('Ana Souza', 'student');
+  await gone.requestDeletion({ body: { erasePerson: true } });
+  const ana = await school.apply('Ana Souza');
+  const page = await phone(school.secretary, '/members', SMALL_PHONE);
+  await chip(page, /^Ana Souza/).click();
+  await button(page, 'Approve as Student').click();
+  await confirm(page, 'Cancel');
+  expect((await membershipOf(ana)).status).toBe('pending');
+  await button(page, 'Approve as Student').click();
+  await confirm(page, 'Keep and link');
+  await sees(page, 'Approved: Ana Souza');
+  expect(await named(school, 'ana')).toMatchObject([{ hasAccount: true, eraseAt: null }]);
 });
 
 test('a relink says first which tests follow the account', async ({ server, phone }) => {

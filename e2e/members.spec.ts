@@ -158,6 +158,7 @@ test('requests are searched and filtered, and offline the screen says that it ne
   const ana = await school.apply('Ana Souza');
   await school.apply('Tom Berg', 'teacher');
   const page = await phone(school.secretary, '/members');
+  await button(page, 'Search and filter requests').click();
   await chip(page, 'Teacher 1').click();
   await expect(text(page, 'Ana Souza')).toBeHidden();
   await chip(page, 'All 2').click();

@@ -18,9 +18,9 @@ interface Props {
 export function MatchRows({ matches, among = matches, chosenId, onChoose }: Props): ReactElement[] {
   const { today } = useSchool();
   const tag = personTags(among);
-  // A description gives the classes in place of the phone, and namesakes may share a class.
-  const phoneOf = ({ id, fullName, phone, classNames }: Props['matches'][number]): string | null =>
-    classNames && among.some((other) => other.id !== id && fold(other.fullName) === fold(fullName))
+  // A suggestion's description leaves the phone out, and it may be all that tells namesakes apart.
+  const phoneOf = ({ id, fullName, phone, reasons }: Props['matches'][number]): string | null =>
+    reasons && among.some((other) => other.id !== id && fold(other.fullName) === fold(fullName))
       ? phone
       : null;
   return matches.map((match) => (

@@ -195,6 +195,7 @@ export const memberPhrases = {
   roleChanged: ['Role changed', 'Função alterada'],
   roleTitle: ['Make {{name}} {{role}}?', 'Tornar {{name}} {{role}}?'],
   search: ['Search by name or e-mail', 'Buscar por nome ou e-mail'],
+  searchRequests: ['Search and filter requests', 'Buscar e filtrar pedidos'],
   secretaryRights: [
     'A secretary sees and edits everything, finance included, and can approve or remove anyone, you too.',
     'A secretaria vê e edita tudo, inclusive finanças, e pode aprovar ou remover qualquer pessoa, até você.',

@@ -9,7 +9,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { byId, List } from '../../components/List';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { Screen } from '../../components/Screen';
-import { Avatar, Button, Chips, IconButton, ItemCard, SearchField, Txt } from '../../components/UI';
+import {
+  Avatar,
+  Button,
+  Chips,
+  IconButton,
+  Inline,
+  ItemCard,
+  SearchField,
+  Txt,
+} from '../../components/UI';
 import { UnassignedTeachers } from '../../components/UnassignedTeachers';
 import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
@@ -36,6 +45,8 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
   const go = useGo();
   const send = useSend();
   const classes = useClasses().data;
+  // Among requests the search is folded away, which leaves room for the first card.
+  const [searching, setSearching] = useState(status === 'active');
   const [query, setQuery] = useState('');
   const [role, setRole] = useState<Role>();
   // Held here and not in the card, which goes away when another secretary decides first.
@@ -84,7 +95,24 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
             <>
               {!pending && <Txt kind="small">{t('member.areAccounts')}</Txt>}
               {!pending && <UnassignedTeachers />}
-              {(total > 1 || !!query || !!role) && (
+              {pending && total > 1 && (
+                <Inline>
+                  <Button
+                    low
+                    grow
+                    label={t('member.decideTogether')}
+                    onPress={() => go.navigate('ReviewRequests')}
+                  />
+                  {!searching && (
+                    <IconButton
+                      icon="search"
+                      label={t('member.searchRequests')}
+                      onPress={() => setSearching(true)}
+                    />
+                  )}
+                </Inline>
+              )}
+              {searching && (
                 <>
                   <SearchField label={t('member.search')} value={query} onChange={setQuery} />
                   <Chips<Role | undefined>
@@ -95,14 +123,6 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
                     onChange={setRole}
                   />
                 </>
-              )}
-              {pending && total > 1 && (
-                <Button
-                  low
-                  icon="checkmark-done"
-                  label={t('member.decideTogether')}
-                  onPress={() => go.navigate('ReviewRequests')}
-                />
               )}
               {pending && <Txt kind="small">{t('member.unverified')}</Txt>}
             </>

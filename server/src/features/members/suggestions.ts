@@ -34,11 +34,14 @@ export async function suggest(db: Db, secretary: Member, id: string): Promise<Su
   const freeIds = matches.filter((one) => !one.hasAccount && !one.archived).map((one) => one.id);
   const free = await findPeople(db, secretary.schoolKey, freeIds);
   const idOf = new Map([...free.values()].map((one) => [one.key, one.id]));
-  const proposal = request && proposeLink(request, waiting, people, ({ key }) => idOf.has(key));
+  const alike = request ? alikeRequests(request, waiting) : [];
+  // No other request bears on this one's proposal.
+  const near = waiting.filter((one) => one === request || alike.some((it) => it.request === one));
+  const proposal = request && proposeLink(request, near, people, ({ key }) => idOf.has(key));
   return {
     ...wholeList(matches),
     proposal: proposal === 'new' ? proposal : ((proposal && idOf.get(proposal.key)) ?? null),
-    alike: (request ? alikeRequests(request, waiting) : []).map(({ request: other, reasons }) => ({
+    alike: alike.map(({ request: other, reasons }) => ({
       ...other,
       reasons,
     })),
