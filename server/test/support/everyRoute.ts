@@ -131,6 +131,18 @@ export async function furnishedSchool(world) {
     listErasures: [own(SECRETARY)],
     callOffErasure: [SECRETARY, on(ana)],
     importPeople: [own(LEADERS), { body: 'Name\nEva', query: { commit: 'true' } }],
+    reviewImport: [
+      own(LEADERS),
+      {
+        body: {
+          file: btoa('Name\nEva'),
+          choices: {
+            rows: { '0:2': 'new' },
+            tabs: { 0: { headerLine: 1, columns: ['fullName'] } },
+          },
+        },
+      },
+    ],
     exportPeople: [own(LEADERS)],
     listClasses: [own(MEMBERS), { query: { q: 'class' } }],
     getClass: [CLASS, on(klass)],

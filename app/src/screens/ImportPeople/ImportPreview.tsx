@@ -1,121 +1,138 @@
-import type { DateOrder, ImportResult, ImportRow } from '@sunday-school/core';
+import type { TabReading } from '@sunday-school/core';
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { List } from '../../components/List';
+import { failedWith, Failure } from '../../api/failure';
 import { Screen } from '../../components/Screen';
-import { Button, Chips, IconButton, ItemCard, Notice } from '../../components/UI';
+import { Button, Chips, IconButton, type ButtonProps } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
-import { atHand } from '../../hooks/useRead';
+import { mayLeave, type UnsavedWork } from '../../hooks/useLeaveGuard';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
-import { showDay } from '../../utils/dates';
-import { dotted } from '../../utils/wording';
+import { ColumnsStep } from './ColumnsStep';
+import { DoubtsStep } from './DoubtsStep';
+import { ResultStep } from './ResultStep';
+import { useReview, type Upload } from './useReview';
+import { describeCommit, describeStored } from './wording';
 
-export interface Upload {
-  body: Uint8Array;
-  dateOrder?: DateOrder;
-}
+const STEPS = { columns: ColumnsStep, doubts: DoubtsStep, result: ResultStep };
+type Step = keyof typeof STEPS;
 
-const LOOKS = {
-  new: { lead: 'person-add', mood: 'success' },
-  existing: { lead: 'person', mood: 'primary' },
-  problem: { lead: 'alert', mood: 'error' },
-} as const;
+const hasNames = ({ columns }: TabReading): boolean =>
+  columns.some(({ kind }) => kind.endsWith('Name'));
 
-export function ImportPreview({
-  upload: { body, dateOrder },
-  result,
-  onStored,
-  onCancel,
-}: {
+interface Props extends Pick<UnsavedWork, 'unconfirmed'> {
   upload: Upload;
-  result: ImportResult;
+  onUnconfirmed(): void;
   onStored(): void;
   onCancel(): void;
-}): ReactElement {
+}
+
+export function ImportPreview({
+  upload,
+  unconfirmed,
+  onUnconfirmed,
+  onStored,
+  onCancel,
+}: Props): ReactElement {
   const t = useText();
   const send = useSend();
   const action = useAction({ quiet: true });
-  const { counts, newClasses, ignoredColumns, rows } = result;
-  const [status, setStatus] = useState<ImportRow['status']>(
-    counts.problem ? 'problem' : counts.new ? 'new' : 'existing',
+  const [id] = useState(randomUUID);
+  const [step, setStep] = useState<Step>('columns');
+  const { isCurrent, failure, refresh, ...review } = useReview(upload);
+  const { result, choices, choose } = review;
+  const open = result.rows.filter(({ doubt }) => doubt?.answer === null).length;
+  const unsure = [...result.tabs.entries()].filter(
+    ([, { isRead, question }]) => isRead && question,
   );
-  // Rows with a remark come first, so that none hides behind three hundred that have none.
-  const shown = rows
-    .filter((row) => row.status === status)
-    .sort((a, b) => Number(b.notes.length > 0) - Number(a.notes.length > 0));
 
   async function store(): Promise<void> {
-    const stored = await send('importPeople', {
-      body,
-      query: { dateOrder, commit: 'true', skipProblems: counts.problem ? 'true' : 'false' },
-    });
-    flash(t('import.added', { count: stored.counts.new }));
+    try {
+      await send('reviewImport', {
+        body: { file: upload.file, choices, commit: { id, plan: result.plan } },
+      });
+    } catch (error) {
+      if (failedWith(error, 'import_changed')) refresh();
+      else if (error instanceof Failure && error.kind !== 'refused') onUnconfirmed();
+      throw error;
+    }
+    // The server stored this very preview, now or at a try whose answer was lost.
+    flash(describeStored(result));
     onStored();
   }
 
+  function confirmColumns(): void {
+    const confirmed = unsure.map(([at, { columns }]) => [
+      at,
+      { ...choices.tabs?.[at], columns: columns.map(({ kind }) => kind) },
+    ]);
+    choose({ tabs: { ...choices.tabs, ...Object.fromEntries(confirmed) } });
+  }
+
+  /** Leads to the step that holds a question, and waits there for its answer. */
+  const waitsIn = (where: Step, label: string): ButtonProps => ({
+    label,
+    disabled: step === where,
+    onPress: () => setStep(where),
+  });
+
+  function nextMove(): ButtonProps {
+    if (failure) return { label: t('common.retry'), onPress: refresh };
+    if (result.ambiguousDate) return waitsIn('columns', t('import.dateOrderFirst'));
+    if (
+      step === 'columns' &&
+      unsure.some(([at]) => !choices.tabs?.[at]?.columns) &&
+      unsure.every(([, tab]) => hasNames(tab))
+    )
+      return { label: t('import.columnsAreRight'), onPress: confirmColumns };
+    if (unsure.length > 0) return waitsIn('columns', t('import.columnsFirst'));
+    if (step === 'columns')
+      return {
+        label: t('import.continue'),
+        onPress: () => setStep(open > 0 ? 'doubts' : 'result'),
+      };
+    if (open > 0) return waitsIn('doubts', t('import.answerFirst', { count: open }));
+    if (step === 'doubts') return { label: t('import.continue'), onPress: () => setStep('result') };
+    return {
+      label: describeCommit(result),
+      disabled: result.counts.new + result.counts.existing === 0,
+      onPress: () => action.run(store),
+    };
+  }
+
+  async function startOver(): Promise<void> {
+    if (await mayLeave({ dirty: !!unconfirmed || Object.keys(choices).length > 0, unconfirmed }))
+      onCancel();
+  }
+
+  const Content = STEPS[step];
   return (
     <Screen
       list
       title={t('import.preview')}
-      subtitle={action.error ? undefined : t('import.nothingStored')}
-      actions={<IconButton icon="close" label={t('import.startOver')} onPress={onCancel} />}
-      failure={action.error}
-      dock={
-        <Button
-          kind="main"
-          label={
-            counts.problem ? t('import.storeWithout', { count: counts.problem }) : t('import.store')
+      subtitle={unconfirmed ? undefined : t('import.nothingStored')}
+      actions={
+        <IconButton icon="close" label={t('import.startOver')} onPress={() => void startOver()} />
+      }
+      pinned={
+        <Chips
+          even
+          label={t('import.step')}
+          options={
+            [
+              { value: 'columns', label: t('import.columns') },
+              { value: 'doubts', label: t('import.doubts'), count: open || undefined },
+              { value: 'result', label: t('import.result') },
+            ] as const
           }
-          disabled={counts.new + counts.existing === 0}
-          busy={action.busy}
-          onPress={() => action.run(store)}
+          value={step}
+          onChange={setStep}
         />
       }
+      failure={failure ?? action.error}
+      dock={<Button kind="main" {...nextMove()} busy={action.busy || !(isCurrent || failure)} />}
     >
-      <List
-        reading={atHand(shown)}
-        keyOf={({ line }) => String(line)}
-        empty={{ icon: 'checkmark-done', title: t('import.noRows') }}
-        header={
-          <>
-            {newClasses.length > 0 && (
-              <Notice
-                icon="school"
-                text={t('import.newClasses', { names: newClasses.join(', ') })}
-              />
-            )}
-            {ignoredColumns.length > 0 && (
-              <Notice text={t('import.ignored', { names: ignoredColumns.join(', ') })} />
-            )}
-            <Chips
-              label={t('common.filter')}
-              options={(['new', 'existing', 'problem'] as const).map((value) => ({
-                value,
-                label: t(`import.${value}`),
-                count: counts[value],
-              }))}
-              value={status}
-              onChange={setStatus}
-            />
-          </>
-        }
-        renderItem={({ item: { line, fullName, birthDate, phone, classNames, notes } }) => (
-          <ItemCard
-            {...LOOKS[status]}
-            title={fullName || '—'}
-            detail={dotted(
-              t('import.line', { line }),
-              birthDate && showDay(birthDate),
-              phone,
-              classNames.join(', '),
-            )}
-          >
-            {notes.map((note) => (
-              <Notice key={note} mood={status === 'problem' ? 'error' : 'warning'} text={note} />
-            ))}
-          </ItemCard>
-        )}
-      />
+      <Content {...review} />
     </Screen>
   );
 }

@@ -1,40 +1,44 @@
-import { LIMITS, type DateOrder, type ImportResult } from '@sunday-school/core';
+import { LIMITS } from '@sunday-school/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
-import { Failure, failedWith } from '../../api/failure';
+import { Failure } from '../../api/failure';
 import { Screen } from '../../components/Screen';
-import { Button, Dialog, Field, SectionTitle, Txt } from '../../components/UI';
+import { Button, Field, SectionTitle, Txt } from '../../components/UI';
 import { pickFile } from '../../device/files';
-import { explain, useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useText } from '../../hooks/useText';
-import { ImportPreview, type Upload } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
+import type { Upload } from './useReview';
 
-const bytesOf = (text: string): Uint8Array => new TextEncoder().encode(text);
+/** A call takes only so many arguments. */
+const PIECE = 8_192;
+
+function inBase64(bytes: Uint8Array): string {
+  let text = '';
+  for (let at = 0; at < bytes.length; at += PIECE)
+    text += String.fromCharCode(...bytes.subarray(at, at + PIECE));
+  return btoa(text);
+}
 
 export function ImportPeopleScreen(): ReactElement {
   const t = useText();
   const action = useAction({ quiet: true });
   const [pasted, setPasted] = useState('');
-  const [headless, setHeadless] = useState(false);
-  const [undecided, setUndecided] = useState<{ body: Uint8Array; question: string }>();
-  const [preview, setPreview] = useState<{ upload: Upload; result: ImportResult }>();
+  const [upload, setUpload] = useState<Upload>();
+  const [unconfirmed, setUnconfirmed] = useState(false);
   const go = useGo();
   const stored = useRef(false);
-  useLeaveGuard({ dirty: !!preview || pasted.trim() !== '', isHandedOver: () => stored.current });
+  useLeaveGuard({
+    dirty: !!upload || pasted.trim() !== '',
+    unconfirmed,
+    isHandedOver: () => stored.current,
+  });
 
-  async function read(body: Uint8Array, dateOrder?: DateOrder): Promise<void> {
-    setUndecided(undefined);
-    try {
-      setPreview({
-        upload: { body, dateOrder },
-        result: await call('importPeople', { body, query: { dateOrder } }),
-      });
-    } catch (error) {
-      if (!failedWith(error, 'ambiguous_dates')) throw error;
-      setUndecided({ body, question: explain(error) });
-    }
+  async function read(bytes: Uint8Array): Promise<void> {
+    const file = inBase64(bytes);
+    setUpload({ file, result: await call('reviewImport', { body: { file } }) });
   }
 
   async function readFile(): Promise<void> {
@@ -49,19 +53,24 @@ export function ImportPeopleScreen(): ReactElement {
     await read(await file.bytes());
   }
 
-  const readPasted = (): Promise<void> =>
-    read(bytesOf(pasted)).catch((error: unknown) => {
-      setHeadless(failedWith(error, 'file_no_names'));
-      throw error;
-    });
+  const readPasted = (): Promise<void> => read(new TextEncoder().encode(pasted));
 
   function finish(): void {
     stored.current = true;
     go.goBack();
   }
 
-  if (preview)
-    return <ImportPreview {...preview} onStored={finish} onCancel={() => setPreview(undefined)} />;
+  if (upload) {
+    return (
+      <ImportPreview
+        upload={upload}
+        unconfirmed={unconfirmed}
+        onUnconfirmed={() => setUnconfirmed(true)}
+        onStored={finish}
+        onCancel={() => (setUpload(undefined), setUnconfirmed(false))}
+      />
+    );
+  }
   return (
     <Screen title={t('import.title')} failure={action.error}>
       <Txt>{t('import.intro')}</Txt>
@@ -79,35 +88,13 @@ export function ImportPeopleScreen(): ReactElement {
         hint={t('import.pastedHint')}
         autoCorrect={false}
         value={pasted}
-        onChange={(text) => (setPasted(text), setHeadless(false))}
+        onChange={setPasted}
       />
       <Button
         label={t('import.preview')}
         disabled={!pasted.trim() || action.busy}
         onPress={() => action.run(readPasted)}
       />
-      {headless && (
-        <Button
-          label={t('import.justNames')}
-          onPress={() => action.run(() => read(bytesOf(`Name\n${pasted}`)))}
-        />
-      )}
-      {undecided && (
-        <Dialog
-          title={t('import.dateOrder')}
-          closeLabel={t('common.cancel')}
-          onClose={() => setUndecided(undefined)}
-        >
-          <Txt>{undecided.question}</Txt>
-          {(['dmy', 'mdy'] as const).map((order) => (
-            <Button
-              key={order}
-              label={t(`import.${order}`)}
-              onPress={() => action.run(() => read(undecided.body, order))}
-            />
-          ))}
-        </Dialog>
-      )}
     </Screen>
   );
 }

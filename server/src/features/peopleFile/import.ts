@@ -1,190 +1,73 @@
-import { randomUUID } from 'node:crypto';
-import {
-  chunks,
-  fold,
-  groupBy,
-  LIMITS,
-  type DateOrder,
-  type ImportResult,
-} from '@sunday-school/core';
-import { ownClasses, type ClassRef } from '../../access/classes';
+import type { ImportChoices, ImportResult, Language } from '@sunday-school/core';
 import type { Member } from '../../access/gate';
-import type { PersonRow } from '../../access/people';
-import { bit, type Db } from '../../db/schema';
+import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
-import { permitted, Refusal } from '../../support/refusal';
-import type { Say } from '../../support/words';
-import { addClass } from '../classes/records';
-import { enrol } from '../enrollments/enrol';
-import type { Row } from './rows';
-import { readEntries, type Entry } from './entries';
+import { Refusal } from '../../support/refusal';
+import { speaker, type Say } from '../../support/words';
+import { readKnown, stampOf } from './known';
+import { linesOf } from './likeness';
+import { placeOf, planImport, type ImportPlan } from './plan';
+import { readPeopleFile } from './read';
+import { storeImport } from './store';
 
-/** One person of a file, who may stand on several rows. */
-interface Listed {
-  entry: Entry;
-  nameKey: string;
-  classNames: string[];
-  /** Set once they are matched to a person or stored as one. */
-  person?: Pick<PersonRow, 'key' | 'archived'>;
+export interface PreparedImport {
+  preview: ImportResult;
+  /** Stores it, unless it rests on a guess or is no longer the `plan` that was shown. */
+  commit(write: Write, terms: { plan?: string; skipProblems: boolean }): Promise<ImportResult>;
 }
 
-export interface ImportPlan {
-  result: ImportResult;
-  listed: Listed[];
-  classes: Map<string, Pick<ClassRef, 'key' | 'id'>>;
-}
-
-type Likeness = Pick<PersonRow, 'nameKey' | 'birthDate' | 'phone'>;
-const digits = (phone: string | null): string => phone?.replace(/\D/g, '') ?? '';
-
-/** From the surest sign that two records are one person to the weakest. */
-const SIGNS: ((one: Likeness) => string)[] = [
-  ({ nameKey, birthDate, phone }) => [nameKey, birthDate, digits(phone)].join('\n'),
-  ({ nameKey, birthDate }) => [nameKey, birthDate].join('\n'),
-];
-
-function gather(entries: Entry[], say: Say): Listed[] {
-  const listed = new Map<string, Listed>();
-  for (const entry of entries.filter(({ status }) => status !== 'problem')) {
-    const nameKey = fold(entry.fullName);
-    const identity = [entry.sourceId, nameKey, entry.birthDate, digits(entry.phone)].join('\n');
-    const first = listed.get(identity);
-    if (first) {
-      first.classNames.push(...entry.classNames);
-      entry.status = 'existing';
-      entry.notes.push(say('import.sameAsLine', { line: first.entry.line }));
-    } else {
-      listed.set(identity, { entry, nameKey, classNames: [...entry.classNames] });
-    }
+function requireNoGuess({ tabs, ambiguousDate, rows }: ImportResult, say: Say): void {
+  const unsure = tabs.find(({ isRead, question }) => question && (isRead || rows.length === 0));
+  if (unsure) {
+    const question = [tabs.length > 1 && unsure.name, unsure.question].filter(Boolean).join(': ');
+    throw new Refusal('import_unsure_columns', { question });
   }
-  return [...listed.values()];
+  if (ambiguousDate) throw new Refusal('ambiguous_dates', { value: ambiguousDate });
+  const row = rows.find(({ doubt }) => doubt?.answer === null);
+  if (row)
+    throw new Refusal('import_unsure_row', { place: placeOf(say, tabs, row), name: row.fullName });
 }
 
-/** Pairs the file's people with the school's. Each stored person is taken once, so namesakes stay two. */
-function matchExisting(listed: Listed[], people: PersonRow[]): void {
-  const byKey = new Map(people.map((person) => [person.key, person]));
-  // Someone who is hidden with a deleted sheet leads to nobody.
-  const free = new Set(
-    people.filter((one) => byKey.get(one.mergedIntoKey ?? one.key)?.mergedIntoKey === null),
-  );
-  function pair(
-    stored: (person: PersonRow) => string | null,
-    sought: (one: Listed) => string,
-  ): void {
-    const groups = groupBy([...free].reverse(), stored);
-    for (const one of listed) {
-      const person = one.person ? undefined : groups.get(sought(one))?.pop();
-      if (!person) continue;
-      free.delete(person);
-      one.person = byKey.get(person.mergedIntoKey ?? person.key);
-      one.entry.status = 'existing';
-    }
-  }
-  pair(
-    ({ id }) => id,
-    ({ entry }) => entry.sourceId,
-  );
-  for (const sign of SIGNS) pair(sign, ({ entry, nameKey }) => sign({ ...entry, nameKey }));
-  // The same name, where one side has no birth date to say otherwise.
-  pair(
-    (person) => (person.birthDate ? null : person.nameKey),
-    ({ nameKey }) => nameKey,
-  );
-  pair(
-    ({ nameKey }) => nameKey,
-    ({ entry, nameKey }) => (entry.birthDate ? '\n' : nameKey),
-  );
+function requireNoProblem({ tabs, rows }: ImportResult, say: Say): void {
+  const row = rows.find(({ status }) => status === 'problem');
+  if (row)
+    throw new Refusal('file_has_problems', {
+      place: placeOf(say, tabs, row),
+      cause: row.notes[0] ?? '',
+    });
 }
 
-export async function planImport(
+/** Reads and plans outside the write, which plans again only if the school changed meanwhile. */
+export async function prepareImport(
   db: Db,
   member: Member,
-  rows: Row[],
-  order: DateOrder | undefined,
-  say: Say,
-): Promise<ImportPlan> {
-  const open = (await ownClasses(db, member)).filter(({ archivedOn }) => !archivedOn);
-  const classes = new Map(open.reverse().map((klass) => [fold(klass.name), klass]));
-  const { entries, ignoredColumns } = readEntries(rows, {
-    order,
+  language: Language,
+  bytes: Buffer,
+  choices: ImportChoices,
+): Promise<PreparedImport> {
+  const say = speaker(language);
+  const known = await readKnown(db, member);
+  const reading = await readPeopleFile(bytes, choices.tabs ?? {}, {
+    order: choices.dateOrder,
     today: member.today,
-    say,
-    knownClasses: new Set(classes.keys()),
+    language,
+    knownClasses: known.classes.filter(({ archivedOn }) => !archivedOn).map(({ name }) => name),
   });
-  const listed = gather(entries, say);
-  matchExisting(
-    listed,
-    await db
-      .selectFrom('people')
-      .selectAll()
-      .where('schoolKey', '=', member.schoolKey)
-      .orderBy('key')
-      .execute(),
-  );
-
-  const newClasses = new Map<string, string>();
-  for (const one of listed) {
-    if ((one.person?.archived ?? one.entry.archived) && one.classNames.length > 0) {
-      one.classNames = [];
-      one.entry.notes.push(say('import.notEnrolled'));
-    }
-    for (const name of one.classNames) {
-      const key = fold(name);
-      if (!classes.has(key) && !newClasses.has(key)) newClasses.set(key, name);
-    }
-  }
-  if (newClasses.size > LIMITS.peopleFileClasses)
-    throw new Refusal('file_too_many_classes', { limit: LIMITS.peopleFileClasses });
-  const counts = { new: 0, existing: 0, problem: 0 };
-  for (const { status } of entries) counts[status]++;
-  const shown = entries.map(({ sourceId: _, archived: __, ...row }) => row);
+  const lines = linesOf(reading.entries);
+  const first = planImport(reading, lines, known, choices, say);
+  const current = async (write: Write): Promise<ImportPlan> =>
+    (await stampOf(write.db, member.schoolKey)) === known.stamp
+      ? first
+      : planImport(reading, lines, await readKnown(write.db, member), choices, say);
   return {
-    listed,
-    classes,
-    result: {
-      committed: false,
-      counts,
-      newClasses: [...newClasses.values()],
-      ignoredColumns,
-      rows: shown,
+    preview: first.result,
+    async commit(write, { plan: shown, skipProblems }) {
+      const plan = await current(write);
+      if (shown !== undefined && shown !== plan.result.plan) throw new Refusal('import_changed');
+      requireNoGuess(plan.result, say);
+      if (!skipProblems) requireNoProblem(plan.result, say);
+      await storeImport(write, plan, member.today);
+      return { ...plan.result, committed: true };
     },
   };
-}
-
-export async function storeImport(
-  write: Write,
-  member: Member,
-  { listed, classes, result }: ImportPlan,
-): Promise<void> {
-  const { db, schoolKey } = write;
-  for (const chunk of chunks(
-    listed.filter(({ person }) => !person),
-    2_000,
-  )) {
-    const byId = new Map(chunk.map((one) => [randomUUID() as string, one]));
-    const rows = [...byId].map(([id, { nameKey, entry }]) => {
-      const { fullName, birthDate, phone, archived } = entry;
-      return { id, schoolKey, fullName, nameKey, birthDate, phone, archived: bit(archived) };
-    });
-    const stored = await db
-      .insertInto('people')
-      .values(rows)
-      .returning(['id', 'key', 'archived'])
-      .execute();
-    for (const person of stored) permitted(byId.get(person.id)).person = person;
-  }
-  for (const name of result.newClasses)
-    classes.set(fold(name), permitted(await addClass(write, { name, ageGroup: '' })));
-  const places = listed.flatMap(({ person, classNames }) =>
-    classNames.map((name) => ({ classKey: fold(name), personKey: permitted(person).key })),
-  );
-  for (const [name, students] of groupBy(places, ({ classKey }) => classKey)) {
-    await enrol(
-      write,
-      permitted(classes.get(name)),
-      students.map(({ personKey }) => personKey),
-      member.today,
-    );
-  }
-  write.changed('people');
 }

@@ -1,27 +1,34 @@
-import { routes } from '@sunday-school/core';
+import { LIMITS, routes } from '@sunday-school/core';
+import { firstTime } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { planImport, storeImport } from './import';
 
 // The file libraries are large and seldom used, so they load at the first file and not at start.
 export const peopleFile: Feature = ({ serve, write, db }) => {
-  serve(routes.importPeople, async ({ caller, query, body, say }) => {
+  serve(routes.importPeople, async ({ caller, query, body, language }) => {
     if (!Buffer.isBuffer(body)) throw new Refusal('file_unreadable');
-    const rows = await (await import('./table')).readTable(body);
-    if (query.commit === 'false')
-      return (await planImport(db, caller, rows, query.dateOrder, say)).result;
-    return write(caller, async (tx) => {
-      const plan = await planImport(tx.db, caller, rows, query.dateOrder, say);
-      const problem = plan.result.rows.find(({ status }) => status === 'problem');
-      if (problem && query.skipProblems === 'false') {
-        throw new Refusal('file_has_problems', {
-          line: problem.line,
-          cause: problem.notes[0] ?? '',
-        });
-      }
-      await storeImport(tx, caller, plan);
-      return { ...plan.result, committed: true };
-    });
+    const { prepareImport } = await import('./import');
+    const { dateOrder } = query;
+    const { preview, commit } = await prepareImport(db, caller, language, body, { dateOrder });
+    if (preview.ambiguousDate)
+      throw new Refusal('ambiguous_dates', { value: preview.ambiguousDate });
+    if (query.commit === 'false') return preview;
+    return write(caller, (tx) => commit(tx, { skipProblems: query.skipProblems === 'true' }));
+  });
+
+  serve(routes.reviewImport, async ({ caller, body, language }) => {
+    const bytes = Buffer.from(body.file, 'base64');
+    if (bytes.length > LIMITS.peopleFileBytes)
+      throw new Refusal('too_large', { megabytes: LIMITS.peopleFileBytes / 1e6 });
+    const { prepareImport } = await import('./import');
+    const { preview, commit } = await prepareImport(db, caller, language, bytes, body.choices);
+    if (!body.commit) return preview;
+    const { id, plan } = body.commit;
+    return write(caller, async (tx) =>
+      (await firstTime(tx, `${id}:${plan}`))
+        ? commit(tx, { plan, skipProblems: true })
+        : { ...preview, committed: true, repeated: true },
+    );
   });
 
   serve(routes.exportPeople, async ({ caller, language, reply }) => {
