@@ -121,12 +121,15 @@ test('a problem row stops the whole file, unless it is skipped on purpose', asyn
   expect((await send(file)).body.rows.map(({ line, status }) => [line, status])).toEqual([
     [2, 'new'],
     [3, 'problem'],
-    [4, 'problem'],
+    [4, 'new'],
     [5, 'problem'],
   ]);
   expect([await commit(file), await stored()]).toEqual([refusal(400, 'file_has_problems'), []]);
   await commit(file, { skipProblems: 'true' });
-  expect(await stored()).toHaveLength(1);
+  expect(await stored()).toEqual([
+    ['Eva Reis', null, null],
+    ['Rui Lima', null, null],
+  ]);
 });
 
 test('a person who was merged away is not added again', async () => {

@@ -1,6 +1,13 @@
 import { groupBy, type Day, type ImportChoices } from '@sunday-school/core';
 import type { Known, KnownPerson, Place } from './known';
-import { birthsDiffer, digitsOf, mayBeOneName, spellingOf, type Line } from './likeness';
+import {
+  birthsDiffer,
+  digitsOf,
+  isTransposed,
+  mayBeOneName,
+  spellingOf,
+  type Line,
+} from './likeness';
 import { classKey } from './read';
 
 /** Whom rows stand for: a person of the school, or one whom the import adds. */
@@ -153,7 +160,8 @@ export function identify(lines: Line[], known: Known, choices: ImportChoices): M
   function candidatesFor(line: Line): Someone[] {
     const alike = namesakesOf(line).filter(
       ({ who, spelling }) =>
-        !birthsDiffer(who.birthDate, line.birthDate) &&
+        (!birthsDiffer(who.birthDate, line.birthDate) ||
+          (who.lines.length === 0 && isTransposed(who.birthDate, line.birthDate))) &&
         !hasOtherId(who, line) &&
         mayBeOneName(spelling, line.spelling),
     );

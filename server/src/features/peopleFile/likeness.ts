@@ -50,6 +50,10 @@ export function mayBeOneName(one: string, other: string): boolean {
 export const birthsDiffer = (one: Day | null, other: Day | null): boolean =>
   one !== null && other !== null && one !== other;
 
+/** As an earlier import would have stored it with the day and the month mistaken. */
+export const isTransposed = (one: Day | null, other: Day | null): boolean =>
+  one?.replace(/(-\d\d)(-\d\d)$/, '$2$1') === other;
+
 export function linesOf(entries: Entry[]): Line[] {
   const seen = new Map<string, number>();
   const lines = entries.map((entry): Line => {
