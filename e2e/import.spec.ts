@@ -150,3 +150,15 @@ test('a long file draws only the rows in reach', async ({ server, phone }) => {
   await expect(button(page, /^Import: add 20,?000$/)).toBeInViewport();
   expect(await page.getByText(/^Zoë Müller/).count()).toBeLessThan(200);
 });
+
+test('a doubtful reading waits for a yes', async ({ server, phone }) => {
+  const { page, stored } = await begin({ server, phone });
+  await paste(page, 'Name,Student Name\nTom Obi,Ada Obi');
+  await chip(page, 'Result').click();
+  await go(page, 'Say what each column holds');
+  await go(page, 'These columns are right');
+  await go(page, 'Continue');
+  await go(page, 'Import: add 1');
+  await sees(page, '1 person added');
+  expect(await stored()).toEqual([['Ada Obi', null, null]]);
+});

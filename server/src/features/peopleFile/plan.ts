@@ -95,6 +95,14 @@ function intakesOf(outcomes: Outcome[], { classes, places }: Known): Intake[] {
   return intakes;
 }
 
+/** A tab whose every row was imported before, as it is read now, has had its question answered. */
+function withoutOldQuestions(tabs: TabReading[], identities: Map<Line, Identity>): TabReading[] {
+  const byTab = groupBy(identities, ([{ tab }]) => tab);
+  return tabs.map((tab, at) =>
+    byTab.get(at)?.every(([, { isRepeat }]) => isRepeat) ? { ...tab, question: null } : tab,
+  );
+}
+
 /** Works out what a file would change. It refuses what the commit would. */
 export function planImport(
   { tabs, ambiguousDate }: FileReading,
@@ -170,7 +178,7 @@ export function planImport(
         .flatMap(({ isRead, columns }) => (isRead ? columns : []))
         .filter(({ kind, header }) => kind === 'unread' && header)
         .map(({ header }) => header),
-      tabs,
+      tabs: withoutOldQuestions(tabs, identities),
       ambiguousDate,
       rows,
       plan,
