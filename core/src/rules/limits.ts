@@ -16,6 +16,7 @@ export const LIMITS = {
   peopleFileUnpackedBytes: 50_000_000,
   peopleFileRows: 25_000,
   peopleFileColumns: 500,
+  peopleFileCellLength: 1_000,
   peopleFileClasses: 2_000,
   lessonsPerUnit: 52,
   questionsPerTest: 100,

@@ -16,6 +16,11 @@ export const peopleFileRefusals = {
     'Line {{line}} is far too long. It may have a quotation mark that is not closed.',
     'A linha {{line}} é longa demais. Talvez tenha aspas que não foram fechadas.',
   ],
+  file_long_cell: [
+    413,
+    'Line {{line}} has a cell of more than {{limit}} characters in column {{column}}',
+    'A linha {{line}} tem uma célula com mais de {{limit}} caracteres na coluna {{column}}',
+  ],
   file_no_names: [
     400,
     'No column of names was found. Put a header such as "Name" above it.',

@@ -1,7 +1,7 @@
 import { day, fold, addDays, type DateOrder, type Day } from '@sunday-school/core';
 
-const MONTHS = [
-  'jan',
+const MONTH_NAMES = [
+  'jan|ene',
   'feb|fev',
   'mar',
   'apr|abr',
@@ -12,26 +12,29 @@ const MONTHS = [
   'sep|set',
   'oct|out',
   'nov',
-  'dec|dez',
-].map((start) => new RegExp(`\\b(${start})[a-z]*\\b`));
+  'dec|dez|dic',
+];
+const MONTHS = MONTH_NAMES.map((start) => new RegExp(`\\b(${start})[a-z]*\\b`));
 
-/** The ways of writing "nothing here". */
-export const BLANK = /^(|[-–—?.]+|n\/?a|#n\/a|none|null|unknown|desconhecid[oa])$/i;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun|seg|ter|qua|qui|sex|s[aá]b|dom)[\p{L}-]*/iu;
+
+/** Exports write a year such as 1885 for "unknown", and Excel shows a bare year as a day of 1905. */
+const LAST_UNKNOWN_YEAR = '1905';
 
 /** Excel counts days from here. */
 const EXCEL_EPOCH = '1899-12-30';
 
 type Parts = { year: string; month: number; day: number };
 /** `either` is a date whose first two numbers could each be the month. */
-type Shape = 'blank' | 'noYear' | 'unreadable' | Parts | { year: string; either: [number, number] };
+type Shape = 'noYear' | 'yearOnly' | 'badDate' | Parts | { year: string; either: [number, number] };
 
 function shapeOf(cell: string): Shape {
-  if (BLANK.test(cell)) return 'blank';
-  if (/^\d{5}(\.0+)?$/.test(cell)) return shapeOf(addDays(EXCEL_EPOCH, Number(cell)));
+  if (/^(19|20)\d\d(\.0+)?$/.test(cell)) return 'yearOnly';
+  if (/^\d{5}([.,]\d+)?$/.test(cell)) return shapeOf(addDays(EXCEL_EPOCH, parseInt(cell)));
   const dateOnly = cell
-    .replace(/[T ,]+\d{1,2}:\d\d.*$/, '')
+    .replace(/[T ,]+\d{1,2}:\d\d(?:.*( \d{4})$|.*$)/, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  const text = fold(dateOnly.replace(/[º°]/g, ''))
+  const text = fold(dateOnly.replace(/[º°]/g, '').replace(WEEKDAY, ''))
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/(\d)([a-z])|([a-z])(\d)/g, '$1$3 $2$4');
   const numbers = text.match(/\d+/g) ?? [];
@@ -39,12 +42,12 @@ function shapeOf(cell: string): Shape {
   const month = MONTHS.findIndex((name) => name.test(text)) + 1;
   if (month) {
     if (numbers.length === 1 && a.length <= 2) return 'noYear';
-    if (numbers.length !== 2) return 'unreadable';
+    if (numbers.length !== 2) return 'badDate';
     return a.length === 4 ? { year: a, month, day: Number(b) } : { year: b, month, day: Number(a) };
   }
-  if (/[^\d ]/.test(text)) return 'unreadable';
+  if (/[^\d ]/.test(text)) return 'badDate';
   if (numbers.length === 2 && a.length <= 2 && b.length <= 2) return 'noYear';
-  if (numbers.length !== 3) return 'unreadable';
+  if (numbers.length !== 3) return 'badDate';
   if (a.length === 4) return { year: a, month: Number(b), day: Number(c) };
   const [first, second] = [Number(a), Number(b)];
   if (first <= 12 && second <= 12 && first !== second) return { year: c, either: [first, second] };
@@ -62,23 +65,46 @@ export function isAmbiguous(cell: string): boolean {
 export function provenOrder(cells: string[]): DateOrder | undefined {
   const orders = new Set<DateOrder>();
   for (const cell of cells) {
-    const [, first, second] = /^(\d{1,2})\D+(\d{1,2})\D+\d{2,4}/.exec(cell)?.map(Number) ?? [];
+    const [, first, second] = /^(\d{1,2})\W+(\d{1,2})\W+\d{2,4}/.exec(cell)?.map(Number) ?? [];
     if (first && second && first > 12 !== second > 12) orders.add(first > 12 ? 'dmy' : 'mdy');
   }
   return orders.size === 1 ? [...orders][0] : undefined;
 }
 
-export type BirthReading = { date: Day | null; remark?: 'noYear' | 'shortYear' } | 'unreadable';
+export const isDate = (cell: string): boolean =>
+  !/^\d+$/.test(cell) &&
+  typeof shapeOf(cell) === 'object' &&
+  !/\d{5}|\b\d{3}\b/.test(cell.slice(0, 10));
 
+/** The order that a header such as "DOB (dd/mm/yyyy)" states. */
+export function statedOrder(header: string): DateOrder | undefined {
+  if (/dd\W?mm\W?(yy|aa)/i.test(header)) return 'dmy';
+  return /mm\W?dd\W?(yy|aa)/i.test(header) ? 'mdy' : undefined;
+}
+
+/** One date from three cells, written so that it cannot be read two ways. */
+export function joinDate(year: string, month: string, dayOfMonth: string): string {
+  const [y = '', m = '', d = ''] = [year, month, dayOfMonth].map((part) =>
+    part.replace(/\.0+$/, ''),
+  );
+  const named = /^\d+$/.test(m) ? MONTH_NAMES[Number(m) - 1]?.slice(0, 3) : m;
+  return [d, named ?? m, y].filter(Boolean).join(' ');
+}
+
+export interface BirthReading {
+  date: Day | null;
+  remark?: 'noYear' | 'yearOnly' | 'shortYear' | 'badDate' | 'futureDate';
+}
+
+/** A date that reads two ways is left out while no order is known. */
 export function readBirthDate(
   cell: string,
   order: DateOrder | undefined,
   today: Day,
 ): BirthReading {
   const shape = shapeOf(cell);
-  if (shape === 'unreadable') return shape;
-  if (shape === 'blank') return { date: null };
-  if (shape === 'noYear') return { date: null, remark: 'noYear' };
+  if (typeof shape === 'string') return { date: null, remark: shape };
+  if ('either' in shape && !order) return { date: null };
   const [month, dayOfMonth] =
     'either' in shape
       ? order === 'dmy'
@@ -86,11 +112,12 @@ export function readBirthDate(
         : shape.either
       : [shape.month, shape.day];
   const rest = [month, dayOfMonth].map((part) => `-${String(part).padStart(2, '0')}`).join('');
-  // Exports write a year that nobody alive was born in, such as 1885 or 1604, for "year unknown".
-  if (shape.year.length === 4 && shape.year <= '1900') return { date: null, remark: 'noYear' };
+  if (shape.year.length === 4 && shape.year <= LAST_UNKNOWN_YEAR)
+    return { date: null, remark: 'noYear' };
   const short = shape.year.length === 2;
   const century = !short ? '' : `20${shape.year}${rest}` <= today ? '20' : '19';
   const date = century + shape.year + rest;
-  if (!day.safeParse(date).success || date > today) return 'unreadable';
+  if (!day.safeParse(date).success) return { date: null, remark: 'badDate' };
+  if (date > today) return { date: null, remark: 'futureDate' };
   return short ? { date, remark: 'shortYear' } : { date };
 }

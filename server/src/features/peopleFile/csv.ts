@@ -1,7 +1,5 @@
 import type { Language } from '@sunday-school/core';
 
-export const CLASS_SEPARATOR = ' | ';
-
 // A spreadsheet would run the first kind as a formula, and round the second or turn it into a date.
 const NEEDS_GUARD = /^(?:'*[=+\-@\t\r＝＋－＠]|'*[\d./E-]+$)/;
 

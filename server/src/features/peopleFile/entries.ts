@@ -1,147 +1,268 @@
 import {
   check,
   classForm,
+  day,
   fold,
   fullName,
+  LIMITS,
   phoneNumber,
+  type ColumnKind,
   type DateOrder,
   type Day,
-  type ImportRow,
 } from '@sunday-school/core';
-import type { z } from 'zod';
 import { Refusal } from '../../support/refusal';
 import { wordProblems, type Say } from '../../support/words';
-import { BLANK, isAmbiguous, provenOrder, readBirthDate } from './birthDates';
-import { findHeader, type Column, type Header } from './columns';
-import type { Row } from './rows';
-import { CLASS_SEPARATOR, unguard } from './csv';
+import {
+  isAmbiguous,
+  isDate,
+  joinDate,
+  provenOrder,
+  readBirthDate,
+  statedOrder,
+} from './birthDates';
+import { classKey, splitClasses, type KnownClasses } from './classNames';
+import { ofKind, type Column } from './column';
+import { unguard } from './csv';
+import { NAME_KINDS } from './headers';
+import { shown, type Row } from './rows';
+import type { Listing } from './sections';
+import type { Tab } from './tabs';
+import {
+  digitCount,
+  hasMarker,
+  isBlank,
+  isNo,
+  isNothing,
+  isOwnId,
+  isYes,
+  isYesOrNo,
+  mostly,
+  saysGone,
+  visible,
+  withoutMarker,
+} from './values';
 
-/** A row of a file, read as a person. */
-export interface Entry extends ImportRow {
+/** A row of a file, read as a person. Unless it is a problem, the forms accept each of its values. */
+export interface Entry {
+  tab: number;
+  line: number;
+  fullName: string;
+  birthDate: Day | null;
+  phone: string | null;
+  classNames: string[];
   /** The file's own id for the person, which tells namesakes apart. */
   sourceId: string;
   archived: boolean;
+  /** It has no usable name, or its cells do not stand under their headers. */
+  isProblem: boolean;
+  notes: string[];
 }
 
-interface Reading {
+export interface Reading {
   order: DateOrder | undefined;
+  /** Whether a tab's own dates outrank `order`, which may have been given for another tab. */
+  hasOtherTabs: boolean;
   today: Day;
   say: Say;
-  /** The folded names of the school's classes. */
-  knownClasses: ReadonlySet<string>;
+  known: KnownClasses;
 }
 
-function cellOf({ columns }: Header, { cells }: Row, column: Column): string {
-  const filled = columns[column]
-    ?.map((position) => unguard(cells[position] ?? ''))
-    .find((cell) => !BLANK.test(cell));
-  return filled ?? '';
+/** The filled cells of a row that are read. */
+interface Cells {
+  /** Whether the row comes from this app's export. */
+  isExact: boolean;
+  all: { column: Column; text: string }[];
+  of(kind: ColumnKind): string[];
 }
 
-function nameOf(header: Header, row: Row): string {
-  const [name, first, middle, last] = (['name', 'first', 'middle', 'last'] as const).map((column) =>
-    cellOf(header, row, column),
+function cellsOf({ line, cells }: Row, columns: Column[]): Cells {
+  const isExact = columns.some(
+    ({ kind, position }) => kind === 'id' && isOwnId(cells[position] ?? ''),
   );
-  // Beside "Sobrenome" alone, "Nome" is the first name; beside "First Name", "Name" is the whole.
-  if (name && (header.columns.first || fold(name).endsWith(fold(last ?? '')))) return name;
-  return [first || name, middle, last].filter(Boolean).join(' ');
+  const all = columns.flatMap((column) => {
+    const cell = cells[column.position] ?? '';
+    const limit = LIMITS.peopleFileCellLength;
+    if (cell.length > limit)
+      throw new Refusal('file_long_cell', { line, limit, column: column.position + 1 });
+    const text = unguard(isExact ? cell : visible(cell));
+    const isEmpty = NAME_KINDS.includes(column.kind) ? isBlank(text) : isNothing(text);
+    return text && (isExact || !isEmpty) ? { column, text } : [];
+  });
+  return {
+    isExact,
+    all,
+    of: (kind) => all.filter(({ column }) => column.kind === kind).map(({ text }) => text),
+  };
 }
 
-const MOST_CLASSES_IN_CELL = 100;
+/** Adds a surname or a suffix, unless the name has it already. */
+function extended(name: string, end: string): string {
+  return end && !fold(name).endsWith(` ${fold(end)}`) ? `${name} ${end}`.trim() : name;
+}
 
-const FOOTER = /^(sub ?|grand )?total( geral| de [a-z]+| [a-z]+s)?( \d+( [a-z]+)?)?$/;
+function nameOf(cells: Cells, isNumbered: boolean): string {
+  const part = (kind: ColumnKind): string =>
+    cells
+      .of(kind)
+      .map((text) => (isNumbered && !cells.isExact ? withoutMarker(text) : text))
+      .join(' ');
+  const [full, first] = [part('fullName'), part('firstName')];
+  // Beside a first name, a full name lacks nothing but a suffix.
+  const start = full || first;
+  const name =
+    full && first ? full : extended(extended(start, part('middleName')), part('lastName'));
+  return name && extended(name, part('suffix'));
+}
 
-function readEntry(header: Header, row: Row, { order, today, say, knownClasses }: Reading): Entry {
-  const problems: string[] = [];
-  const remarks: string[] = [];
-  const cell = (column: Column): string => cellOf(header, row, column);
-  function checked(
-    schema: z.ZodType<string>,
-    column: 'name' | 'phone' | 'classes',
-    text: string,
-  ): string {
-    const { value, problems: found } = check(schema, text);
-    if (!found) return value;
-    const shown = JSON.stringify(text.slice(0, 60)).slice(1, -1);
-    problems.push(
-      say('file.badCell', {
-        column: say(`file.${column}`),
-        value: shown,
-        problem: wordProblems(say, found).body,
-      }),
-    );
-    return shown;
+function birthOf(cells: Cells): string {
+  const [[whole], [year = ''], [month = ''], [dayOfMonth = '']] = [
+    cells.of('birthDate'),
+    cells.of('birthYear'),
+    cells.of('birthMonth'),
+    cells.of('birthDay'),
+  ];
+  if (!whole) return shown(joinDate(year, month, dayOfMonth));
+  return shown(year && !isDate(shown(whole)) && /\D/.test(whole) ? `${whole} ${year}` : whole);
+}
+
+/** The first usable phone, with a note for each cell that was passed over. */
+function phoneOf(cells: Cells, notes: string[], say: Say): string | null {
+  for (const text of cells.of('phone')) {
+    const value = shown(text);
+    const [first = '', ...more] = text.split(/:::|[/,;|\n]| (?:or|ou|e|and) /);
+    const isSeveral =
+      !cells.isExact && digitCount(first) >= 7 && more.some((one) => digitCount(one) >= 7);
+    const number = cells.isExact ? text : (isSeveral ? first : text).replace(/^(\d+)[.,]0+$/, '$1');
+    const phone = check(phoneNumber, number).value;
+    if (/^\d([.,]\d+)?E\+?\d+$/i.test(text) && !cells.isExact) {
+      notes.push(say('file.roundedPhone', { value }));
+    } else if (
+      phone &&
+      (cells.isExact ||
+        (digitCount(phone) >= 5 && !/@|^\d{4}-\d\d-\d\d$|^\d\d?\/\d\d?\/\d{4}$/.test(phone)))
+    ) {
+      if (isSeveral) notes.push(say('file.firstPhone', { value }));
+      return phone;
+    } else {
+      notes.push(say('file.badPhone', { value }));
+    }
   }
+  return null;
+}
 
-  if (row.cells.slice(header.cells.length).some(Boolean)) problems.push(say('file.extraCells'));
-  const name = nameOf(header, row);
-  if (!/\p{L}/u.test(name) || FOOTER.test(fold(name))) problems.push(say('file.noName'));
+/** A yes or no means what its header says, and any other status speaks for itself. */
+function isArchived(cells: Cells, notes: string[], say: Say): boolean {
+  return cells.all.some(({ column: { kind, header }, text }) => {
+    if (kind !== 'status') return false;
+    const value = header ? `${header}: ${shown(text)}` : shown(text);
+    const asksGone = /ina[ct]|ar(ch|qu)iv|deceas|death|falec|obito/.test(fold(header));
+    const asksActive =
+      !asksGone && /a[c]?tiv|enrol|attend|current|matricul|frequen/.test(fold(header));
+    const isGone =
+      saysGone(text) || (asksGone ? isYes(text) || isDate(shown(text)) : asksActive && isNo(text));
+    if (isGone && !cells.isExact) notes.push(say('file.markedGone', { value }));
+    if (!asksGone && !asksActive && isYesOrNo(text) && !isYes(text))
+      notes.push(say('file.unclearStatus', { value }));
+    return isGone;
+  });
+}
 
-  const value = cell('birth').slice(0, 60);
-  const birth = readBirthDate(value, order, today);
-  if (birth === 'unreadable') problems.push(say('file.badDate', { value }));
-  else if (birth.remark)
-    remarks.push(say(`file.${birth.remark}`, { value, year: birth.date?.slice(0, 4) }));
-
-  // Google Contacts puts several numbers in one cell.
-  let phone =
-    (cell('mobile') || cell('phone'))
-      .split(':::')[0]
-      ?.trim()
-      .replace(/^(\d+)\.0$/, '$1') ?? '';
-  if (/^\d[.,]\d+E\+\d+$/i.test(phone)) {
-    remarks.push(say('file.roundedPhone', { value: phone }));
-    phone = '';
+function classesOf(names: string[], notes: string[], say: Say): string[] {
+  const classes = new Map<string, string>();
+  for (const name of names) {
+    const { value, problems } = check(classForm.shape.name, name);
+    if (!problems) classes.set(classKey(value), classes.get(classKey(value)) ?? value);
+    else
+      notes.push(
+        say('file.leftOut', {
+          column: say('file.classes'),
+          value: shown(name),
+          problem: wordProblems(say, problems).body,
+        }),
+      );
   }
+  return [...classes.values()];
+}
 
-  const classes = cell('classes');
-  const classNames = knownClasses.has(fold(classes))
-    ? [classes]
-    : classes.split(CLASS_SEPARATOR, MOST_CLASSES_IN_CELL + 1);
-  if (classNames.length > MOST_CLASSES_IN_CELL)
-    problems.push(say('problem.tooMany', { limit: MOST_CLASSES_IN_CELL }));
-  const read = {
-    fullName: name && checked(fullName, 'name', name),
-    phone: phone ? checked(phoneNumber, 'phone', phone) : null,
-    classNames: classNames
-      .filter((one) => fold(one))
-      .map((one) => checked(classForm.shape.name, 'classes', one)),
-  };
-  return {
-    ...read,
-    line: row.line,
-    status: problems.length > 0 ? 'problem' : 'new',
-    birthDate: birth === 'unreadable' ? null : birth.date,
-    notes: [...problems, ...remarks],
-    sourceId: cell('id').toLowerCase(),
-    archived: /^(y|yes|s|sim|true|verdadeiro|1|x)$/i.test(cell('archived')),
-  };
+/** A mobile is tried first, and a work phone last. */
+function phoneRank({ kind, header }: Column): number {
+  if (kind !== 'phone') return 0;
+  return /mob|cel|m[oó]v|whats/i.test(header) ? 1 : /work|comerc/i.test(header) ? 3 : 2;
 }
 
 export function readEntries(
-  rows: Row[],
-  reading: Reading,
-): { entries: Entry[]; ignoredColumns: string[] } {
-  const header = findHeader(rows);
-  if (!header) throw new Refusal('file_no_names');
-  const used = new Set(Object.values(header.columns).flat());
-  // A printed list repeats its header on each page, and numbers the lines that nobody filled in.
-  const body = rows
-    .slice(header.index + 1)
-    .filter(({ cells }) => cells.join() !== header.cells.join())
-    .filter(({ cells }) =>
-      cells.some((cell, position) => (used.has(position) ? cell : /\p{L}/u.test(cell))),
-    );
-  const births = body.map((row) => cellOf(header, row, 'birth').slice(0, 60));
-  const order = reading.order ?? provenOrder(births);
-  const unsure = order ? -1 : births.findIndex(isAmbiguous);
-  if (unsure >= 0)
-    throw new Refusal('ambiguous_dates', {
-      line: body[unsure]?.line ?? 0,
-      value: births[unsure] ?? '',
-    });
+  tab: Tab,
+  index: number,
+  { today, say, known, ...reading }: Reading,
+): { entries: Entry[]; ambiguousDate: string | undefined } {
+  const columns = tab.columns
+    .filter(({ kind }) => kind !== 'unread')
+    .sort((a, b) => phoneRank(a) - phoneRank(b));
+  const rows = tab.listings.map((listing) => {
+    const cells = cellsOf(listing.row, columns);
+    return { listing, cells, birth: birthOf(cells) };
+  });
+  const births = rows.map(({ birth }) => birth);
+  const own = provenOrder(births) ?? statedOrder(ofKind(columns, 'birthDate')[0]?.header ?? '');
+  const order = reading.hasOtherTabs ? (own ?? reading.order) : (reading.order ?? own);
+  const isNumbered =
+    !tab.header || ofKind(columns, ...NAME_KINDS).some(({ values }) => mostly(values, hasMarker));
+  const width = tab.header?.cells.length ?? Infinity;
+  const fitsHeader = ({ cells }: Row): boolean =>
+    !cells.slice(width).some(Boolean) || columns.some(({ position }) => position >= width);
+  const goneTab = saysGone(tab.name) ? tab.name : undefined;
+
+  function readEntry(
+    { row, className, goneUnder = goneTab }: Listing,
+    cells: Cells,
+    birth: string,
+  ): Entry {
+    const notes: string[] = [];
+    const name = nameOf(cells, isNumbered);
+    const checked = check(fullName, name);
+    if (!fitsHeader(row)) notes.push(say('file.extraCells'));
+    if (cells.isExact ? !name : !/\p{L}/u.test(name)) notes.push(say('file.noName'));
+    else if (checked.problems)
+      notes.push(
+        say('file.badCell', {
+          column: say('file.name'),
+          value: shown(name),
+          problem: wordProblems(say, checked.problems).body,
+        }),
+      );
+    const isProblem = notes.length > 0;
+    if (!isProblem && !cells.isExact && (digitCount(name) > 5 || /[@&;\t]/.test(name)))
+      notes.push(say('file.oddName'));
+
+    const { date, remark } = !birth
+      ? { date: null, remark: undefined }
+      : cells.isExact && birth <= today && day.safeParse(birth).success
+        ? { date: birth, remark: undefined }
+        : readBirthDate(birth, order, today);
+    if (remark) notes.push(say(`file.${remark}`, { value: birth, year: date?.slice(0, 4) }));
+    if (goneUnder) notes.push(say('file.markedGone', { value: goneUnder }));
+    const listed = cells.of('class').flatMap((cell) => splitClasses(cell, known));
+    if (className && listed.length === 0) listed.push(className);
+    if (tab.nameIsClass) listed.push(tab.name);
+    return {
+      tab: index,
+      line: row.line,
+      fullName: checked.value ?? JSON.stringify(shown(name)).slice(1, -1),
+      birthDate: date,
+      phone: phoneOf(cells, notes, say),
+      classNames: classesOf(listed, notes, say),
+      sourceId:
+        check(fullName, cells.of('id')[0])
+          .value?.toLowerCase()
+          .replace(/^(\d+)\.0+$/, '$1') ?? '',
+      archived: !!goneUnder || isArchived(cells, notes, say),
+      isProblem,
+      notes,
+    };
+  }
+
   return {
-    entries: body.map((row) => readEntry(header, row, { ...reading, order })),
-    ignoredColumns: header.cells.filter((cell, position) => cell && !used.has(position)),
+    entries: rows.map(({ listing, cells, birth }) => readEntry(listing, cells, birth)),
+    ambiguousDate: order ? undefined : births.find(isAmbiguous),
   };
 }

@@ -4,7 +4,8 @@ import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import { speaker } from '../../support/words';
-import { CLASS_SEPARATOR, guard, LIST_SEPARATOR } from './csv';
+import { joinClasses } from './classNames';
+import { guard, LIST_SEPARATOR } from './csv';
 
 export async function exportPeople(
   db: Db,
@@ -17,6 +18,7 @@ export async function exportPeople(
     .select(['key', 'id', 'fullName', 'birthDate', 'phone', 'archived'])
     .where('schoolKey', '=', schoolKey)
     .where('mergedIntoKey', 'is', null)
+    .where('erased', '=', 0)
     .orderBy('nameKey')
     .orderBy('key')
     .execute();
@@ -37,12 +39,7 @@ export async function exportPeople(
     guard(person.fullName),
     person.birthDate ?? '',
     guard(person.phone ?? ''),
-    guard(
-      classesOf
-        .get(person.key)
-        ?.map(({ name }) => name)
-        .join(CLASS_SEPARATOR) ?? '',
-    ),
+    guard(joinClasses(classesOf.get(person.key)?.map(({ name }) => name) ?? [])),
     person.archived ? say('file.yes') : '',
     person.id,
   ]);

@@ -1,64 +1,77 @@
-import { fold, type DateOrder, type Day, type Language } from '@sunday-school/core';
-import type { TabChoice, TabReading } from '@sunday-school/core';
-import { Refusal } from '../../support/refusal';
+import {
+  LIMITS,
+  type DateOrder,
+  type Day,
+  type Language,
+  type TabChoice,
+  type TabReading,
+} from '@sunday-school/core';
 import { speaker } from '../../support/words';
-import { findHeader } from './columns';
-import { readEntries } from './entries';
-import { readTable } from './table';
+import { classKey } from './classNames';
+import { ofKind } from './column';
+import { readEntries, type Entry } from './entries';
+import { NAME_KINDS } from './headers';
+import { tooManyRows } from './rows';
+import { readTables } from './table';
+import { readTabs, type Tab } from './tabs';
 
-export { classKey } from './classNames';
-
-/** A row of a file, read as a person. */
-export interface Entry {
-  tab: number;
-  line: number;
-  fullName: string;
-  birthDate: Day | null;
-  phone: string | null;
-  classNames: string[];
-  sourceId: string;
-  archived: boolean;
-  isProblem: boolean;
-  notes: string[];
-}
+export { classKey, type Entry };
 
 export interface FileReading {
   tabs: TabReading[];
   entries: Entry[];
+  /** A cell that reads two ways while no order is given. Such entries have no birth date. */
   ambiguousDate: string | null;
 }
 
+const SAMPLES = 3;
+
+function describe({ name, isRead, nameIsClass, headings, ...tab }: Tab): TabReading {
+  return {
+    name,
+    isRead,
+    rowCount: tab.listings.length,
+    headerLine: tab.header?.line ?? null,
+    columns: tab.columns.map(({ header, values, kind }) => ({
+      header,
+      samples: [...new Set(values)].slice(0, SAMPLES),
+      kind,
+    })),
+    question: [...new Set(tab.questions)].join(' ') || null,
+    nameIsClass,
+    headings,
+  };
+}
+
+/**
+ * Every row of a CSV, a pasted text or a workbook as a person, and how each tab was read.
+ * It takes and gives plain data, and refuses only a file that is unreadable or past a limit.
+ */
 export async function readPeopleFile(
   bytes: Buffer,
-  _choices: Record<string, TabChoice>,
-  reading: { order?: DateOrder; today: Day; language: Language; knownClasses: string[] },
+  choices: Record<string, TabChoice>,
+  {
+    order,
+    today,
+    language,
+    knownClasses,
+  }: { order?: DateOrder; today: Day; language: Language; knownClasses: string[] },
 ): Promise<FileReading> {
-  const rows = await readTable(bytes);
-  const header = findHeader(rows);
-  const tabOf = (rowCount: number): TabReading => ({
-    name: '',
-    isRead: true,
-    rowCount,
-    headerLine: rows[header?.index ?? -1]?.line ?? null,
-    columns: header?.cells.map((text) => ({ header: text, samples: [], kind: 'unread' })) ?? [],
-    question: null,
-    nameIsClass: false,
-    headings: [],
-  });
-  try {
-    const entries = readEntries(rows, {
-      order: reading.order,
-      today: reading.today,
-      say: speaker(reading.language),
-      knownClasses: new Set(reading.knownClasses.map(fold)),
-    }).entries.map(({ status, ...entry }) => ({
-      ...entry,
-      tab: 0,
-      isProblem: status === 'problem',
-    }));
-    return { tabs: [tabOf(entries.length)], entries, ambiguousDate: null };
-  } catch (error) {
-    if (!(error instanceof Refusal) || error.code !== 'ambiguous_dates') throw error;
-    return { tabs: [tabOf(0)], entries: [], ambiguousDate: String(error.values.value) };
-  }
+  const say = speaker(language);
+  const known = new Set(knownClasses.map(classKey));
+  const tabs = readTabs(await readTables(bytes), choices, known, say);
+  const read = tabs.filter(({ isRead }) => isRead);
+  if (read.reduce((sum, { listings }) => sum + listings.length, 0) > LIMITS.peopleFileRows)
+    throw tooManyRows();
+  const reading = { order, today, say, known, hasOtherTabs: read.length > 1 };
+  const results = tabs.flatMap((tab, index) =>
+    tab.isRead && ofKind(tab.columns, ...NAME_KINDS).length > 0
+      ? readEntries(tab, index, reading)
+      : [],
+  );
+  return {
+    tabs: tabs.map(describe),
+    entries: results.flatMap(({ entries }) => entries),
+    ambiguousDate: results.find(({ ambiguousDate }) => ambiguousDate)?.ambiguousDate ?? null,
+  };
 }

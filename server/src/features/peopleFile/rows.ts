@@ -7,6 +7,12 @@ export interface Row {
   cells: string[];
 }
 
+/** A tab of a workbook, without its empty rows. A text is one tab without a name. */
+export interface Table {
+  name: string;
+  rows: Row[];
+}
+
 export const HEADER_SEARCH_ROWS = 30;
 
 export const tooManyRows = (): Refusal =>
@@ -24,3 +30,8 @@ export const LAST_ROW = 2 * MOST_ROWS;
 /** A row of dashes or other marks alone is as good as empty. */
 export const isFilled = ({ cells }: Row): boolean =>
   cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
+
+/** As much of a cell as a preview quotes, and as a guess looks at. */
+export const SHOWN_LENGTH = 100;
+
+export const shown = (cell: string): string => cell.slice(0, SHOWN_LENGTH).replace(/\s+/g, ' ');

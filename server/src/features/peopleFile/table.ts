@@ -1,10 +1,10 @@
-import { LIMITS } from '@sunday-school/core';
+import { groupBy, LIMITS } from '@sunday-school/core';
 import { parse, type CsvError } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { Refusal } from '../../support/refusal';
-import { findHeader } from './columns';
-import { HEADER_SEARCH_ROWS, isFilled, LAST_ROW, tooManyRows, type Row } from './rows';
+import { findHeader } from './headers';
+import { HEADER_SEARCH_ROWS, isFilled, LAST_ROW, tooManyRows, type Row, type Table } from './rows';
 import { readWorkbook } from './workbook';
 
 const LONGEST_ROW = 100_000;
@@ -46,8 +46,16 @@ function splitRows(
   return { rows };
 }
 
-// Tab comes first: in a file of one column, it leaves a name such as "Souza, Ana" whole.
-const DELIMITERS = ['\t', ',', ';', '|'];
+// The comma comes last, so that a tie leaves a name such as "Souza, Ana" whole.
+const DELIMITERS = ['\t', ';', '|', ','];
+
+/** How well a separator splits rows: by the header that it shows, or else by how evenly it cuts. */
+function fitOf(rows: Row[]): number {
+  const split = rows.filter(({ cells }) => cells.length > 1);
+  const widths = [...groupBy(split, ({ cells }) => cells.length).values()];
+  const evenness = Math.max(0, ...widths.map(({ length }) => length / rows.length));
+  return findHeader(rows)?.fit ?? (split.length * 2 >= rows.length ? evenness : 0);
+}
 
 function readText(bytes: Buffer): Row[] {
   const { encoding } = chardet.detect(bytes, {
@@ -58,26 +66,16 @@ function readText(bytes: Buffer): Row[] {
   const text = Buffer.from(
     iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n'),
   );
-  // The separator is the one under which the header reads best. Counting them fails on a title row.
   const fit = (delimiter: string): number =>
-    findHeader(splitRows(text.subarray(0, LONGEST_ROW), delimiter, 2 * HEADER_SEARCH_ROWS).rows)
-      ?.fit ?? 0;
+    fitOf(splitRows(text.subarray(0, LONGEST_ROW), delimiter, 2 * HEADER_SEARCH_ROWS).rows);
   const delimiter = DELIMITERS.reduce((best, next) => (fit(next) > fit(best) ? next : best));
   const { rows, fault } = splitRows(text, delimiter, LAST_ROW);
   if (fault) throw fault;
   return rows;
 }
 
-/** The rows of a CSV, a pasted table or an XLSX workbook, without the empty ones. */
-export async function readTable(bytes: Buffer): Promise<Row[]> {
+/** The tabs of a CSV, a pasted table or an XLSX workbook. */
+export async function readTables(bytes: Buffer): Promise<Table[]> {
   const isWorkbook = bytes.subarray(0, 4).equals(Buffer.from('PK\x03\x04'));
-  const rows = isWorkbook ? await readWorkbook(bytes) : readText(bytes);
-  const below = rows.length - 1 - (findHeader(rows)?.index ?? 0);
-  if (
-    below > LIMITS.peopleFileRows ||
-    rows.some(({ cells }) => cells.length > LIMITS.peopleFileColumns)
-  ) {
-    throw tooManyRows();
-  }
-  return rows;
+  return isWorkbook ? readWorkbook(bytes) : [{ name: '', rows: readText(bytes) }];
 }

@@ -2,8 +2,7 @@ import { LIMITS } from '@sunday-school/core';
 import { unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/node';
 import { Refusal } from '../../support/refusal';
-import { findHeader } from './columns';
-import { isFilled, LAST_ROW, MOST_ROWS, tooManyRows, type Row } from './rows';
+import { isFilled, LAST_ROW, MOST_ROWS, SHOWN_LENGTH, tooManyRows, type Table } from './rows';
 
 const MOST_CELLS = 3_000_000;
 
@@ -34,6 +33,13 @@ function gridSize(xml: string): number {
   return row * lastColumn;
 }
 
+/** The reader knows the 1904 flag only as `1`, and reads an ISO date in the server's time zone. */
+function withPlainDates(xml: string): string {
+  return xml
+    .replace(/(\sdate1904\s*=\s*["'])true/, (_, start: string) => `${start}1`)
+    .replace(/(<(?:\w{1,20}:)?c\s(?:[^<>]{0,200}\s)?t=["'])d(?=["'])/g, '$1str');
+}
+
 /** The workbook, packed again from what its directory declares, which bounds what it unpacks to. */
 function boundedWorkbook(bytes: Buffer): Buffer {
   let unpacked = 0;
@@ -53,7 +59,7 @@ function boundedWorkbook(bytes: Buffer): Buffer {
     const xml = withoutBlanks(Buffer.from(file).toString('latin1'));
     cells += gridSize(xml);
     if (cells > MOST_CELLS) throw tooManyRows();
-    files[name] = Buffer.from(xml, 'latin1');
+    files[name] = Buffer.from(withPlainDates(xml), 'latin1');
   }
   return Buffer.from(zipSync(files, { level: 0 }));
 }
@@ -62,15 +68,14 @@ function boundedWorkbook(bytes: Buffer): Buffer {
 const cellText = (cell: unknown): string =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '').trim();
 
-/** The first sheet that has a column of names. */
-export async function readWorkbook(bytes: Buffer): Promise<Row[]> {
+export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
   try {
-    const sheets = (await readXlsx(boundedWorkbook(bytes))).map(({ data }) =>
-      data
+    return (await readXlsx(boundedWorkbook(bytes))).map(({ sheet, data }) => ({
+      name: sheet.trim().slice(0, SHOWN_LENGTH),
+      rows: data
         .map((cells, index) => ({ line: index + 1, cells: cells.map(cellText) }))
         .filter(isFilled),
-    );
-    return sheets.find((rows) => findHeader(rows)) ?? [];
+    }));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('file_unreadable');
   }
