@@ -4,34 +4,52 @@ const xml = (body) => strToU8(`<?xml version="1.0" encoding="UTF-8"?>${body}`);
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-/** A small XLSX file. `cells` maps addresses to text, or to a number that is shown as a date. */
-export function workbook(cells, moreFiles = {}, formattedRows = 0) {
+function cellXml(address, value) {
+  if (typeof value === 'number') return `<c r="${address}" s="1"><v>${value}</v></c>`;
+  if (value.iso) return `<c r="${address}" s="1" t="d"><v>${value.iso}</v></c>`;
+  return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+}
+
+function sheetXml(cells, formattedRows) {
   const rows = {};
-  for (const [address, value] of Object.entries(cells)) {
-    const cell =
-      typeof value === 'number'
-        ? `<c r="${address}" s="1"><v>${value}</v></c>`
-        : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
-    (rows[address.replace(/\D/g, '')] ??= []).push(cell);
-  }
+  for (const [address, value] of Object.entries(cells))
+    (rows[address.replace(/\D/g, '')] ??= []).push(cellXml(address, value));
   const data = Object.entries(rows).map(
     ([number, all]) => `<row r="${number}">${all.join('')}</row>`,
   );
   for (let n = data.length + 1; n <= formattedRows; n++)
     data.push(`<row r="${n}"><c r="A${n}" s="1"/></row>`);
+  return xml(`<worksheet ${MAIN}><sheetData>${data.join('')}</sheetData></worksheet>`);
+}
+
+/**
+ * A small XLSX file of named tabs. Each maps addresses to text, to a number that is shown as a
+ * date, or to `{ iso }` for a date cell.
+ */
+export function tabbedWorkbook(tabs, { moreFiles = {}, formattedRows = 0, date1904 = '0' } = {}) {
+  const names = Object.keys(tabs);
+  const sheets = names.map((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="s${n}"/>`);
+  const path = (n) => `worksheets/sheet${n + 1}.xml`;
+  const links = names.map(
+    (_, n) => `<Relationship Id="s${n}" Type="${RELATIONS}/worksheet" Target="${path(n)}"/>`,
+  );
   return zipSync({
     'xl/workbook.xml': xml(
-      `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets><sheet name="People" sheetId="1" r:id="a"/></sheets></workbook>`,
+      `<workbook ${MAIN} xmlns:r="${RELATIONS}"><workbookPr date1904="${date1904}"/><sheets>${sheets.join('')}</sheets></workbook>`,
     ),
     'xl/_rels/workbook.xml.rels': xml(
-      `<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships"><Relationship Id="a" Type="${RELATIONS}/worksheet" Target="worksheets/sheet1.xml"/><Relationship Id="b" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,
+      `<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">${links.join('')}<Relationship Id="b" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,
     ),
     'xl/styles.xml': xml(
       `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
     ),
-    'xl/worksheets/sheet1.xml': xml(
-      `<worksheet ${MAIN}><sheetData>${data.join('')}</sheetData></worksheet>`,
+    ...Object.fromEntries(
+      names.map((name, n) => [`xl/${path(n)}`, sheetXml(tabs[name], formattedRows)]),
     ),
     ...moreFiles,
   });
 }
+
+/** The same with one tab. */
+export const workbook = (cells, moreFiles = {}, formattedRows = 0) =>
+  tabbedWorkbook({ People: cells }, { moreFiles, formattedRows });

@@ -40,6 +40,9 @@ const LIST_WORD =
 export const isListTitle = (text: string): boolean =>
   wordsOf(text).every((word) => LIST_WORD.test(word));
 
+export const hasListWord = (text: string): boolean =>
+  wordsOf(text).some((word) => word.length > 3 && LIST_WORD.test(word));
+
 /** "Class: Juniors" names Juniors, and so does "CLASS JUNIORS" where the school has that class. */
 export function classOfHeading(text: string, known: KnownClasses): string {
   const whole = text.replace(/^[*_#\s]+|[*_:\s]+$/g, '');

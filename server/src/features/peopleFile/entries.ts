@@ -157,12 +157,12 @@ function isArchived(cells: Cells, notes: string[], say: Say): boolean {
     const value = header ? `${header}: ${shown(text)}` : shown(text);
     const asksGone = /ina[ct]|ar(ch|qu)iv|deceas|death|falec|obito/.test(fold(header));
     const asksActive =
-      !asksGone && /a[c]?tiv|enrol|attend|current|matricul|frequen/.test(fold(header));
+      !asksGone && /ac?tiv|enrol|attend|current|matricul|frequen/.test(fold(header));
     const isGone =
       saysGone(text) || (asksGone ? isYes(text) || isDate(shown(text)) : asksActive && isNo(text));
     if (isGone && !cells.isExact) notes.push(say('file.markedGone', { value }));
-    if (!asksGone && !asksActive && isYesOrNo(text) && !isYes(text))
-      notes.push(say('file.unclearStatus', { value }));
+    const isClear = asksGone || asksActive ? isYesOrNo(text) || /^ac?tiv/i.test(text) : !isNo(text);
+    if (!isGone && !isClear) notes.push(say('file.unclearStatus', { value }));
     return isGone;
   });
 }
@@ -231,7 +231,7 @@ export function readEntries(
         }),
       );
     const isProblem = notes.length > 0;
-    if (!isProblem && !cells.isExact && (digitCount(name) > 5 || /[@&;\t]/.test(name)))
+    if (!isProblem && !cells.isExact && (digitCount(name) > 5 || /[@&;<\t\n]/.test(name)))
       notes.push(say('file.oddName'));
 
     const { date, remark } = !birth

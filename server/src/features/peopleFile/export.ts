@@ -1,6 +1,7 @@
 import { groupBy, type Language } from '@sunday-school/core';
 import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
+import type { PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import { speaker } from '../../support/words';
@@ -12,7 +13,6 @@ export async function exportPeople(
   { schoolKey, today }: Member,
   language: Language,
 ): Promise<string> {
-  const say = speaker(language);
   const people = await db
     .selectFrom('people')
     .select(['key', 'id', 'fullName', 'birthDate', 'phone', 'archived'])
@@ -32,6 +32,21 @@ export async function exportPeople(
     .orderBy('nameKey')
     .execute();
   const classesOf = groupBy(enrolments, ({ personKey }) => personKey);
+  return peopleCsv(
+    people.map((person) => ({
+      ...person,
+      classNames: classesOf.get(person.key)?.map(({ name }) => name) ?? [],
+    })),
+    language,
+  );
+}
+
+type Exported = Pick<PersonRow, 'id' | 'fullName' | 'birthDate' | 'phone' | 'archived'> & {
+  classNames: string[];
+};
+
+export function peopleCsv(people: Exported[], language: Language): string {
+  const say = speaker(language);
   const header = (['name', 'birthDate', 'phone', 'classes', 'archived'] as const).map((column) =>
     say(`file.${column}`),
   );
@@ -39,7 +54,7 @@ export async function exportPeople(
     guard(person.fullName),
     person.birthDate ?? '',
     guard(person.phone ?? ''),
-    guard(joinClasses(classesOf.get(person.key)?.map(({ name }) => name) ?? [])),
+    guard(joinClasses(person.classNames)),
     person.archived ? say('file.yes') : '',
     person.id,
   ]);

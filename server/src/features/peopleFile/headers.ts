@@ -1,5 +1,6 @@
 import { fold, type ColumnKind } from '@sunday-school/core';
 import { HEADER_SEARCH_ROWS, shown, type Row } from './rows';
+import { isName, isSeveralWords } from './values';
 
 /** What a header says of its column. The values have the last word. */
 export interface Meaning {
@@ -70,29 +71,35 @@ export function meaningOf(header: string): Meaning | undefined {
 
 export const NAME_KINDS: ColumnKind[] = ['fullName', 'firstName', 'middleName', 'lastName'];
 
+/** Whether two rows both start with a person's whole name. */
+const startsLike = (...rows: (Row | undefined)[]): boolean =>
+  rows.every((row) => {
+    const cell = shown(row?.cells[0] ?? '');
+    return isName(cell) && isSeveralWords(cell) && !meaningOf(cell);
+  });
+
 /** The row near the top that names the most kinds of column, one of them a name. Its fit is over 1. */
 export function findHeader(rows: Row[]): { row: Row; fit: number } | undefined {
   let best: { row: Row; fit: number } | undefined;
   let widest = 0;
-  for (const row of rows.slice(0, HEADER_SEARCH_ROWS)) {
+  const top = rows.slice(0, HEADER_SEARCH_ROWS);
+  for (const [index, row] of top.entries()) {
     const filled = row.cells.filter(Boolean);
     const meanings = filled.flatMap((cell) => meaningOf(cell) ?? []);
     const kinds = new Set(meanings.map(({ kind }) => kind));
-    // "Student" in a row like those above it is somebody's role.
+    // "Student" in a row like those around it is somebody's role.
+    const standsOut =
+      kinds.size > 1 || (filled.length > widest && !startsLike(row, top[index + 1]));
     const hasNames = meanings.some(
       ({ kind, owner, isLoose }) =>
-        NAME_KINDS.includes(kind) &&
-        owner !== 'other' &&
-        (!isLoose || kinds.size > 1 || filled.length > widest),
+        NAME_KINDS.includes(kind) && owner !== 'other' && (!isLoose || standsOut),
     );
     const fit = kinds.size + Math.min(filled.length, 99) / 100;
     if (hasNames && fit > (best?.fit ?? 0)) best = { row, fit };
     widest = Math.max(widest, filled.length);
   }
   // Of two tables on one tab, the first gives the header.
-  const first = rows
-    .slice(0, HEADER_SEARCH_ROWS)
-    .find((row) => row === best?.row || isHeaderLike(row));
+  const first = top.find((row) => row === best?.row || isHeaderLike(row));
   return best && first && { row: first, fit: best.fit };
 }
 

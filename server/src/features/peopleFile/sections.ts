@@ -4,6 +4,7 @@ import { isDate } from './birthDates';
 import {
   classKey,
   classOfHeading,
+  hasListWord,
   isListTitle,
   soundsLikeClass,
   type KnownClasses,
@@ -89,7 +90,11 @@ function judgeOf(
         doubt: isNameCell && !soundsLikeClass(text) && isName(text) ? 'askNotPerson' : undefined,
       };
     if (!isNameCell) return at?.kind === 'class' ? { readAs: 'class' } : { readAs: 'unread' };
-    if (isListTitle(text) && (isSeveralWords(text) || row === first) && !header)
+    const opens = row === first && !header;
+    if (
+      (opens && meaningOf(text)) ||
+      (isListTitle(text) && (opens || (isSeveralWords(text) && !header)))
+    )
       return { readAs: 'unread', doubt: isName(text) ? 'askNotPerson' : undefined };
     if (
       text.endsWith(':') ||
@@ -102,10 +107,10 @@ function judgeOf(
       return { readAs: 'person', doubt: 'askPerson' };
     if (
       (isCapitals(text) && !usual.capitals && next) ||
-      (row === first && !header && (isShort || columns.length > 1))
+      (opens && (isShort || columns.length > 1 || hasListWord(text)))
     )
       return { readAs: 'person', doubt: 'askPerson' };
-    return isShort || (row === first && !header) ? { readAs: 'person' } : undefined;
+    return isShort || opens ? { readAs: 'person' } : undefined;
   }
 
   return (row, next) => {

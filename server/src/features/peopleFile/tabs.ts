@@ -46,6 +46,9 @@ function unknownHeader(rows: Row[]): Row | undefined {
 const hasNames = ({ columns }: Pick<Tab, 'columns'>): boolean =>
   ofKind(columns, ...NAME_KINDS).length > 0;
 
+/** A tab with these is of people, even where its names were not found. */
+const hasDetails = ({ columns }: Tab): boolean => ofKind(columns, 'birthDate', 'phone').length > 0;
+
 function layOut({ name, rows }: Table, choice: TabChoice, known: KnownClasses, say: Say): Tab {
   const doubts: string[] = [];
   let header = rows.find(({ line }) => line === choice.headerLine);
@@ -93,7 +96,10 @@ export function readTabs(
 ): Tab[] {
   const tabs = tables.map((table, index) => layOut(table, choices[index] ?? {}, known, say));
   const ofPeople = tabs.filter(
-    (tab) => hasNames(tab) && tab.listings.length > 0 && !NOT_PEOPLE.test(fold(tab.name)),
+    (tab) =>
+      (hasNames(tab) || hasDetails(tab)) &&
+      tab.listings.length > 0 &&
+      !NOT_PEOPLE.test(fold(tab.name)),
   );
   // With no tab that is plainly of people, the user is shown the likeliest.
   const fallback = ofPeople[0] ?? tabs.find(({ listings }) => listings.length > 0) ?? tabs[0];
