@@ -146,6 +146,19 @@ test.each([
     ['Rui Lima', 'Eva Reis'],
     'Line 3',
   ],
+  [
+    'phones after a dash',
+    '1. Rui Lima - 555-0101\n2. Eva Reis - 555-0102',
+    ['Rui Lima / 555-0101', 'Eva Reis / 555-0102'],
+    'guessed',
+  ],
+  ['a name outside its column', 'No.,Name\n1,Rui Lima\nEva Reis,', ['Rui Lima'], 'Line 3'],
+  [
+    'birth dates under Age',
+    'Name,Age\nRui Lima,03/24/1985\nEva Reis,0000',
+    ['Rui Lima', 'Eva Reis'],
+    'Age',
+  ],
   ['no names', 'Amount,Code\n5,77', [], 'No column of names'],
   ['nothing', '\n', [], 'No column of names'],
 ])('%s raises a question', async (_, file, people, words) => {
@@ -162,10 +175,10 @@ test('the user says what each column holds and where the header is, which ends t
   expect(people).toEqual(['Jan Kowal / 2015-03-04 / Owce']);
   expect(tab).toMatchObject({ question: null, rowCount: 1, headerLine: 1 });
   expect(tab.columns[1]).toEqual({ header: 'Imię', samples: ['Jan'], kind: 'firstName' });
-  expect((await read('Student\nRui', { 0: { headerLine: null } })).people).toEqual([
-    'Student',
-    'Rui',
-  ]);
+  const headless = await read('Nome,n/a\nRui,2015-03-24', {
+    0: { headerLine: null, columns: ['fullName', 'birthDate'] },
+  });
+  expect(headless.people).toEqual(['Nome', 'Rui / 2015-03-24']);
 });
 
 test('a bad cell costs that cell, with a note', async () => {

@@ -16,7 +16,7 @@ const STUDENT =
 const OTHER =
   /\b(parent|guardian|mother|father|mum|mom|dad|carer|spouse|teacher|emergency|household|responsavel|responsaveis|mae|pai|madre|padre|conjuge|professora?|emergencia)s?\b/g;
 const FILLER =
-  /\b(person|member|individual|participant|membro|pessoa|your|seu|sua|the|of|or|ou|e|is|d[aeo]s?|del|la|a|o|\d+|required|optional|[dmya]{2,4}\b(?<!day|may))s?\b/g;
+  /\b(person|member|individual|participant|membro|pessoa|what|qual|best|your|seu|sua|the|of|or|ou|e|is|d[aeo]s?|del|la|a|o|\d+|required|optional|[dmya]{2,4}\b(?<!day|may))s?\b/g;
 
 /** Matched against a header without its owner, its small words and its spaces. */
 const PLAIN: Partial<Record<ColumnKind, RegExp>> = {

@@ -154,7 +154,7 @@ function settleLooseHeaders(guess: Guess): void {
     for (const column of columns)
       if (
         column.meaning?.kind === 'phone' &&
-        !/teach|prof|emerg/i.test(column.header) &&
+        !/teach|prof|emerg|spouse|c[oô]njuge/i.test(column.header) &&
         mostly(column.values, (one) => digitCount(one) > 4)
       )
         column.kind = 'phone';

@@ -89,7 +89,12 @@ function judgeOf(
         readAs: 'class',
         doubt: isNameCell && !soundsLikeClass(text) && isName(text) ? 'askNotPerson' : undefined,
       };
-    if (!isNameCell) return at?.kind === 'class' ? { readAs: 'class' } : { readAs: 'unread' };
+    if (at?.kind === 'class') return { readAs: 'class' };
+    if (!isNameCell)
+      return {
+        readAs: 'unread',
+        doubt: isName(text) && isSeveralWords(text) ? 'askNotPerson' : undefined,
+      };
     const opens = row === first && !header;
     if (
       (opens && meaningOf(text)) ||

@@ -47,7 +47,7 @@ function splitRows(
 }
 
 // The comma comes last, so that a tie leaves a name such as "Souza, Ana" whole.
-const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITERS = ['\t', ';', '|', ' - ', ','];
 
 /** How well a separator splits rows: by the header that it shows, or else by how evenly it cuts. */
 function fitOf(rows: Row[]): number {

@@ -23,7 +23,8 @@ const NOT_PEOPLE =
 /** A first row of unknown words: one with a known header, or with words above dates or phones. */
 function unknownHeader(rows: Row[]): Row | undefined {
   const top = rows.slice(0, HEADER_SEARCH_ROWS);
-  const index = top.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const wide = top.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const index = Math.max(wide, 0);
   const cells = top[index]?.cells ?? [];
   const isDetail = (cell: string): boolean => isDate(shown(cell)) || isPhone(shown(cell));
   const standsAboveDetails = (position: number): boolean =>
@@ -34,7 +35,7 @@ function unknownHeader(rows: Row[]): Row | undefined {
   const isHeader =
     !cells.some(isDetail) &&
     cells.some((cell, position) => {
-      const meaning = meaningOf(cell);
+      const meaning = wide < 0 ? undefined : meaningOf(cell);
       return (
         (meaning && !meaning.isLoose && meaning.kind !== 'status' && !/\d/.test(cell)) ||
         (/\p{L}{3}/u.test(cell) && standsAboveDetails(position))

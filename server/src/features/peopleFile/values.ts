@@ -3,7 +3,7 @@ import { isDate } from './birthDates';
 
 /** The ways of writing "nothing here". "Na" and "Null" are surnames, and are not among them. */
 export const isBlank = (cell: string): boolean =>
-  /^(|[-–—?._]+|n\/a|#n\/[ad]|#(ref|value|name|div\/0)[!?]|\(?(unknown|blank|empty)\)?|desconhecid[oa])$/i.test(
+  /^(|[-–—?._]+|0000(-00-00)?|n\/a|#n\/[ad]|#(ref|value|name|div\/0)[!?]|\(?(unknown|blank|empty)\)?|desconhecid[oa])$/i.test(
     cell,
   ) || /^(NULL|null|NaN|\\N)$/.test(cell);
 
