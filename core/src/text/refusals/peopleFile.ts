@@ -21,11 +21,6 @@ export const peopleFileRefusals = {
     'Line {{line}} has a cell of more than {{limit}} characters in column {{column}}',
     'A linha {{line}} tem uma célula com mais de {{limit}} caracteres na coluna {{column}}',
   ],
-  file_no_names: [
-    400,
-    'No column of names was found. Put a header such as "Name" above it.',
-    'Nenhuma coluna de nomes foi encontrada. Ponha um título como "Nome" acima dela.',
-  ],
   file_unpacks_too_large: [
     413,
     'This workbook is larger than {{megabytes}} MB once unpacked',
