@@ -22,6 +22,7 @@ async function setUp({ server, phone }, questions, { publish = true, ...times } 
   });
   if (publish) await secretary.publishTest({ params });
   return {
+    school,
     secretary,
     params,
     stored: () => secretary.getTest({ params }),
@@ -167,4 +168,35 @@ test('a later closing time that reopens a test warns of the key', async ({ serve
   await button(page, 'Edit test').click();
   await field(page, 'Closes').fill('2120-01-01');
   await sees(page, /Students have been shown the correct options/);
+});
+
+test("a teacher who sits in the adults' class reads its lessons and takes its test", async ({
+  server,
+  phone,
+}) => {
+  const quiz = await setUp({ server, phone }, [choice]);
+  const { classId } = quiz.params;
+  const nursery = await quiz.school.addClass('Nursery');
+  const tom = await quiz.school.admit('Tom', 'teacher', { classIds: [nursery.id] });
+  await quiz.secretary.enroll({
+    params: { id: classId },
+    body: { personIds: [tom.membership.personId] },
+  });
+  await quiz.secretary.createUnit({
+    body: { classId, title: 'Acts', startDate: '2027-01-03', lessonCount: 2 },
+  });
+  const page = await phone(tom, '/more', SMALL);
+  await card(page, /My classes/).click();
+  await card(page, /Acts/).click();
+  await sees(page, 'Lesson 2');
+  await expect(button(page, 'Edit unit')).toBeHidden();
+  await page.goto('/more');
+  await card(page, /Tests/).click();
+  await card(page, /Quiz/).click();
+  await chip(page, 'Rome').click();
+  await submit(page);
+  await sees(page, /Thank you/);
+  await sees(await quiz.staff(), '1/1');
+  await page.goto(`/classes/${classId}`);
+  await sees(page, 'No access');
 });

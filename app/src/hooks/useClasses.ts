@@ -2,6 +2,7 @@ import {
   covers,
   LIMITS,
   nameSearch,
+  STAFF,
   type Day,
   type Register,
   type SchoolClass,
@@ -10,6 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { Output } from '../api/client';
 import { classesQuery } from '../state/registers';
+import { useSchool } from './useAccount';
 import { usePages, useRead, type Reading } from './useRead';
 import { useOverlay, useRegister } from './useRegisters';
 
@@ -26,8 +28,18 @@ export function useClasses({ archived } = { archived: false }): Reading<SchoolCl
 /** One class. For one that is not among the user's, the server says why. */
 export function useClass(id: string | undefined): Reading<SchoolClass> {
   const held = useQuery(classesQuery).data?.find((one) => one.id === id);
-  const asked = useRead('getClass', { params: { id: id ?? '' } }, { enabled: !!id && !held });
+  const asked = useRead(
+    'getClass',
+    { params: { id: id ?? '' }, query: { as: 'staff' } },
+    { enabled: !!id && !held },
+  );
   return held ? { ...asked, data: held, error: null } : asked;
+}
+
+/** Whether the user runs a class, and does not just attend it. */
+export function useRuns(id: string): boolean {
+  const enabled = useSchool().is(STAFF);
+  return !!useQuery({ ...classesQuery, enabled }).data?.some((one) => enabled && one.id === id);
 }
 
 /** The names of the classes that a member teaches. */

@@ -210,7 +210,6 @@ export const memberPhrases = {
     'This person is linked to {{email}}. Approving removes that account from the school.',
     'Esta pessoa está vinculada a {{email}}. Aprovar remove essa conta da escola.',
   ],
-  tapToInvite: ['Tap to share it', 'Toque para compartilhar'],
   teacherRights: [
     "A teacher sees everyone's name, birth date and phone, and runs attendance, tests and reminders in their own classes.",
     'Professores veem nome, nascimento e telefone de todos, e cuidam de chamada, provas e lembretes nas próprias classes.',

@@ -1,4 +1,4 @@
-import { LEADERS, ROLES, SECRETARY, STAFF, STUDENT, type Role } from '@sunday-school/core';
+import { LEADERS, ROLES, SECRETARY, STAFF, type Role } from '@sunday-school/core';
 import type { ComponentType } from 'react';
 import { AnnouncementsScreen } from '../screens/Announcements';
 import { ComposeScreen } from '../screens/Announcements/Compose';
@@ -13,6 +13,8 @@ import { InviteScreen } from '../screens/Invite';
 import { MemberScreen } from '../screens/Member';
 import { MembersScreen } from '../screens/Members';
 import { ReviewRequestsScreen } from '../screens/Members/ReviewRequests';
+import { MyClassesScreen } from '../screens/MyClasses';
+import { MyTestsScreen } from '../screens/MyTests';
 import { PeopleScreen } from '../screens/People';
 import { PersonScreen } from '../screens/Person';
 import { MergePeopleScreen } from '../screens/Person/MergePeople';
@@ -58,7 +60,9 @@ export const MEMBER_SCREENS: { [Name in ScreenName]?: MemberScreenEntry<Name> } 
   UnitForm: { path: 'classes/:classId/edit-unit', who: STAFF, component: UnitFormScreen },
   TestBuilder: { path: 'classes/:classId/edit-test', who: STAFF, component: TestBuilderScreen },
   TestResults: { path: 'tests/:testId/results', who: STAFF, component: TestResultsScreen },
-  TakeTest: { path: 'tests/:testId', who: STUDENT, component: TakeTestScreen },
+  TakeTest: { path: 'tests/:testId', who: ROLES, component: TakeTestScreen },
+  AttendedClasses: { path: 'as-student/classes', who: STAFF, component: MyClassesScreen },
+  AttendedTests: { path: 'as-student/tests', who: STAFF, component: MyTestsScreen },
   Reports: { path: 'reports', who: STAFF, component: ReportsScreen },
   People: { path: 'people', who: STAFF, component: PeopleScreen },
   Person: { path: 'people/:personId', who: STAFF, component: PersonScreen },

@@ -44,6 +44,8 @@ export type StackRoutes = {
   TestBuilder: OfClass & Partial<OfTest>;
   TestResults: OfTest;
   TakeTest: OfTest;
+  AttendedClasses: undefined;
+  AttendedTests: undefined;
   Reports: undefined;
 
   People: undefined;

@@ -3,7 +3,20 @@ import { LIMITS } from '../rules/limits';
 import { LEADERS, ROLES, STAFF } from '../rules/rights';
 import { isEmptySpan } from '../rules/spans';
 import { problem } from '../text/problems';
-import { byId, day, done, editOf, flag, id, line, optional, pageOf, paging, was } from './fields';
+import {
+  byId,
+  day,
+  done,
+  editOf,
+  flag,
+  id,
+  line,
+  optional,
+  pageOf,
+  paging,
+  view,
+  was,
+} from './fields';
 import type { RouteTable } from './route';
 
 const schoolClass = z.object({
@@ -74,9 +87,10 @@ export const classRoutes = {
   getClass: {
     method: 'GET',
     path: '/classes/:id',
-    summary: 'One class',
+    summary: 'One class that the caller runs or attends',
     who: ROLES,
     params: byId,
+    query: z.object(view),
     answer: schoolClass,
   },
   createClass: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daysBetween, type Day } from '../rules/dates';
 import { LIMITS } from '../rules/limits';
+import { VIEWS } from '../rules/rights';
 import { problem } from '../text/problems';
 
 export const id = z.guid().toLowerCase();
@@ -63,6 +64,9 @@ export function editOf<Shape extends z.ZodRawShape>(
 
 /** A yes or no in a query string. */
 export const flag = z.enum(['true', 'false']);
+
+/** Narrows a read to the classes that the caller runs, or to those that they attend. */
+export const view = { as: z.enum(VIEWS).optional() };
 
 export const paging = {
   limit: z.coerce.number<number>().int().min(1).max(LIMITS.pageSize).default(100),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { STAFF, STUDENT } from '../rules/rights';
+import { ROLES, STAFF } from '../rules/rights';
 import { counts, day, id, pageOf, period } from './fields';
 import { classAttendance } from './people';
 import type { RouteTable } from './route';
@@ -32,8 +32,8 @@ export const reportRoutes = {
   getMyAttendance: {
     method: 'GET',
     path: '/me/attendance',
-    summary: "A student's own attendance in each of their classes, past ones included",
-    who: STUDENT,
+    summary: "The caller's own attendance in each class that they attend, past ones included",
+    who: ROLES,
     answer: pageOf(classAttendance),
   },
 } as const satisfies RouteTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from '../rules/dates';
-import { ROLES, SECRETARY } from '../rules/rights';
+import { LEADERS, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
 import { user } from './auth';
 import { byId, editOf, id, instant, line, pageOf, paging } from './fields';
@@ -54,6 +54,20 @@ export const schoolRoutes = {
     who: ROLES,
     query: z.object(paging),
     answer: pageOf(school),
+  },
+  getFirstSteps: {
+    method: 'GET',
+    path: '/first-steps',
+    summary: 'Which of the steps that set a school up have been taken',
+    who: LEADERS,
+    answer: z.object({
+      /** Someone is listed who did not come with an account. */
+      people: z.boolean(),
+      classes: z.boolean(),
+      /** Someone has asked to join. */
+      invitation: z.boolean(),
+      roll: z.boolean(),
+    }),
   },
   createSchool: {
     method: 'POST',

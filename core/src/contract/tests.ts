@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { ROLES, STAFF, STUDENT } from '../rules/rights';
+import { ROLES, STAFF } from '../rules/rights';
 import { TEST_PHASES } from '../rules/scoring';
 import { problem } from '../text/problems';
 import {
@@ -14,6 +14,7 @@ import {
   pageOf,
   paging,
   prose,
+  view,
   was,
 } from './fields';
 import type { RouteTable } from './route';
@@ -138,7 +139,7 @@ export const testRoutes = {
     summary:
       "The tests of the caller's classes, latest first. Students get no drafts, and keep those that they took.",
     who: ROLES,
-    query: z.object({ classId: id.optional(), ...paging }),
+    query: z.object({ classId: id.optional(), ...view, ...paging }),
     answer: pageOf(testSummary),
   },
   getTest: {
@@ -147,6 +148,7 @@ export const testRoutes = {
     summary: 'A test with its questions',
     who: ROLES,
     params: byId,
+    query: z.object(view),
     answer: test,
   },
   createTest: {
@@ -184,8 +186,9 @@ export const testRoutes = {
   submitTest: {
     method: 'POST',
     path: '/tests/:id/submissions',
-    summary: "A student's one submission; 409 when repeated or when the test is not open",
-    who: STUDENT,
+    summary:
+      'The one submission of a member who attends the class; 409 when repeated or when the test is not open',
+    who: ROLES,
     params: byId,
     body: z.object({
       answers: z

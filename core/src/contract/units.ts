@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF } from '../rules/rights';
-import { byId, day, done, editOf, id, line, pageOf, paging } from './fields';
+import { byId, day, done, editOf, id, line, pageOf, paging, view } from './fields';
 import type { RouteTable } from './route';
 
 export const LESSON_STATUSES = ['planned', 'done', 'skipped'] as const;
@@ -34,7 +34,7 @@ export const unitRoutes = {
     path: '/units',
     summary: "The units of the caller's classes, latest first",
     who: ROLES,
-    query: z.object({ classId: id.optional(), q: line(0, 120).optional(), ...paging }),
+    query: z.object({ classId: id.optional(), q: line(0, 120).optional(), ...view, ...paging }),
     answer: pageOf(unitSummary),
   },
   getUnit: {

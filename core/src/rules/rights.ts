@@ -10,7 +10,10 @@ export const SECRETARY: readonly Role[] = ['secretary'];
 export const LEADERS: readonly Role[] = ['secretary', 'coordinator'];
 /** Take the roll; a teacher, in their own classes only. */
 export const STAFF: readonly Role[] = ['secretary', 'coordinator', 'teacher'];
-export const STUDENT: readonly Role[] = ['student'];
+
+/** A member has a staff view of the classes that they run, and a student's of those that they attend. */
+export const VIEWS = ['staff', 'student'] as const;
+export type View = (typeof VIEWS)[number];
 
 /** `account` is any signed-in user. A list of roles means active members who hold one of them. */
 export type Callers = 'anyone' | 'account' | readonly Role[];

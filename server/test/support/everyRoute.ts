@@ -227,7 +227,8 @@ export async function furnishedSchool(world) {
     deleteObservation: [CLASS_STAFF, on(made.observation)],
     getAttendanceReport: [CLASS_STAFF, { query: { ...period, by: 'student', classId } }],
     getDashboard: [CLASS_STAFF, { query: { ...period, unitId: unit.id } }],
-    getMyAttendance: [['student', 'otherStudent']],
+    getMyAttendance: [[...STAFF, 'student', 'otherStudent', 'outsider']],
+    getFirstSteps: [[...LEADERS, 'outsider']],
     listUnits: [CLASS, { query: { classId, q: 'a' } }],
     getUnit: [CLASS, on(unit)],
     createUnit: [

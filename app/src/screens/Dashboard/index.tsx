@@ -4,12 +4,13 @@ import { useState, type ReactElement } from 'react';
 import type { Output } from '../../api/client';
 import { RateBars } from '../../components/charts/RateBars';
 import { RateTrend } from '../../components/charts/RateTrend';
-import { JoinCodeCard } from '../../components/JoinCodeCard';
+import { ErasureNotices } from '../../components/ErasureNotices';
 import { Loaded } from '../../components/Loaded';
 import { usePeriodPicker } from '../../components/PeriodPicker';
 import { RateLine } from '../../components/RateLine';
 import { Screen } from '../../components/Screen';
 import { Card, EmptyState, Notice, Pill, SelectField, SummaryCard, Txt } from '../../components/UI';
+import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { usePendingCount } from '../../hooks/usePendingCount';
@@ -17,6 +18,7 @@ import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { withTags } from '../../utils/namesakes';
 import { firstNameOf, showMoney, showNumber, showRate } from '../../utils/wording';
+import { FirstSteps, useFirstSteps } from './FirstSteps';
 
 function Figures({
   dashboard: { byClass, byDate, top, totals },
@@ -26,6 +28,7 @@ function Figures({
   const t = useText();
   const go = useGo();
   const { currency } = useSchool().school;
+  const noClasses = useNoClassesPrompt();
   const total = pool(byDate);
   return (
     <>
@@ -62,11 +65,7 @@ function Figures({
           }}
         />
       ) : (
-        <EmptyState
-          icon="school"
-          title={t('class.none')}
-          action={{ label: t('class.add'), icon: 'add', onPress: () => go.navigate('ClassForm') }}
-        />
+        <EmptyState {...noClasses} />
       )}
     </>
   );
@@ -81,10 +80,12 @@ export function DashboardScreen(): ReactElement {
   // Out of sight, it does not fetch at every save in the school.
   const enabled = useIsFocused();
   const units =
-    useRead('listUnits', { query: { limit: LIMITS.pageSize } }, { enabled }).data?.items ?? [];
+    useRead('listUnits', { query: { as: 'staff', limit: LIMITS.pageSize } }, { enabled }).data
+      ?.items ?? [];
   const unitId = units.find(({ id }) => id === chosenUnit)?.id;
   const dashboard = useRead('getDashboard', { query: { ...period, unitId } }, { enabled });
   const count = usePendingCount();
+  const steps = useFirstSteps(enabled);
   return (
     <Screen
       greeting
@@ -99,7 +100,8 @@ export function DashboardScreen(): ReactElement {
           onPress={() => go.navigate('Members')}
         />
       )}
-      <JoinCodeCard />
+      <ErasureNotices />
+      {steps && <FirstSteps steps={steps} />}
       {periodPicker}
       {units.length > 0 && (
         <SelectField

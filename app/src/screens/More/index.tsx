@@ -7,6 +7,7 @@ import { useSchool } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
 import { usePendingCount } from '../../hooks/usePendingCount';
 import { useText } from '../../hooks/useText';
+import { AsStudent } from './AsStudent';
 
 export function MoreScreen(): ReactElement {
   const t = useText();
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => go.navigate('Announcements')}
         />
       </Group>
+      <AsStudent />
       <Group title={t('report.records')}>
         <MenuRow
           lead="bar-chart"

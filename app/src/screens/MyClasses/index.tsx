@@ -1,4 +1,4 @@
-import { LIMITS } from '@sunday-school/core';
+import { LIMITS, STAFF } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
 import { List } from '../../components/List';
@@ -14,14 +14,19 @@ import { firstNameOf } from '../../utils/wording';
 export function MyClassesScreen(): ReactElement {
   const t = useText();
   const go = useGo();
-  const { school, membership } = useSchool();
+  const { school, membership, is } = useSchool();
   const classes = useRead('getMyAttendance');
-  const units = useRead('listUnits', { query: { limit: LIMITS.pageSize } }).data?.items ?? [];
+  const units =
+    useRead('listUnits', { query: { as: 'student', limit: LIMITS.pageSize } }).data?.items ?? [];
   return (
     <Screen
       list
-      greeting
-      title={t('report.greeting', { name: firstNameOf(membership.displayName ?? '') })}
+      greeting={!is(STAFF)}
+      title={
+        is(STAFF)
+          ? t('class.mine')
+          : t('report.greeting', { name: firstNameOf(membership.displayName ?? '') })
+      }
       subtitle={school.name}
     >
       <List

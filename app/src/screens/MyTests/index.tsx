@@ -12,7 +12,7 @@ export function MyTestsScreen(): ReactElement {
   return (
     <Screen list needsConnection title={t('test.title')}>
       <List
-        reading={usePages('listTests', { query: {} })}
+        reading={usePages('listTests', { query: { as: 'student' } })}
         keyOf={byId}
         empty={{
           icon: 'document-text',

@@ -40,7 +40,10 @@ export function QuestionPages({ test }: { test: Test }): ReactElement | null {
   async function submit(): Promise<void> {
     const params = { id };
     const submission = await send('submitTest', { params, body: { answers, edition } });
-    client.setQueryData(['getTest', { params }] satisfies ReadKey, { ...test, submission });
+    client.setQueryData(['getTest', { params, query: { as: 'student' } }] satisfies ReadKey, {
+      ...test,
+      submission,
+    });
     drafts.set(draftId, undefined);
   }
 

@@ -27,7 +27,7 @@ function standingOf({ phase, opensAt }: Test): EmptyProps | undefined {
 export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): ReactElement {
   const t = useText();
   const go = useGo();
-  const reading = useRead('getTest', { params: { id: params.testId } });
+  const reading = useRead('getTest', { params: { id: params.testId }, query: { as: 'student' } });
   return (
     <LoadedScreen title={t('test.one')} reading={reading}>
       {(test) => {

@@ -95,7 +95,11 @@ export function TestBuilderScreen({
   },
 }: ScreenProps<'TestBuilder'>): ReactElement {
   const t = useText();
-  const existing = useRead('getTest', { params: { id } }, { enabled: !!id });
+  const existing = useRead(
+    'getTest',
+    { params: { id }, query: { as: 'staff' } },
+    { enabled: !!id },
+  );
   if (!id) return <Builder classId={classId} />;
   return (
     <LoadedScreen title={t('test.edit')} reading={existing}>

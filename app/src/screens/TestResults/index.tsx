@@ -93,7 +93,7 @@ function Results({ test }: { test: Test }): ReactElement {
 }
 
 export function TestResultsScreen({ route: { params } }: ScreenProps<'TestResults'>): ReactElement {
-  const test = useRead('getTest', { params: { id: params.testId } });
+  const test = useRead('getTest', { params: { id: params.testId }, query: { as: 'staff' } });
   return (
     <LoadedScreen title={useText()('test.one')} reading={test}>
       {(data) => <Results test={data} />}

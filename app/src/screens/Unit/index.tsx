@@ -1,12 +1,12 @@
-import { LESSON_STATUSES, lessonForm, STAFF, type Lesson, type Unit } from '@sunday-school/core';
+import { LESSON_STATUSES, lessonForm, type Lesson, type Unit } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { FormDialog } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Badge, Chips, DateField, Field, IconButton, ItemCard } from '../../components/UI';
 import { UnitProgress } from '../../components/UnitProgress';
-import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
+import { useRuns } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -49,7 +49,7 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
   const go = useGo();
   const send = useSend();
   const { run } = useAction();
-  const edits = useSchool().is(STAFF);
+  const edits = useRuns(unit.classId);
   const [editing, setEditing] = useState<Lesson>();
   const { id, classId } = unit;
   const question = {

@@ -4,10 +4,11 @@ import {
   routes,
   TOPIC_AUDIENCE,
   type Change,
+  type Role,
   type Topic,
 } from '@sunday-school/core';
 import { sql } from 'kysely';
-import { ownClasses } from '../../access/classes';
+import { classesInView } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import type { Notice, TopicChange } from '../../db/write';
@@ -20,11 +21,17 @@ interface Waiter {
 
 const isPersonal = (topic: Topic): boolean => TOPIC_AUDIENCE[topic].length === 0;
 
-/** The scopes that a member hears of: their own, the school's and their classes'. A leader hears of every class. */
-async function scopesOf(db: Db, member: Member): Promise<string[] | 'every class'> {
-  if (member.status !== 'active') return [member.id];
+/**
+ * The scopes that a member hears of, and in which role: their own, the school's and their classes'.
+ * A leader hears of every class.
+ */
+async function scopesOf(db: Db, member: Member): Promise<Map<string, Role> | 'every class'> {
+  const scopes = new Map([[member.id, member.role]]);
+  if (member.status !== 'active') return scopes;
   if (holds(member.role, LEADERS)) return 'every class';
-  return [member.id, '', ...(await ownClasses(db, member)).map(({ id }) => id)];
+  for (const { id } of await classesInView(db, member, 'student')) scopes.set(id, 'student');
+  for (const { id } of await classesInView(db, member, 'staff')) scopes.set(id, member.role);
+  return scopes.set('', member.role);
 }
 
 const toChange = ({ topic, scope }: TopicChange): Change =>
@@ -54,14 +61,13 @@ export const changes: Feature = async ({ serve, db, connection, closing }) => {
     const hears = ({ topic, scope }: TopicChange): boolean =>
       isPersonal(topic)
         ? scope === id
-        : holds(role, TOPIC_AUDIENCE[topic]) &&
-          (scopes === 'every class' || scopes.includes(scope));
+        : holds(scopes === 'every class' ? role : scopes.get(scope), TOPIC_AUDIENCE[topic]);
 
     async function read(): Promise<{ cursor: string; changes: Change[] }> {
       const { rows } = await sql<TopicChange & { revision: number }>`
         select topic, scope, revision from changes
         where "schoolKey" = ${schoolKey} and revision > ${since}
-          ${scopes === 'every class' ? sql`` : sql`and scope in (${sql.join(scopes)})`}`.execute(
+          ${scopes === 'every class' ? sql`` : sql`and scope in (${sql.join([...scopes.keys()])})`}`.execute(
         db,
       );
       const latest = rows.reduce((most, { revision }) => Math.max(most, revision), since);

@@ -7,9 +7,10 @@ import {
   LEADERS,
   STAFF,
   type SchoolClass,
+  type View,
 } from '@sunday-school/core';
-import type { Selectable } from 'kysely';
-import { inOwnClasses, ownClass } from '../../access/classes';
+import { sql, type Selectable, type SqlBool } from 'kysely';
+import { inOwnClasses, inView, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
 import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
@@ -54,15 +55,10 @@ export async function showClasses(
   db: Db,
   member: Member,
   rows: ClassRow[],
+  runsThem: boolean,
 ): Promise<SchoolClass[]> {
-  const details =
-    member.role === 'student'
-      ? undefined
-      : await staffDetails(
-          db,
-          member,
-          rows.map(({ key }) => key),
-        );
+  const keys = rows.map(({ key }) => key);
+  const details = runsThem ? await staffDetails(db, member, keys) : undefined;
   return rows.map(({ key, id, name, ageGroup, room, archivedOn }) => ({
     id,
     schoolId: member.schoolId,
@@ -74,15 +70,26 @@ export async function showClasses(
   }));
 }
 
-export async function readClass(db: Db, member: Member, id: string): Promise<SchoolClass> {
-  const rows = await db
-    .selectFrom('classes')
-    .selectAll()
-    .where('id', '=', id)
-    .where(inOwnClasses(member, 'classes'))
-    .execute();
-  return permitted((await showClasses(db, member, rows))[0]);
+export async function viewClass(
+  db: Db,
+  member: Member,
+  id: string,
+  view?: View,
+): Promise<SchoolClass> {
+  const row = permitted(
+    await db
+      .selectFrom('classes')
+      .selectAll()
+      .select(sql<SqlBool>`${inOwnClasses(member, 'classes')}`.as('isOwn'))
+      .where('id', '=', id)
+      .where(inView(member, 'classes', view))
+      .executeTakeFirst(),
+  );
+  return permitted((await showClasses(db, member, [row], !!row.isOwn))[0]);
 }
+
+export const readClass = (db: Db, member: Member, id: string): Promise<SchoolClass> =>
+  viewClass(db, member, id, 'staff');
 
 /** Undefined where a class with this id exists already. */
 export async function addClass(

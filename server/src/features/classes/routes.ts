@@ -1,28 +1,30 @@
 import { holds, LEADERS, routes, STAFF } from '@sunday-school/core';
-import { inOwnClasses } from '../../access/classes';
+import { inView } from '../../access/classes';
 import { readPage } from '../../db/paging';
 import { createOnce } from '../../db/repeats';
 import { matchesWords } from '../../db/sql';
 import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-import { addClass, editClass, readClass, setTeachers, showClasses } from './records';
+import { addClass, editClass, readClass, setTeachers, showClasses, viewClass } from './records';
 
 export const classes: Feature = ({ serve, write, db }) => {
   serve(routes.listClasses, ({ caller, query }) => {
     let rows = db
       .selectFrom('classes')
       .selectAll()
-      .where(inOwnClasses(caller, 'classes'))
+      .where(inView(caller, 'classes', holds(caller.role, STAFF) ? 'staff' : 'student'))
       .where(matchesWords('nameKey', query.q));
     if (query.archived !== 'any') {
       rows = rows.where('archivedOn', query.archived === 'true' ? 'is not' : 'is', null);
     }
     const order = { by: { nameKey: 'text', key: 'number' } } as const;
-    return readPage(rows, query, order, (found) => showClasses(db, caller, found));
+    return readPage(rows, query, order, (found) =>
+      showClasses(db, caller, found, holds(caller.role, STAFF)),
+    );
   });
 
-  serve(routes.getClass, ({ caller, params }) => readClass(db, caller, params.id));
+  serve(routes.getClass, ({ caller, params, query }) => viewClass(db, caller, params.id, query.as));
 
   serve(
     routes.createClass,

@@ -9,7 +9,7 @@ import {
   type Tally,
 } from '@sunday-school/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { inOwnClasses, ownClass, ownClasses, type ClassRef } from '../../access/classes';
+import { inOwnClasses, ownClass, ownClasses, taughtBy, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { wholeList } from '../../db/paging';
 import type { Db } from '../../db/schema';
@@ -120,7 +120,13 @@ export const reports: Feature = ({ serve, db }) => {
     };
   });
 
-  serve(routes.getMyAttendance, async ({ caller }) =>
-    wholeList(await attendanceOf(db, caller.personKey ?? 0, caller.today)),
-  );
+  serve(routes.getMyAttendance, async ({ caller }) => {
+    const taught = await db
+      .selectFrom('classes')
+      .select('id')
+      .where(sql<boolean>`key in (${taughtBy(caller)})`)
+      .execute();
+    const classes = await attendanceOf(db, caller.personKey ?? 0, caller.today);
+    return wholeList(classes.filter(({ classId }) => !taught.some(({ id }) => id === classId)));
+  });
 };

@@ -11,6 +11,7 @@ import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
 import { readMembership } from '../members/records';
 import { requireRealCurrency } from '../regions/lists';
+import { readFirstSteps } from './firstSteps';
 import { foundSchool, readSchool, unusedJoinCode } from './records';
 
 async function editSchool(
@@ -39,6 +40,8 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
   });
 
   serve(routes.listSchools, async ({ caller }) => wholeList([await readSchool(db, caller)]));
+
+  serve(routes.getFirstSteps, ({ caller }) => readFirstSteps(db, caller.schoolKey));
 
   serve(routes.createSchool, async ({ caller: { userKey, membership }, body, now }) => {
     const { id, ...request } = body;

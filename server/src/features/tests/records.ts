@@ -9,13 +9,14 @@ import {
   type TestOutcome,
   type TestQuestion,
   type TestSummary,
+  type View,
 } from '@sunday-school/core';
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
-import { inOwnClasses } from '../../access/classes';
+import { inAttendedClasses, inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
-import { enrolledBetween, keyIn } from '../../db/sql';
+import { keyIn } from '../../db/sql';
 import { permitted } from '../../support/refusal';
 import { editionOf } from './questions';
 
@@ -53,11 +54,10 @@ export function showSubmission(
 const madeBy = (member: Member): Expression<SqlBool> =>
   sql`(submissions."personKey" = ${member.personKey} or submissions."membershipKey" = ${member.key})`;
 
-/** The tests of the classes that a student is in today, and any other that they took. */
+/** The tests of the classes that a member attends today, and any other that they took. */
 const setFor = (student: Member): Expression<SqlBool> =>
   sql`tests."schoolKey" = ${student.schoolKey} and tests.status <> 'draft' and (
-    tests."classKey" in (select "classKey" from enrollments
-      where "personKey" = ${student.personKey} and ${enrolledBetween(student.today, student.today)})
+    ${inAttendedClasses(student, 'tests', student.today)}
     or tests.key in (select "testKey" from submissions where ${madeBy(student)}))`;
 
 export type Keyed<T> = T & { key: number; classKey: number };
@@ -65,10 +65,12 @@ export type Keyed<T> = T & { key: number; classKey: number };
 export function listTests(
   db: Db,
   member: Member,
-  { id, classId, ...page }: PageRequest & { id?: string; classId?: string },
+  { id, classId, as, ...page }: PageRequest & { id?: string; classId?: string; as?: View },
   now: number,
 ): Promise<Page<Keyed<TestSummary>>> {
-  const isStudent = member.role === 'student';
+  const runs =
+    as === 'student' ? sql<SqlBool>`1 = 0` : sql<SqlBool>`${inOwnClasses(member, 'tests')}`;
+  const takes = as === 'staff' ? sql<SqlBool>`1 = 0` : sql<SqlBool>`(${setFor(member)})`;
   let rows = db
     .selectFrom('tests')
     .innerJoin('classes', 'classes.key', 'tests.classKey')
@@ -79,7 +81,9 @@ export function listTests(
         'submissionCount',
       ),
     )
-    .where(isStudent ? setFor(member) : inOwnClasses(member, 'tests'));
+    .select([runs.as('isStaff'), takes.as('isStudent')])
+    .where('tests.schoolKey', '=', member.schoolKey)
+    .where((eb) => eb.or([runs, takes]));
   if (id) rows = rows.where('tests.id', '=', id);
   if (classId) rows = rows.where('classes.id', '=', classId);
   const order = { by: { opensAt: 'number', 'tests.key': 'number' }, descending: true } as const;
@@ -87,33 +91,38 @@ export function listTests(
     const own = await db
       .selectFrom('submissions')
       .selectAll()
-      .where(keyIn('testKey', isStudent ? found.map(({ key }) => key) : []))
+      .where(
+        keyIn(
+          'testKey',
+          found.flatMap(({ key, isStudent }) => (isStudent ? key : [])),
+        ),
+      )
       .where(madeBy(member))
       .execute();
-    return found.map(({ submissionCount, archivedOn, ...test }) => {
+    return found.map(({ submissionCount, archivedOn, isStaff, isStudent, ...test }) => {
       const submission = own.find(({ testKey }) => testKey === test.key);
       return {
         ...test,
         opensAt: toInstant(test.opensAt),
         closesAt: toInstant(test.closesAt),
         phase: archivedOn && test.status !== 'draft' ? 'closed' : phaseOf(test, now),
-        ...(isStudent
-          ? { submission: submission ? showOutcome(submission, test) : null }
-          : { submissionCount }),
+        ...(isStudent ? { submission: submission ? showOutcome(submission, test) : null } : {}),
+        ...(isStaff ? { submissionCount } : {}),
       };
     });
   });
 }
 
 /** A test with its answer key. Pass it through `showTest` before it leaves the server. */
-export async function ownTest(
+export async function testInView(
   db: Db,
   member: Member,
   id: string,
   now: number,
+  as?: View,
 ): Promise<Keyed<Test>> {
   const { submission, ...summary } = permitted(
-    (await listTests(db, member, { id, limit: 1 }, now)).items[0],
+    (await listTests(db, member, { id, as, limit: 1 }, now)).items[0],
   );
   const stored = await db
     .selectFrom('tests')
@@ -130,6 +139,9 @@ export async function ownTest(
     .executeTakeFirst();
   return { ...test, submission: row ? showSubmission(row, test) : null };
 }
+
+export const ownTest = (db: Db, member: Member, id: string, now: number): Promise<Keyed<Test>> =>
+  testInView(db, member, id, now, 'staff');
 
 export async function rescore(db: Db, testKey: number, questions: TestQuestion[]): Promise<void> {
   const rows = await db
@@ -153,9 +165,16 @@ export function withoutKeys<T>({
   return test;
 }
 
-export async function showTest(db: Db, member: Member, id: string, now: number): Promise<Test> {
-  const test = withoutKeys<Test>(await ownTest(db, member, id, now));
-  if (member.role !== 'student') return test;
+export async function showTest(
+  db: Db,
+  member: Member,
+  id: string,
+  now: number,
+  as?: View,
+): Promise<Test> {
+  const test = withoutKeys<Test>(await testInView(db, member, id, now, as));
+  const isStaffView = test.submissionCount !== undefined;
+  if (isStaffView) return test;
   const [opensAt, closesAt] = [Date.parse(test.opensAt), Date.parse(test.closesAt)];
   if (now < opensAt) return { ...test, questions: [] };
   // Archiving a class can be undone without a word about the key, so it does not show the key.

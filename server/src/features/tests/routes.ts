@@ -1,6 +1,6 @@
 import { keepsStructure, routes, type Test, type TestSummary } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
-import { ownClass } from '../../access/classes';
+import { classInView, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { createOnce, noteDeleted } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
@@ -32,12 +32,14 @@ export const tests: Feature = ({ serve, write, db }) => {
     });
 
   serve(routes.listTests, async ({ caller, query, now }) => {
-    if (query.classId) await ownClass(db, caller, query.classId);
+    if (query.classId) await classInView(db, caller, query.classId, query.as);
     const { items, nextCursor } = await listTests(db, caller, query, now);
     return { items: items.map(withoutKeys<TestSummary>), nextCursor };
   });
 
-  serve(routes.getTest, ({ caller, params, now }) => showTest(db, caller, params.id, now));
+  serve(routes.getTest, ({ caller, params, query, now }) =>
+    showTest(db, caller, params.id, now, query.as),
+  );
 
   serve(routes.createTest, ({ caller, body: { id, ...test } }) =>
     write(caller, async (tx) => {
@@ -48,7 +50,7 @@ export const tests: Feature = ({ serve, write, db }) => {
       return createOnce(tx, caller, {
         id,
         request: test,
-        read: (id) => showTest(tx.db, caller, id, tx.now),
+        read: (id) => showTest(tx.db, caller, id, tx.now, 'staff'),
         insert: (id) =>
           tx.db
             .insertInto('tests')

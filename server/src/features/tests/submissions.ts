@@ -10,7 +10,7 @@ import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Feature } from '../feature';
 import { readSchool } from '../schools/records';
-import { answersIn, ownTest, showSubmission, type SubmissionRow } from './records';
+import { answersIn, ownTest, showSubmission, testInView, type SubmissionRow } from './records';
 
 async function ownSubmission(
   { db, now }: Write,
@@ -32,7 +32,7 @@ async function ownSubmission(
 export const submissions: Feature = ({ serve, write, db }) => {
   serve(routes.submitTest, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      const test = await ownTest(tx.db, caller, params.id, tx.now);
+      const test = await testInView(tx.db, caller, params.id, tx.now, 'student');
       if (test.submission) throw new Refusal('already_submitted');
       if (test.phase !== 'open')
         throw new Refusal(test.phase === 'closed' ? 'test_closed' : 'test_not_open');
@@ -67,12 +67,15 @@ export const submissions: Feature = ({ serve, write, db }) => {
     const test = await ownTest(db, caller, params.id, now);
     const { timeZone } = await readSchool(db, caller);
     const [from, to] = [test.opensAt, test.closesAt].map((at) => dayIn(timeZone, Date.parse(at)));
+    // Whoever teaches the class is not asked to take its tests.
     const students = db
       .selectFrom('people')
       .select(['key', 'id as personId', 'fullName'])
       .where(
         sql<boolean>`key in (
           select "personKey" from enrollments where "classKey" = ${test.classKey} and ${enrolledBetween(from ?? '', to)}
+          except select "personKey" from memberships join "classTeachers" on "membershipKey" = key
+            where "classKey" = ${test.classKey}
           union select "personKey" from submissions where "testKey" = ${test.key})`,
       );
     return readPage(students, query, { by: { nameKey: 'text', key: 'number' } }, async (found) => {

@@ -8,9 +8,10 @@ import {
   type Period,
   type Unit,
   type UnitSummary,
+  type View,
 } from '@sunday-school/core';
 import { sql } from 'kysely';
-import { inOwnClasses } from '../../access/classes';
+import { inView } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
 import type { Db } from '../../db/schema';
@@ -23,7 +24,13 @@ type UnitRow = UnitSummary & { key: number };
 export function listUnits(
   db: Db,
   member: Member,
-  { id, classId, q, ...page }: PageRequest & { id?: string; classId?: string; q?: string },
+  {
+    id,
+    classId,
+    q,
+    as,
+    ...page
+  }: PageRequest & { id?: string; classId?: string; q?: string; as?: View },
 ): Promise<Page<UnitRow>> {
   const lessons = sql`select count(*) from lessons where "unitKey" = units.key`;
   let rows = db
@@ -41,7 +48,7 @@ export function listUnits(
       sql<number>`(${lessons})`.as('lessonCount'),
       sql<number>`(${lessons} and status = 'done')`.as('doneCount'),
     ])
-    .where(inOwnClasses(member, 'units'))
+    .where(inView(member, 'units', as))
     .where(sql<boolean>`(${matchesWords('titleKey', q)} or ${matchesWords('nameKey', q)})`);
   if (id) rows = rows.where('units.id', '=', id);
   if (classId) rows = rows.where('classes.id', '=', classId);
@@ -54,7 +61,7 @@ export function listUnits(
 }
 
 export async function ownUnit(db: Db, member: Member, id: string): Promise<UnitRow> {
-  return permitted((await listUnits(db, member, { id, limit: 1 })).items[0]);
+  return permitted((await listUnits(db, member, { id, as: 'staff', limit: 1 })).items[0]);
 }
 
 export async function readUnit(db: Db, member: Member, id: string): Promise<Unit> {

@@ -1,5 +1,5 @@
 import { fold, routes } from '@sunday-school/core';
-import { inOwnClasses, ownClass } from '../../access/classes';
+import { classInView, inOwnClasses, ownClass } from '../../access/classes';
 import { createOnce, noteDeleted } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
@@ -9,12 +9,15 @@ import { addLessons, listUnits, ownUnit, readUnit, withLessons } from './records
 
 export const units: Feature = ({ serve, write, db }) => {
   serve(routes.listUnits, async ({ caller, query }) => {
-    if (query.classId) await ownClass(db, caller, query.classId);
+    if (query.classId) await classInView(db, caller, query.classId, query.as);
     const { items, nextCursor } = await listUnits(db, caller, query);
     return { items: items.map(({ key: _, ...unit }) => unit), nextCursor };
   });
 
-  serve(routes.getUnit, ({ caller, params }) => readUnit(db, caller, params.id));
+  serve(routes.getUnit, async ({ caller, params }) => {
+    const { items } = await listUnits(db, caller, { id: params.id, limit: 1 });
+    return withLessons(db, permitted(items[0]));
+  });
 
   serve(routes.createUnit, ({ caller, body: { id, ...request }, say }) =>
     write(caller, async (tx) => {
