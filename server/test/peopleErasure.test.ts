@@ -57,6 +57,12 @@ describe('a member who deletes their account', () => {
     expect(await pending()).toEqual([params.id]);
     expect((await read()).eraseAt).toBe('2027-03-14T12:00:00.000Z');
     expect((await teacher.getPerson({ params })).eraseAt).toBeNull();
+    expect((await history())[0]).toMatchObject({
+      kind: 'erasureAsked',
+      by: null,
+      subject: null,
+      personName: null,
+    });
 
     await runJobAfter(7 * DAY - 1);
     expect((await read()).erased).toBe(false);
@@ -136,7 +142,7 @@ describe('the secretary', () => {
     await secretary.callOffErasure({ params });
     await runJobAfter(8 * DAY);
     expect(await read()).toMatchObject({ ...DETAILS, eraseAt: null });
-    expect((await history()).filter(({ kind }) => kind === 'cancelled')).toMatchObject([
+    expect((await history()).filter(({ kind }) => kind === 'erasureCalledOff')).toMatchObject([
       { by: 'Sara Secretary', subject: null, personName: 'Ottilie Marsh' },
     ]);
   });

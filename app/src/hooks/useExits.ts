@@ -1,4 +1,3 @@
-import { call } from '../api/client';
 import { failedWith } from '../api/failure';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
@@ -20,20 +19,9 @@ export function useExits(): { signOut(): void; deleteData(erasePerson: boolean):
   const { session } = useAccount();
   const { run } = useAction();
 
-  async function request(eraseSchool: boolean, erasePerson: boolean): Promise<void> {
-    if (erasePerson) {
-      await call('requestDeletion', { body: { eraseSchool, erasePerson } }).catch(
-        (error: unknown) => {
-          if (!failedWith(error, 'account_erased')) throw error;
-        },
-      );
-    }
-    await eraseAccount(session, eraseSchool);
-  }
-
   async function erase(erasePerson: boolean): Promise<void> {
     try {
-      await request(false, erasePerson);
+      await eraseAccount(session, { eraseSchool: false, erasePerson });
     } catch (error) {
       if (!failedWith(error, 'confirm_school_erasure')) throw error;
       const question = {
@@ -43,7 +31,7 @@ export function useExits(): { signOut(): void; deleteData(erasePerson: boolean):
         danger: true,
       };
       if (!(await confirm(question))) return;
-      await request(true, erasePerson);
+      await eraseAccount(session, { eraseSchool: true, erasePerson });
     }
   }
 

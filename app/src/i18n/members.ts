@@ -69,6 +69,8 @@ export const memberPhrases = {
   earlier: ['Earlier: {{outcome}}, {{date}}', 'Antes: {{outcome}}, {{date}}'],
   enrolIn: ['Enrol in classes (optional)', 'Matricular em classes (opcional)'],
   erased: ["A person's details were erased", 'Os dados de uma pessoa foram apagados'],
+  erasureAsked: ['Erasure requested', 'Exclusão solicitada'],
+  erasureCalledOff: ['Erasure called off', 'Exclusão cancelada'],
   include: ['Include {{name}}', 'Incluir {{name}}'],
   invitation: [
     'Join {{name}} in the Sunday School app with the code {{code}}.',

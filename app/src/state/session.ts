@@ -147,8 +147,11 @@ function end(token: string, isErased: boolean): Promise<void> {
   });
 }
 
-export async function eraseAccount({ token }: Session, eraseSchool: boolean): Promise<void> {
-  await call('requestDeletion', { body: { eraseSchool } }).catch((error: unknown) => {
+export async function eraseAccount(
+  { token }: Session,
+  body: { eraseSchool: boolean; erasePerson: boolean },
+): Promise<void> {
+  await call('requestDeletion', { body }).catch((error: unknown) => {
     // An earlier try worked, and only its answer was lost.
     if (!failedWith(error, 'account_erased')) throw error;
   });

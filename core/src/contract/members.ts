@@ -52,6 +52,8 @@ const DECISION_KINDS = [
   'passwordLink',
   'merged',
   'erased',
+  'erasureAsked',
+  'erasureCalledOff',
 ] as const;
 
 /** A membership as the secretary sees it. */

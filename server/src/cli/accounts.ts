@@ -2,7 +2,7 @@ import type { Connection } from '../db/connection';
 import { openDatabase } from '../db/open';
 import { writeToSchool } from '../db/write';
 import { issuePasswordLink } from '../features/auth/passwordLinks';
-import { recordDecision } from '../features/members/decisions';
+import { recordDecision } from '../features/history/decisions';
 import { currentMembership, isOpen } from '../features/members/records';
 import { changeMembership } from '../features/members/standing';
 import { addPerson } from '../features/people/records';

@@ -6,7 +6,7 @@ import type { Db } from '../../db/schema';
 import { firstTime, type Write } from '../../db/write';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Recount } from '../attendance/recount';
-import { insertPerson } from '../people/records';
+import { insertPerson, requireUnerased } from '../people/records';
 import { unhide } from '../people/withdrawn';
 import { beginByDefault, endByDefault } from './defaults';
 import { endPart, type DefaultEnd } from './parts';
@@ -39,6 +39,7 @@ export function requireUnarchived(person: Pick<PersonRow, 'archived' | 'fullName
 export async function enrollable({ db, schoolKey }: Write, ids: string[]): Promise<PersonRow[]> {
   const found = await findPeople(db, schoolKey, ids);
   const people = ids.map((id) => permitted(found.get(id)));
+  people.forEach(requireUnerased);
   people.forEach(requireUnarchived);
   return people;
 }

@@ -9,7 +9,7 @@ import { enrol, openClass, requireUnarchived } from '../enrollments/enrol';
 import { editPerson } from '../people/edit';
 import { requireLinkable } from '../people/erasure';
 import { activeMembershipOf, addPerson } from '../people/records';
-import { listDecisions, recordDecision } from './decisions';
+import { listDecisions, recordDecision } from '../history/decisions';
 import { ownMembership, type MembershipRow } from './records';
 import { changeMembership, endMembership } from './standing';
 import { requireNoneListedSince } from './suggestions';

@@ -6,7 +6,7 @@ import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { recordDecision } from './decisions';
+import { recordDecision } from '../history/decisions';
 import type { MembershipRow } from './records';
 import { changeMembership } from './standing';
 

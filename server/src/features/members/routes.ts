@@ -7,7 +7,7 @@ import { issuePasswordLink } from '../auth/passwordLinks';
 import type { Feature } from '../feature';
 import { requirePastBirth } from '../people/records';
 import { approve, pendingRequest, readyForLink, unlinkedPerson } from './approval';
-import { listDecisions, recordDecision } from './decisions';
+import { listDecisions, recordDecision } from '../history/decisions';
 import {
   currentMembership,
   isOpen,

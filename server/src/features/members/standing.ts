@@ -3,7 +3,7 @@ import type { Tables } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { dropUnsendable } from '../announcements/rights';
-import { recordDecision } from './decisions';
+import { recordDecision } from '../history/decisions';
 import type { MembershipRow } from './records';
 
 /**

@@ -9,7 +9,7 @@ import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { speaker } from '../../support/words';
-import { recordDecision } from '../members/decisions';
+import { recordDecision } from '../history/decisions';
 import { editPerson } from './edit';
 import { activeMembershipOf, HAS_ACCOUNT, requireUnerased, showPerson } from './records';
 
@@ -61,22 +61,23 @@ export async function erasePerson(
 }
 
 /** Sets the date for erasing the people whom an account is or was linked to. An earlier date stays. */
-export async function askForErasure(
-  { db, schoolKey, now, changed }: Write,
-  userKey: number,
-): Promise<void> {
+export async function askForErasure(write: Write, userKey: number): Promise<void> {
+  const { db, schoolKey, now, changed } = write;
   const linked = db
     .selectFrom('memberships')
     .select('personKey')
     .where('userKey', '=', userKey)
     .where('schoolKey', '=', schoolKey);
-  await db
+  const asked = await db
     .updateTable('people')
     .set({ eraseAt: now + ERASURE_DAYS * DAY })
     .where('key', 'in', linked)
     .where('erased', '=', 0)
     .where('eraseAt', 'is', null)
+    .returning('key')
     .execute();
+  if (asked.length === 0) return;
+  await recordDecision(write, WHOEVER_ASKED, { kind: 'erasureAsked' });
   changed('people');
 }
 

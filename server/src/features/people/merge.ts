@@ -9,7 +9,7 @@ import { Refusal } from '../../support/refusal';
 import { readRoll } from '../attendance/roll';
 import { classesOf } from '../enrollments/enrol';
 import { reshapeClass } from '../enrollments/reshape';
-import { recordDecision } from '../members/decisions';
+import { recordDecision } from '../history/decisions';
 import { requireLinkable } from './erasure';
 import { activeMembershipOf, requireUnerased } from './records';
 

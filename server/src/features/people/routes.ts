@@ -5,7 +5,7 @@ import { wholeList } from '../../db/paging';
 import { createOnce } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
 import type { Feature } from '../feature';
-import { recordDecision } from '../members/decisions';
+import { recordDecision } from '../history/decisions';
 import { attendanceOf } from '../reports/person';
 import { editPersonAs } from './edit';
 import { callOffErasure, dueErasures, eraseIfDue, erasePerson, listErasures } from './erasure';
@@ -101,7 +101,7 @@ export const people: Feature = ({ serve, write, every, db, connection }) => {
       requireUnerased(person);
       if (person.eraseAt !== null) {
         await callOffErasure(tx, person);
-        await recordDecision(tx, caller.key, { kind: 'cancelled', personKey: person.key });
+        await recordDecision(tx, caller.key, { kind: 'erasureCalledOff', personKey: person.key });
       }
       return readPerson(tx.db, caller, person.id);
     }),

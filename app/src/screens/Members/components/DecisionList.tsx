@@ -18,6 +18,8 @@ const LOOKS: Record<Decision['kind'], [IconName, Mood]> = {
   passwordLink: ['lock-open', 'warning'],
   merged: ['git-merge', 'primary'],
   erased: ['trash', 'error'],
+  erasureAsked: ['trash', 'warning'],
+  erasureCalledOff: ['trash', 'primary'],
 };
 
 export function DecisionList(): ReactElement {
