@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { importsOf } from '../server/test/support/importing';
-import { tabbedWorkbook } from '../server/test/support/tabbedWorkbook';
+import { importsOf, workbookOf } from '../server/test/support/importing';
 import { expect, test } from './support/fixtures';
 import { button, chip, confirm, dialog, field, row, sees, today } from './support/screen';
 
@@ -36,7 +35,7 @@ test('a workbook comes in tab by tab, and goes out as a CSV', async ({ server, p
     button(page, 'Choose a file').click(),
   ]);
   const buffer = Buffer.from(
-    tabbedWorkbook({
+    workbookOf({
       Juniores: [
         ['Nome', 'Nascimento'],
         ['Inês Simões', '02/11/2015'],
@@ -46,9 +45,9 @@ test('a workbook comes in tab by tab, and goes out as a CSV', async ({ server, p
   );
   await chooser.setFiles({ name: 'people.xlsx', mimeType: 'application/octet-stream', buffer });
   await expect(button(page, 'Say how the dates are written')).toBeDisabled();
-  await chip(page, /^Day first/).click();
   await expect(row(page, 'Enrol them in the class Juniores')).toBeChecked();
   await row(page, 'Read this tab').last().click();
+  await chip(page, /^Day first/).click();
   await go(page, 'Continue');
   await sees(page, 'Classes that will be created: Juniores');
   await sees(page, 'Tabs that are not read: Antigos');

@@ -1,13 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { importsOf } from './support/importing';
-import { tabbedWorkbook } from './support/tabbedWorkbook';
+import { importsOf, workbookOf } from './support/importing';
 import { refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld();
 const setUp = async () => importsOf(await world.school());
 const named = (...names) => names.map((name) => [name, null, null]);
 
-const TABS = tabbedWorkbook({
+const TABS = workbookOf({
   Lambs: [['Name'], ['Ada Obi'], ['Tom Obi']],
   Teens: [['Name'], ['Eva Reis']],
   Remarks: [['Bring the song books on Sunday.']],

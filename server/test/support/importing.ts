@@ -1,4 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { tabbedWorkbook } from './workbook';
+
+const cellsOf = (rows) =>
+  Object.fromEntries(
+    rows.flatMap((row, line) => row.map((cell, at) => [`${'ABCDEFGH'[at]}${line + 1}`, cell])),
+  );
+
+/** An XLSX file of named tabs, each a list of rows. */
+export const workbookOf = (tabs) =>
+  tabbedWorkbook(
+    Object.fromEntries(Object.entries(tabs).map(([name, rows]) => [name, cellsOf(rows)])),
+  );
 
 /** A school's import, through both routes, and what it leaves there. */
 export function importsOf(school) {
