@@ -198,5 +198,5 @@ test("a teacher who sits in the adults' class reads its lessons and takes its te
   await sees(page, /Thank you/);
   await sees(await quiz.staff(), '1/1');
   await page.goto(`/classes/${classId}`);
-  await sees(page, 'No access');
+  await sees(page, 'You do not have permission for this');
 });

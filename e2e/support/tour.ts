@@ -24,7 +24,7 @@ export async function tourOf(server) {
   for (const [index, birthDate] of ['2015-11-02', '2017-04-09'].entries())
     await secretary.updatePerson({
       params: { id: students[index] },
-      body: { birthDate, phone: '555-0101' },
+      body: { birthDate, phone: `555-010${index}` },
     });
   const teacher = await school.admit('Hannah Mensah', 'teacher', { classIds: [classId] });
   const student = await school.admit('Ruth Okafor', 'student', { personId: students[7] });
@@ -63,6 +63,11 @@ export async function tourOf(server) {
   });
   const pending = await school.apply('ana souza', 'student', { note: "I am Mary's daughter" });
   await school.apply('Samuel Wright', 'teacher');
+  for (let n = 0; n < 2; n++)
+    await school.apply('Renata Alves', 'student', { birthDate: '1988-04-12' });
+  const classless = await school.admit('Tom Berg', 'teacher', { personId: others[0].students[2] });
+  const leaver = await school.admit('Mary Clark', 'student', { personId: others[0].students[1] });
+  await leaver.requestDeletion({ body: { erasePerson: true } });
   const rejected = await school.apply('Someone Else');
   await secretary.rejectMembership({
     params: rejected.membership,
@@ -136,6 +141,15 @@ export async function tourOf(server) {
 
   const inClass = `/classes/${classId}`;
   const tap = (find, name) => (page) => find(page, name).first().click();
+  const preview = (step) => async (page) => {
+    await page
+      .getByRole('textbox')
+      .fill(
+        'Name,Birthdate,Phone,Class\nEva Reis,1885-01-02,,Teens\nRui Lima,31/02/2010\nAna Souza,,555-0199\nAna Souza,2015-11-02,555-0198,Teens',
+      );
+    await tap(button, /Preview|Prévia/)(page);
+    await tap(chip, step)(page);
+  };
   const signInPage = `/api/auth/authorize?redirect_uri=sundayschool://signed-in&code_challenge=${'a'.repeat(43)}&state=x`;
   const passwordPage = new URL(
     (await secretary.issuePasswordLink({ params: student.membership })).url,
@@ -195,6 +209,15 @@ export async function tourOf(server) {
       ],
     ],
     [
+      classless,
+      [
+        ['classless', '/'],
+        ['classless-more', '/more'],
+        ['as-student', '/as-student/classes'],
+        ['deletion', '/profile', tap(card, /data deletion|exclusão de dados/)],
+      ],
+    ],
+    [
       student,
       [
         ['my-classes', '/'],
@@ -248,24 +271,28 @@ export async function tourOf(server) {
           (page) => field(page, /Full name|Nome completo/).fill('Ana Sousa'),
         ],
         ['merge', `/people/${students[0]}/merge`, tap(chip, /Ana Souza/)],
+        ['erasure-asked', `/people/${others[0].students[1]}`],
         ['import', '/import-people'],
-        [
-          'import-preview',
-          '/import-people',
-          async (page) => (
-            await page
-              .getByRole('textbox')
-              .fill('Name,Birthdate,Class\nEva Reis,1885-01-02,Teens\nRui Lima,31/02/2010'),
-            tap(button, /Preview|Prévia/)(page)
-          ),
-        ],
+        ['import-columns', '/import-people', preview(/^Colu/)],
+        ['import-names', '/import-people', preview(/^(Names|Nomes)/)],
+        ['import-result', '/import-people', preview(/^Result/)],
         ['requests', '/members', tap(chip, /Ana Souza/)],
         ['members', '/members', tap(chip, /^(Members|Membros) \d/)],
         ['member-history', '/members', tap(chip, /^Hist/)],
         ['reject', '/members', tap(button, /^(Reject|Recusar)/)],
         ['request', `/requests/${pending.membership.id}`],
         ['review', '/review-requests'],
+        ['review-search', '/review-requests', tap(button, /somebody else|outra pessoa/)],
         ['member', `/members/${teacher.membership.id}`],
+        [
+          'relink',
+          `/members/${classmate.membership.id}`,
+          async (page) => {
+            await tap(card, /another person|outra pessoa/)(page);
+            await field(page, /Search everyone|Buscar entre todos/).fill('peter');
+            await tap(chip, /^Peter/)(page);
+          },
+        ],
         ['invite', '/invite'],
         ['finance', '/finance'],
         ['finance-entry', '/finance', tap(card, 'Crayons')],

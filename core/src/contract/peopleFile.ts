@@ -5,8 +5,6 @@ import { day, flag } from './fields';
 import { tabChoice, tabReading } from './fileReading';
 import type { RouteTable } from './route';
 
-export const IMPORT_LIMITS = { enrolments: 50_000, rowsOfOneName: 500 } as const;
-
 export const dateOrder = z.enum(['dmy', 'mdy']);
 export type DateOrder = z.output<typeof dateOrder>;
 

@@ -18,6 +18,8 @@ export const LIMITS = {
   peopleFileColumns: 500,
   peopleFileCellLength: 1_000,
   peopleFileClasses: 2_000,
+  peopleFileEnrolments: 50_000,
+  peopleFileRowsOfOneName: 500,
   lessonsPerUnit: 52,
   questionsPerTest: 100,
 } as const;

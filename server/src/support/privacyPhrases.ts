@@ -14,8 +14,8 @@ export const privacyPhrases = {
     'Seu vínculo com uma escola: sua função, a data de nascimento e o recado que você pode informar ao pedir para entrar, e as decisões da secretaria.',
   ],
   people: [
-    "The school's people, including children and others without an account: name, classes and, if entered, birth date and phone.",
-    'As pessoas da escola, inclusive crianças e outras sem conta: nome, classes e, se informados, data de nascimento e telefone.',
+    "The school's people, including children and others without an account: name, classes and, if entered, birth date and phone. For someone who came from a file, a hash of their row, to recognise it again.",
+    'As pessoas da escola, inclusive crianças e outras sem conta: nome, classes e, se informados, data de nascimento e telefone. De quem veio de um arquivo, um hash da sua linha, para reconhecê-la de novo.',
   ],
   records: [
     "The school's records: attendance and who marked it, offerings, teachers' observations, lessons, tests with their answers and scores, announcements and finance.",

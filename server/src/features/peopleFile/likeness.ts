@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { fold, groupBy, IMPORT_LIMITS, type Day } from '@sunday-school/core';
+import { fold, groupBy, LIMITS, type Day } from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
 import { classKey, type Entry } from './read';
 
@@ -78,7 +78,7 @@ export function linesOf(entries: Entry[]): Line[] {
       idDigest: sourceId ? digestOf(['id', spelling, sourceId]) : undefined,
     };
   });
-  const limit = IMPORT_LIMITS.rowsOfOneName;
+  const limit = LIMITS.peopleFileRowsOfOneName;
   const usable = lines.filter(({ isProblem }) => !isProblem);
   for (const namesakes of groupBy(usable, ({ nameKey }) => nameKey).values()) {
     const beyond = namesakes[limit];

@@ -1,6 +1,5 @@
 import {
   groupBy,
-  IMPORT_LIMITS,
   LIMITS,
   type ImportCandidate,
   type ImportChoices,
@@ -67,8 +66,8 @@ function intakesOf(outcomes: Outcome[], { classes, places }: Known): Intake[] {
   const joins = outcomes.flatMap(({ who, joins }) =>
     [...joins].map(([key, name]) => ({ who, key, name })),
   );
-  if (joins.length > IMPORT_LIMITS.enrolments)
-    throw new Refusal('file_too_many_enrolments', { limit: IMPORT_LIMITS.enrolments });
+  if (joins.length > LIMITS.peopleFileEnrolments)
+    throw new Refusal('file_too_many_enrolments', { limit: LIMITS.peopleFileEnrolments });
   const intakes = [...groupBy(joins, ({ key }) => key)].map(([key, joining]): Intake => {
     const klass = open.get(key)?.[0];
     return {
