@@ -98,7 +98,7 @@ test("a change during a screen's first load reaches it", async ({ server, phone 
   await card(page, 'Members').click();
   await list.answered;
   await school.apply('Ana Souza');
-  await expect(chip(page, 'Student 1')).toBeVisible();
+  await expect(chip(page, 'Requests 1')).toBeVisible();
   await list.release();
   await sees(page, 'Ana Souza');
 });
