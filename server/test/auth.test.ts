@@ -205,6 +205,7 @@ test('a route that does not say who may call it stops the start', () => {
 test('the server says which levels of app it serves', async () => {
   expect(await world.anyone.health()).toEqual({
     status: 'ok',
+    epoch: '',
     apiLevels: { oldest: 1, newest: 2 },
   });
 });

@@ -6,7 +6,7 @@ import { automaticBackupFile, keepDailyBackup, listAutomaticBackups } from '../s
 import { openSqlite } from '../src/db/sqlite';
 import { writeToSchool } from '../src/db/write';
 import { eraseIfDue } from '../src/features/people/erasure';
-import { httpClient, signUpAt } from './support/client';
+import { signInAt, signUpAt } from './support/client';
 import { cleanUp, command, scratchFolder, serve } from './support/process';
 import { foundSchool } from './support/school';
 import { createWorld, refusal, START, useWorld } from './support/world';
@@ -255,7 +255,7 @@ test('a restore keeps a wish made since the backup, and not one called off since
   await server.stop();
   for (let again = 0; again < 2; again++)
     expect((await command(['restore', file, '--force'], env)).code).toBe(0);
-  const secretary = httpClient((await serve(env)).origin, school.secretary.token);
+  const secretary = await signInAt((await serve(env)).origin, school.secretary);
   expect((await secretary.listErasures()).items).toMatchObject([
     { ...later.params, eraseAt, hasAccount: false },
   ]);

@@ -6,6 +6,7 @@ import { user } from './auth';
 import { byId, editOf, id, instant, line, pageOf, paging } from './fields';
 import { membership } from './members';
 import type { RouteTable } from './route';
+import { epoch } from './server';
 
 export const school = z.object({
   id,
@@ -33,6 +34,7 @@ export const schoolForm = z.object({
 
 export const me = z.object({
   user,
+  epoch,
   membership: membership.nullable(),
   /** Someone who is not an active member gets the name and the city alone. */
   school: z.union([school, school.pick({ name: true, city: true })]).nullable(),

@@ -4,6 +4,9 @@ import type { RouteTable } from './route';
 /** Rises when the app comes to need something that an earlier server lacks. 0.1.0 is level 1. */
 export const API_LEVEL = 2;
 
+/** Empty until the database is first restored, and new after each restore. */
+export const epoch = z.string().max(40);
+
 export const serverRoutes = {
   health: {
     method: 'GET',
@@ -12,6 +15,7 @@ export const serverRoutes = {
     who: 'anyone',
     answer: z.object({
       status: z.literal('ok'),
+      epoch,
       apiLevels: z.object({ oldest: z.int(), newest: z.int() }),
     }),
   },

@@ -22,4 +22,7 @@ export const LIMITS = {
   peopleFileRowsOfOneName: 500,
   lessonsPerUnit: 52,
   questionsPerTest: 100,
+  /** These two hold where anyone may create a school. */
+  dailySchoolsPerAddress: 20,
+  dailyBytesPerSchool: 50_000_000,
 } as const;

@@ -27,6 +27,8 @@ export interface Member {
   /** The date at the school. */
   today: Day;
   sessionHash: string;
+  /** The database's, which a restore changes. */
+  epoch: string;
 }
 
 export interface Account {
@@ -48,7 +50,7 @@ async function authenticate(db: Db, header: string | undefined, now: number): Pr
   const sessionHash = digest(token);
   const { rows } = await sql<SessionRow>`
     select t."userKey", t."usedAt", m.key, m.id, m.role, m.status, m."personKey", m."schoolKey",
-      s.id as "schoolId", s."timeZone"
+      s.id as "schoolId", s."timeZone", (select epoch from installation) as epoch
     from sessions t
     left join memberships m on m."userKey" = t."userKey" and m."isCurrent" = 1
     left join schools s on s.key = m."schoolKey"

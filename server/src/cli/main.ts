@@ -5,6 +5,7 @@ import { OperatorError } from '../support/refusal';
 import { environment, readSettings, type Settings } from '../support/settings';
 import { makeSecretary, passwordLink } from './accounts';
 import { backup } from './backup';
+import { afterOwnRestore } from './carryOver';
 import { moveToPostgres } from './moveToPostgres';
 import { restore } from './restore';
 import { startServer, untilStopped } from './serve';
@@ -36,6 +37,10 @@ const COMMANDS: Record<string, Command> = {
     run: backup,
   },
   restore: { argument: 'FILE', summary: 'Put a backup in its place', run: restore },
+  'after-restore': {
+    summary: 'Make a database that you restored yourself safe to serve',
+    run: afterOwnRestore,
+  },
   'move-to-postgres': {
     summary: 'Copy the embedded database into the empty one at DATABASE_URL',
     run: moveToPostgres,

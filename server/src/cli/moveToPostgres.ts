@@ -26,6 +26,8 @@ export async function moveToPostgres(settings: Settings): Promise<string> {
       }
       for (const name of TABLE_ORDER) {
         const table = sql.table(name);
+        // The migration and the triggers have filled some.
+        await db.deleteFrom(name).execute();
         let rows: object[] = [];
         const flush = async (): Promise<void> => {
           await sql`insert into ${table}

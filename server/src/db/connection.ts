@@ -17,5 +17,7 @@ export interface Connection {
   copyTo?(file: string, options?: { inOneStep: boolean }): Promise<void>;
   /** Clears what was deleted out of an embedded database's write-ahead log. */
   forgetDeleted?(): Promise<void>;
+  /** Brings the ledger's copy beside the backups up to date, or fails with the cause. */
+  copyLedger?(): Promise<void>;
   close(): Promise<void>;
 }

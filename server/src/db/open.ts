@@ -4,6 +4,7 @@ import { OperatorError } from '../support/refusal';
 import type { Settings } from '../support/settings';
 import { saveAutomaticBackup } from './backups';
 import type { Connection } from './connection';
+import { keepingLedger, wasSetBack } from './ledgerFile';
 import { migrate } from './migrations';
 import { openSqlite } from './sqlite';
 
@@ -18,12 +19,21 @@ async function connect(settings: Settings): Promise<Connection> {
 }
 
 /** Opens the database that the settings name, backed up and migrated to this release. */
-export async function openDatabase(settings: Settings): Promise<Connection> {
+export async function openDatabase(
+  settings: Settings,
+  { isRestored = false } = {},
+): Promise<Connection> {
   let connection: Connection | undefined;
   try {
     const opened = (connection = await connect(settings));
     await migrate(opened, () => saveAutomaticBackup(opened, settings, 'upgrade', Date.now()));
-    return opened;
+    if (!isRestored && (await wasSetBack(opened.db, settings))) {
+      throw new OperatorError(
+        'This database is an earlier copy of the one that was served last, so it may admit people ' +
+          'who were removed since. Run `after-restore` first.',
+      );
+    }
+    return keepingLedger(opened, settings);
   } catch (error) {
     await connection?.close();
     if (error instanceof OperatorError) throw error;

@@ -35,9 +35,20 @@ interface OfClass extends OfSchool {
 }
 
 export interface Tables {
-  users: Keyed & { email: string; displayName: string; passwordHash: string; createdAt: number };
+  /** One row. The `epoch` is empty until the first restore, and new after each. */
+  installation: { id: string; epoch: string };
+  users: Keyed & {
+    email: string;
+    displayName: string;
+    passwordHash: string;
+    createdAt: number;
+    /** The id of the school whose password link was used, and whose secretary may know the password. */
+    linkUsedIn: Generated<string | null>;
+  };
   sessions: { tokenHash: string; userKey: number; usedAt: number };
   authCodes: { codeHash: string; userKey: number; challenge: string; expiresAt: number };
+  /** The operator's leave to create one school. */
+  schoolLinks: { tokenHash: string; expiresAt: number };
   throttles: { bucket: string; tries: number; resetsAt: number };
   /** Digests of what was erased, so that a restore can erase it again. */
   erasures: {
@@ -260,6 +271,24 @@ export interface Tables {
     token: string;
     platform: DevicePlatform;
   };
+  ledger: {
+    kind:
+      | 'membership'
+      | 'link'
+      | 'teachers'
+      | 'password'
+      | 'linkUsed'
+      | 'joinCode'
+      | 'eraseAt'
+      | 'erased'
+      | 'copy';
+    subject: string;
+    value: string | null;
+    /** Follows the clock, and rises with each change of its subject. */
+    version: number;
+    /** It has reached the copy beside the backups. */
+    copied: Bit;
+  };
 }
 
 export type Db = Kysely<Tables>;
@@ -268,9 +297,11 @@ export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
 /** Every table, each after those that it refers to. */
 export const TABLE_ORDER = Object.keys({
+  installation: 0,
   users: 0,
   sessions: 0,
   authCodes: 0,
+  schoolLinks: 0,
   throttles: 0,
   erasures: 0,
   schools: 0,
@@ -299,4 +330,5 @@ export const TABLE_ORDER = Object.keys({
   announcements: 0,
   recipients: 0,
   deviceTokens: 0,
+  ledger: 0,
 } satisfies Record<keyof Tables, 0>) as (keyof Tables)[];

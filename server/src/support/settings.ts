@@ -16,6 +16,8 @@ export interface Settings {
   publicUrl?: string;
   relay?: { url: string; secret?: string };
   operatorContact?: string;
+  /** Who may create a school: anyone on this machine, anyone at all, or the holder of a link. */
+  newSchools: 'local' | 'open' | 'byLink';
   logLevel: string;
   /** Only `npm run phone` sets this: plain HTTP on the local network, and Expo Go's address. */
   phoneTrial?: { redirectUri: string };
@@ -70,6 +72,10 @@ export const environment = z.object({
     .optional()
     .describe('Addresses of the TLS proxy in front, separated by commas'),
   PUBLIC_URL: secureUrl.optional().describe("The server's address as users see it"),
+  NEW_SCHOOLS: z
+    .literal('open', 'must be open, or not set')
+    .optional()
+    .describe('open lets anyone create a school, without a link from you'),
   PUSH_RELAY_URL: secureUrl.optional().describe('Your own push relay (off)'),
   PUSH_RELAY_SECRET: z.string().optional().describe('Sent to the relay as a bearer token'),
   OPERATOR_CONTACT: z
@@ -122,6 +128,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
       ? { url: env.PUSH_RELAY_URL, secret: env.PUSH_RELAY_SECRET }
       : undefined,
     operatorContact: env.OPERATOR_CONTACT,
+    newSchools: env.NEW_SCHOOLS ?? (tls || env.TRUST_PROXY ? 'byLink' : 'local'),
     logLevel: env.LOG_LEVEL,
   };
 }

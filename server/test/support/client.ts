@@ -86,3 +86,10 @@ export async function signUpAt(origin, displayName) {
   });
   return Object.assign(httpClient(origin, token), { user });
 }
+
+/** The same user with a new sign-in, as after a restore. */
+export async function signInAt(origin, { user }, password = PASSWORD) {
+  const fields = { mode: 'signin', email: user.email, password };
+  const { token } = await throughSignInPage(httpClient(origin), fields);
+  return Object.assign(httpClient(origin, token), { user });
+}

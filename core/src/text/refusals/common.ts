@@ -42,10 +42,9 @@ export const commonRefusals = {
     'The server could not finish this. Try again.',
     'O servidor não conseguiu concluir. Tente novamente.',
   ],
-  wrong_password: [401, 'Wrong e-mail or password', 'E-mail ou senha incorretos'],
-  email_taken: [
-    409,
-    'This e-mail already has an account. Sign in instead.',
-    'Este e-mail já tem uma conta. Entre com ela.',
+  daily_limit: [
+    429,
+    'A school can add {{megabytes}} MB of data a day on this server. Try again tomorrow. Attendance is still saved.',
+    'Neste servidor, uma escola pode adicionar {{megabytes}} MB de dados por dia. Tente de novo amanhã. A chamada continua sendo salva.',
   ],
 } as const satisfies RefusalTable;

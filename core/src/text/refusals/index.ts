@@ -1,4 +1,5 @@
 import type { Phrase } from '../phrases';
+import { accountRefusals } from './accounts';
 import { attendanceRefusals } from './attendance';
 import { commonRefusals } from './common';
 import { importRefusals } from './import';
@@ -9,6 +10,7 @@ import { teachingRefusals } from './teaching';
 
 const refusals = {
   ...commonRefusals,
+  ...accountRefusals,
   ...attendanceRefusals,
   ...memberRefusals,
   ...peopleRefusals,

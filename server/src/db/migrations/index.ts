@@ -5,6 +5,7 @@ import { firstRelease } from './001-first-release';
 import { repeats } from './002-repeats';
 import { roll } from './003-roll';
 import { people } from './004-people';
+import { restores } from './005-restores';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
@@ -14,6 +15,7 @@ export const MIGRATIONS: MigrationList = {
   '002-repeats': repeats,
   '003-roll': roll,
   '004-people': people,
+  '005-restores': restores,
 };
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */

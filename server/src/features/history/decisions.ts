@@ -9,6 +9,9 @@ type Details = Pick<
   'membershipKey' | 'role' | 'personKey' | 'mergedPersonKey'
 >;
 
+/** In the place of a membership's key, for what a command did. */
+export const BY_OPERATOR = -1;
+
 /** The history holds keys and no names, so erasing an account or a person erases them here too. */
 export async function recordDecision(
   { db, schoolKey, now, changed }: Write,

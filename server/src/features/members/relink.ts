@@ -71,7 +71,7 @@ export async function previewRelink(
 /** Links an account to another person. Its tests follow it, unless that person took them too. */
 export async function relink(
   write: Write,
-  secretary: Member,
+  by: Pick<Member, 'key'>,
   member: MembershipRow,
   personKey: number,
 ): Promise<void> {
@@ -96,7 +96,7 @@ export async function relink(
   );
   changed('inbox', member.id);
   await changeMembership(write, member, { personKey });
-  await recordDecision(write, secretary.key, {
+  await recordDecision(write, by.key, {
     kind: 'relinked',
     membershipKey: member.key,
     personKey,

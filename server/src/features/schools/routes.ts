@@ -1,6 +1,7 @@
 import { routes, type School } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
 import type { Member } from '../../access/gate';
+import { readInstallation } from '../../db/ledger';
 import { wholeList } from '../../db/paging';
 import { createOnce } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
@@ -30,10 +31,12 @@ async function editSchool(
 export const schools: Feature = ({ serve, write, db, connection }) => {
   serve(routes.getMe, async ({ caller: { userKey, membership } }) => {
     const user = await readUser(db, userKey);
-    if (!membership) return { user, membership: null, school: null };
+    const { epoch } = await readInstallation(db);
+    if (!membership) return { user, epoch, membership: null, school: null };
     const school = await readSchool(db, membership);
     return {
       user,
+      epoch,
       membership: await readMembership(db, membership.schoolKey, membership.id),
       school: membership.status === 'active' ? school : { name: school.name, city: school.city },
     };

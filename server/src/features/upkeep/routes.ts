@@ -1,6 +1,7 @@
 import { API_LEVEL, routes } from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
 import { keepDailyBackup } from '../../db/backups';
+import { readInstallation } from '../../db/ledger';
 import type { Feature } from '../feature';
 
 const HOURLY = '17 * * * *';
@@ -8,11 +9,17 @@ const OLDEST_LEVEL_SERVED = 1;
 
 export const upkeep: Feature = ({ serve, every, db, connection, settings }) => {
   serve(routes.health, async () => {
-    await db.selectFrom('schools').select('key').limit(1).execute();
-    return { status: 'ok' as const, apiLevels: { oldest: OLDEST_LEVEL_SERVED, newest: API_LEVEL } };
+    const { epoch } = await readInstallation(db);
+    return {
+      status: 'ok' as const,
+      epoch,
+      apiLevels: { oldest: OLDEST_LEVEL_SERVED, newest: API_LEVEL },
+    };
   });
 
   every(HOURLY, 'backup', (now) => keepDailyBackup(connection, settings, now));
+
+  every(HOURLY, 'ledger', async () => connection.copyLedger?.());
 
   every(HOURLY, 'sweep', async (now) => {
     await db.deleteFrom('authCodes').where('expiresAt', '<', now).execute();
