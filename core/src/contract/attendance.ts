@@ -20,8 +20,22 @@ const figures = {
 /** Made on the phone. The server applies each once, and echoes it. */
 export const saveId = line(1, 100);
 
+/**
+ * The epoch in which a change's revisions were read. Those of another count as 0, since a restore
+ * gives revisions out again. Missing means the first epoch.
+ */
+export const epoch = z.string().max(100).optional();
+
+/** Says to the server alone when and where it applied a change. Send it back after a restore. */
+export const receipt = z.string().min(1).max(40_000);
+
 export const mark = z.object({ personId: id, present: z.boolean() });
 export type Mark = z.output<typeof mark>;
+
+export const placeInQueue = {
+  queueId: line(1, 100).optional(),
+  sequence: z.int().min(0).optional(),
+};
 
 /** When a change was made, and where it stands in its phone's queue. */
 const origin = {
@@ -35,8 +49,8 @@ const origin = {
    * from the same queue count as seen, so a phone need not guess the revisions that they will get.
    */
   baseRevision: counter.optional(),
-  queueId: line(1, 100).optional(),
-  sequence: z.int().min(0).optional(),
+  epoch,
+  ...placeInQueue,
 };
 
 export const sheetSave = z.object({
@@ -216,6 +230,8 @@ export const register = z.object({
       absencesBefore: z.int().optional(),
     }),
   ),
+  /** The ids of its erased people and of those merged into them. Left out where there are none. */
+  erased: z.array(id).optional(),
   /** The latest sheets, newest first, and then that of the `date` asked for, if it is older. */
   sheets: z.array(
     z.object({
@@ -246,6 +262,9 @@ const sheetAddress = byId.extend({ date: day });
 
 /** Marks that were not applied, since the person was never a student of the class. */
 const skipped = z.array(mark);
+
+/** The `receipt` is for a queue's `redo`, and is left out where nothing changed. */
+const changedSheet = sheet.extend({ receipt: receipt.optional() });
 
 /** A sheet in a list. Without `taken` it has figures only, and both counts are 0. */
 const standing = { deleted: z.boolean(), taken: z.boolean(), present: z.int(), expected: z.int() };
@@ -292,8 +311,8 @@ export const attendanceRoutes = {
     who: STAFF,
     params: sheetAddress,
     // With `baseRevision`, a sheet that has changed since is refused with `sheet_changed`.
-    body: z.object({ revision: counter, baseRevision: counter.optional() }),
-    answer: sheet,
+    body: z.object({ revision: counter, baseRevision: counter.optional(), epoch }),
+    answer: changedSheet,
   },
   mergeNewcomers: {
     method: 'POST',
@@ -302,7 +321,7 @@ export const attendanceRoutes = {
     who: STAFF,
     params: sheetAddress,
     body: lookAlike,
-    answer: sheet,
+    answer: changedSheet,
   },
   deleteSheet: {
     method: 'DELETE',
@@ -310,7 +329,7 @@ export const attendanceRoutes = {
     summary: 'Takes a sheet out of every count. It can be restored.',
     who: STAFF,
     params: sheetAddress,
-    answer: sheet,
+    answer: changedSheet,
   },
   restoreSheet: {
     method: 'POST',
@@ -318,7 +337,7 @@ export const attendanceRoutes = {
     summary: 'Brings a deleted sheet back',
     who: STAFF,
     params: sheetAddress,
-    answer: sheet,
+    answer: changedSheet,
   },
   listSheetHistory: {
     method: 'GET',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
-import { saveId } from './attendance';
-import { authorName, byId, day, done, editOf, id, optional, pageOf, paging, prose } from './fields';
+import { receipt, saveId } from './attendance';
+import { authorName, byId, day, editOf, id, optional, pageOf, paging, prose } from './fields';
 import type { RouteTable } from './route';
 
 export const observation = z.object({
@@ -52,7 +52,7 @@ export const observationRoutes = {
     who: STAFF,
     params: byId,
     body: editOf(observationForm),
-    answer: observation,
+    answer: observation.extend({ receipt: receipt.optional() }),
   },
   deleteObservation: {
     method: 'DELETE',
@@ -60,6 +60,6 @@ export const observationRoutes = {
     summary: 'Deletes an observation. A teacher may delete only their own.',
     who: STAFF,
     params: byId,
-    answer: done,
+    answer: z.object({ receipt: receipt.optional() }),
   },
 } as const satisfies RouteTable;

@@ -1,12 +1,28 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
-import { mark, register, saveId, sheetMove, sheetSave, studentAddition } from './attendance';
+import {
+  epoch,
+  mark,
+  placeInQueue,
+  receipt,
+  register,
+  saveId,
+  sheetMove,
+  sheetSave,
+  studentAddition,
+} from './attendance';
 import { day, editOf, id, instant } from './fields';
 import { observationForm } from './observations';
 import { errorAnswer, type RouteTable } from './route';
 
-const common = { saveId, classId: id };
+const common = {
+  saveId,
+  classId: id,
+  epoch,
+  /** From the entry's earlier result. It makes this a replay, which keeps its first time and rank. */
+  receipt: receipt.optional(),
+};
 
 /** Each kind is the body of its own route, with the class and date that its path would name. */
 export const queueEntry = z.discriminatedUnion('kind', [
@@ -20,6 +36,8 @@ export const queueEntry = z.discriminatedUnion('kind', [
     /** The `saveId` of the observation, which a phone knows even while that one waits. */
     of: saveId,
   }),
+  // Does again what a route of its own answered with this receipt.
+  z.object({ kind: z.literal('redo'), ...common, ...placeInQueue, receipt }),
 ]);
 /** What a phone sends. */
 export type QueueEntry = z.input<typeof queueEntry>;
@@ -29,6 +47,8 @@ const queueResult = z.object({
   saveId: z.string(),
   /** Of a save or a move: marks of people outside the class. The rest was applied. Never empty. */
   skipped: z.array(mark).optional(),
+  /** Of every entry that was applied. Keep it with the entry, in place of an earlier one. */
+  receipt: receipt.optional(),
   /**
    * Nothing of the entry was stored. `forbidden` always means that the caller does not have its
    * class, or the class that it moves to; a malformed entry gets `invalid_input`.
