@@ -6,6 +6,7 @@ import { problem } from '../text/problems';
 import { authorName, byId, day, id, instant, line, pageOf, paging } from './fields';
 import { fullName } from './people';
 import type { RouteTable } from './route';
+import { epoch } from './server';
 import { lessonForm } from './units';
 
 export const headCount = z.int().min(0).max(LIMITS.headCount);
@@ -24,7 +25,7 @@ export const saveId = line(1, 100);
  * The epoch in which a change's revisions were read. Those of another count as 0, since a restore
  * gives revisions out again. Missing means the first epoch.
  */
-export const epoch = z.string().max(100).optional();
+export const readInEpoch = epoch.optional();
 
 /** Says to the server alone when and where it applied a change. Send it back after a restore. */
 export const receipt = z.string().min(1).max(40_000);
@@ -49,7 +50,7 @@ const origin = {
    * from the same queue count as seen, so a phone need not guess the revisions that they will get.
    */
   baseRevision: counter.optional(),
-  epoch,
+  epoch: readInEpoch,
   ...placeInQueue,
 };
 
@@ -311,7 +312,7 @@ export const attendanceRoutes = {
     who: STAFF,
     params: sheetAddress,
     // With `baseRevision`, a sheet that has changed since is refused with `sheet_changed`.
-    body: z.object({ revision: counter, baseRevision: counter.optional(), epoch }),
+    body: z.object({ revision: counter, baseRevision: counter.optional(), epoch: readInEpoch }),
     answer: changedSheet,
   },
   mergeNewcomers: {

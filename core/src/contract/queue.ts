@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
 import {
-  epoch,
+  epoch: readInEpoch,
   mark,
   placeInQueue,
   receipt,
@@ -19,7 +19,7 @@ import { errorAnswer, type RouteTable } from './route';
 const common = {
   saveId,
   classId: id,
-  epoch,
+  epoch: readInEpoch,
   /** From the entry's earlier result. It makes this a replay, which keeps its first time and rank. */
   receipt: receipt.optional(),
 };
