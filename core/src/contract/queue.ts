@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
 import {
-  epoch: readInEpoch,
   mark,
   placeInQueue,
+  readInEpoch,
   receipt,
   register,
   saveId,
