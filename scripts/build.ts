@@ -41,7 +41,12 @@ await step('server', ['server/src'], async () => {
   const { build } = await import('esbuild');
   await rm('dist/parts', { recursive: true, force: true });
   await build({
-    entryPoints: { cli: 'server/src/cli/main.ts' },
+    entryPoints: {
+      cli: 'server/src/cli/main.ts',
+      worker: 'server/src/cli/worker.ts',
+      // As an entry it is always in `parts`, from where it finds the worker's script.
+      'parts/workers': 'server/src/support/worker.ts',
+    },
     outdir: 'dist',
     chunkNames: 'parts/[name]-[hash]',
     bundle: true,

@@ -20,6 +20,9 @@ export const LIMITS = {
   peopleFileClasses: 2_000,
   peopleFileEnrolments: 50_000,
   peopleFileRowsOfOneName: 500,
+  peopleFileSeconds: 30,
+  /** The heap of a process that reads a file. */
+  workerMegabytes: 384,
   lessonsPerUnit: 52,
   questionsPerTest: 100,
   /** These two hold where anyone may create a school. */
