@@ -74,7 +74,7 @@ describe('joining', () => {
     expect(items).toMatchObject([{ earlier: { kind: 'rejected', reason: 'We do not know you' } }]);
   });
 
-  test('a waiting poll answers as soon as the request is approved, and tells nothing else', async () => {
+  test('a waiting poll answers as soon as the request is approved, and no sooner', async () => {
     const school = await world.school();
     const ana = await school.apply('Ana');
     const { cursor } = await ana.pollChanges();
@@ -84,7 +84,7 @@ describe('joining', () => {
       params: of(ana),
       body: { role: 'student', newPerson: { fullName: 'Ana' } },
     });
-    expect((await poll).changes).toEqual([{ topic: 'me' }]);
+    expect((await poll).changes).toEqual([{ topic: 'classes' }, { topic: 'me' }]);
   });
 });
 

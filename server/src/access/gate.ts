@@ -37,6 +37,8 @@ export interface Account {
   membership: Member | null;
 }
 
+export type Caller = Account | Member;
+
 type SessionRow = Omit<Member, 'key' | 'today' | 'sessionHash'> & {
   key: number | null;
   timeZone: string;

@@ -78,6 +78,12 @@ export function writeToSchool<T>(
   });
 }
 
+/** Lets `writeToSchool` be part of a transaction that has begun. */
+export const within = (
+  db: Db,
+  announce: (message: string) => void,
+): Pick<Connection, 'transact'> => ({ transact: (work) => work(db, announce) });
+
 /** Runs a step that can fail by itself: what it wrote is taken back, and the rest of the write stays. */
 export async function onItsOwn<T>({ db, rosters }: Write, step: () => Promise<T>): Promise<T> {
   await sql`savepoint step`.execute(db);

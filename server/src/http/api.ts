@@ -4,24 +4,24 @@ import { check, errorAnswer, pickLanguage, routes, type Route } from '@sunday-sc
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { admit } from '../access/gate';
-import { writeToSchool } from '../db/write';
+import { admit, type Caller } from '../access/gate';
 import { features } from '../features';
 import type { Call, Host } from '../features/feature';
 import { InvalidInput } from '../support/refusal';
 import { speaker } from '../support/words';
 import { answerForDeleted } from './deleted';
+import { createGuard, type Guard } from './guard';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     route?: Route;
   }
   interface FastifyRequest {
-    caller: unknown;
+    caller: Caller | null;
   }
 }
 
-export type Surroundings = Omit<Host, 'serve' | 'write' | 'db'> & { clock: () => number };
+export type Surroundings = Omit<Host, 'serve' | 'db' | keyof Guard> & { clock: () => number };
 
 const OPERATION_NAMES = new Map<Route, string>(
   Object.entries(routes).map(([name, route]) => [route, name]),
@@ -86,12 +86,17 @@ export async function apiRoutes(
     transform: jsonSchemaTransform,
   });
 
+  const { attend, ...guarded } = createGuard({ ...given, clock });
+  function callerOf({ routeOptions, headers }: FastifyRequest): Promise<Caller | null> {
+    const who = routeOptions.config.route?.who ?? [];
+    return admit(connection.db, who, headers.authorization, clock());
+  }
+
   api.decorateRequest('caller', null);
   // The gate comes before the body is read, so a stranger cannot make the server parse one.
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const who = request.routeOptions.config.route?.who ?? [];
-    request.caller = await admit(connection.db, who, request.headers.authorization, clock());
+    request.caller = await callerOf(request);
   });
 
   // The app compares this with its own, so it is spelt as a browser does: a proxy may add ":443".
@@ -102,7 +107,7 @@ export async function apiRoutes(
   const host: Host = {
     ...given,
     db: connection.db,
-    write: ({ schoolKey }, work) => writeToSchool(connection, schoolKey, clock(), work),
+    ...guarded,
     serve(route, handler) {
       unserved.delete(route);
       api.route({
@@ -112,16 +117,25 @@ export async function apiRoutes(
         schema: schemaOf(route),
         bodyLimit: route.bodyBytes,
         async handler(request, reply) {
-          const { params, query, body, caller, ip: address } = request;
+          const { params, query, body, ip: address } = request;
           const language = pickLanguage(request.headers['accept-language']);
-          const call = { params, query, body, caller, address, language, reply };
-          const answer = await handler({
-            ...call,
-            say: speaker(language),
-            origin: originOf(request),
-            now: clock(),
-          } as unknown as Call<typeof route>).catch((error: unknown) =>
-            answerForDeleted(connection.db, route, request, error),
+          const call = { params, query, body, address, language, reply };
+          const arrival = {
+            route,
+            caller: request.caller,
+            admitAgain: () => callerOf(request),
+            hasLeft: () => reply.raw.destroyed,
+          };
+          const answer = await attend(arrival, (caller) =>
+            handler({
+              ...call,
+              caller,
+              say: speaker(language),
+              origin: originOf(request),
+              now: clock(),
+            } as unknown as Call<typeof route>).catch((error: unknown) =>
+              answerForDeleted(connection.db, route, request, error),
+            ),
           );
           if (route.produces) reply.type(`${route.produces}; charset=utf-8`);
           return answer;

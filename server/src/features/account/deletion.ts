@@ -2,7 +2,7 @@ import type { Received, routes } from '@sunday-school/core';
 import type { Account, Member } from '../../access/gate';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
-import { writeToSchool, type Write } from '../../db/write';
+import { within, writeToSchool, type Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { currentMembership, isOpen } from '../members/records';
 import { endMembership } from '../members/standing';
@@ -68,13 +68,12 @@ export function deleteAccount(
   now: number,
 ): Promise<string> {
   return connection.transact(async (db, announce) => {
-    const within: Pick<Connection, 'transact'> = { transact: (work) => work(db, announce) };
     const holders = wishes?.erasePerson ? await schoolsWithRecord(db, userKey) : [];
     const keys = new Set(holders.map(({ key }) => key));
     if (membership) keys.add(membership.schoolKey);
     // Everyone locks schools in the same order.
     for (const key of [...keys].sort((a, b) => a - b)) {
-      await writeToSchool(within, key, now, async (write) => {
+      await writeToSchool(within(db, announce), key, now, async (write) => {
         const stays =
           key !== membership?.schoolKey || (await withdraw(write, userKey, membership, wishes));
         if (stays && wishes?.erasePerson) await askForErasure(write, userKey);

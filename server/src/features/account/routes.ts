@@ -1,6 +1,6 @@
 import { routes, toInstant } from '@sunday-school/core';
 import { wasErased } from '../../db/erasures';
-import type { Notice } from '../../db/write';
+import { within, writeToSchool, type Notice } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
@@ -9,15 +9,22 @@ import { searchKeyOf } from '../members/records';
 import { deleteAccount, hasOtherMember, schoolsWithRecord } from './deletion';
 import { eraseSchool } from './erase';
 
-export const account: Feature = ({ serve, write, db, connection }) => {
+export const account: Feature = ({ serve, write, db, connection, connectionOf }) => {
   /** An erased school has no feed left to write to, so those who wait on it are only woken. */
   const wakeApplicants = (schoolKey: number): Promise<void> =>
     connection.transact(async (_, announce) =>
       announce(JSON.stringify({ schoolKey } satisfies Notice)),
     );
 
-  serve(routes.updateProfile, async ({ caller: { userKey, membership }, body }) => {
-    const user = await connection.transact(async (trx) => {
+  serve(routes.updateProfile, ({ caller, body, now }) =>
+    connectionOf(caller).transact(async (trx, announce) => {
+      const { userKey, membership } = caller;
+      if (membership) {
+        await writeToSchool(within(trx, announce), membership.schoolKey, now, async (tx) => {
+          tx.changed('me', membership.id);
+          tx.changed('members');
+        });
+      }
       const stored = await readUser(trx, userKey);
       const changes = requireNoClash(stored, body);
       const renamed = { ...stored, ...changes };
@@ -28,15 +35,8 @@ export const account: Feature = ({ serve, write, db, connection }) => {
         .where('userKey', '=', userKey)
         .execute();
       return renamed;
-    });
-    if (membership) {
-      await write(membership, async ({ changed }) => {
-        changed('me', membership.id);
-        changed('members');
-      });
-    }
-    return user;
-  });
+    }),
+  );
 
   serve(routes.previewDeletion, async ({ caller }) => ({
     schoolNames: (await schoolsWithRecord(db, caller.userKey)).map(({ name }) => name),
@@ -45,7 +45,7 @@ export const account: Feature = ({ serve, write, db, connection }) => {
   serve(routes.requestDeletion, async ({ caller, body, now }) => {
     const { userKey, membership } = caller;
     const { id: userId } = await readUser(db, userKey);
-    const id = await deleteAccount(connection, caller, body, now);
+    const id = await deleteAccount(connectionOf(caller), caller, body, now);
     if (membership && body?.eraseSchool) await wakeApplicants(membership.schoolKey);
     await connection.forgetDeleted?.();
     return { id, userId, requestedAt: toInstant(now), status: 'done' as const };

@@ -62,7 +62,7 @@ async function ownAnnouncement(db: Db, member: Member, id: string): Promise<Anno
 }
 
 export const announcements: Feature = (host) => {
-  const { serve, write, every, db, connection, settings } = host;
+  const { serve, write, every, db, connectionOf, settings } = host;
 
   every(EVERY_SECOND, 'announcements', (now) => sendDue(host, now));
   every(EVERY_SECOND, 'relay', (now) => relayDue(host, now));
@@ -157,11 +157,12 @@ export const announcements: Feature = (host) => {
   );
 
   // A token follows whoever signed in on its phone last, and ends with that session.
-  serve(routes.registerDevice, async ({ caller: { sessionHash, key }, body }) => {
-    await connection.transact(async (trx) => {
-      await trx.deleteFrom('deviceTokens').where('sessionHash', '=', sessionHash).execute();
+  serve(routes.registerDevice, async ({ caller, body }) => {
+    const { sessionHash, key } = caller;
+    await write(caller, async (tx) => {
+      await tx.db.deleteFrom('deviceTokens').where('sessionHash', '=', sessionHash).execute();
       const holder = { sessionHash, membershipKey: key, platform: body.platform };
-      await trx
+      await tx.db
         .insertInto('deviceTokens')
         .values({ ...holder, token: body.token })
         .onConflict((conflict) => conflict.column('token').doUpdateSet(holder))
@@ -171,7 +172,9 @@ export const announcements: Feature = (host) => {
   });
 
   serve(routes.unregisterDevice, async ({ caller }) => {
-    await db.deleteFrom('deviceTokens').where('sessionHash', '=', caller.sessionHash).execute();
+    await connectionOf(caller).transact((trx) =>
+      trx.deleteFrom('deviceTokens').where('sessionHash', '=', caller.sessionHash).execute(),
+    );
     return {};
   });
 };

@@ -57,7 +57,7 @@ export const changes: Feature = async ({ serve, db, connection, closing }) => {
     const resumes = holder === membership.id && /^\d{1,15}$/.test(position ?? '');
     const since = resumes ? Number(position) : 0;
     const { id, role, schoolKey } = membership;
-    const scopes = await scopesOf(db, membership);
+    let scopes = await scopesOf(db, membership);
     const hears = ({ topic, scope }: TopicChange): boolean =>
       isPersonal(topic)
         ? scope === id
@@ -86,6 +86,8 @@ export const changes: Feature = async ({ serve, db, connection, closing }) => {
       const news = await read();
       if (!resumes || news.changes.length > 0 || closing.aborted) return news;
       await woken;
+      // A class may have been lost during the wait.
+      scopes = await scopesOf(db, membership);
       return await read();
     } finally {
       clearTimeout(timer);
