@@ -33,9 +33,10 @@ export function useOverlay(shown: unknown): Overlay {
   const client = useQueryClient();
   const entries = useOutbox((outbox) => outbox.entries);
   const clockError = useContact((contact) => contact.clockError);
+  const { epoch } = useAccount().session.cache;
   return useMemo(
-    () => layOver((classId) => heldRegister(client, classId), entries, clockError),
+    () => layOver((classId) => heldRegister(client, classId), entries, clockError, epoch),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the client gives `shown` when it is asked
-    [client, entries, clockError, shown],
+    [client, entries, clockError, epoch, shown],
   );
 }

@@ -6,6 +6,8 @@ export const syncPhrases = {
     'Connect by {{date}}, or this browser may erase what waits',
     'Conecte-se até {{date}}, ou este navegador pode apagar o que está pendente',
   ],
+  deleteObservation: ['You deleted an observation.', 'Você excluiu uma observação.'],
+  deleteSheet: ['You deleted this sheet.', 'Você excluiu esta chamada.'],
   discardText: [
     'It will not reach the server, and cannot be brought back.',
     'Ela não chegará ao servidor e não poderá ser recuperada.',
@@ -37,6 +39,10 @@ export const syncPhrases = {
     '{{count}} changes on this phone have not synced, and will be lost.',
     '{{count}} alterações deste celular não foram enviadas e serão perdidas.',
   ],
+  mergeNewcomers: [
+    'You merged two newcomers into one person.',
+    'Você juntou dois alunos novos em uma só pessoa.',
+  ],
   move: ['Moved sheet', 'Chamada transferida'],
   moveAnyway: ['Move it anyway', 'Transferir mesmo assim'],
   movesTo: ['To {{name}}, {{date}}', 'Para {{name}}, {{date}}'],
@@ -64,6 +70,12 @@ export const syncPhrases = {
   ],
   openSheet: ['Open the sheet', 'Abrir a chamada'],
   otherDetails: ['Its date or its student was changed.', 'A data ou o aluno foi alterado.'],
+  putBackSheet: [
+    'You put back an earlier version of this sheet.',
+    'Você voltou esta chamada a uma versão anterior.',
+  ],
+  redo: ['Correction', 'Correção'],
+  restoreSheet: ['You brought this sheet back.', 'Você recuperou esta chamada.'],
   reviewed: ["You looked at this sheet's notices.", 'Você conferiu os avisos desta chamada.'],
   rightDate: ['The right date', 'A data certa'],
   saveUnderDate: ['Save under this date', 'Salvar nesta data'],

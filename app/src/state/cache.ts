@@ -23,11 +23,13 @@ export class StorageFull extends Error {
   override name = 'StorageFull';
 }
 
-/** What a user may see depends on this, and on nothing else of their membership. */
+/** What a user may see depends on this, and on nothing else of their membership. A restore changes it too. */
 export function standingOf(me: Me | undefined): string {
-  if (!me?.membership) return me ? 'none' : UNKNOWN_STANDING;
+  if (!me) return UNKNOWN_STANDING;
+  const since = me.epoch ? ` ${me.epoch}` : '';
+  if (!me.membership) return `none${since}`;
   const { id, status, role, personId } = me.membership;
-  return `${id} ${status} ${role} ${personId}`;
+  return `${id} ${status} ${role} ${personId}${since}`;
 }
 
 /**
@@ -37,6 +39,8 @@ export function standingOf(me: Me | undefined): string {
 export interface ServerCache {
   client: QueryClient;
   standing: string;
+  /** The epoch of its revisions. Undefined until the server has said who the user is. */
+  epoch?: string;
   /** Resolves once all that was put in so far is on disk, or has failed to get there. */
   flushed(): Promise<unknown>;
   /** Runs a write that matters more than the cache. If storage is full, the cache makes way. */
@@ -84,11 +88,12 @@ function createClient(onForbidden: (query: Query) => void): QueryClient {
 /** It removes from disk all that is not `found`, once the `earlier` cache's writes have ended. */
 function createCache(
   disk: Disk,
-  standing: string,
+  user: Me | undefined,
   found: Required<Found>[],
   earlier: Promise<unknown> = Promise.resolve(),
 ): ServerCache {
   const { storage } = disk;
+  const standing = standingOf(user);
   const prefix = cachePrefix(disk.account);
   const onDisk = new Map<string, { size: number; worth: number; at: number }>();
   /** What storage has refused so far: a text to write, or null to remove. */
@@ -197,6 +202,8 @@ function createCache(
   return {
     client,
     standing,
+    // What release 0.1.0 kept names none.
+    epoch: user && (user.epoch ?? ''),
     flushed: () => turns,
     refill() {
       sweep();
@@ -242,7 +249,7 @@ function createCache(
       }),
     succeed(me) {
       close();
-      const cache = createCache(disk, standingOf(me), [], turns);
+      const cache = createCache(disk, me, [], turns);
       cache.client.setQueryData(ME, me);
       return cache;
     },
@@ -256,8 +263,9 @@ function createCache(
 /** The cache of the standing that the phone last knew. Whatever else is stored is removed. */
 export async function openCache(disk: Disk): Promise<ServerCache> {
   const found = await readAllKept(disk).catch((): Found[] => []);
-  const standing = standingOf(found.find(({ kept }) => kept?.key[0] === ME[0])?.kept?.data as Me);
+  const me = found.find(({ kept }) => kept?.key[0] === ME[0])?.kept?.data as Me | undefined;
+  const standing = standingOf(me);
   const isOwn = (one: Found): one is Required<Found> =>
     !!one.kept && (one.kept.standing ?? standing) === standing;
-  return createCache(disk, standing, found.filter(isOwn));
+  return createCache(disk, me, found.filter(isOwn));
 }

@@ -1,12 +1,15 @@
 import type { Me } from '@sunday-school/core';
 import type { StoreApi } from 'zustand';
+import type { Storage } from '../kv';
 import { ME, openCache, standingOf, type ServerCache } from './cache';
 import { draftPrefix, openDrafts, type DraftKeeper, type DraftsShown } from './drafts';
 import { cachePrefix } from './kept';
 import { followChanges, type OnChanges } from './liveUpdates';
 import { EMPTY_OUTBOX, type Outbox, type OutboxShown } from './outbox';
-import { isWaiting } from './outbox/entries';
+import { isWaiting, type Entry } from './outbox/entries';
+import { createJournal } from './outbox/journal';
 import { createQueue, entryPrefix } from './outbox/queue';
+import { createRecovery, shedding } from './outbox/recovery';
 import type { Parts } from './parts';
 import { persist } from './persistence';
 import { serveLists } from './registers';
@@ -23,6 +26,8 @@ export interface Copy extends Pick<Writer, 'watch' | 'checkClass'> {
    * resolves if the register cannot be fetched now, since the change itself was made.
    */
   refreshClass(classId: string): Promise<void>;
+  /** Makes another account's entries this one's, and sends them. */
+  takeOver(entries: Entry[]): Promise<void>;
   /** Follows the server's changes into the present cache. Returns how to stop. */
   follow(onChanges: OnChanges): () => void;
   /** Takes up what another tab did under this storage key. */
@@ -44,31 +49,52 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
   let open = true;
   const show = (shown: Partial<OutboxShown>): void => void (open && mirrors.outbox.setState(shown));
 
-  // What the user did matters more than what the server can send again.
-  const own: Parts = {
+  // What the user did matters more than what the server can send again, and what is unsent most.
+  const writing = (write: Storage['write']): Parts => ({
     ...parts,
-    storage: { ...storage, write: (key, text) => cache.makingRoom(() => storage.write(key, text)) },
-  };
+    storage: { ...storage, write },
+  });
+  const overCache = writing((key, text) => cache.makingRoom(() => storage.write(key, text)));
+  const journal = createJournal(overCache);
+  const own = writing((key, text) =>
+    shedding(
+      () => journal.shed(cache.epoch),
+      () => overCache.storage.write(key, text),
+    ),
+  );
   const queue = createQueue(own, show);
   const [drafts] = await Promise.all([
-    openDrafts(own, mirrors.drafts),
+    openDrafts(own, mirrors.drafts, () => cache.epoch),
     // The writer's first turn reads it again.
     queue.load().catch(() => undefined),
   ]);
+  const recovery = createRecovery(
+    parts,
+    queue,
+    journal,
+    () => cache,
+    (resent) => show({ resent }),
+  );
   const writer = createWriter(
     parts,
     queue,
+    recovery,
     () => cache,
     (stuck) => stuck !== mirrors.outbox.getState().stuck && show({ stuck }),
   );
 
   function prepare({ client, standing }: ServerCache): void {
     serveLists(client, parts.call);
-    const stop = client.getQueryCache().subscribe(({ type, query }) => {
-      const me = type === 'updated' && query.queryKey[0] === ME[0] && (query.state.data as Me);
-      if (!open || !me || standingOf(me) === standing) return;
+    const stop = client.getQueryCache().subscribe((event) => {
+      if (!open || event.type !== 'updated' || event.query.queryKey[0] !== ME[0]) return;
+      const me = event.query.state.data as Me | undefined;
+      if (!me) return;
+      const isFetched = event.action.type === 'success' && !event.action.manual;
+      const isNews = isFetched && recovery.learn(me.epoch);
+      if (standingOf(me) === standing) return void (isNews && writer.wake());
       stop();
       prepare((cache = cache.succeed(me)));
+      drafts.recheck();
       writer.restart();
       mirrors.onNewCache();
     });
@@ -103,12 +129,17 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
     cache: () => cache,
     drafts,
     outbox: {
-      add: (entry) => queue.add(entry).then(writer.nudge),
+      add: (entry) => queue.add({ epoch: cache.epoch || undefined, ...entry }).then(writer.nudge),
       retry: (key, change) => queue.retry(key, change).then(writer.nudge),
+      replace: (key, entry) => queue.replace(key, entry).then(writer.nudge),
+      record: recovery.record,
+      hasJournal: async () => (await journal.list()).length > 0,
+      forgetJournal: recovery.forget,
       discard: queue.discard,
       nudge: writer.nudge,
       drain: writer.drain,
     },
+    takeOver: (entries) => journal.takeOver(entries).finally(reload.nudge),
     watch: writer.watch,
     checkClass: writer.checkClass,
     refreshClass: (classId) => writer.checkClass(classId).catch(() => undefined),

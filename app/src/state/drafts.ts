@@ -2,7 +2,7 @@ import { create, type StoreApi } from 'zustand';
 import { parseJson } from '../kv/json';
 import { createLock } from '../kv/turns';
 import type { Parts } from './parts';
-import type { SheetDraft } from './sheetDraft';
+import { carriedOver, type SheetDraft } from './sheetDraft';
 
 export type { SheetDraft };
 
@@ -39,13 +39,19 @@ export interface DraftKeeper {
   set<Id extends keyof Drafts>(id: Id, draft: Drafts[Id] | undefined): void;
   /** Takes up what another tab wrote under this storage key. */
   reread(key: string): Promise<void>;
+  /** The cache has been replaced, maybe by one of another epoch. */
+  recheck(): void;
 }
 
 export const draftPrefix = (account: string): string => `draft:${account}:`;
 
+const isSheetDraft = (id: string, draft: unknown): draft is SheetDraft =>
+  !!draft && id.startsWith('sheet:');
+
 export async function openDrafts(
   { account, storage }: Pick<Parts, 'account' | 'storage'>,
   shown: StoreApi<DraftsShown>,
+  epochNow: () => string | undefined,
 ): Promise<DraftKeeper> {
   const prefix = draftPrefix(account);
   const read = async (key: string): Promise<[id: string, draft: unknown]> => [
@@ -53,10 +59,20 @@ export async function openDrafts(
     parseJson(await storage.read(key).catch(() => null)),
   ];
   const stored = await Promise.all((await storage.keys(prefix).catch(() => [])).map(read));
-  shown.setState({ drafts: Object.fromEntries(stored) as Drafts, unkept: false });
+
+  /** A restore hands out the same revisions again, so those of another epoch count as none seen. */
+  function current(id: string, draft: unknown): unknown {
+    const epoch = epochNow();
+    if (!isSheetDraft(id, draft) || epoch === undefined || (draft.epoch ?? '') === epoch)
+      return draft;
+    return { ...carriedOver(draft), epoch };
+  }
+  const allCurrent = (all: [string, unknown][]): Drafts =>
+    Object.fromEntries(all.map(([id, draft]) => [id, current(id, draft)])) as Drafts;
+  shown.setState({ drafts: allCurrent(stored), unkept: false });
 
   const show = (id: string, draft: unknown): void =>
-    shown.setState((state) => ({ drafts: { ...state.drafts, [id]: draft } }));
+    shown.setState((state) => ({ drafts: { ...state.drafts, [id]: current(id, draft) } }));
   const inTurn = createLock();
   /** The drafts whose latest edit is not in storage yet. */
   const owed = new Map<string, unknown>();
@@ -74,7 +90,10 @@ export async function openDrafts(
   }
 
   return {
-    set(id, draft) {
+    recheck: () => shown.setState(({ drafts }) => ({ drafts: allCurrent(Object.entries(drafts)) })),
+    set(id, given) {
+      const epoch = epochNow();
+      const draft = epoch && isSheetDraft(id, given) ? { ...given, epoch } : given;
       show(id, draft);
       owed.set(id, draft);
       void inTurn(prefix, write);

@@ -12,7 +12,7 @@ import {
   type SheetEdits,
   type SheetPlace,
 } from '@sunday-school/core';
-import { isWaiting, type ChangeOf, type Entry } from './outbox/entries';
+import { isWaiting, predatesRestore, type ChangeOf, type Entry } from './outbox/entries';
 
 /* The registers as they will be once the waiting entries are applied, as far as a phone can tell. */
 
@@ -124,11 +124,23 @@ export const byName = <T extends { fullName: string }>(people: T[]): T[] =>
 /** A sheet that was moved on and on is followed this far. */
 const MOST_HOPS = 8;
 
-/** `clockError` is how far this phone's clock, which dated the entries, is ahead of the server's. */
+/** Revisions from before a restore say nothing of today's. */
+const unseen = (save: ChangeOf<'sheet'>): ChangeOf<'sheet'> => ({
+  ...save,
+  baseRevision: 0,
+  seen: undefined,
+  reviewed: save.reviewed && 0,
+});
+
+/**
+ * `clockError` is how far this phone's clock, which dated the entries, is ahead of the server's.
+ * `epoch` is that of the registers.
+ */
 export function layOver(
   registerOf: (classId: string) => Register | undefined,
   entries: readonly Entry[],
   clockError = 0,
+  epoch = '',
 ): Overlay {
   const classes = new Map<
     string,
@@ -178,17 +190,24 @@ export function layOver(
     });
   }
 
-  function apply({ classId, change, updatedAt }: Entry): void {
+  function apply(entry: Entry): void {
+    const { classId, change, updatedAt } = entry;
     const at = Date.parse(updatedAt) - clockError;
     switch (change.kind) {
       case 'sheet':
-        return save(classId, change.date, change, at);
+        return save(
+          classId,
+          change.date,
+          predatesRestore(entry, epoch) ? unseen(change) : change,
+          at,
+        );
       case 'move':
         return move(classId, change);
       case 'student':
         return void classAt(classId).added.push({ ...change, since: change.date, at });
       case 'observation':
       case 'observationEdit':
+      case 'redo':
         return;
       default:
         return change satisfies never;

@@ -16,6 +16,8 @@ export interface Parts {
   forbiddenText(): string;
   newId(): string;
   now(): number;
+  /** The server's clock, as of its latest answer, where that is not `now`. */
+  serverNow?(): number;
   after: After;
   inForeground(): boolean;
   /** Tells when a request has a better chance than before. Returns how to stop. */

@@ -4,7 +4,7 @@ import { call, type Caller } from '../api/client';
 import { translate } from '../i18n';
 import { storage } from '../kv';
 import { lock } from '../kv/sharing';
-import { inForeground, onBetterChance } from './contact';
+import { inForeground, onBetterChance, trueNow } from './contact';
 import type { Parts } from './parts';
 import { afterTimeout } from './persistence';
 
@@ -18,6 +18,7 @@ export function partsOf({ account, ...caller }: Caller & { account: string }): P
     forbiddenText: () => translate('refusal.forbidden'),
     newId: randomUUID,
     now: () => Date.now(),
+    serverNow: trueNow,
     after: afterTimeout,
     inForeground,
     onBetterChance,

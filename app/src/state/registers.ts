@@ -71,10 +71,10 @@ export function serveLists(client: QueryClient, call: Call): void {
   });
 }
 
-export function takesRolls(client: QueryClient): boolean {
-  const membership = client.getQueryData<Me>(ME)?.membership;
-  return membership?.status === 'active' && holds(membership.role, STAFF);
-}
+export const isRollTaker = (me: Me | undefined): boolean =>
+  me?.membership?.status === 'active' && holds(me.membership.role, STAFF);
+
+export const takesRolls = (client: QueryClient): boolean => isRollTaker(client.getQueryData(ME));
 
 /** Fetches the lists that are missing or stale, also while no screen shows them. */
 export async function fetchLists(client: QueryClient): Promise<void> {

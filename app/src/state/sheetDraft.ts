@@ -22,6 +22,8 @@ export interface SheetDraft {
   baseRevision: number;
   /** By person id or figure: the revision on screen when it was last touched, where that is lower. */
   seen?: Record<string, number>;
+  /** The epoch of those revisions. Missing before the first restore. */
+  epoch?: string;
   /** They are enrolled by the save, so discarding the draft leaves no trace of them. */
   newcomers?: Newcomer[];
 }

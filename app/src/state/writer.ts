@@ -1,8 +1,9 @@
 import { Failure } from '../api/failure';
 import { ME, type ServerCache } from './cache';
 import type { Kept } from './kept';
-import { awaitsClass, classesOf, isWaiting, type Entry } from './outbox/entries';
+import { awaitsClass, classesOf, type Entry } from './outbox/entries';
 import { queuePrefix, type Queue } from './outbox/queue';
+import type { Recovery } from './outbox/recovery';
 import { createSender } from './outbox/sender';
 import type { Parts } from './parts';
 import { persist } from './persistence';
@@ -18,6 +19,8 @@ export interface Writer {
   nudge(): void;
   /** Sends what waits. False where something is left that is worth another try. */
   drain(): Promise<boolean>;
+  /** Takes a turn, once any that is under way has ended. */
+  wake(): void;
   /** Looks for registers that are old, and for classes that were lost or have come back. */
   recheck(): void;
   /** Resolves once this class's register is current, and fails with the reason why it cannot be. */
@@ -42,6 +45,7 @@ interface Ask {
 export function createWriter(
   parts: Parts,
   queue: Queue,
+  recovery: Recovery,
   cacheNow: () => ServerCache,
   onSent: (stuck: boolean) => void,
 ): Writer {
@@ -81,7 +85,7 @@ export function createWriter(
     }
     if (shelf.lacksDate(cache) || results.some(({ error }) => error?.code === 'forbidden'))
       due = true;
-    await queue.settle(sent, results);
+    await recovery.settle({ sent, results });
   }
 
   /** Gives the queue as it was left, or why it was not emptied. */
@@ -89,10 +93,10 @@ export function createWriter(
     let entries: Entry[] = [];
     try {
       while (!closing.signal.aborted) {
-        ({ entries } = await queue.load());
-        const waiting = entries.filter(isWaiting);
-        if (waiting.length === 0) break;
-        await sendBatch(waiting);
+        const line = await recovery.lineUp();
+        entries = line.entries;
+        if (line.waiting.length === 0) break;
+        await sendBatch(line.waiting);
         onSent(false);
       }
       onSent(false);
@@ -108,10 +112,15 @@ export function createWriter(
     const served = [...asks];
     const parked = entries.filter(awaitsClass);
     due = false;
-    if (!takesRolls(cache.client)) return answer(served, forbidden());
     try {
+      if (!takesRolls(cache.client)) {
+        answer(served, forbidden());
+        return await recovery.checkMembership(signal);
+      }
       const asked = served.map(({ classId }) => classId);
-      const survey = await shelf.survey(cache, asked, parked.flatMap(classesOf), signal);
+      const journalled = await recovery.classes();
+      const awaited = [...parked.flatMap(classesOf), ...journalled];
+      const survey = await shelf.survey(cache, asked, awaited, signal);
       answer(
         served.filter(({ classId }) => !survey.own.has(classId)),
         forbidden(),
@@ -122,6 +131,7 @@ export function createWriter(
       await shelf.fetch(cache, survey.urgent, signal);
       answer(served);
       await shelf.fetch(cache, survey.rest, signal);
+      await recovery.tidy(journalled.filter((id) => !survey.own.has(id)));
     } catch (error) {
       due = true;
       if (signal.aborted) return;
@@ -159,6 +169,7 @@ export function createWriter(
 
   return {
     nudge,
+    wake: loop.nudge,
     recheck,
     async drain() {
       fetching.abort();

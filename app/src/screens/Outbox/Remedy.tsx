@@ -18,6 +18,7 @@ function redated(change: QueuedChange, date: Day): QueuedChange {
       return { ...change, date, edits: { ...change.edits, date } };
     case 'student':
     case 'observation':
+    case 'redo':
       return { ...change, date };
   }
 }

@@ -18,6 +18,7 @@ const ICONS: Record<QueuedChange['kind'], IconName> = {
   student: 'person-add',
   observation: 'chatbox',
   observationEdit: 'chatbox',
+  redo: 'arrow-undo',
 };
 
 function DiscardButton({ discard }: { discard(): unknown }): ReactElement {

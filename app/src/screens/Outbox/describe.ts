@@ -55,6 +55,8 @@ function linesOf(change: QueuedChange): string[] {
       return [change.text];
     case 'observationEdit':
       return [change.edits.text ?? t('sync.otherDetails')];
+    case 'redo':
+      return [t(`sync.${change.action}`)];
   }
 }
 

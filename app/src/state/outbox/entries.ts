@@ -66,6 +66,20 @@ const kinds = {
     edits: observation.partial(),
     was: observation.partial().optional(),
   }),
+  /** Something that was taken back online. It is in the queue only after a restore. */
+  redo: z.object({
+    kind: z.literal('redo'),
+    action: z.enum([
+      'deleteSheet',
+      'restoreSheet',
+      'putBackSheet',
+      'mergeNewcomers',
+      'deleteObservation',
+    ]),
+    date: z.string(),
+    /** The `saveId` of the observation that was deleted. */
+    of: z.string().optional(),
+  }),
 } satisfies Record<QueueEntry['kind'], z.ZodType>;
 
 type Kind = (typeof kinds)[keyof typeof kinds];
@@ -81,6 +95,13 @@ export const storedEntry = z.object({
   /** For the list of waiting changes, which may outlive the user's access to the class. */
   className: z.string(),
   change,
+  /** Whom an observation is about, for that list too. */
+  about: z.object({ personId: z.string(), fullName: z.string() }).optional(),
+  /** The epoch that its revisions were read in. Missing before the first restore. */
+  epoch: z.string().optional(),
+  /** Of an entry that the server took before: its receipt, and its place in the journal. */
+  receipt: z.string().optional(),
+  order: z.number().optional(),
   /** Why the server refused it. A parked entry waits for the user, and the rest go on. */
   parked: z.object({ code: z.string(), message: z.string() }).optional(),
 });
@@ -90,17 +111,24 @@ export const storedHead = z.object({ queueId: z.string(), next: z.number() });
 export type StoredEntry = z.output<typeof storedEntry>;
 export type QueuedChange = StoredEntry['change'];
 export type ChangeOf<K extends QueuedChange['kind']> = Extract<QueuedChange, { kind: K }>;
-export type NewEntry = Pick<StoredEntry, 'classId' | 'className' | 'change'>;
+export type NewEntry = Pick<StoredEntry, 'classId' | 'className' | 'change' | 'about' | 'epoch'>;
 
 /** An entry with its storage key. */
 export type Entry = StoredEntry & { key: string };
 
 export interface Contents {
-  /** In the order in which they were made. */
+  /** Replays first, and then in the order in which they were made. */
   entries: Entry[];
   /** Keys whose value cannot be read. They are left as they are until the user discards them. */
   unreadable: string[];
 }
+
+/** A number as part of a key, so that the keys sort by it. */
+export const sortable = (count: number): string => String(count).padStart(10, '0');
+
+/** Whether the server was restored after the entry's author read what it changes. */
+export const predatesRestore = (entry: StoredEntry, epoch = ''): boolean =>
+  (entry.epoch ?? '') !== epoch;
 
 export const isWaiting = (entry: Entry): boolean => !entry.parked;
 

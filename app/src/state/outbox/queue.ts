@@ -3,6 +3,7 @@ import { parseJson } from '../../kv/json';
 import type { Parts } from '../parts';
 import {
   ENTRY_FORMAT,
+  sortable,
   storedEntry,
   storedHead,
   type Contents,
@@ -16,10 +17,19 @@ import {
 export interface Queue {
   /** Resolves once the entry is in storage. */
   add(entry: NewEntry): Promise<void>;
+  /** Gives an entry its id and its place in this phone's sequence, without storing it. */
+  stamp(entry: NewEntry): Promise<StoredEntry>;
   load(): Promise<Contents>;
   /** Takes out what the server applied, and parks what it did not. `results` are in the order of `sent`. */
   settle(sent: Entry[], results: Omit<QueueResult, 'saveId'>[]): Promise<void>;
   retry(key: string, change?: QueuedChange): Promise<void>;
+  /** Puts a parked entry back in line as another save, made at the same time. */
+  replace(key: string, entry: NewEntry): Promise<void>;
+  /** Rewrites a class's entries that came back from the journal. Undefined removes one. */
+  amendReplays(
+    classId: string,
+    change: (entry: StoredEntry) => StoredEntry | undefined,
+  ): Promise<void>;
   discard(key: string): Promise<void>;
 }
 
@@ -28,6 +38,14 @@ export const SKIPPED_MARKS = 'skipped_marks';
 
 export const queuePrefix = (account: string): string => `outbox:${account}:`;
 export const entryPrefix = (account: string): string => `${queuePrefix(account)}entry:`;
+/** It sorts before any digit, so replays go before all that waits. */
+export const replayPrefix = (account: string): string => `${entryPrefix(account)}-`;
+
+/** With the epoch in it, a later replay cannot overwrite marks that an earlier one left parked. */
+export const replayKey = (
+  account: string,
+  { order, epoch, saveId }: { order: number; epoch: string; saveId: string },
+): string => `${replayPrefix(account)}${sortable(order)}:${epoch}:${saveId}`;
 
 /** The marks that a save or a move could not apply, as a save of their own where the sheet is. */
 function leftOver({ change, classId, className }: Entry, skipped: Mark[]): NewEntry | undefined {
@@ -104,9 +122,28 @@ export function createQueue(
     if (entry) await write(key, { ...entry, ...change(entry) });
   }
 
+  const asNew = (): Partial<StoredEntry> => ({
+    format: ENTRY_FORMAT,
+    saveId: newId(),
+    receipt: undefined,
+    order: undefined,
+  });
+
   async function remove(keys: string[]): Promise<void> {
     await storage.removeMany(keys);
     for (const key of keys) known.delete(key);
+  }
+
+  async function stamp(entry: NewEntry): Promise<StoredEntry> {
+    const head = storedHead.safeParse(parseJson(await storage.read(headKey))).data;
+    const { queueId, next: sequence } = head ?? {
+      queueId: newId(),
+      next: Math.max(0, ...(shown?.entries ?? []).map((other) => other.sequence)) + 1,
+    };
+    // The counter moves first: a kill before the entry is stored skips a number and never reuses one.
+    await storage.write(headKey, JSON.stringify({ queueId, next: sequence + 1 }));
+    const updatedAt = toInstant(now());
+    return { format: ENTRY_FORMAT, saveId: newId(), queueId, sequence, updatedAt, ...entry };
   }
 
   /** The mirror is updated once, however much `work` changes and wherever it fails. */
@@ -127,19 +164,11 @@ export function createQueue(
         return publish();
       }),
 
+    stamp: (entry) => editing(() => stamp(entry)),
     add: (entry) =>
       changing(async () => {
-        const head = storedHead.safeParse(parseJson(await storage.read(headKey))).data;
-        const { queueId, next: sequence } = head ?? {
-          queueId: newId(),
-          next: Math.max(0, ...(shown?.entries ?? []).map((other) => other.sequence)) + 1,
-        };
-        // The counter moves first: a kill between the two writes skips a number and never reuses one.
-        await storage.write(headKey, JSON.stringify({ queueId, next: sequence + 1 }));
-        const saveId = newId();
-        const key = `${entryPrefix(account)}${String(sequence).padStart(10, '0')}:${saveId}`;
-        const updatedAt = toInstant(now());
-        await write(key, { format: ENTRY_FORMAT, saveId, queueId, sequence, updatedAt, ...entry });
+        const stored = await stamp(entry);
+        await write(`${entryPrefix(account)}${sortable(stored.sequence)}:${stored.saveId}`, stored);
       }),
 
     settle: (sent, results) =>
@@ -158,7 +187,7 @@ export function createQueue(
           else if (rest)
             await amend(entry.key, () => ({
               ...rest,
-              saveId: newId(),
+              ...asNew(),
               parked: { code: SKIPPED_MARKS, message: '' },
             }));
         }
@@ -171,6 +200,19 @@ export function createQueue(
           parked ? { parked: undefined, ...(change && { change, format: ENTRY_FORMAT }) } : {},
         ),
       ),
+    replace: (key, entry) =>
+      changing(() =>
+        amend(key, ({ parked }) => (parked ? { ...entry, ...asNew(), parked: undefined } : {})),
+      ),
+    amendReplays: (classId, change) =>
+      changing(async () => {
+        for (const key of await storage.keys(replayPrefix(account))) {
+          if (known.get(key)?.entry?.classId !== classId) continue;
+          const entry = note(key, await storage.read(key));
+          const next = entry && change(entry);
+          if (entry) await (next ? write(key, next) : remove([key]));
+        }
+      }),
     discard: (key) => changing(() => remove([key])),
   };
 }

@@ -8,9 +8,11 @@ export function toWire({
   queueId,
   sequence,
   updatedAt,
+  epoch,
+  receipt,
   change,
 }: Entry): QueueEntry {
-  const common = { saveId, classId };
+  const common = { saveId, classId, epoch, receipt };
   const origin = { ...common, queueId, sequence, updatedAt };
   switch (change.kind) {
     case 'sheet': {
@@ -22,7 +24,7 @@ export function toWire({
         marks: Object.entries(edits.marks).map(([personId, present]) => ({ personId, present })),
         newcomers: newcomers?.map(({ personId, fullName, isNew }) => ({
           personId,
-          ...(isNew && { fullName }),
+          ...(isNew && fullName && { fullName }),
         })),
       };
     }
@@ -32,7 +34,14 @@ export function toWire({
     }
     case 'student': {
       const { kind, personId, fullName, isNew, date: since } = change;
-      return { ...common, kind, updatedAt, personId, since, ...(isNew && { fullName }) };
+      return {
+        ...common,
+        kind,
+        updatedAt,
+        personId,
+        since,
+        ...(isNew && fullName && { fullName }),
+      };
     }
     case 'observation':
       return { ...common, ...change };
@@ -40,5 +49,7 @@ export function toWire({
       const { kind, of, edits, was } = change;
       return { ...common, kind, of, ...edits, was };
     }
+    case 'redo':
+      return { ...common, kind: 'redo', queueId, sequence, receipt: receipt ?? '' };
   }
 }
