@@ -27,8 +27,8 @@ export const peoplePhrases = {
   erase: ['Erase their details', 'Apagar os dados'],
   eraseNow: ['Erase now', 'Apagar agora'],
   eraseText: [
-    'Their name, birth date and phone are erased for good. Their marks still count, and what others wrote about them stays.',
-    'Nome, nascimento e telefone são apagados para sempre. As presenças continuam contando, e o que outros escreveram permanece.',
+    'Their name, birth date and phone are erased for good. If they had an account, the school loses its name, e-mail and test results too. Their marks still count, and what others wrote about them stays.',
+    'Nome, nascimento e telefone são apagados para sempre. Se a pessoa tinha conta, a escola perde também o nome, o e-mail e as provas dessa conta. As presenças continuam contando, e o que outros escreveram permanece.',
   ],
   eraseTitle: ['Erase the details of {{name}}?', 'Apagar os dados de {{name}}?'],
   erasedText: [

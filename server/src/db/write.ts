@@ -1,5 +1,5 @@
 import { chunks, type Topic } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { permitted } from '../support/refusal';
 import type { Connection } from './connection';
 import type { Db } from './schema';
@@ -27,6 +27,13 @@ export interface Notice {
   changes?: TopicChange[];
 }
 
+/** The revision of an erased school, for the seconds in which its rows go. It takes no write. */
+export const ERASED = -1;
+
+/** For jobs: the row in scope is not an erased school's. */
+export const OF_LIVE_SCHOOL = sql<SqlBool>`(select revision from schools
+  where schools.key = "schoolKey") <> ${sql.lit(ERASED)}`;
+
 /** PostgreSQL carries 8,000 bytes in a notification. */
 const MOST_CHANGES_IN_NOTICE = 50;
 
@@ -44,7 +51,7 @@ export function writeToSchool<T>(
     // Revisions follow the clock, so none is given out twice after a backup is restored.
     const { rows } = await sql<{ revision: number }>`update schools
       set revision = case when revision < ${now} then ${now} else revision + 1 end
-      where key = ${schoolKey} returning revision`.execute(db);
+      where key = ${schoolKey} and revision <> ${ERASED} returning revision`.execute(db);
     const { revision } = permitted(rows[0]);
     const changed = new Map<string, TopicChange>();
     const rosters = new Map<number, unknown>();

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Route } from '@sunday-school/core';
+import { sql } from 'kysely';
 import { requireAllowance, TooSoon, withinAllowance } from '../access/allowance';
 import type { Account, Caller } from '../access/gate';
 import { membershipOf, requireSameStanding, StandingChanged } from '../access/standing';
@@ -51,10 +52,9 @@ export function createGuard({
     async transact(work) {
       const visit = visitOf(caller);
       const result = await connection.transact(async (db, announce) => {
-        // Everyone locks the account before any school.
-        const account = db.selectFrom('users').select('key').where('key', '=', caller.userKey);
-        if (locksRows) await account.forNoKeyUpdate().execute();
-        await requireSameStanding(db, caller, locksRows);
+        // An account's own changes take turns. Its row will not do: that is locked after a school's.
+        if (locksRows) await sql`select pg_advisory_xact_lock(${caller.userKey})`.execute(db);
+        await requireSameStanding(db, caller);
         return work(db, announce);
       });
       visit.hasWritten = true;

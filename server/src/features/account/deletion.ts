@@ -8,7 +8,8 @@ import { currentMembership, isOpen } from '../members/records';
 import { endMembership } from '../members/standing';
 import { askForErasure } from '../people/erasure';
 import { readSchool } from '../schools/records';
-import { eraseSchool, eraseUser } from './erase';
+import { eraseUser } from './erase';
+import { eraseSchool } from './eraseSchool';
 
 type Wishes = Received<typeof routes.requestDeletion>['body'];
 

@@ -4,6 +4,7 @@ import type { Db } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import { digest } from '../../support/secrets';
 import { readUser } from '../auth/accounts';
+import { emptyMemberships } from '../people/formerAccounts';
 
 /**
  * Erases an account whose membership has ended: its sessions, tokens, answers and what it told the
@@ -11,29 +12,15 @@ import { readUser } from '../auth/accounts';
  */
 export async function eraseUser(db: Db, userKey: number, now: number): Promise<string> {
   const user = await readUser(db, userKey);
-  const theirs = db.selectFrom('memberships').select('key').where('userKey', '=', userKey);
-  await db
-    .updateTable('submissions')
-    .set({ answers: null, score: null, membershipKey: null })
-    .where('membershipKey', 'in', theirs)
-    .execute();
-  await db
-    .updateTable('decisions')
-    .set({ personKey: null })
-    .where('membershipKey', 'in', theirs)
-    .execute();
-  await db
-    .updateTable('memberships')
-    .set({
-      userKey: null,
-      personKey: null,
-      searchKey: '',
-      rejectReason: null,
-      birthDate: null,
-      note: null,
-    })
+  const theirs = await db
+    .selectFrom('memberships')
+    .select('key')
     .where('userKey', '=', userKey)
     .execute();
+  await emptyMemberships(
+    db,
+    theirs.map(({ key }) => key),
+  );
   await forgetTries(db, { signInAccount: user.email, joinAccount: userKey });
   const sessions = await db
     .deleteFrom('sessions')
@@ -54,13 +41,4 @@ export async function eraseUser(db: Db, userKey: number, now: number): Promise<s
   );
   await db.deleteFrom('users').where('key', '=', userKey).execute();
   return recordErasure(db, 'user', user.id, now);
-}
-
-export async function eraseSchool(
-  db: Db,
-  school: { key: number; id: string },
-  now: number,
-): Promise<void> {
-  await db.deleteFrom('schools').where('key', '=', school.key).execute();
-  await recordErasure(db, 'school', school.id, now);
 }

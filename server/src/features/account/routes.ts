@@ -7,14 +7,35 @@ import { readUser } from '../auth/accounts';
 import type { Feature } from '../feature';
 import { searchKeyOf } from '../members/records';
 import { deleteAccount, hasOtherMember, schoolsWithRecord } from './deletion';
-import { eraseSchool } from './erase';
+import { eraseSchool } from './eraseSchool';
+import { clearErasedSchools, clearRemains } from './remains';
+import { clearingTraces } from './traces';
 
-export const account: Feature = ({ serve, write, db, connection, connectionOf }) => {
-  /** An erased school has no feed left to write to, so those who wait on it are only woken. */
-  const wakeApplicants = (schoolKey: number): Promise<void> =>
-    connection.transact(async (_, announce) =>
+const EVERY_SECOND = '* * * * * *';
+const EVERY_MINUTE = '* * * * *';
+/** An ordinary school is gone well within this. A job clears the rest of a larger one. */
+const CLEARING_MS = 5_000;
+
+export const account: Feature = (host) => {
+  const { serve, write, every, db, connection, connectionOf, closing } = host;
+
+  /** Says whether all of an erased school is gone. */
+  async function clear(schoolKey: number): Promise<boolean> {
+    // It has no feed left to write to, so those who wait on it are only woken.
+    await connection.transact(async (_, announce) =>
       announce(JSON.stringify({ schoolKey } satisfies Notice)),
     );
+    return clearRemains(connection, schoolKey, AbortSignal.timeout(CLEARING_MS));
+  }
+
+  every(EVERY_SECOND, 'eraseSchools', async () => {
+    if (await clearErasedSchools(connection, closing)) await connection.forgetDeleted?.();
+  });
+
+  every(EVERY_SECOND, 'clearTraces', clearingTraces(host));
+
+  // A kill, or a backup that was reading, can keep an erasure from emptying the log itself.
+  every(EVERY_MINUTE, 'forgetDeleted', async () => connection.forgetDeleted?.());
 
   serve(routes.updateProfile, ({ caller, body, now }) =>
     connectionOf(caller).transact(async (trx, announce) => {
@@ -46,9 +67,14 @@ export const account: Feature = ({ serve, write, db, connection, connectionOf })
     const { userKey, membership } = caller;
     const { id: userId } = await readUser(db, userKey);
     const id = await deleteAccount(connectionOf(caller), caller, body, now);
-    if (membership && body?.eraseSchool) await wakeApplicants(membership.schoolKey);
+    const isDone = !membership || !body?.eraseSchool || (await clear(membership.schoolKey));
     await connection.forgetDeleted?.();
-    return { id, userId, requestedAt: toInstant(now), status: 'done' as const };
+    return {
+      id,
+      userId,
+      requestedAt: toInstant(now),
+      status: isDone ? ('done' as const) : ('open' as const),
+    };
   });
 
   serve(routes.deleteSchool, async ({ caller: { membership }, params: { id }, now }) => {
@@ -59,7 +85,7 @@ export const account: Feature = ({ serve, write, db, connection, connectionOf })
         if (await hasOtherMember(tx, own.key)) throw new Refusal('school_has_members');
         await eraseSchool(tx.db, { key: tx.schoolKey, id }, now);
       });
-      await wakeApplicants(own.schoolKey);
+      await clear(own.schoolKey);
     } catch (error) {
       if (!(error instanceof Refusal && (await wasErased(db, 'school', id)))) throw error;
     }

@@ -1,7 +1,7 @@
 import { dayIn } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { enrolledBetween } from '../../db/sql';
-import type { Write } from '../../db/write';
+import { OF_LIVE_SCHOOL, type Write } from '../../db/write';
 import type { Host } from '../feature';
 import { dropUnsendable } from './rights';
 
@@ -59,6 +59,7 @@ export async function sendDue({ db, write, settings }: Host, now: number): Promi
     .select(['key', 'schoolKey'])
     .where('sentIn', 'is', null)
     .where('sendAt', '<=', now)
+    .where(OF_LIVE_SCHOOL)
     .orderBy('sendAt')
     .limit(200)
     .execute();

@@ -1,6 +1,7 @@
 import { HOUR } from '@sunday-school/core';
 import { sql } from 'kysely';
 import { bit } from '../../db/schema';
+import { OF_LIVE_SCHOOL } from '../../db/write';
 import type { Settings } from '../../support/settings';
 import type { Host } from '../feature';
 
@@ -52,7 +53,12 @@ export async function relayDue(
   now: number,
 ): Promise<void> {
   if (!relay) return;
-  const due = db.selectFrom('announcements').select('key').where('relayDueAt', '<=', now).limit(20);
+  const due = db
+    .selectFrom('announcements')
+    .select('key')
+    .where('relayDueAt', '<=', now)
+    .where(OF_LIVE_SCHOOL)
+    .limit(20);
   if (!(await due.executeTakeFirst())) return;
   const claimed = await db
     .updateTable('announcements')

@@ -6,11 +6,12 @@ import { recordErasure } from '../../db/erasures';
 import { forgetRequests } from '../../db/repeats';
 import type { Db, Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
-import type { Write } from '../../db/write';
+import { OF_LIVE_SCHOOL, type Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { speaker } from '../../support/words';
 import { recordDecision } from '../history/decisions';
 import { editPerson } from './edit';
+import { forgetFormerAccounts } from './formerAccounts';
 import { activeMembershipOf, HAS_ACCOUNT, requireUnerased, showPerson } from './records';
 
 type Region = Pick<Tables['schools'], 'timeZone' | 'currency'>;
@@ -53,6 +54,7 @@ export async function erasePerson(
     .execute();
   const keys = erased.map(({ key }) => key);
   await db.deleteFrom('importedRows').where(keyIn('personKey', keys)).execute();
+  await forgetFormerAccounts(write, keys);
   for (const { id } of erased) {
     await forgetRequests(write, id);
     await recordErasure(db, 'person', id, now);
@@ -118,7 +120,12 @@ export async function listErasures(db: Db, member: Member): Promise<Person[]> {
 }
 
 export function dueErasures(db: Db, now: number): Promise<{ key: number; schoolKey: number }[]> {
-  return db.selectFrom('people').select(['key', 'schoolKey']).where('eraseAt', '<=', now).execute();
+  return db
+    .selectFrom('people')
+    .select(['key', 'schoolKey'])
+    .where('eraseAt', '<=', now)
+    .where(OF_LIVE_SCHOOL)
+    .execute();
 }
 
 /**

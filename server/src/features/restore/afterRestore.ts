@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Connection } from '../../db/connection';
 import { mergeLedger, type LedgerEntry } from '../../db/ledger';
-import { writeToSchool, type Write } from '../../db/write';
-import { eraseSchool, eraseUser } from '../account/erase';
+import { ERASED, writeToSchool, type Write } from '../../db/write';
+import { eraseUser } from '../account/erase';
+import { eraseSchool } from '../account/eraseSchool';
+import { clearErasedSchools } from '../account/remains';
 import {
   carryJoinCode,
   carryLinks,
@@ -84,6 +86,7 @@ export function afterRestore(
     const schools = await db
       .selectFrom('schools')
       .select(['key', 'id', 'name'])
+      .where('revision', '<>', ERASED)
       .orderBy('key')
       .execute();
     const erasedSchools = erasedAmong(schools, since);
@@ -95,6 +98,7 @@ export function afterRestore(
         else outcomes.push(await carryIntoSchool(write, school, since, erasedUsers));
       });
     }
+    await clearErasedSchools({ db, ...within });
     await carryPasswords(db, since);
     for (const key of erasedUsers) await eraseUser(db, key, now);
     await carryErasureNotes(db, [...later.values()]);

@@ -30,6 +30,7 @@ export async function carryErasedPeople(write: Write, since: Since): Promise<voi
       .updateTable('memberships')
       .set({ personKey: null })
       .where('personKey', '=', person.key)
+      .where('status', '=', 'active')
       .execute();
     await erasePerson(write, person);
   }
