@@ -33,7 +33,9 @@ test('applies every kind in order, once, and answers with the register', async (
     { kind: 'student', personId: randomUUID(), fullName: 'Hal', since: TODAY },
   ]);
   const first = await tom.sendQueue(request);
-  expect(first.results).toEqual([0, 1, 2, 3, 4, 5].map((n) => ({ saveId: `s${n}` })));
+  expect(first.results).toEqual(
+    [0, 1, 2, 3, 4, 5].map((n) => ({ saveId: `s${n}`, receipt: expect.any(String) })),
+  );
   expect(first.registers).toEqual([await register()]);
   expect(first.registers[0].sheets).toMatchObject([
     { date: TODAY, deleted: true, movedTo: { date: LAST_WEEK } },

@@ -28,7 +28,10 @@ export const saveId = line(1, 100);
 export const readInEpoch = epoch.optional();
 
 /** Says to the server alone when and where it applied a change. Send it back after a restore. */
-export const receipt = z.string().min(1).max(40_000);
+export const receipt = z.string().min(1).max(1_000_000);
+
+/** In a receipt: milliseconds on the server's clock, which a phone's can put far in the past. */
+export const moment = z.number().min(-1e15).max(1e13);
 
 export const mark = z.object({ personId: id, present: z.boolean() });
 export type Mark = z.output<typeof mark>;

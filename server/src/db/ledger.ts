@@ -28,6 +28,19 @@ export async function noteInLedger(
     .execute();
 }
 
+export function readNote(
+  db: Db,
+  kind: LedgerKind,
+  subject: string,
+): Promise<Pick<LedgerEntry, 'value' | 'version'> | undefined> {
+  return db
+    .selectFrom('ledger')
+    .select(['value', 'version'])
+    .where('kind', '=', kind)
+    .where('subject', '=', subject)
+    .executeTakeFirst();
+}
+
 export function readLedger(db: Db): Promise<LedgerEntry[]> {
   return db.selectFrom('ledger').select(['kind', 'subject', 'value', 'version']).execute();
 }

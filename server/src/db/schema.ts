@@ -192,6 +192,10 @@ export interface Tables {
     /** Nothing before it is part of the version that it made. */
     startsOver: Bit;
     detail: Json | null;
+    /** The epoch in which it was first applied. */
+    epoch: Generated<string>;
+    /** When the place last took a turn, up to this revision. */
+    turn: number | null;
   };
   /** Open disagreements. `personKey` is 0 for one of the sheet's numbers. */
   disagreements: {
@@ -228,6 +232,8 @@ export interface Tables {
     date: Day;
     text: string;
     authorKey: number;
+    /** Its latest edits, so that one which comes again after a restore finds its place. */
+    edits: Json | null;
   };
   units: OfClass & { title: string; titleKey: string; startDate: Day };
   lessons: Keyed & { unitKey: number } & Pick<Lesson, 'index' | 'title' | 'date' | 'status'>;
@@ -281,6 +287,8 @@ export interface Tables {
       | 'joinCode'
       | 'eraseAt'
       | 'erased'
+      | 'turn'
+      | 'observation'
       | 'copy';
     subject: string;
     value: string | null;

@@ -1,6 +1,6 @@
 import { chunks, type Topic } from '@sunday-school/core';
 import { sql, type SqlBool } from 'kysely';
-import { permitted } from '../support/refusal';
+import { permitted, Refusal } from '../support/refusal';
 import type { Connection } from './connection';
 import type { Db } from './schema';
 
@@ -103,6 +103,13 @@ export async function onItsOwn<T>({ db, rosters }: Write, step: () => Promise<T>
   });
   await sql`release step`.execute(db);
   return result;
+}
+
+/** Runs a step that is left out, wholly, where it is refused. */
+export async function unlessRefused(write: Write, step: () => Promise<unknown>): Promise<void> {
+  await onItsOwn(write, step).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
 }
 
 /** True the first time that the school sees `saveId`; false for a repeat. */

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@sunday-school/core';
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { readLedger } from '../../src/db/ledger';
 import { migrate } from '../../src/db/migrations';
 import { openPostgres } from '../../src/db/postgres';
+import { TABLE_ORDER } from '../../src/db/schema';
+import { insertAll } from '../../src/db/sql';
 import { openSqlite } from '../../src/db/sqlite';
 import { startSession } from '../../src/features/auth/accounts';
+import { afterRestore } from '../../src/features/restore/afterRestore';
 import { createApp } from '../../src/http/app';
 import { readSettings } from '../../src/support/settings';
 import { clientOver } from './client';
@@ -53,7 +57,35 @@ export async function createWorld(env = {}, file = undefined) {
     return Object.assign(clientFor(await newSession()), { user, newSession });
   }
 
+  async function backUp() {
+    const rows = {};
+    for (const table of TABLE_ORDER)
+      rows[table] = await world.db.selectFrom(table).selectAll().execute();
+    return rows;
+  }
+
+  const setBack = (backup) =>
+    connection.transact(async (db) => {
+      await db.deleteFrom('schools').execute();
+      // The ledger comes last, and so loses what triggers note meanwhile.
+      for (const table of TABLE_ORDER) {
+        await db.deleteFrom(table).execute();
+        await insertAll(db, table, backup[table]);
+      }
+    });
+
+  async function restore(backup, { withLedger = true } = {}) {
+    const ledgers = withLedger ? [await readLedger(world.db)] : [];
+    await setBack(backup);
+    return afterRestore(connection, ledgers, world.now);
+  }
+
   return Object.assign(world, {
+    backUp,
+    setBack,
+    restore,
+    /** Gives a client a new sign-in, as after a restore. */
+    signInAgain: async (client) => Object.assign(client, clientFor(await client.newSession())),
     app,
     jobs,
     signUp,

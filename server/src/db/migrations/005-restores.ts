@@ -11,6 +11,8 @@ interface Watch {
   value: string;
   from?: string;
   where?: string;
+  /** When it happened, where the row says so. */
+  at?: string;
 }
 
 const WATCHES: Watch[] = [
@@ -59,7 +61,37 @@ const WATCHES: Watch[] = [
     from: 'people p',
     where: 'p."schoolKey" = new."schoolKey" and new.key in (p.key, p."mergedIntoKey")',
   },
-  { kind: 'erased', table: 'erasures', subject: 'new."subjectHash"', value: 'new.kind' },
+  {
+    kind: 'erased',
+    table: 'erasures',
+    subject: 'new."subjectHash"',
+    value: 'new.kind',
+    at: 'new."erasedAt"',
+  },
+];
+
+/** What an older release deleted, and its backups may still hold. */
+const DELETED: Watch[] = [
+  {
+    kind: 'turn',
+    table: 'sheets',
+    subject: `c.id || ' ' || s.date || ' ' || (100000000000000 + e.turn)`,
+    value: `'{"kind":"delete","epoch":"","classId":"' || c.id || '","date":"' || s.date
+      || '","by":"' || m.id || '","at":' || e.turn || ',"revision":' || e.revision || '}'`,
+    from: `sheets s join classes c on c.key = s."classKey"
+      join "sheetEvents" e on e."sheetKey" = s.key and e.revision = s."deletedIn"
+      join memberships m on m.key = e."byKey"`,
+    where: 'e.turn is not null',
+  },
+  {
+    kind: 'observation',
+    table: 'receipts',
+    subject: `s.id || ' ' || r."saveId"`,
+    value: `'deleted'`,
+    from: `(select "schoolKey", "saveId" from receipts
+      except select "schoolKey", "saveId" from observations) r
+      join schools s on s.key = r."schoolKey"`,
+  },
 ];
 
 export function restores(engine: Engine): string[] {
@@ -71,9 +103,12 @@ export function restores(engine: Engine): string[] {
   // Revisions follow the clock, so this dates what an older release left.
   const lastWrite = '(select coalesce(max(revision), 0) from schools)';
 
-  const note = ({ kind, subject, value, from, where = 'true' }: Watch, version: string): string =>
+  const note = (
+    { kind, subject, value, from, where = 'true', at }: Watch,
+    version: string,
+  ): string =>
     `insert into ledger (kind, subject, value, version, copied)
-      select distinct '${kind}', ${subject}, ${value}, (select ${version}), 0
+      select distinct '${kind}', ${subject}, ${value}, (select ${at ?? version}), 0
       ${from ? `from ${from}` : ''} where ${where}
       on conflict (kind, subject) do update set value = excluded.value, copied = 0,
         version = ${greatest}(ledger.version + 1, excluded.version)`;
@@ -116,18 +151,27 @@ export function restores(engine: Engine): string[] {
 
     'create table "schoolLinks" ("tokenHash" text primary key, "expiresAt" bigint not null)',
 
+    `alter table "sheetEvents" add column epoch text not null default ''`,
+    'alter table "sheetEvents" add column turn bigint',
+    `update "sheetEvents" set turn = "receivedAt" where kind = 'delete'
+      and ("sheetKey", revision) in (select key, "deletedIn" from sheets)`,
+    'alter table observations add column edits text',
+    'create index people_erased on people ("schoolKey") where erased = 1',
+
     'alter table users add column "linkUsedIn" text',
     // Release 0.1.0 kept that a link was issued, and not whether it was used.
     `update users set "linkUsedIn" = (select s.id from decisions d
       join memberships m on m.key = d."membershipKey" join schools s on s.key = d."schoolKey"
       where d.kind = 'passwordLink' and m."userKey" = users.key order by d.key desc limit 1)`,
 
-    `create table ledger (kind text not null, subject text not null, value text,
+    `create table ledger (kind text not null,
+      subject text ${sqlite ? '' : 'collate "C"'} not null, value text,
       version bigint not null, copied integer not null, primary key (kind, subject))
       ${sqlite ? 'without rowid' : ''}`,
     'create index ledger_uncopied on ledger (copied) where copied = 0',
     ...WATCHES.map(noteStored),
     note(teachers('true'), lastWrite),
+    ...DELETED.map((watch) => note(watch, '1')),
     ...WATCHES.flatMap((watch) => trigger(watch.columns ? 'update' : 'insert', watch)),
     ...trigger('insert', teachers('c.key = new."classKey"')),
     ...trigger('delete', teachers('c.key = old."classKey"')),

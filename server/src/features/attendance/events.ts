@@ -1,10 +1,10 @@
 import type { SheetFigure, SheetPlace } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
 
 /* The stored form of a sheet's history. */
 
-export type SheetEventRow = Tables['sheetEvents'];
+export type SheetEventRow = Selectable<Tables['sheetEvents']>;
 
 /** A mark's person key, or the name of a number. */
 export type Subject = number | SheetFigure;
@@ -50,17 +50,23 @@ export interface EventDetail {
 export const readDetail = ({ detail }: Pick<SheetEventRow, 'detail'>): EventDetail =>
   JSON.parse(detail ?? '{}') as EventDetail;
 
-type Essentials = 'sheetKey' | 'revision' | 'kind' | 'byKey' | 'rank' | 'receivedAt';
+type Essentials = 'sheetKey' | 'revision' | 'kind' | 'rank' | 'receivedAt';
 export type NewEvent = Pick<SheetEventRow, Essentials> & Partial<SheetEventRow>;
 
-export async function addEvent(db: Db, event: NewEvent): Promise<void> {
+export async function addEvent(
+  db: Db,
+  by: { key: number; epoch: string },
+  event: NewEvent,
+): Promise<void> {
   const { sheetKey, revision, rank } = event;
   const peak = sql`select "peakRank" from "sheetEvents"
     where "sheetKey" = ${sheetKey} and revision = ${revision - 1} and "peakRank" > ${rank}`;
   await sql`insert into "sheetEvents" ("sheetKey", revision, kind, "byKey", "saveId", "queueId",
-      sequence, rank, "peakRank", "receivedAt", changes, skipped, "rollAt", "startsOver", detail)
-    values (${sheetKey}, ${revision}, ${event.kind}, ${event.byKey}, ${event.saveId ?? null},
+      sequence, rank, "peakRank", "receivedAt", changes, skipped, "rollAt", "startsOver", detail,
+      epoch, turn)
+    values (${sheetKey}, ${revision}, ${event.kind}, ${by.key}, ${event.saveId ?? null},
       ${event.queueId ?? null}, ${event.sequence ?? null}, ${rank}, coalesce((${peak}), ${rank}),
       ${event.receivedAt}, ${event.changes ?? '[]'}, ${event.skipped ?? '[]'},
-      ${event.rollAt ?? null}, ${event.startsOver ?? 0}, ${event.detail ?? null})`.execute(db);
+      ${event.rollAt ?? null}, ${event.startsOver ?? 0}, ${event.detail ?? null},
+      ${by.epoch}, ${event.turn ?? null})`.execute(db);
 }

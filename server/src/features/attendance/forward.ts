@@ -12,6 +12,13 @@ export interface Destination {
   save: SheetSave;
 }
 
+interface Course {
+  /** Where the save has followed a move already: the revision that the sheet arrived in. */
+  arrivedIn?: number;
+  /** A move that is known to have taken its sheet away. */
+  followsTurn?: number;
+}
+
 function translate(save: SheetSave, base: number, { first, shift, joined }: Forwarding): SheetSave {
   const there = (revision: number): number => (joined ? 0 : Math.max(revision, first - 1) + shift);
   const seen = Object.entries(save.seen ?? {}).map(([item, revision]) => [item, there(revision)]);
@@ -39,8 +46,7 @@ export async function findDestination(
   place: Place,
   save: SheetSave,
   madeAt: number,
-  /** Where it has followed a move already: the revision that the sheet arrived in. */
-  arrivedIn = 0,
+  { arrivedIn = 0, followsTurn }: Course = {},
 ): Promise<Destination> {
   const sheet = await findSheet(db, place);
   const around = sheet ? await loadSurroundings(db, sheet, save) : NO_SURROUNDINGS;
@@ -50,7 +56,7 @@ export async function findDestination(
     sheet && around.repeat === null && (sheet.movedIn ?? 0) > known
       ? await db
           .selectFrom('sheetEvents')
-          .select(['sheetKey', 'revision', 'rank', 'detail'])
+          .select(['sheetKey', 'revision', 'rank', 'detail', 'turn'])
           .where('sheetKey', '=', sheet.key)
           .where('kind', '=', 'moveOut')
           .where('revision', '>', known)
@@ -67,6 +73,7 @@ export async function findDestination(
     const follows =
       known >= forward.first ||
       isFollower ||
+      move.turn === followsTurn ||
       (wasBefore && (await couldBelong(db, place, to, save)));
     if (!follows) continue;
     if (queueId && !isFollower) {
@@ -78,7 +85,7 @@ export async function findDestination(
         .where('revision', '=', move.revision)
         .execute();
     }
-    return findDestination(db, to, translate(save, base, forward), madeAt, forward.arrivedIn);
+    return findDestination(db, to, translate(save, base, forward), madeAt, forward);
   }
   const baseRevision = save.baseRevision === undefined ? undefined : base;
   return { place, sheet, around, save: { ...save, baseRevision } };

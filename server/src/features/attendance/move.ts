@@ -16,6 +16,7 @@ import {
   type Subject,
 } from './events';
 import { carryNewcomers } from './newcomers';
+import { receiptOf } from './receipts';
 import { findSheet, isMoved, loadStudents, showPlace, type Place, type SheetRow } from './sheets';
 import {
   loadHeld,
@@ -26,12 +27,14 @@ import {
   type HeldValues,
 } from './standing';
 import { addBlankSheet, clearSheet, storeSheet, wholeVersion } from './store';
+import { addressOf, idsOf, noteTurn, turnsAt, type Author } from './turns';
 
-type Move = Omit<SheetMove, 'updatedAt' | 'toClassId' | 'toDate'> & { updatedAt?: string };
+export type Move = Omit<SheetMove, 'updatedAt' | 'toClassId' | 'toDate'> & { updatedAt?: string };
 
 export interface Moved {
   saveId: string;
   skipped: Mark[];
+  receipt: string;
 }
 
 /**
@@ -66,6 +69,7 @@ async function copyHistory(
         revision: event.revision + shift,
         // A repeat is known where it was first applied, before it would follow the move.
         saveId: null,
+        turn: null,
         peakRank: Math.max(event.peakRank, last?.peakRank ?? 0),
         changes: JSON.stringify(readChanges(event).filter(([subject]) => goesAlong(subject))),
         skipped: '[]',
@@ -94,7 +98,7 @@ async function fillTarget(
   [from, source]: [Place, SheetRow],
   [to, target]: [Place, SheetRow],
   joined: boolean,
-): Promise<{ forward: Forwarding; skipped: Mark[]; changes: string; takenAt: number | null }> {
+): Promise<{ forward: Forwarding; left: HeldValues; changes: string; takenAt: number | null }> {
   const { db } = write;
   const shift = target.revision - (source.beganIn - 1);
   const arrivedIn = source.revision + shift + 1;
@@ -132,42 +136,29 @@ async function fillTarget(
   await storeSheet(write, next, students, after, target.revision);
   return {
     forward: { sheetKey: target.key, first: source.beganIn, shift, arrivedIn, joined, followers },
-    skipped: await marksLeftBehind(db, left),
+    left,
     changes: wholeVersion(held, after),
     takenAt,
   };
 }
 
-/** Moves a sheet, once. Its old place stays behind as a deleted sheet that says where it went. */
-export async function moveSheet(
+/** The old place stays behind as a deleted sheet that says where it went. */
+export async function relocate(
   write: Write,
-  member: Member,
-  from: Place,
+  by: Author,
+  [from, source]: [Place, SheetRow],
   to: Place,
-  move: Move,
-): Promise<Moved> {
+  {
+    saveId,
+    queueId,
+    sequence,
+    rank,
+  }: Pick<Move, 'saveId' | 'queueId' | 'sequence'> & { rank: number },
+): Promise<{ skipped: Mark[]; left: Subject[] }> {
   const { db, now, changed } = write;
-  const { saveId = randomUUID(), queueId, sequence, baseRevision, updatedAt, sentAt } = move;
-  if (to.date > lastSheetDay(member.today)) throw new Refusal('sheet_in_future');
-  if (from.klass.key === to.klass.key && from.date === to.date)
-    throw new InvalidInput({ toDate: { key: 'invalid' } });
-  const source = await findSheet(db, from);
-  if (!source) throw new Refusal('no_sheet');
-  const { repeat, ownMove } = await loadSurroundings(db, source, move);
-  if (repeat !== null) return { saveId, skipped: JSON.parse(repeat) as Mark[] };
-
   const existing = await findSheet(db, to);
-  if (isMoved(source) && source.movedToKey === existing?.key) return { saveId, skipped: [] };
-  if (source.deletedIn !== null) throw new Refusal(isMoved(source) ? 'sheet_moved' : 'no_sheet');
-  if (baseRevision !== undefined && !move.anyway) {
-    const seen = Math.max(baseRevision, ownMove ?? 0);
-    const unseen = await loadUnseen(db, source, seen, sourceOf(queueId, member.key));
-    if (unseen.length > 0) throw new Refusal('sheet_changed');
-  }
   const joined = existing?.deletedIn === null;
-  if (joined && !move.onto) throw new Refusal('sheet_exists');
-
-  let target = existing ?? (await addBlankSheet(write, member, to));
+  let target = existing ?? (await addBlankSheet(write, by, to));
   if (!joined) target = await clearSheet(db, target);
   const revision = source.revision + 1;
   await db
@@ -181,16 +172,16 @@ export async function moveSheet(
     })
     .where('key', '=', source.key)
     .execute();
-  const { forward, skipped, changes, takenAt } = await fillTarget(
+  const { forward, left, changes, takenAt } = await fillTarget(
     write,
     [from, source],
     [to, target],
     joined,
   );
 
-  const rank = updatedAt ? madeAtOf(now, { updatedAt, sentAt }) : now;
-  const event = { byKey: member.key, queueId, sequence, rank, receivedAt: now };
-  await addEvent(db, {
+  const skipped = await marksLeftBehind(db, left);
+  const event = { queueId, sequence, rank, receivedAt: now };
+  await addEvent(db, by, {
     ...event,
     kind: 'moveOut',
     sheetKey: source.key,
@@ -199,7 +190,7 @@ export async function moveSheet(
     skipped: JSON.stringify(skipped),
     detail: JSON.stringify({ place: showPlace(to), forward } satisfies EventDetail),
   });
-  await addEvent(db, {
+  await addEvent(db, by, {
     ...event,
     kind: 'moveIn',
     sheetKey: target.key,
@@ -211,5 +202,50 @@ export async function moveSheet(
   });
   changed('attendance', from.klass.id);
   changed('attendance', to.klass.id);
-  return { saveId, skipped };
+  return { skipped, left: [...left.keys()] };
+}
+
+/** Moves a sheet, once. */
+export async function moveSheet(
+  write: Write,
+  member: Member,
+  from: Place,
+  to: Place,
+  move: Move,
+): Promise<Moved> {
+  const { db, now } = write;
+  const { saveId = randomUUID(), queueId, sequence, baseRevision, updatedAt, sentAt } = move;
+  if (to.date > lastSheetDay(member.today)) throw new Refusal('sheet_in_future');
+  if (from.klass.key === to.klass.key && from.date === to.date)
+    throw new InvalidInput({ toDate: { key: 'invalid' } });
+  const source = await findSheet(db, from);
+  if (!source) throw new Refusal('no_sheet');
+  const { repeat, ownMove, turn: lastTurn } = await loadSurroundings(db, source, move);
+  if (repeat !== null) {
+    const turn = (await turnsAt(db, addressOf(from))).find((one) => one.move?.saveId === saveId);
+    const receipt = await receiptOf(db, [from, to], turn?.at ?? null);
+    return { saveId, skipped: JSON.parse(repeat) as Mark[], receipt };
+  }
+
+  const existing = await findSheet(db, to);
+  if (isMoved(source) && source.movedToKey === existing?.key)
+    return { saveId, skipped: [], receipt: await receiptOf(db, [from, to], lastTurn) };
+  if (source.deletedIn !== null) throw new Refusal(isMoved(source) ? 'sheet_moved' : 'no_sheet');
+  if (baseRevision !== undefined && !move.anyway) {
+    const seen = Math.max(baseRevision, ownMove ?? 0);
+    const unseen = await loadUnseen(db, source, seen, sourceOf(queueId, member.key));
+    if (unseen.length > 0) throw new Refusal('sheet_changed');
+  }
+  const joined = existing?.deletedIn === null;
+  if (joined && !move.onto) throw new Refusal('sheet_exists');
+
+  const rank = updatedAt ? madeAtOf(now, { updatedAt, sentAt }) : now;
+  const origin = { saveId, queueId, sequence, rank };
+  const { skipped, left } = await relocate(write, member, [from, source], to, origin);
+  const at = await noteTurn(write, member, [from, to], {
+    kind: 'move',
+    move: { ...origin, to: addressOf(to), clears: !!existing && !joined && !isMoved(existing) },
+    dropped: await idsOf(write, left),
+  });
+  return { saveId, skipped, receipt: await receiptOf(db, [from, to], at) };
 }

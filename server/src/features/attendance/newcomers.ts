@@ -1,25 +1,16 @@
-import {
-  groupBy,
-  isCloseMatch,
-  likeliest,
-  type Day,
-  type LookAlike,
-  type SheetSave,
-} from '@sunday-school/core';
+import { groupBy, type Day, type SheetSave } from '@sunday-school/core';
 import { sql } from 'kysely';
-import type { Member } from '../../access/gate';
-import { findPeople, type PersonRow } from '../../access/people';
+import { findPeople } from '../../access/people';
 import { bit, type Db, type Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { permitted, Refusal } from '../../support/refusal';
 import { beginByDefault } from '../enrollments/defaults';
-import { NO_DAYS, notBefore, type Part } from '../enrollments/parts';
+import { canCount, NO_DAYS, notBefore, type Part } from '../enrollments/parts';
 import { newEnrolment, reshapeClass, withParts } from '../enrollments/reshape';
-import { mergePeople, planMerge } from '../people/merge';
-import { insertPerson } from '../people/records';
+import { addQueuedPerson, endAtErasure } from '../people/queued';
 import { hideUnused, unhide } from '../people/withdrawn';
-import { findSheet, type Place, type SheetRow } from './sheets';
+import { flagLookAlikes } from './lookAlikes';
+import type { Place, SheetRow } from './sheets';
 import type { Stamp } from './standing';
 
 /* A newcomer's enrolment belongs to the sheet on which they were added, and shares its fate. */
@@ -62,55 +53,24 @@ async function tie(
   ]);
 }
 
-/** Flags those who are likely a newcomer that a colleague added unseen. The created one gives way. */
-async function flagLookAlikes(
-  db: Db,
-  sheetKey: number,
-  arrived: readonly (PersonRow & { created: boolean })[],
-  { seen, source, revision }: Stamp & { seen: number },
-): Promise<void> {
-  let others = await db
-    .selectFrom('newcomers')
-    .innerJoin('people', 'people.key', 'newcomers.personKey')
-    .select(['key', 'nameKey', 'birthDate', 'created'])
-    .where('sheetKey', '=', sheetKey)
-    .where('revision', '>', seen)
-    .where('source', '<>', source)
-    .where('likeKey', 'is', null)
-    .execute();
-  others = others.filter(({ key }) => !arrived.some((person) => person.key === key));
-  for (const person of arrived) {
-    const [match] = likeliest({ name: person.fullName }, others, 1);
-    if (!match || !isCloseMatch(match.reasons)) continue;
-    const other = match.candidate;
-    if (!person.created && !other.created) continue;
-    const [gone, likeKey] = person.created ? [person.key, other.key] : [other.key, person.key];
-    await db
-      .updateTable('newcomers')
-      .set({ likeKey, likeIn: revision })
-      .where('sheetKey', '=', sheetKey)
-      .where('personKey', '=', gone)
-      .execute();
-  }
-}
-
 /** Creates and enrols a save's newcomers, and gives their keys. One who cannot be enrolled is left out. */
 export async function admitNewcomers(
   write: Write,
   place: Place,
   { key: sheetKey }: SheetRow,
   wanted: Wanted,
-  by: Stamp & { seen: number; today: Day },
+  by: Stamp & { seen: number },
+  /** Of a replay: the days on which they count as they first did. */
+  former?: Part,
 ): Promise<number[]> {
   const { db, schoolKey } = write;
   const ids = wanted.map(({ personId }) => personId);
   const created = new Set((await unhide(write, { ids })).map(({ id }) => id));
-  for (const { personId, fullName } of wanted) {
-    if (fullName && (await insertPerson(write, personId, { fullName }, by.today)))
-      created.add(personId);
+  for (const one of wanted) {
+    if (await addQueuedPerson(write, one)) created.add(one.personId);
   }
   const people = [...(await findPeople(db, schoolKey, ids)).values()]
-    .filter(({ archived }) => !archived)
+    .filter(({ id, archived, erased }) => !archived || (erased && (former || created.has(id))))
     .map((person) => ({ ...person, created: created.has(person.id) }));
   await addRows(
     db,
@@ -126,7 +86,14 @@ export async function admitNewcomers(
   );
   await flagLookAlikes(db, sheetKey, people, by);
   const parts = new Map(people.map(({ key }) => [key, fromDate(place.date)]));
-  await tie(write, place, sheetKey, parts, Math.floor(by.rank));
+  await tie(write, place, sheetKey, parts, former ? write.now : Math.floor(by.rank));
+  if (former && canCount(former)) {
+    await reshapeClass(write, place.klass, (all) => [
+      ...all,
+      ...people.map(({ key }) => newEnrolment(key, { ...former, sheetKey })),
+    ]);
+  }
+  for (const person of people) if (person.erased) await endAtErasure(write, person);
   return [...parts.keys()];
 }
 
@@ -320,26 +287,4 @@ export async function carryNewcomers(
       likeIn: row.likeIn && row.likeIn + shift,
     })),
   );
-}
-
-/** Any of a class's staff may merge a pair that its sheet has flagged, and no other. */
-export async function mergeLookAlikes(
-  write: Write,
-  member: Member,
-  place: Place,
-  { personId, intoPersonId }: LookAlike,
-): Promise<void> {
-  const { db, schoolKey } = write;
-  const sheet = await findSheet(db, place);
-  if (sheet?.deletedIn !== null) throw new Refusal('no_sheet');
-  const people = await findPeople(db, schoolKey, [personId, intoPersonId]);
-  const [gone, survivor] = [permitted(people.get(personId)), permitted(people.get(intoPersonId))];
-  if (gone.key === survivor.key) return;
-  const isFlagged = (await newcomersOf(db, sheet.key)).some(
-    (row) => row.created && row.personKey === gone.key && row.likeKey === survivor.key,
-  );
-  const plan = isFlagged && (await planMerge(db, member, gone.id, survivor.id));
-  // Only a secretary decides whose record an account is linked to.
-  if (!plan || plan.movesAccount) throw new Refusal('not_look_alikes');
-  await mergePeople(write, member, plan);
 }

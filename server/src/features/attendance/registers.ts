@@ -112,6 +112,19 @@ async function lessonsAround(
   return rows;
 }
 
+/** Those who left with a deleted sheet are among them. */
+async function erasedIn(db: Db, classKey: number): Promise<string[] | undefined> {
+  const { rows } = await sql<{ id: string }>`select p.id from people p
+    where p.erased = 1 and p."schoolKey" = (select "schoolKey" from classes where key = ${classKey})
+    and coalesce(nullif(p."mergedIntoKey", 0), p.key) in (
+      select "personKey" from enrollments where "classKey" = ${classKey} union all
+      select "personKey" from observations where "classKey" = ${classKey} union all
+      select "personKey" from newcomers n join sheets s on s.key = n."sheetKey"
+        where s."classKey" = ${classKey})
+    order by p.key`.execute(db);
+  return rows.length > 0 ? rows.map(({ id }) => id) : undefined;
+}
+
 /** A class as a phone keeps it. It also holds the sheet of `date`, however old. */
 export async function readRegister(
   db: Db,
@@ -138,6 +151,7 @@ export async function readRegister(
       spans: spans.map(({ sheetKey: _, ...span }) => span),
       absencesBefore: runs?.get(personKey),
     })),
+    erased: await erasedIn(db, key),
     sheets: await showSheets(db, member, students, sheets),
     completeFrom,
     lessons: await lessonsAround(db, key, member.today, date),

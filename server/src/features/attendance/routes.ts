@@ -6,12 +6,11 @@ import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
+import { takeMove, takeSave } from './arrivals';
 import { readHistory } from './history';
-import { moveSheet } from './move';
-import { mergeLookAlikes } from './newcomers';
+import { mergeLookAlikes } from './lookAlikes';
 import { isFlagged } from './notices';
 import { readRegisters, registerVersions } from './registers';
-import { saveSheet } from './save';
 import { isMoved, readSheet, showSheet, type Place, type SheetRow } from './sheets';
 import { putBackSheet, setSheetDeleted } from './undo';
 
@@ -43,7 +42,7 @@ export const attendance: Feature = ({ serve, write, db }) => {
   serve(routes.saveSheet, ({ caller, params, body }) =>
     write(caller, async (tx) => {
       const place = await ownPlace(tx.db, caller, params);
-      const { saveId, skipped, stored, ...saved } = await saveSheet(tx, caller, place, body);
+      const { saveId, skipped, stored, ...saved } = await takeSave(tx, caller, place, body);
       const sheet =
         stored && saved.place === place
           ? await showSheet(tx.db, caller, place, stored.students, stored.sheet)
@@ -56,20 +55,20 @@ export const attendance: Feature = ({ serve, write, db }) => {
     write(caller, async (tx) => {
       const from = await ownPlace(tx.db, caller, params);
       const to = await ownPlace(tx.db, caller, { id: body.toClassId, date: body.toDate });
-      const moved = await moveSheet(tx, caller, from, to, body);
-      return { ...(await readSheet(tx.db, caller, to)), ...moved };
+      const { saveId, skipped } = await takeMove(tx, caller, from, to, body);
+      return { ...(await readSheet(tx.db, caller, to)), saveId, skipped };
     }),
   );
 
-  /** Changes a sheet, and answers with it. */
+  /** Changes a sheet, and answers with it and the change's receipt. */
   const changeSheet = (
     { caller, params }: { caller: Member; params: { id: string; date: Day } },
-    change: (tx: Write, place: Place) => Promise<void>,
-  ): Promise<Sheet> =>
+    change: (tx: Write, place: Place) => Promise<string | undefined>,
+  ): Promise<Sheet & { receipt?: string }> =>
     write(caller, async (tx) => {
       const place = await ownPlace(tx.db, caller, params);
-      await change(tx, place);
-      return readSheet(tx.db, caller, place);
+      const receipt = await change(tx, place);
+      return { ...(await readSheet(tx.db, caller, place)), receipt };
     });
 
   serve(routes.deleteSheet, (call) =>

@@ -26,6 +26,7 @@ import { addEvent, type Subject } from './events';
 import { findDestination, type Destination } from './forward';
 import { admitNewcomers, bringBackNewcomers, withdrawnAmong } from './newcomers';
 import { reviewNotices } from './notices';
+import { receiptOf, type FirstTime } from './receipts';
 import { readRoll } from './roll';
 import { isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
 import {
@@ -38,9 +39,14 @@ import {
   type Stamp,
 } from './standing';
 import { addBlankSheet, clearSheet, storeSheet } from './store';
+import { addressOf, noteTurn, type Author } from './turns';
+
+/** A save's values, under its id. */
+export type Save = Omit<SheetSave, 'updatedAt'> & { saveId: string };
 
 export interface Saved {
   saveId: string;
+  receipt: string;
   skipped: Mark[];
   /** Where it was applied, which after a move is not where it was sent. */
   place: Place;
@@ -69,10 +75,10 @@ function startsOver({ sheet, around, save }: Destination, rank: number): boolean
 }
 
 /** The row that a save applies to: as it stands, new, emptied or revived. */
-async function openSheet(
+export async function openSheet(
   write: Write,
   member: Member,
-  { sheet, place }: Destination,
+  { sheet, place }: Pick<Destination, 'sheet' | 'place'>,
   afresh: boolean,
 ): Promise<SheetRow> {
   if (!sheet) return addBlankSheet(write, member, place);
@@ -82,14 +88,14 @@ async function openSheet(
   return { ...sheet, revivedIn: sheet.revision + 1 };
 }
 
-/** The class's students with the save's newcomers, and the keys of those. */
+/** Enrols a save's newcomers, and gives their keys. */
 async function enrolFrom(
   write: Write,
   member: Member,
   { place, save }: Destination,
   sheet: SheetRow,
   stamp: Stamp,
-): Promise<{ students: Student[]; admitted: number[] }> {
+): Promise<number[]> {
   const students = await studentsIn(write, place.klass.key);
   const known = new Set(students.map(({ personId }) => personId));
   const strangers = (save.marks ?? []).filter((mark) => mark.present && !known.has(mark.personId));
@@ -97,18 +103,17 @@ async function enrolFrom(
     ...(save.newcomers ?? []),
     ...(await withdrawnAmong(write.db, place.klass.key, strangers)),
   ];
-  if (wanted.length === 0) return { students, admitted: [] };
+  if (wanted.length === 0) return [];
   const seen = wanted.map(({ personId }) => save.seen?.[personId] ?? save.baseRevision ?? 0);
-  const by = { ...stamp, seen: Math.min(...seen), today: member.today };
-  const admitted = await admitNewcomers(write, place, sheet, wanted, by);
-  return { students: await studentsIn(write, place.klass.key), admitted };
+  const by = { ...stamp, seen: Math.min(...seen) };
+  return admitNewcomers(write, place, sheet, wanted, by);
 }
 
 /** Turns a save into values by subject. A mark for someone who was never in the class is skipped. */
 async function readSave(
   { db, schoolKey }: Write,
   students: Student[],
-  save: SheetSave,
+  save: Save,
   stamp: Stamp,
 ): Promise<Reading> {
   const keys = new Map(students.map(({ personId, key }) => [personId, key]));
@@ -174,32 +179,38 @@ async function findLeftRows(
   return [...theirs, ...leftByAuthor(held, arriving, later, stamp, (key) => onScreen.has(key))];
 }
 
-/** Sets a save's values on its sheet, with its disagreements and its history row. */
-async function applySave(
-  write: Write,
-  member: Member,
-  destination: Destination,
-  saveId: string,
-  madeAt: number,
-): Promise<Saved> {
-  const { db, now } = write;
-  const { place, around, save } = destination;
-  const rank = rankSave(madeAt, around);
-  const afresh = startsOver(destination, rank);
-  const before = await openSheet(write, member, destination, afresh);
-  const isBlank = afresh || before.revision === 0;
-  const revision = before.revision + 1;
-  const stamp = { rank, revision, byKey: member.key, source: sourceOf(save.queueId, member.key) };
+export const hasValues = (save: Omit<Save, 'saveId'>): boolean =>
+  takesRoll(save) || SHEET_FIGURES.some((figure) => save[figure] !== undefined);
 
+/** Where a save lands, and what its history row says of it. */
+interface Landing extends Pick<FirstTime, 'rollAt' | 'receivedAt' | 'turn'> {
+  place: Place;
+  before: SheetRow;
+  afresh: boolean;
+  stamp: Stamp;
+  isLatest: boolean;
+  /** Its newcomers, who are absent unless they are marked. */
+  admitted: number[];
+}
+
+/** Sets a save's values on its sheet, with its disagreements and its history row. */
+export async function storeSave(
+  write: Write,
+  by: Author,
+  save: Save,
+  { place, before, afresh, stamp, isLatest, admitted, rollAt, receivedAt, turn }: Landing,
+): Promise<Pick<Saved, 'skipped' | 'stored'>> {
+  const { db } = write;
+  const { revision, rank } = stamp;
+  const isBlank = afresh || before.revision === 0;
   const held: HeldValues = isBlank ? new Map() : await loadHeld(db, before);
-  const { students, admitted } = await enrolFrom(write, member, destination, before, stamp);
+  const students = await studentsIn(write, place.klass.key);
   const reading = await readSave(write, students, save, stamp);
   const { arriving, skipped, sight } = reading;
   for (const key of admitted) {
     if (!arriving.has(key) && !held.has(key)) arriving.set(key, { ...stamp, value: 0 });
   }
   const { after, changes, disputes } = weighValues(held, arriving, sight, revision);
-  const rollAt = takesRoll(save) ? rollTime(now, madeAt, students) : null;
 
   if (!isBlank) {
     const base = save.baseRevision;
@@ -214,29 +225,84 @@ async function applySave(
     });
   }
 
-  const isLatest = rank >= (around.peak ?? rank);
   const next: SheetRow = {
     ...before,
-    ...(isLatest && { takenByKey: member.key, takenBy: member.id, updatedAt: Math.floor(rank) }),
+    ...(isLatest && { takenByKey: by.key, takenBy: by.id, updatedAt: Math.floor(rank) }),
     revision,
     takenAt: rollAt === null ? before.takenAt : Math.min(rollAt, before.takenAt ?? rollAt),
   };
   const sheet = await storeSheet(write, next, students, after, before.revision);
-  await addEvent(db, {
-    ...stamp,
+  await addEvent(db, by, {
+    ...{ revision, rank, receivedAt, rollAt, turn },
     sheetKey: sheet.key,
     kind: 'save',
-    saveId,
+    saveId: save.saveId,
     queueId: save.queueId,
     sequence: save.sequence,
-    receivedAt: now,
     changes: JSON.stringify(changes),
     skipped: JSON.stringify(skipped),
-    rollAt,
     startsOver: bit(afresh),
   });
   write.changed('attendance', place.klass.id);
-  return { saveId, skipped, place, stored: { sheet, students } };
+  return { skipped, stored: { sheet, students } };
+}
+
+type Applied = Pick<Saved, 'skipped' | 'stored'> & { first: FirstTime };
+
+async function applySave(
+  write: Write,
+  member: Member,
+  destination: Destination,
+  saveId: string,
+  madeAt: number,
+): Promise<Applied> {
+  const { now } = write;
+  const { place, sheet, around, save } = destination;
+  const rank = rankSave(madeAt, around);
+  const first: FirstTime = {
+    ...{ rank, receivedAt: now, rollAt: null },
+    ...{ epoch: member.epoch, turn: around.turn },
+  };
+  if (sheet && save.reviewed !== undefined) {
+    sheet.revivedIn = await reviewNotices(write.db, member, sheet, save.reviewed);
+    write.changed('attendance', place.klass.id);
+  }
+  if (!hasValues(save)) return { skipped: [], first };
+
+  const afresh = startsOver(destination, rank);
+  const before = await openSheet(write, member, destination, afresh);
+  const revision = before.revision + 1;
+  const stamp = { rank, revision, byKey: member.key, source: sourceOf(save.queueId, member.key) };
+  const admitted = await enrolFrom(write, member, destination, before, stamp);
+  if (takesRoll(save))
+    first.rollAt = rollTime(now, madeAt, await studentsIn(write, place.klass.key));
+  const isLatest = rank >= (around.peak ?? rank);
+  const landing = { ...first, place, before, afresh, stamp, isLatest, admitted };
+  const stored = await storeSave(write, member, { ...save, saveId }, landing);
+  if (sheet && sheet.deletedIn !== null && !isMoved(sheet))
+    first.turn = await noteTurn(write, member, [place], { kind: afresh ? 'clear' : 'restore' });
+  return { ...stored, first };
+}
+
+async function recallSave(db: Db, sheet: SheetRow, saveId: string): Promise<Applied> {
+  const { skipped, ...first } = await db
+    .selectFrom('sheetEvents')
+    .select(['rank', 'receivedAt', 'rollAt', 'epoch', 'turn', 'skipped'])
+    .where('sheetKey', '=', sheet.key)
+    .where('saveId', '=', saveId)
+    .executeTakeFirstOrThrow();
+  return { skipped: JSON.parse(skipped) as Mark[], first };
+}
+
+async function whenEnrolled(
+  write: Write,
+  { place, save }: Destination,
+): Promise<number | undefined> {
+  const [newcomer] = save.newcomers ?? [];
+  if (!newcomer) return undefined;
+  const students = await studentsIn(write, place.klass.key);
+  const { spans } = students.find(({ personId }) => personId === newcomer.personId) ?? {};
+  return spans?.find(({ since, sheetKey }) => sheetKey && since === place.date)?.begunAt;
 }
 
 /** Applies one save, once, to the sheet that it was made for. */
@@ -245,20 +311,19 @@ export async function saveSheet(
   member: Member,
   sentTo: Place,
   sent: SheetSave,
+  followsTurn?: number,
 ): Promise<Saved> {
   if (sentTo.date > lastSheetDay(member.today)) throw new Refusal('sheet_in_future');
   const { saveId = randomUUID() } = sent;
   const madeAt = madeAtOf(write.now, sent);
-  const destination = await findDestination(write.db, sentTo, sent, madeAt);
-  const { place, sheet, around, save } = destination;
-  if (around.repeat !== null)
-    return { saveId, skipped: JSON.parse(around.repeat) as Mark[], place };
-
-  if (sheet && save.reviewed !== undefined) {
-    sheet.revivedIn = await reviewNotices(write.db, member, sheet, save.reviewed);
-    write.changed('attendance', place.klass.id);
-  }
-  const hasValues = takesRoll(save) || SHEET_FIGURES.some((figure) => save[figure] !== undefined);
-  if (!hasValues) return { saveId, skipped: [], place };
-  return applySave(write, member, destination, saveId, madeAt);
+  const destination = await findDestination(write.db, sentTo, sent, madeAt, { followsTurn });
+  const { place, sheet, around } = destination;
+  const { first, ...applied } =
+    sheet && around.repeat !== null
+      ? await recallSave(write.db, sheet, saveId)
+      : await applySave(write, member, destination, saveId, madeAt);
+  first.begunAt = await whenEnrolled(write, destination);
+  if (place !== sentTo) first.place = addressOf(place);
+  const receipt = await receiptOf(write.db, [place], first.turn, { first });
+  return { ...applied, saveId, place, receipt };
 }

@@ -67,6 +67,8 @@ export interface Surroundings extends Neighbours {
   repeat: string | null;
   /** The last move from or to here that came earlier in the same queue, which its author has seen. */
   ownMove: number | null;
+  /** When the place last took a turn. */
+  turn: number | null;
 }
 
 export const NO_SURROUNDINGS: Surroundings = {
@@ -77,6 +79,7 @@ export const NO_SURROUNDINGS: Surroundings = {
   deletedAt: null,
   repeat: null,
   ownMove: null,
+  turn: null,
 };
 
 /** Where an arriving save stands among those that a sheet already has. */
@@ -95,6 +98,7 @@ export async function loadSurroundings(
   const { rows } = await sql<Surroundings>`select
     (select "peakRank" ${from} and revision = ${Math.min(baseRevision, sheet.revision)}) as seen,
     (select "peakRank" ${from} and revision = ${sheet.revision}) as peak,
+    (select turn ${from} and revision = ${sheet.revision}) as turn,
     (select rank ${from} and revision = ${sheet.deletedIn}) as "deletedAt",
     (select skipped ${from} and "saveId" = ${saveId ?? null}) as repeat,
     (select max(revision) ${from} and "queueId" = ${queueId ?? null}

@@ -12,7 +12,7 @@ import type { HeldValues } from './standing';
 /** A row at revision 0, for a first save or move to fill. */
 export async function addBlankSheet(
   { db, schoolKey, now }: Write,
-  member: Member,
+  member: Pick<Member, 'key' | 'id'>,
   { klass, date }: Place,
 ): Promise<SheetRow> {
   const { rows } = await sql<SheetRow>`insert into sheets (id, "schoolKey", "classKey", date,

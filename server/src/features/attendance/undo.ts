@@ -1,7 +1,8 @@
-import { isOnRoll, rankSave } from '@sunday-school/core';
+import { randomUUID } from 'node:crypto';
+import { isOnRoll, rankSave, SHEET_FIGURES } from '@sunday-school/core';
 import type { Member } from '../../access/gate';
 import { keyIn } from '../../db/sql';
-import type { Db } from '../../db/schema';
+import { bit, type Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { updateDisputes } from './disputes';
@@ -11,19 +12,15 @@ import {
   OVERRULED,
   readChanges,
   type EventDetail,
+  type NewEvent,
   type Subject,
 } from './events';
 import { bringBackNewcomers, withdrawNewcomers } from './newcomers';
-import {
-  findSheet,
-  isMoved,
-  loadStudents,
-  type Place,
-  type SheetRow,
-  type Student,
-} from './sheets';
+import { receiptOf } from './receipts';
+import { findSheet, isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
 import { loadHeld, loadSurroundings, sourceOf, type HeldValues } from './standing';
 import { storeSheet, wholeVersion } from './store';
+import { idsOf, noteTurn, type Author } from './turns';
 
 /* Deleting a sheet, restoring it, and putting back an earlier version. */
 
@@ -34,33 +31,43 @@ async function sheetAt(db: Db, place: Place): Promise<SheetRow> {
   return sheet;
 }
 
-/** Deletes or restores a sheet. Its marks stay as they are; a repeat changes nothing. */
+export async function markDeleted(
+  write: Write,
+  by: Author,
+  place: Place,
+  sheet: SheetRow,
+  deleted: boolean,
+): Promise<SheetRow> {
+  const { db, now, changed } = write;
+  const revision = sheet.revision + 1;
+  const standing = { revision, deletedIn: deleted ? revision : null, revivedIn: null };
+  await db.updateTable('sheets').set(standing).where('key', '=', sheet.key).execute();
+  await addEvent(db, by, {
+    sheetKey: sheet.key,
+    revision,
+    kind: deleted ? 'delete' : 'restore',
+    rank: now,
+    receivedAt: now,
+    startsOver: bit(sheet.beganIn === revision),
+  });
+  if (deleted) await withdrawNewcomers(write, place, sheet.key);
+  else await bringBackNewcomers(write, place, sheet);
+  changed('attendance', place.klass.id);
+  return { ...sheet, ...standing };
+}
+
+/** Deletes or restores a sheet, and gives the receipt. Its marks stay; a repeat changes nothing. */
 export async function setSheetDeleted(
   write: Write,
   member: Member,
   place: Place,
   deleted: boolean,
-): Promise<void> {
-  const { db, now, changed } = write;
-  const sheet = await sheetAt(db, place);
-  if (deleted === (sheet.deletedIn !== null)) return;
-  const revision = sheet.revision + 1;
-  await db
-    .updateTable('sheets')
-    .set({ revision, deletedIn: deleted ? revision : null, revivedIn: null })
-    .where('key', '=', sheet.key)
-    .execute();
-  await addEvent(db, {
-    sheetKey: sheet.key,
-    revision,
-    kind: deleted ? 'delete' : 'restore',
-    byKey: member.key,
-    rank: now,
-    receivedAt: now,
-  });
-  if (deleted) await withdrawNewcomers(write, place, sheet.key);
-  else await bringBackNewcomers(write, place, sheet);
-  changed('attendance', place.klass.id);
+): Promise<string | undefined> {
+  const sheet = await sheetAt(write.db, place);
+  if (deleted === (sheet.deletedIn !== null)) return undefined;
+  await markDeleted(write, member, place, sheet, deleted);
+  const at = await noteTurn(write, member, [place], { kind: deleted ? 'delete' : 'restore' });
+  return receiptOf(write.db, [place], at);
 }
 
 interface Version {
@@ -102,19 +109,54 @@ async function readVersion(db: Db, sheetKey: number, revision: number): Promise<
   return { values, takenAt };
 }
 
-/** Makes a sheet what it was after an earlier revision. A repeat changes nothing. */
+/** Replaces all that a sheet holds. */
+export async function storeVersion(
+  write: Write,
+  by: Author,
+  place: Place,
+  sheet: SheetRow,
+  { held, after, takenAt }: { held: HeldValues; after: HeldValues; takenAt: number | null },
+  event: Pick<NewEvent, 'rank' | 'saveId' | 'detail'>,
+): Promise<void> {
+  const { db, now } = write;
+  await db.deleteFrom('marks').where('sheetKey', '=', sheet.key).execute();
+  await updateDisputes(db, sheet.key, after, [], () => true);
+  const revision = sheet.revision + 1;
+  const students = await studentsIn(write, place.klass.key);
+  await storeSheet(write, { ...sheet, revision, takenAt }, students, after, 0);
+  await addEvent(db, by, {
+    ...event,
+    sheetKey: sheet.key,
+    revision,
+    kind: 'putBack',
+    receivedAt: now,
+    changes: wholeVersion(held, after),
+    startsOver: 1,
+    rollAt: takenAt,
+  });
+  write.changed('attendance', place.klass.id);
+}
+
+/** Makes a sheet what it was after an earlier revision, and gives the receipt. A repeat changes nothing. */
 export async function putBackSheet(
   write: Write,
   member: Member,
   place: Place,
-  { revision: backTo, baseRevision }: { revision: number; baseRevision?: number },
-): Promise<void> {
+  {
+    revision: backTo,
+    baseRevision,
+    epoch,
+  }: { revision: number; baseRevision?: number; epoch?: string },
+): Promise<string | undefined> {
   const { db, now } = write;
+  // A revision of another epoch may name another version now.
+  if ((epoch ?? baseRevision) !== undefined && (epoch ?? '') !== member.epoch)
+    throw new Refusal('sheet_changed');
   const sheet = await sheetAt(db, place);
   if (sheet.deletedIn !== null) throw new Refusal('no_sheet');
   const { values, takenAt } = await readVersion(db, sheet.key, backTo);
   const held = await loadHeld(db, sheet);
-  const students = await loadStudents(db, place.klass.key);
+  const students = await studentsIn(write, place.klass.key);
   const spans = new Map<Subject, Student['spans']>(students.map((one) => [one.key, one.spans]));
 
   const around = await loadSurroundings(db, sheet, { baseRevision: sheet.revision });
@@ -139,24 +181,30 @@ export async function putBackSheet(
   const differs = [...after.keys(), ...held.keys()].some(
     (subject) => (after.get(subject)?.value ?? 0) !== (held.get(subject)?.value ?? 0),
   );
-  if (!differs && (takenAt === null) === (sheet.takenAt === null)) return;
+  if (!differs && (takenAt === null) === (sheet.takenAt === null)) return undefined;
   if (baseRevision !== undefined && baseRevision < sheet.revision)
     throw new Refusal('sheet_changed');
 
-  await db.deleteFrom('marks').where('sheetKey', '=', sheet.key).execute();
-  await updateDisputes(db, sheet.key, after, [], () => true);
-  const { revision } = stamp;
-  const next = { ...sheet, revision, takenAt, takenByKey: member.key, updatedAt: now };
-  await storeSheet(write, next, students, after, 0);
-  await addEvent(db, {
-    ...stamp,
-    sheetKey: sheet.key,
-    kind: 'putBack',
-    receivedAt: now,
-    changes: wholeVersion(held, after),
-    startsOver: 1,
-    rollAt: takenAt,
-    detail: JSON.stringify({ backTo } satisfies EventDetail),
+  const [saveId, { rank }] = [randomUUID(), stamp];
+  const detail = JSON.stringify({ backTo } satisfies EventDetail);
+  const next = { ...sheet, takenByKey: member.key, updatedAt: now };
+  await storeVersion(
+    write,
+    member,
+    place,
+    next,
+    { held, after, takenAt },
+    { rank, saveId, detail },
+  );
+
+  const gone = [...held.keys()].filter((subject) => !after.has(subject));
+  const what = { dropped: await idsOf(write, gone), untaken: takenAt === null };
+  const turn = await noteTurn(write, member, [place], { kind: 'putBack', ...what });
+  const marked = (value: number): string[] =>
+    students.filter(({ key }) => after.get(key)?.value === value).map((one) => one.personId);
+  const figures = Object.fromEntries(SHEET_FIGURES.map((one) => [one, after.get(one)?.value]));
+  return receiptOf(db, [place], turn, {
+    first: { rank, receivedAt: now, rollAt: takenAt, epoch: member.epoch, turn },
+    version: { ...figures, saveId, present: marked(1), absent: marked(0) },
   });
-  write.changed('attendance', place.klass.id);
 }

@@ -1,12 +1,13 @@
 import { addDays, isEmptySpan, type Day, type Span } from '@sunday-school/core';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { findPeople, type PersonRow } from '../../access/people';
+import { findPeople, ownPerson, type PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
 import { firstTime, type Write } from '../../db/write';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
 import type { Recount } from '../attendance/recount';
-import { insertPerson, requireUnerased } from '../people/records';
+import { addQueuedPerson, endAtErasure } from '../people/queued';
+import { requireUnerased } from '../people/records';
 import { unhide } from '../people/withdrawn';
 import { beginByDefault, endByDefault } from './defaults';
 import { endPart, type DefaultEnd } from './parts';
@@ -83,7 +84,6 @@ export async function enrol(
 /** Enrols one person from a sheet's date, once. It may come from a queue, so an archived class takes it. */
 export async function addStudent(
   write: Write,
-  member: Member,
   klass: Klass,
   {
     saveId,
@@ -91,13 +91,16 @@ export async function addStudent(
     fullName,
     since,
   }: { saveId: string; personId: string; fullName?: string; since: Day },
-  madeAt = write.now,
+  { madeAt = write.now, isReplay = false } = {},
 ): Promise<void> {
   if (!(await firstTime(write, saveId))) return;
   await unhide(write, { ids: [personId] });
-  if (fullName) await insertPerson(write, personId, { fullName }, member.today);
-  const keys = (await enrollable(write, [personId])).map(({ key }) => key);
-  await enrolOver(write, klass, keys, { since, until: null }, madeAt);
+  const created = await addQueuedPerson(write, { personId, fullName });
+  const person = await ownPerson(write.db, write.schoolKey, personId);
+  const isStandIn = person.erased && (created || isReplay);
+  if (!isStandIn) await enrollable(write, [personId]);
+  await enrolOver(write, klass, [person.key], { since, until: null }, madeAt);
+  if (isStandIn) await endAtErasure(write, person);
 }
 
 /** The enrolment, ended on `last` at the latest. */

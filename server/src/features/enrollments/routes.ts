@@ -131,7 +131,7 @@ export const enrollments: Feature = ({ serve, write, db }) => {
   serve(routes.addStudent, ({ caller, params, body }) =>
     write(caller, async (tx) => {
       const klass = await ownClass(tx.db, caller, params.id);
-      await addStudent(tx, caller, klass, body);
+      await addStudent(tx, klass, body);
       const version = { key: klass.key, classId: klass.id, version: tx.revision };
       return { ...(await readRegister(tx.db, caller, version)), saveId: body.saveId };
     }),

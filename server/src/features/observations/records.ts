@@ -3,17 +3,18 @@ import { randomUUID } from 'node:crypto';
 import type { ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { findPeople } from '../../access/people';
+import { noteInLedger, readNote } from '../../db/ledger';
 import { readPage, type PageRequest } from '../../db/paging';
+import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { memberName, membershipId } from '../../db/sql';
 import { firstTime, type Write } from '../../db/write';
-import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
+import { addQueuedPerson } from '../people/queued';
 import { unhide } from '../people/withdrawn';
 
-type Klass = Pick<ClassRef, 'key' | 'id'>;
-type Fields = { date: Day; text: string; personId?: string | null };
-type Edit = Partial<Fields> & { was?: Record<string, unknown> };
+export type Klass = Pick<ClassRef, 'key' | 'id'>;
+export type Fields = { date: Day; text: string; personId?: string | null };
 
 export function listObservations(
   db: Db,
@@ -62,6 +63,7 @@ async function personKeyOf(
 ): Promise<number | null> {
   if (!personId) return null;
   await unhide(write, { ids: [personId] });
+  await addQueuedPerson(write, { personId });
   return permitted((await findPeople(write.db, write.schoolKey, [personId])).get(personId)).key;
 }
 
@@ -71,7 +73,7 @@ export async function addObservation(
   klass: Klass,
   { saveId, personId, date, text }: Fields & { saveId: string },
 ): Promise<void> {
-  if (!(await firstTime(write, saveId))) return;
+  if (!(await firstTime(write, saveId)) || (await isBuried(write.db, member, saveId))) return;
   requireNotFuture(member, date);
   await write.db
     .insertInto('observations')
@@ -89,32 +91,40 @@ export async function addObservation(
   write.changed('observations', klass.id);
 }
 
-export async function editObservation(
+export async function storeFields(
   write: Write,
   member: Member,
   stored: Observation,
-  edit: Edit,
+  { date = stored.date, text = stored.text, personId }: Partial<Fields>,
+  edits: string,
 ): Promise<void> {
-  const { date = stored.date, text = stored.text, personId } = requireNoClash(stored, edit);
   if (date !== stored.date) requireNotFuture(member, date);
   const personKey = personId === undefined ? undefined : await personKeyOf(write, personId);
   await write.db
     .updateTable('observations')
-    .set({ date, text, personKey })
+    .set({ date, text, personKey, edits })
     .where('id', '=', stored.id)
     .execute();
   write.changed('observations', stored.classId);
 }
 
-export async function editQueuedObservation(
+export async function removeObservation(
   write: Write,
-  member: Member,
-  klass: Klass,
-  { saveId, of, ...edit }: Edit & { saveId: string; of: string },
+  { id, classId }: Pick<Observation, 'id' | 'classId'>,
 ): Promise<void> {
-  if (!(await firstTime(write, saveId))) return;
-  const stored = await findObservation(write.db, klass, of);
-  if (!stored) throw new Refusal('no_observation');
-  if (!mayChange(member, stored)) throw new Refusal('not_the_author');
-  await editObservation(write, member, stored, edit);
+  await write.db.deleteFrom('observations').where('id', '=', id).execute();
+  await noteDeleted(write, id);
+  write.changed('observations', classId);
+}
+
+/** The ledger's subject for a deleted observation, which neither a backup nor a phone brings back. */
+export const tombstoneOf = (schoolId: string, saveId: string): string => `${schoolId} ${saveId}`;
+
+export function buryObservation({ db, now }: Write, member: Member, saveId: string): Promise<void> {
+  const subject = tombstoneOf(member.schoolId, saveId);
+  return noteInLedger(db, { kind: 'observation', subject, value: 'deleted' }, now);
+}
+
+export async function isBuried(db: Db, member: Member, saveId: string): Promise<boolean> {
+  return !!(await readNote(db, 'observation', tombstoneOf(member.schoolId, saveId)));
 }

@@ -6,13 +6,8 @@ import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-import {
-  addObservation,
-  editObservation,
-  findObservation,
-  listObservations,
-  mayChange,
-} from './records';
+import { deleteObservation, editObservation } from './edits';
+import { addObservation, findObservation, listObservations, mayChange } from './records';
 
 /** An observation that the member may edit or delete. */
 async function ownObservation(db: Db, member: Member, id: string): Promise<Observation> {
@@ -44,18 +39,16 @@ export const observations: Feature = ({ serve, write, db }) => {
 
   serve(routes.updateObservation, ({ caller, params, body }) =>
     write(caller, async (tx) => {
-      await editObservation(tx, caller, await ownObservation(tx.db, caller, params.id), body);
-      return ownObservation(tx.db, caller, params.id);
+      const stored = await ownObservation(tx.db, caller, params.id);
+      const receipt = await editObservation(tx, caller, stored, body);
+      return { ...(await ownObservation(tx.db, caller, params.id)), receipt };
     }),
   );
 
   serve(routes.deleteObservation, ({ caller, params }) =>
     write(caller, async (tx) => {
-      const { id, classId } = await ownObservation(tx.db, caller, params.id);
-      await tx.db.deleteFrom('observations').where('id', '=', id).execute();
-      await noteDeleted(tx, id);
-      tx.changed('observations', classId);
-      return {};
+      const stored = await ownObservation(tx.db, caller, params.id);
+      return { receipt: await deleteObservation(tx, caller, stored) };
     }),
   );
 };

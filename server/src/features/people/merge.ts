@@ -25,7 +25,7 @@ export interface MergePlan {
 
 export async function planMerge(
   db: Db,
-  member: Member,
+  member: Pick<Member, 'schoolKey'>,
   id: string,
   intoId: string,
 ): Promise<MergePlan> {
@@ -154,7 +154,7 @@ async function moveSubmissions(db: Db, from: number, to: number): Promise<void> 
 /** `consent` comes from a caller that can ask the secretary about a pending erasure. */
 export async function mergePeople(
   write: Write,
-  member: Member,
+  member: Pick<Member, 'key'>,
   plan: MergePlan,
   consent?: { keepDetails?: boolean },
 ): Promise<void> {

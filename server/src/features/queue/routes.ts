@@ -1,17 +1,18 @@
-import { check, queueEntry, routes, type QueueResult } from '@sunday-school/core';
-import type { z } from 'zod';
+import { check, moment, queueEntry, routes, type QueueResult } from '@sunday-school/core';
+import { z } from 'zod';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { onItsOwn, type Write } from '../../db/write';
+import { readReceipt } from '../../support/receipts';
 import { InvalidInput, Refusal } from '../../support/refusal';
 import { wordRefusal } from '../../support/words';
-import { moveSheet } from '../attendance/move';
+import { redoSheet, takeMove, takeSave } from '../attendance/arrivals';
 import { readRegisters, registerVersions } from '../attendance/registers';
-import { saveSheet } from '../attendance/save';
 import { madeAtOf } from '../attendance/standing';
 import { addStudent } from '../enrollments/enrol';
 import type { Feature } from '../feature';
-import { addObservation, editQueuedObservation } from '../observations/records';
+import { editQueuedObservation, isOfObservation, redoObservation } from '../observations/edits';
+import { addObservation } from '../observations/records';
 
 type Entry = z.output<typeof queueEntry>;
 
@@ -24,41 +25,58 @@ interface Batch {
   touched: Set<string>;
 }
 
-const nothingSkipped = (): undefined => undefined;
+type Applied = Pick<QueueResult, 'skipped'> & { receipt: string };
+
+const additionReceipt = z.object({ madeAt: moment.int() });
 
 /** A phone reads `forbidden` as the loss of a class, so an unknown person gets another code. */
 function unknownPerson(error: unknown): never {
   throw error instanceof Refusal && error.code === 'forbidden' ? new Refusal('no_person') : error;
 }
 
-async function apply(write: Write, batch: Batch, entry: Entry): Promise<QueueResult['skipped']> {
+async function apply(write: Write, batch: Batch, entry: Entry): Promise<Applied> {
   const { member, sentAt } = batch;
   const klass = await batch.classOf(entry.classId);
   switch (entry.kind) {
     case 'sheet': {
-      const saved = await saveSheet(
+      const saved = await takeSave(
         write,
         member,
         { klass, date: entry.date },
         { ...entry, sentAt },
       );
       batch.touched.add(saved.place.klass.id);
-      return saved.skipped;
+      return saved;
     }
     case 'move': {
       const from = { klass, date: entry.date };
       const to = { klass: await batch.classOf(entry.toClassId), date: entry.toDate };
-      return (await moveSheet(write, member, from, to, { ...entry, sentAt })).skipped;
+      return takeMove(write, member, from, to, { ...entry, sentAt });
     }
     case 'student': {
       const { updatedAt = sentAt } = entry;
-      const madeAt = madeAtOf(write.now, { updatedAt, sentAt });
-      return addStudent(write, member, klass, entry, madeAt).then(nothingSkipped, unknownPerson);
+      const receipt =
+        entry.receipt ?? JSON.stringify({ madeAt: madeAtOf(write.now, { updatedAt, sentAt }) });
+      const madeAt = Math.min(write.now, readReceipt(additionReceipt, receipt).madeAt);
+      const made = { madeAt, isReplay: !!entry.receipt };
+      await addStudent(write, klass, entry, made).catch(unknownPerson);
+      return { receipt };
     }
     case 'observation':
-      return addObservation(write, member, klass, entry).then(nothingSkipped, unknownPerson);
+      await addObservation(write, member, klass, entry).catch(unknownPerson);
+      // Its own fields say all there is to it.
+      return { receipt: '{}' };
     case 'observationEdit':
-      return editQueuedObservation(write, member, klass, entry).then(nothingSkipped, unknownPerson);
+      return {
+        receipt: await editQueuedObservation(write, member, klass, entry).catch(unknownPerson),
+      };
+    case 'redo': {
+      const { receipt } = entry;
+      if (!isOfObservation(receipt))
+        return { receipt, skipped: await redoSheet(write, member, receipt) };
+      await redoObservation(write, member, klass, receipt).catch(unknownPerson);
+      return { receipt };
+    }
   }
 }
 
@@ -85,8 +103,8 @@ export const queue: Feature = ({ serve, write, db }) => {
         try {
           const { value, problems } = check(queueEntry, sent);
           if (problems) throw new InvalidInput(problems);
-          const skipped = await onItsOwn(tx, () => apply(tx, batch, value));
-          results.push({ saveId, ...(!!skipped?.length && { skipped }) });
+          const { skipped, receipt } = await onItsOwn(tx, () => apply(tx, batch, value));
+          results.push({ saveId, receipt, ...(!!skipped?.length && { skipped }) });
         } catch (error) {
           if (!(error instanceof Refusal || error instanceof InvalidInput)) throw error;
           const { code, message } = wordRefusal(say, error);

@@ -5,6 +5,7 @@ import { ERASED, writeToSchool, type Write } from '../../db/write';
 import { eraseUser } from '../account/erase';
 import { eraseSchool } from '../account/eraseSchool';
 import { clearErasedSchools } from '../account/remains';
+import type { Turn } from '../attendance/turns';
 import {
   carryJoinCode,
   carryLinks,
@@ -15,6 +16,7 @@ import {
   type Since,
 } from './access';
 import { carryErasedPeople, carryErasureNotes, erasedAmong } from './erasures';
+import { carryDeletedObservations, carryTurns, turnsAmong } from './records';
 
 /** What is left for people to do in a school. */
 export interface SchoolOutcome {
@@ -42,6 +44,7 @@ async function carryIntoSchool(
   { id, name }: { id: string; name: string },
   since: Since,
   erasedUsers: Set<number | null>,
+  turns: Turn[],
 ): Promise<SchoolOutcome> {
   await withStandInSecretary(write, async () => {
     for (const member of await openMemberships(write)) {
@@ -54,6 +57,8 @@ async function carryIntoSchool(
   await carryLinks(write, since);
   await carryTeachers(write, since);
   await carryJoinCode(write, id, since);
+  await carryDeletedObservations(write, id, since);
+  await carryTurns(write, turns);
   await carryErasedPeople(write, since);
   const left = await openMemberships(write);
   return {
@@ -91,11 +96,12 @@ export function afterRestore(
       .execute();
     const erasedSchools = erasedAmong(schools, since);
     const within: Pick<Connection, 'transact'> = { transact: (work) => work(db, announce) };
+    const turns = turnsAmong(later.values());
     const outcomes: SchoolOutcome[] = [];
     for (const school of schools) {
       await writeToSchool(within, school.key, now, async (write) => {
         if (erasedSchools.includes(school)) await eraseSchool(db, school, now);
-        else outcomes.push(await carryIntoSchool(write, school, since, erasedUsers));
+        else outcomes.push(await carryIntoSchool(write, school, since, erasedUsers, turns));
       });
     }
     await clearErasedSchools({ db, ...within });

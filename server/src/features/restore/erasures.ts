@@ -5,6 +5,7 @@ import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { digest } from '../../support/secrets';
 import { erasePerson } from '../people/erasure';
+import { erasedAt } from '../people/queued';
 import type { Since } from './access';
 
 export const erasedAmong = <Row extends { id: string }>(rows: Row[], since: Since): Row[] =>
@@ -32,7 +33,9 @@ export async function carryErasedPeople(write: Write, since: Since): Promise<voi
       .where('personKey', '=', person.key)
       .where('status', '=', 'active')
       .execute();
-    await erasePerson(write, person);
+    // As of its first time, or the rolls that phones bring back would gain an absentee.
+    const now = Math.min(write.now, (await erasedAt(db, person.id)) ?? write.now);
+    await erasePerson({ ...write, now }, person);
   }
   write.changed('people');
 }
