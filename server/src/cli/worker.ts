@@ -10,7 +10,8 @@ const loaded =
     )(...input);
 
 const TASKS = {
-  readPeopleFile: loaded(async () => (await import('../features/peopleFile/read')).readPeopleFile),
+  copyDatabaseFile: loaded(async () => (await import('../db/copyFile')).copyDatabaseFile),
+  prepareImport: loaded(async () => (await import('../features/peopleFile/prepare')).prepareImport),
 };
 
 type Listed = typeof TASKS;

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Db } from './schema';
 
-/** So many at most share a commit, so that reads are not kept waiting long. */
+/** So many at most share a commit, and none joins it after so long, since all wait for its end. */
 const LARGEST_GROUP = 32;
+const LONGEST_GROUP_MS = 50;
 
 interface Waiting {
   work(db: Db): Promise<unknown>;
@@ -16,9 +17,11 @@ interface Waiting {
  */
 export function groupCommits(db: Db): <T>(work: (db: Db) => Promise<T>) => Promise<T> {
   const waiting: Waiting[] = [];
+  let isBusy = false;
 
   async function runEach(trx: Db, group: Waiting[]): Promise<(() => void)[]> {
     const answers: (() => void)[] = [];
+    const until = performance.now() + LONGEST_GROUP_MS;
     for (const { work, resolve, reject } of group) {
       await sql`savepoint one`.execute(trx);
       try {
@@ -30,22 +33,32 @@ export function groupCommits(db: Db): <T>(work: (db: Db) => Promise<T>) => Promi
         answers.push(() => reject(error));
       }
       await sql`release one`.execute(trx);
+      if (group.length < LARGEST_GROUP && performance.now() < until)
+        group.push(...waiting.splice(0, 1));
     }
     return answers;
   }
 
   async function commitNext(): Promise<void> {
-    const group = waiting.splice(0, LARGEST_GROUP);
-    if (waiting.length > 0) setImmediate(() => void commitNext());
+    const group = waiting.splice(0, 1);
     try {
       for (const answer of await db.transaction().execute((trx) => runEach(trx, group))) answer();
     } catch (error) {
       for (const { reject } of group) reject(error);
     }
+    isBusy = false;
+    schedule();
+  }
+
+  function schedule(): void {
+    if (isBusy || waiting.length === 0) return;
+    isBusy = true;
+    setImmediate(() => void commitNext());
   }
 
   return (work) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(() => void commitNext());
+      waiting.push({ work, resolve, reject });
+      schedule();
     });
 }

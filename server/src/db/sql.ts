@@ -2,8 +2,8 @@ import { chunks, wordsOf } from '@sunday-school/core';
 import { sql, type Expression, type InsertObject, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db, Tables } from './schema';
 
-/** Both engines bind at least this many values to a statement. */
-const MOST_PARAMETERS = 30_000;
+/** Few enough that a statement is soon done, and that SQLite prepares it only once. */
+const MOST_PARAMETERS = 900;
 
 export async function insertAll<T extends keyof Tables>(
   db: Db,
@@ -21,6 +21,19 @@ export function keyIn(column: string, keys: Iterable<number>): Expression<SqlBoo
   // Short lists are bound, so that their statement is prepared once.
   const values = list.length <= 30 ? sql.join(list) : sql.raw(list.join(','));
   return sql`${sql.ref(column)} in (${values})`;
+}
+
+const KEYS_IN_PIECE = 2_000;
+
+/**
+ * Runs a query for keys alone, which is quick, and gives them in pieces. Reading a large school's
+ * rows piece by piece lets other requests in between.
+ */
+export async function keysInPieces(query: {
+  execute(): Promise<{ key: number }[]>;
+}): Promise<number[][]> {
+  const keys = (await query.execute()).map(({ key }) => key);
+  return chunks(keys, KEYS_IN_PIECE);
 }
 
 const MOST_SEARCH_WORDS = 8;

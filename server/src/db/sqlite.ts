@@ -1,32 +1,27 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, type Driver } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { Kysely, sql } from 'kysely';
 import type { Connection } from './connection';
+import { copyWhole } from './copyFile';
 import { groupCommits } from './groupCommit';
-import type { Tables } from './schema';
+import type { Db, Tables } from './schema';
+import { sqliteDialect } from './sqliteDriver';
 
-/** Longer statements carry lists that will not come again. */
-const LONGEST_CACHED_SQL = 4_000;
+const LOCK_WAIT_MS = 5_000;
+const RETRY_MS = 50;
+const COPY_SECONDS = 3_600;
 
-class TransactionalAdapter extends SqliteAdapter {
-  // Without this, Kysely leaves a failed migration half applied.
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-class Dialect extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return new TransactionalAdapter();
-  }
-
-  override createDriver(): Driver {
-    // Taking the write lock first makes a second process wait, where an upgrade would fail.
-    const begin = CompiledQuery.raw('begin immediate');
-    const driver = super.createDriver();
-    driver.beginTransaction = async (connection) => void (await connection.executeQuery(begin));
-    return driver;
-  }
+/** Fails while another process reads the log. SQLite's own wait for that would stop the server. */
+function tryToEmptyLog(db: Db, lockWait: number): Promise<boolean> {
+  return db.connection().execute(async (own) => {
+    await sql`pragma busy_timeout = 0`.execute(own);
+    try {
+      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(own);
+      return !rows[0]?.busy;
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(lockWait)}`.execute(own);
+    }
+  });
 }
 
 export interface SqliteOptions extends Database.Options {
@@ -36,9 +31,9 @@ export interface SqliteOptions extends Database.Options {
 
 export function openSqlite(
   file: string,
-  { standalone, ...options }: SqliteOptions = {},
+  { standalone, timeout = LOCK_WAIT_MS, ...options }: SqliteOptions = {},
 ): Connection {
-  const database = new Database(file, options);
+  const database = new Database(file, { ...options, timeout });
   try {
     if (!options.readonly) database.pragma(`journal_mode = ${standalone ? 'DELETE' : 'WAL'}`);
     // In WAL mode a commit is synced to disk only at this level.
@@ -52,22 +47,18 @@ export function openSqlite(
     throw error;
   }
 
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 400,
-    memoMethod: (text) => database.prepare(text),
-  });
+  const isShared = !database.memory && !standalone && !options.readonly;
+  const openReader = (): Database.Database =>
+    new Database(file, { readonly: true }).exec(
+      'pragma temp_store = MEMORY; pragma cache_size = -2000',
+    );
   const db = new Kysely<Tables>({
-    dialect: new Dialect({
-      database: {
-        prepare: (text) =>
-          text.length > LONGEST_CACHED_SQL ? database.prepare(text) : statements.memo(text),
-        close: () => database.close(),
-        get inTransaction() {
-          return database.inTransaction;
-        },
-      },
-    }),
+    dialect: sqliteDialect(database, isShared ? openReader : undefined),
   });
+
+  async function emptyLog(): Promise<void> {
+    while (database.open && !(await tryToEmptyLog(db, timeout))) await sleep(RETRY_MS);
+  }
 
   const inTransaction = groupCommits(db);
   const listeners: ((message: string) => void)[] = [];
@@ -84,11 +75,14 @@ export function openSqlite(
       listeners.push(listener);
     },
     async copyTo(destination, copy) {
-      // A write by another process restarts a copy made in steps; one by this process does not.
-      await database.backup(destination, { progress: () => (copy?.inOneStep ? 0x7fffffff : 200) });
+      if (!isShared || copy?.inOneStep) return copyWhole(database, destination);
+      const { inWorker } = await import('../support/worker');
+      const terms = { owner: 'backups', seconds: COPY_SECONDS };
+      await inWorker('copyDatabaseFile', [file, destination], terms);
     },
     async forgetDeleted() {
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      // A reader that stays longer does not hold up the answer. The log is emptied once it has gone.
+      await Promise.race([emptyLog(), sleep(2 * LOCK_WAIT_MS, undefined, { ref: false })]);
     },
     async close() {
       await db.destroy();

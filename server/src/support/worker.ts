@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { LIMITS } from '@sunday-school/core';
 import workerpool, { type Pool } from 'workerpool';
+import { lanes } from './turns';
 
 /*
  * Workers are processes. A thread that runs out of memory inside one large allocation takes the
@@ -34,11 +35,11 @@ const beside = (path: string): string => fileURLToPath(new URL(path, import.meta
 
 let pool: Pool | undefined;
 let cooling: NodeJS.Timeout | undefined;
-const lastTasks = new Map<string, Promise<unknown>>();
+const owners = lanes<string>();
 
 function stopIfIdle(): void {
   clearTimeout(cooling);
-  if (lastTasks.size > 0) return;
+  if (!owners.isIdle()) return;
   void pool?.terminate().catch(() => undefined);
   pool = undefined;
 }
@@ -73,13 +74,10 @@ export async function inWorker<Name extends keyof Tasks>(
   input: Parameters<Tasks[Name]>,
   { owner, seconds, warmUntil }: Terms,
 ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-  const start = (): Promise<unknown> => run(task, input, seconds);
-  const result = (lastTasks.get(owner) ?? Promise.resolve()).then(start, start);
-  lastTasks.set(owner, result);
+  const result = owners.run(owner, () => run(task, input, seconds));
   try {
     return (await result) as Awaited<ReturnType<Tasks[Name]>>;
   } finally {
-    if (lastTasks.get(owner) === result) lastTasks.delete(owner);
     if (!warmUntil || warmUntil.aborted) stopIfIdle();
     else {
       clearTimeout(cooling);

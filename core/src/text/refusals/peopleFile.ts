@@ -26,6 +26,11 @@ export const peopleFileRefusals = {
     'This workbook is larger than {{megabytes}} MB once unpacked',
     'Esta planilha passa de {{megabytes}} MB depois de descompactada',
   ],
+  file_too_demanding: [
+    413,
+    'This file takes too much time or memory to read. Save the list alone as CSV, or split it.',
+    'Ler este arquivo exige tempo ou memória demais. Salve só a lista como CSV, ou divida o arquivo.',
+  ],
   file_too_many_rows: [
     413,
     'A file can have at most {{rows}} rows and {{columns}} columns',

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
+import { keyIn, keysInPieces } from '../../db/sql';
+import { giveTurn } from '../../support/turns';
 
 export interface Listed extends Candidate {
   key: number;
@@ -49,16 +51,21 @@ export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<
   const revision = rows[0]?.revision;
   const known = schoolsIn(db).get(schoolId);
   if (known && known.revision === revision) return known.index;
-  const people = await db
+  const everyone = db
     .selectFrom('people')
-    .select(['key', 'nameKey', 'birthDate', 'archived'])
+    .select('key')
     .where('schoolKey', '=', schoolKey)
     .where('mergedIntoKey', 'is', null)
     // Only the archived can be erased, and the index alone answers for the others.
-    .where((eb) => eb.or([eb('archived', '=', 0), eb('erased', '=', 0)]))
-    .execute();
+    .where((eb) => eb.or([eb('archived', '=', 0), eb('erased', '=', 0)]));
+  const listed = db.selectFrom('people').select(['key', 'nameKey', 'birthDate', 'archived']);
+  const people: Listed[] = [];
+  for (const keys of await keysInPieces(everyone))
+    people.push(...(await listed.where(keyIn('key', keys)).execute()));
   people.sort((a, b) => a.archived - b.archived || byName(a, b));
+  await giveTurn();
   const index = indexNames(people, ({ nameKey }) => nameKey);
   schoolsIn(db).set(schoolId, { revision, index });
+  await giveTurn();
   return index;
 }

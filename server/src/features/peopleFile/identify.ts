@@ -1,5 +1,5 @@
 import { groupBy, type Day, type ImportChoices } from '@sunday-school/core';
-import type { Known, KnownPerson, Place } from './known';
+import type { Known, Place } from './known';
 import {
   birthsDiffer,
   digitsOf,
@@ -9,6 +9,7 @@ import {
   type Line,
 } from './likeness';
 import { classKey } from './read';
+import type { KnownPerson } from './snapshot';
 
 /** Whom rows stand for: a person of the school, or one whom the import adds. */
 export interface Someone {

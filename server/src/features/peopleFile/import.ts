@@ -1,73 +1,68 @@
-import type { ImportChoices, ImportResult, Language } from '@sunday-school/core';
+import { LIMITS } from '@sunday-school/core';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
-import type { Write } from '../../db/write';
+import { firstTime } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { speaker, type Say } from '../../support/words';
-import { readKnown, stampOf } from './known';
-import { linesOf } from './likeness';
-import { placeOf, planImport, type ImportPlan } from './plan';
-import { readPeopleFile } from './read';
+import { lanes } from '../../support/turns';
+import { inWorker, Overrun } from '../../support/worker';
+import type { Host } from '../feature';
+import type { ImportRequest } from './prepare';
+import { stampOf, takeSnapshot } from './snapshot';
 import { storeImport } from './store';
 
-export interface PreparedImport {
-  preview: ImportResult;
-  /** Stores it, unless it rests on a guess or is no longer the `plan` that was shown. */
-  commit(write: Write, terms: { plan?: string; skipProblems: boolean }): Promise<ImportResult>;
+const MOST_TRIES = 4;
+
+const schools = lanes<string>();
+
+async function wasStored(db: Db, schoolKey: number, saveId: string): Promise<boolean> {
+  const receipt = await db
+    .selectFrom('receipts')
+    .select('saveId')
+    .where('schoolKey', '=', schoolKey)
+    .where('saveId', '=', saveId)
+    .executeTakeFirst();
+  return receipt !== undefined;
 }
 
-function requireNoGuess({ tabs, ambiguousDate, rows }: ImportResult, say: Say): void {
-  const unsure = tabs.find(({ isRead, question }) => question && (isRead || rows.length === 0));
-  if (unsure) {
-    const question = [tabs.length > 1 && unsure.name, unsure.question].filter(Boolean).join(': ');
-    throw new Refusal('import_unsure_columns', { question });
-  }
-  if (ambiguousDate) throw new Refusal('ambiguous_dates', { value: ambiguousDate });
-  const row = rows.find(({ doubt }) => doubt?.answer === null);
-  if (row)
-    throw new Refusal('import_unsure_row', { place: placeOf(say, tabs, row), name: row.fullName });
-}
-
-function requireNoProblem({ tabs, rows }: ImportResult, say: Say): void {
-  const row = rows.find(({ status }) => status === 'problem');
-  if (row)
-    throw new Refusal('file_has_problems', {
-      place: placeOf(say, tabs, row),
-      cause: row.notes[0] ?? '',
-    });
-}
-
-/** Reads and plans outside the write, which plans again only if the school changed meanwhile. */
-export async function prepareImport(
-  db: Db,
+/** Gives nothing where the school changed between the plan and its write. */
+async function attempt(
+  { db, write, requireRoom, closing }: Host,
   member: Member,
-  language: Language,
-  bytes: Buffer,
-  choices: ImportChoices,
-): Promise<PreparedImport> {
-  const say = speaker(language);
-  const known = await readKnown(db, member);
-  const reading = await readPeopleFile(bytes, choices.tabs ?? {}, {
-    order: choices.dateOrder,
-    today: member.today,
-    language,
-    knownClasses: known.classes.filter(({ archivedOn }) => !archivedOn).map(({ name }) => name),
+  request: ImportRequest,
+): Promise<Buffer | undefined> {
+  const { schoolKey, schoolId, today } = member;
+  const saveId = request.commit?.id && `${request.commit.id}:${request.commit.plan}`;
+  const school = await takeSnapshot(db, member);
+  const isRepeat = !!saveId && (await wasStored(db, schoolKey, saveId));
+  const prepared = await inWorker('prepareImport', [request, { school, today, isRepeat }], {
+    owner: schoolId,
+    seconds: LIMITS.peopleFileSeconds,
+    warmUntil: closing,
+  }).catch((error: unknown) => {
+    throw error instanceof Overrun ? new Refusal('file_too_demanding') : error;
   });
-  const lines = linesOf(reading.entries);
-  const first = planImport(reading, lines, known, choices, say);
-  const current = async (write: Write): Promise<ImportPlan> =>
-    (await stampOf(write.db, member.schoolKey)) === known.stamp
-      ? first
-      : planImport(reading, lines, await readKnown(write.db, member), choices, say);
-  return {
-    preview: first.result,
-    async commit(write, { plan: shown, skipProblems }) {
-      const plan = await current(write);
-      if (shown !== undefined && shown !== plan.result.plan) throw new Refusal('import_changed');
-      requireNoGuess(plan.result, say);
-      if (!skipProblems) requireNoProblem(plan.result, say);
-      await storeImport(write, plan, member.today);
-      return { ...plan.result, committed: true };
-    },
-  };
+  if ('refusal' in prepared) throw new Refusal(prepared.refusal.code, prepared.refusal.values);
+  const { answer, newBytes, orders } = prepared;
+  await requireRoom({ db, schoolKey }, newBytes);
+  if (!orders) return answer;
+  return write(member, async (tx) => {
+    if ((await stampOf(tx.db, schoolKey)) !== school.stamp) return undefined;
+    if (saveId && !(await firstTime(tx, saveId))) return undefined;
+    await storeImport(tx, orders, today);
+    return answer;
+  });
+}
+
+/**
+ * Previews or stores a file, and gives its `ImportResult` as JSON. Planning is too slow for the
+ * inside of a write, so a plan that a colleague overtook is made again.
+ */
+export function runImport(host: Host, member: Member, request: ImportRequest): Promise<Buffer> {
+  return schools.run(member.schoolId, async () => {
+    for (let tries = 0; tries < MOST_TRIES; tries++) {
+      const answer = await attempt(host, member, request);
+      if (answer) return answer;
+    }
+    throw new Refusal('import_changed');
+  });
 }

@@ -1,34 +1,40 @@
-import { LIMITS, routes } from '@sunday-school/core';
-import { firstTime } from '../../db/write';
+import { LIMITS, routes, type ImportResult } from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
-import type { Feature } from '../feature';
+import type { Call, Feature } from '../feature';
+import type { ImportRequest } from './prepare';
 
-// The file libraries are large and seldom used, so they load at the first file and not at start.
-export const peopleFile: Feature = ({ serve, write, db }) => {
-  serve(routes.importPeople, async ({ caller, query, body, language }) => {
+// This code is seldom used, so it loads at the first file and not at start.
+export const peopleFile: Feature = (host) => {
+  const { serve, db } = host;
+
+  async function answer(
+    { caller, language, reply }: Omit<Call<typeof routes.reviewImport>, 'body' | 'query'>,
+    request: Omit<ImportRequest, 'language'>,
+  ): Promise<ImportResult> {
+    const { runImport } = await import('./import');
+    const json = await runImport(host, caller, { ...request, language });
+    // The worker has serialised the result, and Fastify sends bytes as they are.
+    reply.type('application/json; charset=utf-8');
+    return json as unknown as ImportResult;
+  }
+
+  serve(routes.importPeople, async ({ query, body, ...call }) => {
     if (!Buffer.isBuffer(body)) throw new Refusal('file_unreadable');
-    const { prepareImport } = await import('./import');
-    const { dateOrder } = query;
-    const { preview, commit } = await prepareImport(db, caller, language, body, { dateOrder });
-    if (preview.ambiguousDate)
-      throw new Refusal('ambiguous_dates', { value: preview.ambiguousDate });
-    if (query.commit === 'false') return preview;
-    return write(caller, (tx) => commit(tx, { skipProblems: query.skipProblems === 'true' }));
+    const skipProblems = query.skipProblems === 'true';
+    const commit = query.commit === 'true' ? { skipProblems } : undefined;
+    return answer(call, {
+      bytes: body,
+      choices: { dateOrder: query.dateOrder },
+      needsDateOrder: true,
+      commit,
+    });
   });
 
-  serve(routes.reviewImport, async ({ caller, body, language }) => {
-    const bytes = Buffer.from(body.file, 'base64');
+  serve(routes.reviewImport, async ({ body: { file, choices, commit }, ...call }) => {
+    const bytes = Buffer.from(file, 'base64');
     if (bytes.length > LIMITS.peopleFileBytes)
       throw new Refusal('too_large', { megabytes: LIMITS.peopleFileBytes / 1e6 });
-    const { prepareImport } = await import('./import');
-    const { preview, commit } = await prepareImport(db, caller, language, bytes, body.choices);
-    if (!body.commit) return preview;
-    const { id, plan } = body.commit;
-    return write(caller, async (tx) =>
-      (await firstTime(tx, `${id}:${plan}`))
-        ? commit(tx, { plan, skipProblems: true })
-        : { ...preview, committed: true, repeated: true },
-    );
+    return answer(call, { bytes, choices, commit: commit && { ...commit, skipProblems: true } });
   });
 
   serve(routes.exportPeople, async ({ caller, language, reply }) => {

@@ -1,33 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import { chunks, fold, type Day } from '@sunday-school/core';
-import { bit } from '../../db/schema';
-import { insertAll } from '../../db/sql';
+import type { Day } from '@sunday-school/core';
+import { insertAll, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted } from '../../support/refusal';
 import { addClass } from '../classes/records';
-import { enrol } from '../enrollments/enrol';
-import type { Someone } from './identify';
-import type { Outcome } from './outcome';
-import type { ImportPlan } from './plan';
+import { enrolMany, type Joining } from '../enrollments/enrolMany';
+import type { Orders } from './orders';
+import { unpack } from './packed';
 
-type KeyOf = (who: Someone) => number;
-
-async function storePeople({ db, schoolKey }: Write, outcomes: Outcome[]): Promise<KeyOf> {
-  const keys = new Map<Someone | undefined, number>();
-  const touched = outcomes.filter(({ who, hasNewDetails }) => !who.stored || hasNewDetails);
-  for (const chunk of chunks(touched, 2_000)) {
-    const byId = new Map(chunk.map((one) => [one.who.stored?.id ?? randomUUID(), one]));
+/** Fills in the keys of the new, and gives those of the others. */
+async function storePeople({ db, schoolKey }: Write, { people, keys }: Orders): Promise<number[]> {
+  const updated: number[] = [];
+  for (const piece of people) {
+    const rows = unpack(piece);
     const stored = await db
       .insertInto('people')
-      .values(
-        [...byId].map(([id, { details, archived }]) => ({
-          id,
-          schoolKey,
-          ...details,
-          nameKey: fold(details.fullName),
-          archived: bit(archived),
-        })),
-      )
+      .values(rows.map(([, person]) => Object.assign(person, { schoolKey })))
       .onConflict((conflict) =>
         conflict.column('id').doUpdateSet(({ ref }) => ({
           fullName: ref('excluded.fullName'),
@@ -38,49 +25,58 @@ async function storePeople({ db, schoolKey }: Write, outcomes: Outcome[]): Promi
       )
       .returning(['id', 'key'])
       .execute();
-    for (const { id, key } of stored) keys.set(byId.get(id)?.who, key);
+    const byId = new Map(stored.map(({ id, key }) => [id, key]));
+    for (const [slot, { id }] of rows) {
+      if (keys[slot]) updated.push(keys[slot]);
+      keys[slot] = permitted(byId.get(id));
+    }
   }
-  return (who) => permitted(who.stored?.key ?? keys.get(who));
+  return updated;
 }
 
 /** Notes whom each row became, in place of whomever its digests led to. */
 async function remember(
   { db, schoolKey }: Write,
-  { outcomes, known }: ImportPlan,
-  keyOf: KeyOf,
+  { forgotten, digests, keys }: Orders,
 ): Promise<void> {
-  const latest = new Map<string, number>();
-  for (const { who } of outcomes) {
-    for (const { digest, idDigest } of who.lines) {
-      latest.set(digest, keyOf(who));
-      if (idDigest) latest.set(idDigest, keyOf(who));
-    }
-  }
-  const fresh = [...latest].filter(([digest, key]) => known.imported.get(digest) !== key);
-  const replaced = fresh.map(([digest]) => digest).filter((one) => known.imported.has(one));
-  for (const chunk of chunks(replaced, 10_000))
+  for (const piece of forgotten)
     await db
       .deleteFrom('importedRows')
       .where('schoolKey', '=', schoolKey)
-      .where('digest', 'in', chunk)
+      .where('digest', 'in', unpack(piece))
       .execute();
-  await insertAll(
-    db,
-    'importedRows',
-    fresh.map(([digest, personKey]) => ({ schoolKey, digest, personKey })),
-  );
+  for (const piece of digests)
+    await insertAll(
+      db,
+      'importedRows',
+      unpack(piece).map(([digest, slot]) => ({
+        schoolKey,
+        digest,
+        personKey: permitted(keys[slot]),
+      })),
+    );
 }
 
-export async function storeImport(write: Write, plan: ImportPlan, today: Day): Promise<void> {
-  const keyOf = await storePeople(write, plan.outcomes);
-  await remember(write, plan, keyOf);
+async function announceDetails({ db, changed }: Write, personKeys: number[]): Promise<void> {
+  if (personKeys.length === 0) return;
+  changed('members');
+  const theirs = db
+    .selectFrom('enrollments')
+    .select('classKey')
+    .where(keyIn('personKey', personKeys));
+  const classes = await db.selectFrom('classes').select('id').where('key', 'in', theirs).execute();
+  for (const { id } of classes) changed('attendance', id);
+}
+
+export async function storeImport(write: Write, orders: Orders, today: Day): Promise<void> {
+  await announceDetails(write, await storePeople(write, orders));
+  await remember(write, orders);
   write.changed('people');
-  for (const { who } of plan.outcomes.filter((one) => one.who.stored && one.hasNewDetails)) {
-    write.changed('members');
-    for (const { klass } of who.places) write.changed('attendance', klass.id);
-  }
-  for (const { name, klass, people } of plan.intakes) {
-    const into = klass ?? permitted(await addClass(write, { name, ageGroup: '' }));
-    await enrol(write, into, people.map(keyOf), today);
-  }
+  const joinings: Joining[] = [];
+  for (const { name, klass, people } of orders.intakes)
+    joinings.push({
+      klass: klass ?? permitted(await addClass(write, { name, ageGroup: '' })),
+      personKeys: people.map((slot) => permitted(orders.keys[slot])),
+    });
+  await enrolMany(write, joinings, today);
 }

@@ -17,15 +17,11 @@ export interface Tallies {
   byPerson: (Tally & { key: number })[];
 }
 
-const STRETCH_DAYS = 370;
+const STRETCH_DAYS = 92;
 
 /** A long period's sheets are read in stretches, which bounds memory and lets other requests in between. */
-async function* stretches(
-  scope: Expression<SqlBool>,
-  period: Period,
-): AsyncGenerator<Expression<SqlBool>> {
+function* stretches(scope: Expression<SqlBool>, period: Period): Generator<Expression<SqlBool>> {
   for (let from = period.from; from <= period.to; from = addDays(from, STRETCH_DAYS)) {
-    if (from !== period.from) await new Promise(setImmediate);
     const last = addDays(from, STRETCH_DAYS - 1);
     yield sql`${scope} and date between ${from} and ${last < period.to ? last : period.to}
       and "deletedIn" is null`;
@@ -39,7 +35,7 @@ export async function tallyClasses(
   period: Period,
 ): Promise<Tallies['byClass']> {
   const byClass: Tallies['byClass'] = new Map();
-  for await (const stretch of stretches(scope, period)) {
+  for (const stretch of stretches(scope, period)) {
     const { rows } = await sql<Tally & { classKey: number }>`
       select "classKey", sum(present) as present, sum(expected) as expected
       from sheets where ${stretch} group by "classKey"`.execute(db);
@@ -57,7 +53,7 @@ export async function tallySheets(
 ): Promise<Tallies> {
   const byDate: Tallies['byDate'] = [];
   const counts: Counts = { byClass: new Map(), cells: new Int32Array(0), personKeys: [] };
-  for await (const stretch of stretches(scope, period)) {
+  for (const stretch of stretches(scope, period)) {
     const { rows } = await sql<DayFigures & { packed: string }>`
       select date, sum(visitors) as visitors, sum("offeringCents") as "offeringCents",
         count("takenAt") as rolls, ${PACKED_SHEETS} as packed
