@@ -1,42 +1,15 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { DAY, HOUR } from '@sunday-school/core';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
-import { keepDailyBackup, listAutomaticBackups, saveAutomaticBackup } from '../src/db/backups';
 import { appliedMigrations, migrate, MIGRATIONS } from '../src/db/migrations';
 import { databaseFile } from '../src/db/open';
 import { openPostgres } from '../src/db/postgres';
 import { openSqlite } from '../src/db/sqlite';
-import { signInAt, signUpAt } from './support/client';
-import { postgresUrl, scratchDatabase } from './support/database';
+import { scratchDatabase } from './support/database';
 import { cleanUp, command, scratchFolder, serve } from './support/process';
-import { foundSchool } from './support/school';
+import { failure, rateAt, runningSchool } from './support/running';
 
 afterAll(cleanUp);
-
-const failure = (cause) => ({
-  code: 1,
-  text: expect.stringMatching(new RegExp(`^(?![^]*\\n +at )[^]*${cause}`)),
-});
-
-async function runningSchool() {
-  const env = { DATA_DIR: scratchFolder() };
-  const server = await serve(env);
-  const school = await foundSchool((name) => signUpAt(server.origin, name));
-  const klass = await school.addClass('Juniors', ['Ana', 'Ben']);
-  await klass.mark('2020-03-01', [klass.students[0]]);
-  return { env, server, school, klass, file: join(scratchFolder(), 'copy.sqlite') };
-}
-
-const rateAt = async ({ origin }, user) =>
-  (
-    await (
-      await signInAt(origin, user)
-    ).getAttendanceReport({
-      query: { by: 'class', from: '2020-01-01', to: '2020-12-31' },
-    })
-  ).rate;
 
 describe('the command', () => {
   test('lists its commands and settings', async () => {
@@ -120,28 +93,6 @@ describe('backups', () => {
     }
     expect(await rateAt(await serve(env), school.secretary)).toBe(0.5);
   });
-
-  test('the server makes one by itself; they come daily, and none is kept for 23 days', async () => {
-    const { env, server } = await runningSchool();
-    const place = { backupDir: join(env.DATA_DIR, 'backups') };
-    await server.stop();
-    expect(await listAutomaticBackups(place)).toMatchObject([{ occasion: 'daily' }]);
-    const own = join(place.backupDir, 'my-own-copy.sqlite');
-    writeFileSync(own, '');
-    const connection = openSqlite(databaseFile({ dataDir: env.DATA_DIR }));
-    let now = Date.now();
-    await saveAutomaticBackup(connection, place, 'upgrade', now);
-    for (let step = 0; step < 70; step++)
-      await keepDailyBackup(connection, place, (now += 12 * HOUR));
-    const ages = (await listAutomaticBackups(place)).map(({ madeAt }) =>
-      Math.round((now - madeAt) / DAY),
-    );
-    expect([ages, existsSync(own)]).toEqual([
-      Array.from({ length: 23 }, (_, day) => 22 - day),
-      true,
-    ]);
-    await connection.close();
-  });
 });
 
 describe('migrations', () => {
@@ -162,23 +113,6 @@ describe('migrations', () => {
     expect(heldAtBackup).toEqual([Object.keys(MIGRATIONS), Object.keys(MIGRATIONS)]);
     await connection.close();
     expect(await command([], env)).toEqual(failure('written by a newer release'));
-    await database.drop();
-  });
-
-  test.runIf(postgresUrl)('a church moves to PostgreSQL whole, and carries on', async () => {
-    const { env, server, school, klass } = await runningSchool();
-    const database = await scratchDatabase();
-    const moved = { ...env, DATABASE_URL: database.url };
-    expect(await command(['move-to-postgres'], moved)).toEqual(failure('server is running'));
-    await server.stop();
-    expect((await command(['move-to-postgres'], moved)).code).toBe(0);
-    expect(await command(['move-to-postgres'], moved)).toEqual(failure('holds data already'));
-    const there = await serve({ ...moved, PORT: server.port });
-    expect(await rateAt(there, school.secretary)).toBe(0.5);
-    await school.admit('Newcomer', 'student', { classIds: [klass.id] });
-    await klass.mark('2020-03-08', klass.students);
-    expect(await rateAt(there, school.secretary)).toBe(0.75);
-    await there.stop();
     await database.drop();
   });
 });

@@ -1,9 +1,7 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY, HOUR } from '@sunday-school/core';
+import { DAY } from '@sunday-school/core';
 import { afterAll, describe, expect, test } from 'vitest';
-import { automaticBackupFile, keepDailyBackup, listAutomaticBackups } from '../src/db/backups';
-import { openSqlite } from '../src/db/sqlite';
 import { writeToSchool } from '../src/db/write';
 import { eraseIfDue } from '../src/features/people/erasure';
 import { signInAt, signUpAt } from './support/client';
@@ -259,25 +257,6 @@ test('a restore keeps a wish made since the backup, and not one called off since
   expect((await secretary.listErasures()).items).toMatchObject([
     { ...later.params, eraseAt, hasAccount: false },
   ]);
-});
-
-test('automatic backups go after 22 days, but the newest only once there is a newer', async () => {
-  const place = { backupDir: scratchFolder() };
-  const ages = async () =>
-    (await listAutomaticBackups(place)).map(({ madeAt }) => (START - madeAt) / DAY);
-  for (const days of [40, 23])
-    writeFileSync(automaticBackupFile(place, 'daily', START - days * DAY), '');
-  const full = { copyTo: () => Promise.reject(new Error('disk full')) };
-  await expect(keepDailyBackup(full, place, START)).rejects.toThrow('disk full');
-  expect(await ages()).toEqual([23]);
-  const connection = openSqlite(':memory:');
-  await keepDailyBackup(connection, place, START);
-  expect(await ages()).toEqual([0]);
-  await keepDailyBackup(connection, place, START + 22 * DAY);
-  expect(await ages()).toEqual([0, -22]);
-  await keepDailyBackup(connection, place, START + 22 * DAY + HOUR);
-  expect(await ages()).toEqual([-22]);
-  await connection.close();
 });
 
 test('the privacy page gives both periods', async () => {

@@ -14,7 +14,7 @@ import { classPhrases, reportPhrases } from './classes';
 import { commonPhrases } from './common';
 import { importPhrases } from './import';
 import { memberPhrases } from './members';
-import { financePhrases, newsPhrases } from './office';
+import { financePhrases, newsPhrases, troublePhrases } from './office';
 import { peoplePhrases } from './people';
 import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
@@ -37,6 +37,7 @@ const groups = {
   test: testPhrases,
   finance: financePhrases,
   news: newsPhrases,
+  trouble: troublePhrases,
 };
 
 type Groups = typeof groups;

@@ -54,3 +54,27 @@ export const newsPhrases = {
   wentOut: ['Your first try already went out', 'Sua primeira tentativa já foi enviada'],
   wholeSchool: ['Whole school', 'Escola toda'],
 } as const satisfies Phrases;
+
+export const troublePhrases = {
+  backup: [
+    'The server cannot make its daily backup, so recent records have no spare copy.',
+    'O servidor não consegue fazer o backup diário, e os registros recentes estão sem cópia.',
+  ],
+  damage: [
+    "The server's database is damaged, and needs to be restored from a backup.",
+    'O banco de dados do servidor está danificado e precisa ser restaurado de um backup.',
+  ],
+  disk: [
+    "The server's disk is full or failing, so it saves nothing. Attendance waits on the phones.",
+    'O disco do servidor está cheio ou com defeito, e nada é salvo. As chamadas aguardam nos celulares.',
+  ],
+  ledger: [
+    'The server cannot write to its backup folder.',
+    'O servidor não consegue gravar na pasta de backups.',
+  ],
+  tell: ['Tell whoever runs the server today.', 'Avise hoje quem administra o servidor.'],
+  tellAt: [
+    'Tell whoever runs the server today: {{contact}}',
+    'Avise hoje quem administra o servidor: {{contact}}',
+  ],
+} as const satisfies Phrases;

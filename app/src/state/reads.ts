@@ -19,6 +19,7 @@ const MATCHES: Freshness = { on: ['members', 'people', 'classes'] };
 
 /** Every answer that the app holds. The last four are no single route's. */
 export const READS = {
+  health: { on: [], ticks: true },
   getMe: { on: ['me', 'school'], keep: ESSENTIAL },
   getFirstSteps: { on: ['people', 'classes', 'members', 'attendance'] },
   getClass: { on: ['classes'] },

@@ -7,16 +7,23 @@ export const API_LEVEL = 2;
 /** Empty until the database is first restored, and new after each restore. */
 export const epoch = z.string().max(40);
 
+/** What can be wrong with a server's storage, the worst first. */
+export const TROUBLES = ['damage', 'disk', 'backup', 'ledger'] as const;
+export type Trouble = (typeof TROUBLES)[number];
+
 export const serverRoutes = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Whether the server and its database answer, and which levels of app it serves',
+    summary:
+      'Whether the server and its database answer, which levels of app it serves, and its troubles',
     who: 'anyone',
     answer: z.object({
       status: z.literal('ok'),
       epoch,
       apiLevels: z.object({ oldest: z.int(), newest: z.int() }),
+      troubles: z.array(z.enum(TROUBLES)).optional().describe('Left out while all is well'),
+      operatorContact: z.string().optional().describe('Whom to tell of the troubles'),
     }),
   },
   getOpenApi: {

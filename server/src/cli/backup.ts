@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { saveBackup } from '../db/backups';
-import { openSqlite } from '../db/sqlite';
+import { causeOf } from '../db/faults';
 import { OperatorError } from '../support/refusal';
 import type { Settings } from '../support/settings';
 import { existingDatabaseFile, requireEmbedded } from './embedded';
@@ -15,13 +15,10 @@ export async function backup(settings: Settings, target: string, force: boolean)
     throw new OperatorError('A backup cannot take the place of the database itself.');
   if (existsSync(file) && !force)
     throw new OperatorError(`${file} exists. Add --force to overwrite it.`);
-  const connection = openSqlite(source, { fileMustExist: true });
   try {
-    await saveBackup(connection, file, { inOneStep: true });
+    await saveBackup(settings, file);
   } catch (error) {
-    throw new OperatorError(`The backup was not written: ${(error as Error).message}`);
-  } finally {
-    await connection.close();
+    throw new OperatorError(`The backup was not written: ${causeOf(error)}`);
   }
   return `Saved ${file}`;
 }

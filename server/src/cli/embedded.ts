@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import { databaseFile } from '../db/open';
-import { openSqlite } from '../db/sqlite';
+import { databaseFile } from '../db/backupFolder';
+import { hasDatabase, requireInPlace } from '../db/whereabouts';
 import { OperatorError } from '../support/refusal';
 import type { Settings } from '../support/settings';
 
@@ -13,18 +12,8 @@ export function requireEmbedded(settings: Settings): void {
 }
 
 export function existingDatabaseFile(settings: Settings): string {
-  const file = databaseFile(settings);
-  if (!existsSync(file))
+  requireInPlace(settings);
+  if (!hasDatabase(settings))
     throw new OperatorError(`There is no database in ${settings.dataDir}. Check DATA_DIR.`);
-  return file;
-}
-
-/** Fails while a server has the file open. It also folds the write-ahead log into the file. */
-export async function requireUnused(file: string): Promise<void> {
-  try {
-    await openSqlite(file, { standalone: true, timeout: 500 }).close();
-  } catch (error) {
-    if ((error as { code?: string }).code === 'SQLITE_BUSY')
-      throw new OperatorError('The server is running. Stop it first.');
-  }
+  return databaseFile(settings);
 }

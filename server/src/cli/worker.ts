@@ -10,8 +10,9 @@ const loaded =
     )(...input);
 
 const TASKS = {
-  copyDatabaseFile: loaded(async () => (await import('../db/copyFile')).copyDatabaseFile),
   prepareImport: loaded(async () => (await import('../features/peopleFile/prepare')).prepareImport),
+  copyChecked: loaded(async () => (await import('../db/copy')).copyChecked),
+  isSound: loaded(async () => (await import('../db/copy')).isSound),
 };
 
 type Listed = typeof TASKS;

@@ -13,8 +13,6 @@ export interface Connection {
   transact<T>(work: (db: Db, announce: (message: string) => void) => Promise<T>): Promise<T>;
   /** A listener gets `null` where messages may have been missed. */
   listen(listener: (message: string | null) => void): Promise<void>;
-  /** Copies an embedded database to a new file while it is in use. `inOneStep` holds the thread. */
-  copyTo?(file: string, options?: { inOneStep: boolean }): Promise<void>;
   /** Clears what was deleted out of an embedded database's write-ahead log. */
   forgetDeleted?(): Promise<void>;
   /** Brings the ledger's copy beside the backups up to date, or fails with the cause. */

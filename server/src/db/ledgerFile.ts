@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Settings } from '../support/settings';
 import type { Connection } from './connection';
+import { isDamage } from './faults';
 import { mergeLedger, noteInLedger, readInstallation, readLedger } from './ledger';
 import type { Db } from './schema';
 import { openSqlite } from './sqlite';
@@ -69,13 +70,16 @@ async function copyOrRewrite(connection: Connection, place: Place): Promise<void
   try {
     await copyLedger(connection, place);
   } catch (error) {
-    if (!/^SQLITE_(CORRUPT|NOTADB)/.test((error as { code?: string }).code ?? '')) throw error;
+    if (!isDamage(error)) throw error;
     // This fails if the damage is the database's, and the file is then the only ledger left.
     await readLedger(connection.db);
     rmSync(ledgerFile(place));
     await copyLedger(connection, place);
   }
 }
+
+export const isLedgerBehind = async (db: Db): Promise<boolean> =>
+  (await sql`select 1 from ledger where copied = 0 limit 1`.execute(db)).rows.length > 0;
 
 /** Makes each write bring the file up to date before it is answered. A failure fails no write. */
 export function keepingLedger(connection: Connection, place: Place): Connection {
@@ -89,11 +93,10 @@ export function keepingLedger(connection: Connection, place: Place): Connection 
     });
 
   const inTurn = (work: () => Promise<void>): Promise<void> => (last = last.then(work, work));
-  const isBehind = async (db: Db): Promise<boolean> =>
-    (await sql`select 1 from ledger where copied = 0 limit 1`.execute(db)).rows.length > 0;
 
   async function catchUp(): Promise<void> {
-    if (performance.now() - failedAt > PAUSE_MS && (await isBehind(connection.db))) await copy();
+    if (performance.now() - failedAt > PAUSE_MS && (await isLedgerBehind(connection.db)))
+      await copy();
   }
 
   return {
@@ -101,7 +104,7 @@ export function keepingLedger(connection: Connection, place: Place): Connection 
     copyLedger: () => inTurn(copy),
     async transact(work) {
       const [result, hasNews] = await connection.transact(
-        async (db, announce) => [await work(db, announce), await isBehind(db)] as const,
+        async (db, announce) => [await work(db, announce), await isLedgerBehind(db)] as const,
       );
       if (hasNews) await inTurn(catchUp).catch(() => undefined);
       return result;

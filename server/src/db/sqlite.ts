@@ -2,14 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, sql } from 'kysely';
 import type { Connection } from './connection';
-import { copyWhole } from './copyFile';
 import { groupCommits } from './groupCommit';
 import type { Db, Tables } from './schema';
 import { sqliteDialect } from './sqliteDriver';
 
 const LOCK_WAIT_MS = 5_000;
 const RETRY_MS = 50;
-const COPY_SECONDS = 3_600;
 
 /** Fails while another process reads the log. SQLite's own wait for that would stop the server. */
 function tryToEmptyLog(db: Db, lockWait: number): Promise<boolean> {
@@ -73,12 +71,6 @@ export function openSqlite(
     },
     async listen(listener) {
       listeners.push(listener);
-    },
-    async copyTo(destination, copy) {
-      if (!isShared || copy?.inOneStep) return copyWhole(database, destination);
-      const { inWorker } = await import('../support/worker');
-      const terms = { owner: 'backups', seconds: COPY_SECONDS };
-      await inWorker('copyDatabaseFile', [file, destination], terms);
     },
     async forgetDeleted() {
       // A reader that stays longer does not hold up the answer. The log is emptied once it has gone.

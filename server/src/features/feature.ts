@@ -5,6 +5,7 @@ import type { Connection } from '../db/connection';
 import type { Db } from '../db/schema';
 import type { Write } from '../db/write';
 import type { Settings } from '../support/settings';
+import type { Troubles } from '../support/troubles';
 import type { Say } from '../support/words';
 
 export type Call<R extends Route> = Received<R> & {
@@ -42,6 +43,7 @@ export interface Host {
   every(pattern: string, name: string, job: (now: number) => Promise<unknown>): void;
   /** Aborts when the server begins to shut down. */
   closing: AbortSignal;
+  troubles: Troubles;
   warn(message: string, details?: object): void;
 }
 

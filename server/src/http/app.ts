@@ -1,7 +1,9 @@
 import { LIMITS } from '@sunday-school/core';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Connection } from '../db/connection';
+import { causeOf, isRefusedWrite } from '../db/faults';
 import type { Settings } from '../support/settings';
+import { createTroubles } from '../support/troubles';
 import { apiRoutes } from './api';
 import { answerError } from './errors';
 import { createJobs, type Jobs } from './jobs';
@@ -42,7 +44,13 @@ export async function createApp({
     );
   }
 
-  const jobs = createJobs(clock, app.log);
+  const troubles = createTroubles(app.log);
+  function noteFailure(error: unknown): void {
+    if (isRefusedWrite(error)) troubles.report('disk', causeOf(error));
+  }
+  app.addHook('onError', async (_request, _reply, error) => noteFailure(error));
+
+  const jobs = createJobs(clock, app.log, noteFailure);
   const closing = new AbortController();
   app.addHook('preClose', async () => {
     closing.abort();
@@ -61,6 +69,7 @@ export async function createApp({
         connection,
         clock,
         every: jobs.add,
+        troubles,
         closing: closing.signal,
         warn: (message, details = {}) => app.log.warn(details, message),
       }),

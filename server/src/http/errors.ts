@@ -5,6 +5,7 @@ import {
   type RefusalCode,
 } from '@sunday-school/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isRefusedWrite } from '../db/faults';
 import { Conflict, InvalidInput, Refusal } from '../support/refusal';
 import { speaker, wordRefusal } from '../support/words';
 import { failurePage } from './failurePage';
@@ -24,6 +25,7 @@ export function loggable(error: unknown): object {
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
+  if (isRefusedWrite(error)) return new Refusal('disk_refused');
   const { statusCode = 500 } = error;
   if (statusCode === 413)
     return new Refusal('too_large', { megabytes: request.routeOptions.bodyLimit / 1e6 });

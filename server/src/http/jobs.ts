@@ -1,3 +1,4 @@
+import { MINUTE } from '@sunday-school/core';
 import { Cron } from 'croner';
 import type { FastifyBaseLogger } from 'fastify';
 import { loggable } from './errors';
@@ -12,11 +13,18 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-export function createJobs(clock: () => number, log: FastifyBaseLogger): Jobs {
+const CLOCK_CHECK_MS = 500;
+
+export function createJobs(
+  clock: () => number,
+  log: FastifyBaseLogger,
+  onFailure: (error: unknown) => void,
+): Jobs {
   const jobs = new Map<string, { pattern: string; job: (now: number) => Promise<unknown> }>();
   const running = new Map<string, Promise<void>>();
   const failing = new Set<string>();
   const timers: Cron[] = [];
+  let clockCheck: NodeJS.Timeout | undefined;
 
   async function attempt(name: string): Promise<void> {
     try {
@@ -26,6 +34,7 @@ export function createJobs(clock: () => number, log: FastifyBaseLogger): Jobs {
       // Some jobs run each second, so a run of failures is logged once.
       if (!failing.has(name)) log.error({ job: name, error: loggable(error) }, 'A job failed');
       failing.add(name);
+      onFailure(error);
     }
   }
 
@@ -35,16 +44,29 @@ export function createJobs(clock: () => number, log: FastifyBaseLogger): Jobs {
     return work;
   }
 
+  function schedule(): void {
+    for (const timer of timers.splice(0)) timer.stop();
+    for (const [name, { pattern }] of jobs) {
+      timers.push(new Cron(pattern, () => run(name)));
+      void run(name);
+    }
+  }
+
   return {
     add: (pattern, name, job) => void jobs.set(name, { pattern, job }),
     run,
     start() {
-      for (const [name, { pattern }] of jobs) {
-        timers.push(new Cron(pattern, () => run(name)));
-        void run(name);
-      }
+      schedule();
+      // A timer waits for a date, which is a year away once a clock that was a year ahead is corrected.
+      let last = Date.now();
+      clockCheck = setInterval(() => {
+        const step = Date.now() - last;
+        last += step;
+        if (step < 0 || step > MINUTE) schedule();
+      }, CLOCK_CHECK_MS);
     },
     async stop() {
+      clearInterval(clockCheck);
       for (const timer of timers) timer.stop();
       await Promise.all(running.values());
     },

@@ -4,7 +4,7 @@ import pg from 'pg';
 /** Set it to run the tests on PostgreSQL. Each test file makes and drops a database there. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

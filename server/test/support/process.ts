@@ -15,7 +15,7 @@ const leftovers = [];
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'sunday-school-test-'));
-  leftovers.unshift(() => rmSync(folder, { recursive: true, force: true }));
+  leftovers.unshift(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
   return folder;
 }
 
@@ -44,8 +44,12 @@ export async function serve(env, command = BUILT_COMMAND) {
     });
     exited.then(() => reject(new Error(`The server stopped: ${output}`)));
   });
-  return { origin, port: new URL(origin).port, stop, output: () => output };
+  return { origin, port: new URL(origin).port, pid: child.pid, stop, output: () => output };
 }
+
+/** Starts the built command, for a test that ends it early. */
+export const begin = (args, env) =>
+  launch([...BUILT_COMMAND, ...args], { env: environment(env), cwd: tmpdir() });
 
 /** Runs the built command to its end. */
 export function command(args, env) {

@@ -19,6 +19,7 @@ import { useText } from '../../hooks/useText';
 import { withTags } from '../../utils/namesakes';
 import { firstNameOf, showMoney, showNumber, showRate } from '../../utils/wording';
 import { FirstSteps, useFirstSteps } from './FirstSteps';
+import { ServerTrouble } from './ServerTrouble';
 
 function Figures({
   dashboard: { byClass, byDate, top, totals },
@@ -92,6 +93,7 @@ export function DashboardScreen(): ReactElement {
       title={t('report.greeting', { name: firstNameOf(membership.displayName ?? '') })}
       subtitle={school.name}
     >
+      <ServerTrouble inSight={enabled} />
       {count > 0 && (
         <Notice
           mood="warning"

@@ -42,6 +42,11 @@ export const commonRefusals = {
     'The server could not finish this. Try again.',
     'O servidor não conseguiu concluir. Tente novamente.',
   ],
+  disk_refused: [
+    507,
+    "The server's disk is full or failing, so this was not saved. Tell whoever runs the server.",
+    'O disco do servidor está cheio ou com defeito, por isso isto não foi salvo. Avise quem administra o servidor.',
+  ],
   daily_limit: [
     429,
     'A school can add {{megabytes}} MB of data a day on this server. Try again tomorrow. Attendance is still saved.',

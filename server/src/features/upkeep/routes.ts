@@ -1,25 +1,30 @@
 import { API_LEVEL, routes } from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
-import { keepDailyBackup } from '../../db/backups';
 import { readInstallation } from '../../db/ledger';
 import type { Feature } from '../feature';
+import { watchBackups, watchDisk, watchLedger } from './storage';
 
 const HOURLY = '17 * * * *';
 const OLDEST_LEVEL_SERVED = 1;
 
-export const upkeep: Feature = ({ serve, every, db, connection, settings }) => {
+export const upkeep: Feature = (host) => {
+  const { serve, every, db, settings } = host;
+
   serve(routes.health, async () => {
     const { epoch } = await readInstallation(db);
+    const troubles = host.troubles.list();
     return {
+      // Phones stop syncing at any other status.
       status: 'ok' as const,
       epoch,
       apiLevels: { oldest: OLDEST_LEVEL_SERVED, newest: API_LEVEL },
+      ...(troubles.length > 0 && { troubles, operatorContact: settings.operatorContact }),
     };
   });
 
-  every(HOURLY, 'backup', (now) => keepDailyBackup(connection, settings, now));
-
-  every(HOURLY, 'ledger', async () => connection.copyLedger?.());
+  watchBackups(host);
+  watchLedger(host);
+  watchDisk(host);
 
   every(HOURLY, 'sweep', async (now) => {
     await db.deleteFrom('authCodes').where('expiresAt', '<', now).execute();
