@@ -36,6 +36,7 @@ describe('signing in', () => {
     expect(again.user).toEqual(user);
     expect(await world.clientFor(again.token).getMe()).toEqual({
       user,
+      epoch: '',
       membership: null,
       school: null,
     });
@@ -128,7 +129,7 @@ describe('signing in', () => {
     expect((await submit({ email, password: PASSWORD })).status).toBe(429);
   });
 
-  test('ten wrong passwords lock that account for a while, and nobody else at the address', async () => {
+  test('ten wrong passwords stop that browser for a while, and nobody else at the address', async () => {
     const [ana, other] = [await newAccount(), await newAccount()];
     const tries = await Promise.all(
       Array.from({ length: 14 }, () => submit({ email: ana.email, password: 'wrong' })),

@@ -6,7 +6,7 @@ import { useWorld } from './support/world';
 const world = useWorld();
 
 /** These are refused for a reason other than permission: the state of the school, or a bad form. */
-const MAY_FAIL = /Page$|^(requestDeletion|createSchool|joinSchool)$/;
+const MAY_FAIL = /Page$|^(requestDeletion|changePassword|createSchool|joinSchool)$/;
 
 test.each(Object.keys(routes))('%s admits only whom the table names', async (name) => {
   let school = await furnishedSchool(world);

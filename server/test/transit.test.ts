@@ -106,15 +106,14 @@ test('forwarded addresses and schemes count only from a declared proxy', async (
   ]) {
     expect([statusCode, body]).toEqual([403, expect.stringContaining('Use the https address')]);
   }
-  const addressBuckets = async (world, peer) => {
-    for (const client of ['198.51.100.1', '198.51.100.2'])
-      expect((await ask(world, peer, 'https', client)).statusCode).toBe(401);
-    return (await world.db.selectFrom('throttles').selectAll().execute()).length - 1;
+  const afterAnotherGuessed = async (world, peer) => {
+    for (let n = 0; n < 10; n++) await ask(world, peer, 'https', '198.51.100.1');
+    return (await ask(world, peer, 'https', '198.51.100.2')).statusCode;
   };
   expect([
-    await addressBuckets(proxied, '192.0.2.1'),
-    await addressBuckets(direct, '127.0.0.1'),
-  ]).toEqual([2, 1]);
+    await afterAnotherGuessed(proxied, '192.0.2.1'),
+    await afterAnotherGuessed(direct, '127.0.0.1'),
+  ]).toEqual([401, 429]);
   await Promise.all([direct.close(), proxied.close()]);
 });
 

@@ -16,7 +16,12 @@ const clientFor = (token?, baseURL = process.env.TEST_SERVER_URL) =>
       baseURL,
       maxRedirects: 0,
       validateStatus: null,
-      headers: { 'content-type': false, ...request.headers },
+      // One address may found only so many schools in a day.
+      headers: {
+        'content-type': false,
+        'x-forwarded-for': `127.${crypto.getRandomValues(new Uint8Array(3)).join('.')}`,
+        ...request.headers,
+      },
     });
     return { status: reply.status, body: reply.data, headers: reply.headers };
   }, token);

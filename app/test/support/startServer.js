@@ -11,7 +11,7 @@ module.exports = async () => {
   process.env.TEST_TLS = JSON.stringify({ cert, key });
   for (const name of ['TEST_SERVER_URL', 'OTHER_SERVER_URL'])
     process.env[name] = (
-      await serve({ DATA_DIR: scratchFolder(), TRUST_PROXY: '127.0.0.1' })
+      await serve({ DATA_DIR: scratchFolder(), TRUST_PROXY: '127.0.0.1', NEW_SCHOOLS: 'open' })
     ).origin;
   globalThis.stopServer = cleanUp;
 };

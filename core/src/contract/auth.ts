@@ -20,6 +20,7 @@ export const newPassword = z.string().min(8).max(200);
 
 export const signInForm = z.object({ email, password: z.string().min(1).max(200) });
 export const signUpForm = z.object({ email, password: newPassword, displayName });
+export const passwordForm = z.object({ currentPassword: signInForm.shape.password, newPassword });
 
 const authorization = z.object({
   redirect_uri: z.string().max(500),
@@ -85,6 +86,14 @@ export const authRoutes = {
     who: 'anyone',
     body: z.object({ code: z.string().max(200), codeVerifier: z.string().max(128) }),
     answer: z.object({ token: z.string(), user }),
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    summary: "Changes the caller's password, and ends the account's other sign-ins and its links",
+    who: 'account',
+    body: passwordForm,
+    answer: done,
   },
   signOut: {
     method: 'POST',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MATCH_REASONS } from '../rules/matching';
 import { REQUESTABLE_ROLES, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
+import { newPassword } from './auth';
 import {
   authorName,
   byId,
@@ -71,6 +72,8 @@ const decision = z.object({
   kind: z.enum(DECISION_KINDS),
   at: instant,
   by: authorName,
+  /** A command or a restore did it, and no member. */
+  byOperator: z.boolean().optional(),
   /** The member concerned or, for a merge, the person who was merged away. */
   subject: z.string().nullable(),
   role: role.nullable(),
@@ -92,6 +95,8 @@ export const joinForm = z.object({
   birthDate: optional(day),
   /** A line that helps the secretary recognise the applicant. */
   note: optional(line(1, 200)),
+  /** After the refusal `new_password_needed`. */
+  newPassword: newPassword.optional(),
 });
 
 export const rejectForm = z.object({ reason: prose(1, 500) });

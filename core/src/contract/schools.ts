@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../rules/dates';
 import { LEADERS, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
-import { user } from './auth';
+import { newPassword, user } from './auth';
 import { byId, editOf, id, instant, line, pageOf, paging } from './fields';
 import { membership } from './members';
 import type { RouteTable } from './route';
@@ -32,12 +32,24 @@ export const schoolForm = z.object({
     .optional(),
 });
 
+/** The operator's link is this path, followed by its token. */
+export const NEW_SCHOOL_PATH = 'create-school';
+
+export const newSchoolForm = schoolForm.extend({
+  /** Where `needsNewPassword`. */
+  newPassword: newPassword.optional(),
+});
+
 export const me = z.object({
   user,
   epoch,
   membership: membership.nullable(),
   /** Someone who is not an active member gets the name and the city alone. */
   school: z.union([school, school.pick({ name: true, city: true })]).nullable(),
+  /** For someone free to choose a school: one school's link has been used on the account. */
+  needsNewPassword: z.boolean().optional(),
+  /** For the same: a new school takes the operator's link, and this is whom to ask. */
+  needsSchoolLink: z.object({ contact: z.string().nullable() }).optional(),
 });
 export type Me = z.output<typeof me>;
 
@@ -76,7 +88,7 @@ export const schoolRoutes = {
     path: '/schools',
     summary: 'Creates a school, with the caller as its secretary, once for each id',
     who: 'account',
-    body: schoolForm.extend({ id: id.optional() }),
+    body: newSchoolForm.extend({ id: id.optional(), link: line(1, 200).optional() }),
     answer: school,
   },
   updateSchool: {

@@ -12,6 +12,7 @@ export const termPhrases = {
   coordinator: ['Coordinator', 'Coordenador(a)'],
   teacher: ['Teacher', 'Professor(a)'],
   student: ['Student', 'Aluno(a)'],
+  operator: ["The server's operator", 'O operador do servidor'],
   removedUser: ['removed user', 'usuário removido'],
   removedPerson: ['Removed person', 'Pessoa removida'],
   lesson: ['Lesson {{number}}', 'Lição {{number}}'],

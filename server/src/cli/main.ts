@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
 import { OperatorError } from '../support/refusal';
 import { environment, readSettings, type Settings } from '../support/settings';
-import { makeSecretary, passwordLink } from './accounts';
+import { listSchools, makeSecretary, passwordLink, schoolLink } from './accounts';
 import { backup } from './backup';
 import { afterOwnRestore } from './carryOver';
 import { moveToPostgres } from './moveToPostgres';
@@ -52,9 +52,14 @@ const COMMANDS: Record<string, Command> = {
   },
   'make-secretary': {
     argument: 'EMAIL',
-    summary: 'Make a member or applicant secretary of their school',
+    summary: 'Make an account secretary of its latest school, after asking',
     run: makeSecretary,
   },
+  'list-schools': {
+    summary: 'Show each school, its join code and its secretaries',
+    run: listSchools,
+  },
+  'school-link': { summary: 'Print a one-time link that creates a school', run: schoolLink },
 };
 
 const row = (name: string, text = ''): string => `  ${name.padEnd(22)}${text}`;
@@ -66,7 +71,7 @@ const HELP = [
     row(`${name} ${argument}`, summary),
   ),
   '\nOptions',
-  row('--force', 'Let backup or restore overwrite what is there'),
+  row('--force', 'Let backup or restore overwrite, and answer yes to make-secretary'),
   row('--help, --version'),
   '\nSettings, from the environment',
   ...Object.entries(environment.shape).map(([name, schema]) => row(name, schema.description)),

@@ -82,7 +82,7 @@ export const environment = z.object({
     .string()
     .trim()
     .optional()
-    .describe('How to reach you, shown on the privacy page'),
+    .describe('How to reach you, shown on the privacy page and in Create school'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info')

@@ -88,6 +88,7 @@ export async function furnishedSchool(world) {
     submitPasswordPage: [ANYONE, { body: { token: 'x', password: 'y' } }],
     signIn: [[], { body: { code: 'x', codeVerifier: 'y' } }],
     signOut: [ACCOUNTS],
+    changePassword: [ACCOUNTS, { body: { currentPassword: 'x', newPassword: 'a new password' } }],
     updateProfile: [ACCOUNTS, { body: { displayName: 'New' } }],
     previewDeletion: [ACCOUNTS],
     requestDeletion: [ACCOUNTS, { body: { erasePerson: true } }],

@@ -18,8 +18,8 @@ export const memberRefusals = {
   ],
   already_rejected: [
     409,
-    '{{by}} already rejected this request: {{reason}}',
-    '{{by}} já recusou este pedido: {{reason}}',
+    '{{by}} already rejected this request{{reason}}',
+    '{{by}} já recusou este pedido{{reason}}',
   ],
   membership_ended: [
     409,

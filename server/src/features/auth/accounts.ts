@@ -1,36 +1,37 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import type { User } from '@sunday-school/core';
 import { refundTry, spendTry } from '../../access/throttle';
 import type { Db } from '../../db/schema';
 import { Refusal } from '../../support/refusal';
 import { digest, newSecret } from '../../support/secrets';
+import { guessBuckets, type Visitor } from './guesses';
+import { hashPassword, isPasswordOf, type UserRow } from './passwords';
 
 interface Credentials {
   email: string;
   password: string;
 }
 
-/** The library's default is argon2id with 19 MiB and two passes. */
-export const hashPassword = (password: string): Promise<string> => hash(password.normalize());
+/** An account, with the hash of the password that was given for it. */
+export type Proven = Pick<UserRow, 'key' | 'passwordHash'>;
 
 /** A repeat with the same password, such as a second tap, signs in, and is throttled as a sign-in. */
 export async function createAccount(
   db: Db,
   { email, password, displayName }: Credentials & { displayName: string },
-  address: string,
+  visitor: Visitor,
   now: number,
-): Promise<number> {
-  await spendTry(db, { signUpAddress: address }, now);
+): Promise<Proven> {
+  await spendTry(db, { signUpAddress: visitor.network, accountsOfAddress: visitor.network }, now);
   const passwordHash = await hashPassword(password);
   const created = await db
     .insertInto('users')
     .values({ id: randomUUID(), email, displayName, passwordHash, createdAt: now })
     .onConflict((conflict) => conflict.column('email').doNothing())
-    .returning('key')
+    .returning(['key', 'passwordHash'])
     .executeTakeFirst();
-  if (created) return created.key;
-  return checkPassword(db, { email, password }, address, now).catch((error: unknown) => {
+  if (created) return created;
+  return checkPassword(db, { email, password }, visitor, now).catch((error: unknown) => {
     const isOther = error instanceof Refusal && error.code === 'wrong_password';
     throw isOther ? new Refusal('email_taken') : error;
   });
@@ -39,21 +40,21 @@ export async function createAccount(
 export async function checkPassword(
   db: Db,
   { email, password }: Credentials,
-  address: string,
+  visitor: Visitor,
   now: number,
-): Promise<number> {
-  const buckets = { signInAccount: email, signInAddress: address };
+): Promise<Proven> {
+  const buckets = await guessBuckets(db, email, visitor, now);
   await spendTry(db, buckets, now);
   const user = await db
     .selectFrom('users')
     .select(['key', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (!user || !(await verify(user.passwordHash, password.normalize()))) {
+  if (!user || !(await isPasswordOf(user, password))) {
     throw new Refusal('wrong_password');
   }
   await refundTry(db, buckets);
-  return user.key;
+  return user;
 }
 
 export async function startSession(db: Db, userKey: number, now: number): Promise<string> {

@@ -1,9 +1,9 @@
 import { DAY, routes, toInstant } from '@sunday-school/core';
-import { forgetTries } from '../../access/throttle';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
 import { digest, newSecret } from '../../support/secrets';
-import { hashPassword } from './accounts';
+import type { Visitor } from './guesses';
+import { hashPassword, lockAccount, setPassword } from './passwords';
 
 /** Issues a link, and ends any earlier one. With a membership, the link dies when that ends. */
 export async function issuePasswordLink(
@@ -40,20 +40,31 @@ export async function linkEmail(db: Db, token: string, now: number): Promise<str
 /** False where the link was used meanwhile. */
 export async function redeemPasswordLink(
   connection: Connection,
-  { token, email, password }: Record<'token' | 'email' | 'password', string>,
+  { token, password }: Record<'token' | 'password', string>,
+  visitor: Visitor,
+  now: number,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   return connection.transact(async (db) => {
     const link = await db
+      .selectFrom('passwordLinks')
+      .leftJoin('memberships', 'memberships.key', 'passwordLinks.membershipKey')
+      .leftJoin('schools', 'schools.key', 'memberships.schoolKey')
+      .select(['passwordLinks.userKey', 'schools.id as linkUsedIn'])
+      .where('tokenHash', '=', digest(token))
+      .executeTakeFirst();
+    if (!link) return false;
+    const { userKey, linkUsedIn } = link;
+    await lockAccount(db, userKey);
+    const spent = await db
       .deleteFrom('passwordLinks')
       .where('tokenHash', '=', digest(token))
       .returning('userKey')
       .executeTakeFirst();
-    if (!link) return false;
-    await db.updateTable('users').set({ passwordHash }).where('key', '=', link.userKey).execute();
-    await db.deleteFrom('sessions').where('userKey', '=', link.userKey).execute();
-    await db.deleteFrom('authCodes').where('userKey', '=', link.userKey).execute();
-    await forgetTries(db, { signInAccount: email });
+    if (!spent) return false;
+    await setPassword(db, { userKey }, passwordHash, visitor, now);
+    if (linkUsedIn)
+      await db.updateTable('users').set({ linkUsedIn }).where('key', '=', userKey).execute();
     return true;
   });
 }

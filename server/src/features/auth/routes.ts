@@ -1,7 +1,6 @@
 import {
   APP_SCHEME,
   check,
-  MINUTE,
   pickLanguage,
   refusalStatus,
   routes,
@@ -10,16 +9,16 @@ import {
   signUpForm,
 } from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
-import { digest, newSecret } from '../../support/secrets';
 import { speaker, wordProblems } from '../../support/words';
 import type { Feature } from '../feature';
-import { checkPassword, createAccount, readUser, startSession } from './accounts';
+import { checkPassword, createAccount } from './accounts';
+import { issueCode, redeemCode } from './codes';
+import { visitorOf } from './guesses';
 import { linkEmail, redeemPasswordLink } from './passwordLinks';
+import { changePassword } from './passwords';
 import { messageView, newPasswordView, signInView } from './views';
 
-const CODE_LIFETIME = 5 * MINUTE;
-
-export const auth: Feature = ({ serve, db, connection, settings }) => {
+export const auth: Feature = ({ serve, db, connection, connectionOf, settings }) => {
   const leadsToApp = (uri: string, origin: string): boolean =>
     uri === `${APP_SCHEME}://${SIGNED_IN_PATH}` ||
     uri === `${origin}/${SIGNED_IN_PATH}` ||
@@ -32,7 +31,7 @@ export const auth: Feature = ({ serve, db, connection, settings }) => {
     return messageView(language, 'badRedirect');
   });
 
-  serve(routes.submitSignInPage, async ({ body, origin, address, now, reply, ...call }) => {
+  serve(routes.submitSignInPage, async ({ body, origin, now, reply, ...call }) => {
     const language = body.lang ? pickLanguage(body.lang) : call.language;
     const say = speaker(language);
     const again = (status: number, errors: Record<string, string>): string => {
@@ -50,16 +49,12 @@ export const auth: Feature = ({ serve, db, connection, settings }) => {
     const { value, problems } = check(body.mode === 'signup' ? signUpForm : signInForm, body);
     if (problems) return again(400, wordProblems(say, problems));
     try {
-      const userKey =
+      const visitor = visitorOf(reply.request);
+      const proven =
         body.mode === 'signup'
-          ? await createAccount(db, signUpForm.parse(body), address, now)
-          : await checkPassword(db, value, address, now);
-      const code = newSecret();
-      const issued = { codeHash: digest(code), userKey, challenge: body.code_challenge };
-      await db
-        .insertInto('authCodes')
-        .values({ ...issued, expiresAt: now + CODE_LIFETIME })
-        .execute();
+          ? await createAccount(db, signUpForm.parse(body), visitor, now)
+          : await checkPassword(db, value, visitor, now);
+      const code = await issueCode(connection, proven, body.code_challenge, visitor, now);
       // Another server can send a phone here with its own challenge. By `iss` (RFC 9207), which no
       // field of the form can set, the app knows not to hand the code to that server.
       const answer = new URLSearchParams({ code, state: body.state, iss: origin });
@@ -75,21 +70,20 @@ export const auth: Feature = ({ serve, db, connection, settings }) => {
   });
 
   serve(routes.signIn, async ({ body, now }) => {
-    // Any try spends the code, so a verifier cannot be guessed.
-    const issued = await db
-      .deleteFrom('authCodes')
-      .where('codeHash', '=', digest(body.code))
-      .returningAll()
-      .executeTakeFirst();
-    if (!issued || issued.expiresAt < now || issued.challenge !== digest(body.codeVerifier)) {
-      throw new Refusal('signed_out');
-    }
-    const user = await readUser(db, issued.userKey);
-    return { token: await startSession(db, issued.userKey, now), user };
+    const signedIn = await redeemCode(connection, body, now);
+    if (!signedIn) throw new Refusal('signed_out');
+    return signedIn;
+  });
+
+  serve(routes.changePassword, async ({ caller, body, now, reply }) => {
+    await changePassword(connectionOf(caller), caller, body, visitorOf(reply.request), now);
+    return {};
   });
 
   serve(routes.signOut, async ({ caller }) => {
-    await db.deleteFrom('sessions').where('tokenHash', '=', caller.sessionHash).execute();
+    await connectionOf(caller).transact((trx) =>
+      trx.deleteFrom('sessions').where('tokenHash', '=', caller.sessionHash).execute(),
+    );
     return {};
   });
 
@@ -107,7 +101,7 @@ export const auth: Feature = ({ serve, db, connection, settings }) => {
       reply.code(400);
       return newPasswordView(language, body.token, email, wordProblems(say, problems).password);
     }
-    if (email && (await redeemPasswordLink(connection, { ...body, email }))) {
+    if (email && (await redeemPasswordLink(connection, body, visitorOf(reply.request), now))) {
       return messageView(language, 'passwordSaved');
     }
     reply.code(404);

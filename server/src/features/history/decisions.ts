@@ -3,6 +3,7 @@ import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
 import { memberName } from '../../db/sql';
 import type { Write } from '../../db/write';
+import type { Say } from '../../support/words';
 
 type Details = Pick<
   Tables['decisions'],
@@ -29,6 +30,7 @@ export function listDecisions(
   db: Db,
   schoolKey: number,
   page: PageRequest,
+  say: Say,
   membershipKey?: number,
 ): Promise<Page<Decision>> {
   let rows = db
@@ -41,6 +43,7 @@ export function listDecisions(
       'decisions.key',
       'kind',
       'at',
+      'byKey',
       'decisions.role',
       'people.fullName as personName',
       'rejectReason as reason',
@@ -50,6 +53,11 @@ export function listDecisions(
     .where('decisions.schoolKey', '=', schoolKey);
   if (membershipKey) rows = rows.where('membershipKey', '=', membershipKey);
   return readPage(rows, page, { by: { 'decisions.key': 'number' }, descending: true }, (found) =>
-    found.map(({ key, at, ...decision }) => ({ ...decision, id: String(key), at: toInstant(at) })),
+    found.map(({ key, at, byKey, ...decision }) => ({
+      ...decision,
+      id: String(key),
+      at: toInstant(at),
+      ...(byKey === BY_OPERATOR && { by: say('term.operator'), byOperator: true }),
+    })),
   );
 }

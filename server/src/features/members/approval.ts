@@ -23,13 +23,15 @@ export async function pendingRequest(
   const request = await ownMembership(db, schoolKey, id);
   if (request.status === 'pending') return request;
   if (request.status === 'removed') throw new Refusal('membership_ended');
-  // The oldest decision is the one that answered the request.
-  const decision = (await listDecisions(db, schoolKey, { limit: 500 }, request.key)).items.at(-1);
+  const { items } = await listDecisions(db, schoolKey, { limit: 500 }, say, request.key);
+  // The oldest decision answered the request, but for a link that the operator issued before it.
+  const decision = items.filter(({ kind }) => kind !== 'passwordLink').at(-1);
   throw new Refusal(request.status === 'active' ? 'already_approved' : 'already_rejected', {
     by: decision?.by ?? say('term.removedUser'),
     role: say(`term.${decision?.role ?? request.role}`),
     name: decision?.personName ?? '',
-    reason: request.rejectReason ?? '',
+    // A rejection that was carried over a restore has no reason.
+    reason: request.rejectReason ? `: ${request.rejectReason}` : '',
   });
 }
 

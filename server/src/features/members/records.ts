@@ -44,6 +44,17 @@ export function currentMembership(db: Db, userKey: number): Promise<MembershipRo
     .executeTakeFirst();
 }
 
+/** Also one that its user left or cancelled. */
+export function latestMembership(db: Db, userKey: number): Promise<MembershipRow | undefined> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userKey', '=', userKey)
+    .orderBy('key', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Gives an account a new membership. It may hold only one that is pending or active. */
 export async function openMembership(
   { db, schoolKey, now, changed }: Write,

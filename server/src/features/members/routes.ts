@@ -3,6 +3,8 @@ import { refundTry, spendTry } from '../../access/throttle';
 import type { Write } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
 import { permitted, Refusal } from '../../support/refusal';
+import { visitorOf } from '../auth/guesses';
+import { preparePasswordStep } from '../auth/newSchoolPassword';
 import { issuePasswordLink } from '../auth/passwordLinks';
 import type { Feature } from '../feature';
 import { requirePastBirth } from '../people/records';
@@ -32,36 +34,46 @@ async function activeMember(
 }
 
 export const members: Feature = ({ serve, write, db }) => {
-  serve(
-    routes.joinSchool,
-    async ({ caller: { userKey }, body: { code, ...request }, address, now }) => {
-      const buckets = { joinAccount: userKey, joinAddress: address };
-      await spendTry(db, buckets, now);
-      const school = await db
-        .selectFrom('schools')
-        .select(['key as schoolKey', 'timeZone'])
-        .where('joinCode', '=', code)
-        .executeTakeFirst();
-      if (!school) throw new Refusal('unknown_code');
-      await refundTry(db, buckets);
-      requirePastBirth(request.birthDate, dayIn(school.timeZone, now));
-      return write(school, async (tx) => {
-        const current = await currentMembership(tx.db, userKey);
-        const open = current && isOpen(current) && current.schoolKey === tx.schoolKey && current;
-        // A request that is sent again, perhaps corrected, takes the place of the one that waits.
-        if (open && open.status === 'pending')
-          await changeMembership(tx, open, { birthDate: null, note: null, ...request });
-        const id = open
-          ? open.id
-          : await openMembership(tx, userKey, { ...request, status: 'pending' });
-        return readMembership(tx.db, tx.schoolKey, id);
-      });
-    },
-  );
+  serve(routes.joinSchool, async ({ caller, body, now, reply }) => {
+    const { code, newPassword, ...request } = body;
+    const { userKey } = caller;
+    const visitor = visitorOf(reply.request);
+    const buckets = { joinAccount: userKey, joinAddress: visitor.network };
+    await spendTry(db, buckets, now);
+    const school = await db
+      .selectFrom('schools')
+      .select(['key as schoolKey', 'timeZone'])
+      .where('joinCode', '=', code)
+      .executeTakeFirst();
+    if (!school) throw new Refusal('unknown_code');
+    await refundTry(db, buckets);
+    requirePastBirth(request.birthDate, dayIn(school.timeZone, now));
+    const settlePassword = await preparePasswordStep(db, caller, newPassword, visitor);
+    return write({ ...school, by: caller }, async (tx) => {
+      const current = await currentMembership(tx.db, userKey);
+      const open = current && isOpen(current) && current.schoolKey === tx.schoolKey && current;
+      // A request that is sent again, perhaps corrected, takes the place of the one that waits.
+      if (open && open.status === 'pending')
+        await changeMembership(tx, open, { birthDate: null, note: null, ...request });
+      const id = open
+        ? open.id
+        : await openMembership(tx, userKey, { ...request, status: 'pending' });
+      if (!open)
+        await spendTry(
+          tx.db,
+          { requestsOfAccount: userKey, requestsOfAddress: visitor.network },
+          now,
+        );
+      await settlePassword(tx, open || undefined);
+      return readMembership(tx.db, tx.schoolKey, id);
+    });
+  });
 
   serve(routes.listMemberships, ({ caller, query }) => listMembers(db, caller.schoolKey, query));
   serve(routes.getMembership, ({ caller, params }) => readMember(db, caller.schoolKey, params.id));
-  serve(routes.listDecisions, ({ caller, query }) => listDecisions(db, caller.schoolKey, query));
+  serve(routes.listDecisions, ({ caller, query, say }) =>
+    listDecisions(db, caller.schoolKey, query, say),
+  );
 
   serve(routes.countMemberships, async ({ caller }) => {
     const rows = await db

@@ -1,4 +1,4 @@
-import { routes, type School } from '@sunday-school/core';
+import { routes, type Me, type School } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
 import type { Member } from '../../access/gate';
 import { readInstallation } from '../../db/ledger';
@@ -7,11 +7,15 @@ import { createOnce } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
-import { permitted } from '../../support/refusal';
+import { permitted, Refusal } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
+import { visitorOf } from '../auth/guesses';
+import { preparePasswordStep } from '../auth/newSchoolPassword';
+import { readAccount } from '../auth/passwords';
 import type { Feature } from '../feature';
-import { readMembership } from '../members/records';
+import { currentMembership, isOpen, readMembership } from '../members/records';
 import { requireRealCurrency } from '../regions/lists';
+import { admitSchool, hasHadSchool } from './admission';
 import { readFirstSteps } from './firstSteps';
 import { foundSchool, readSchool, unusedJoinCode } from './records';
 
@@ -28,15 +32,28 @@ async function editSchool(
   changed('school');
 }
 
-export const schools: Feature = ({ serve, write, db, connection }) => {
+export const schools: Feature = ({ serve, write, db, connectionOf, settings }) => {
+  async function needsOfNewSchool(
+    userKey: number,
+  ): Promise<Pick<Me, 'needsNewPassword' | 'needsSchoolLink'>> {
+    const { linkUsedIn } = await readAccount(db, userKey);
+    const isClosed = settings.newSchools === 'byLink' && (await hasHadSchool(db));
+    return {
+      ...(linkUsedIn && { needsNewPassword: true }),
+      ...(isClosed && { needsSchoolLink: { contact: settings.operatorContact ?? null } }),
+    };
+  }
+
   serve(routes.getMe, async ({ caller: { userKey, membership } }) => {
     const user = await readUser(db, userKey);
     const { epoch } = await readInstallation(db);
-    if (!membership) return { user, epoch, membership: null, school: null };
+    const needs = membership && isOpen(membership) ? {} : await needsOfNewSchool(userKey);
+    if (!membership) return { user, epoch, ...needs, membership: null, school: null };
     const school = await readSchool(db, membership);
     return {
       user,
       epoch,
+      ...needs,
       membership: await readMembership(db, membership.schoolKey, membership.id),
       school: membership.status === 'active' ? school : { name: school.name, city: school.city },
     };
@@ -46,9 +63,12 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
 
   serve(routes.getFirstSteps, ({ caller }) => readFirstSteps(db, caller.schoolKey));
 
-  serve(routes.createSchool, async ({ caller: { userKey, membership }, body, now }) => {
-    const { id, ...request } = body;
+  serve(routes.createSchool, async ({ caller, body, now, reply }) => {
+    const { id, link, newPassword, ...request } = body;
+    const { userKey } = caller;
     requireRealCurrency(request.currency);
+    const visitor = visitorOf(reply.request);
+    const settlePassword = await preparePasswordStep(db, caller, newPassword, visitor);
     const once = (tx: Write, isNew: boolean): Promise<School> =>
       createOnce(
         tx,
@@ -61,15 +81,37 @@ export const schools: Feature = ({ serve, write, db, connection }) => {
           replace: (stored) => editSchool(tx, stored.id, request),
         },
       );
-    if (
-      membership &&
-      membership.schoolId === id &&
-      membership.status === 'active' &&
-      membership.role === 'secretary'
-    )
-      return write(membership, (tx) => once(tx, false));
-    const schoolKey = await foundSchool(connection, userKey, body, now, (tx) => once(tx, true));
-    return readSchool(db, { schoolKey, role: 'secretary' });
+    try {
+      const schoolKey = await foundSchool(
+        connectionOf(caller),
+        userKey,
+        { ...request, id },
+        now,
+        async (tx) => {
+          await admitSchool(tx, settings, { link, network: visitor.network });
+          await once(tx, true);
+          await settlePassword(tx);
+        },
+      );
+      return await readSchool(db, { schoolKey, role: 'secretary' });
+    } catch (error) {
+      // The id may be taken by an earlier try, also by one that was still under way.
+      const withId = db
+        .selectFrom('schools')
+        .select('key as schoolKey')
+        .where('id', '=', id ?? '');
+      const founded = error instanceof Refusal && (await withId.executeTakeFirst());
+      if (!founded) throw error;
+      return write({ ...founded, by: caller }, async (tx) => {
+        const own = permitted(await currentMembership(tx.db, userKey));
+        permitted(
+          own.schoolKey === tx.schoolKey && own.status === 'active' && own.role === 'secretary',
+        );
+        const school = await once(tx, false);
+        await settlePassword(tx, own);
+        return school;
+      });
+    }
   });
 
   const update = (
