@@ -170,6 +170,8 @@ test('a server of another release gets no queued change until it is upgraded', a
   await waitFor(async () => expect(presentIn(await klass.sheet('2020-03-01'))).toEqual(['Ana']));
 });
 
+const SCHOOL_LINK = { server: 'https://a.example', code: 'aB_-'.padEnd(43, '-') };
+
 test.each([
   ['School.Example.org ', { server: 'https://school.example.org' }],
   ['https://a.example:8443/join/abc234', { server: 'https://a.example:8443', code: 'ABC234' }],
@@ -178,6 +180,9 @@ test.each([
     { server: 'https://a.example', code: 'ABC234' },
   ],
   ['sundayschool://join/ABC234?server=http%3A%2F%2Fa.example', 'insecure'],
+  ...[`https://a.example/create-school/${SCHOOL_LINK.code}`, phoneAppLink(SCHOOL_LINK)].map(
+    (link) => [link, SCHOOL_LINK],
+  ),
   ['sundayschool://join/ABC234', 'unreadable'],
   ['ana@example.org', 'unreadable'],
   ['https://a.example@b.example/join/ABC234', 'unreadable'],

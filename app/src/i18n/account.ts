@@ -37,8 +37,8 @@ export const accessPhrases = {
     'Instale o aplicativo para que as chamadas feitas offline fiquem seguras.',
   ],
   invited: [
-    'Sign in first. Your join code will be filled in.',
-    'Entre primeiro. Seu código já estará preenchido.',
+    'Sign in first. Your invitation opens next.',
+    'Entre primeiro. Seu convite abre em seguida.',
   ],
   join: ['Join with code', 'Entrar com código'],
   joinAs: ['I am joining as', 'Estou entrando como'],
@@ -46,6 +46,11 @@ export const accessPhrases = {
   linkHint: [
     "Paste the link from your school's secretary, or scan its code with your camera.",
     'Cole o link enviado pela secretaria ou leia o código dele com a câmera.',
+  ],
+  linkNeeded: ['A new school needs a link', 'Uma nova escola precisa de um link'],
+  linkNeededText: [
+    "Ask the server's operator for one, and open it on this device. If your school is here already, join it with its code.",
+    'Peça um ao operador do servidor e abra-o neste aparelho. Se sua escola já está aqui, entre com o código dela.',
   ],
   linkOrAddress: ['Invitation link or server address', 'Link do convite ou endereço do servidor'],
   noServerAt: [
@@ -120,15 +125,21 @@ export const accessPhrases = {
     'Você pediu para entrar como {{role}}. Esta tela avança sozinha quando a secretaria aprovar.',
   ],
   welcome: ['Welcome, {{name}}', 'Boas-vindas, {{name}}'],
+  whyNewPassword: [
+    'Someone at your former school may know your password, because it was once reset with their link. Choose a new one.',
+    'Alguém da sua escola anterior pode saber sua senha, pois ela já foi redefinida com um link de lá. Escolha uma nova.',
+  ],
 } as const satisfies Phrases;
 
 export const profilePhrases = {
   account: ['Account', 'Conta'],
   allow: ['Allow', 'Permitir'],
   changeName: ['Change your name', 'Alterar seu nome'],
+  changePassword: ['Change password', 'Alterar senha'],
   clockOf: ['{{city}} time', 'Horário de {{city}}'],
   currency: ['Currency', 'Moeda'],
   currencyHint: ['Amounts are not converted.', 'Os valores não são convertidos.'],
+  currentPassword: ['Current password', 'Senha atual'],
   dark: ['Dark', 'Escuro'],
   deleteAction: ['Delete my data', 'Excluir meus dados'],
   deleteSchool: ['Delete school', 'Excluir escola'],
@@ -150,12 +161,14 @@ export const profilePhrases = {
     '{{count}} requests to join are waiting, and go with it.',
     '{{count}} pedidos de entrada estão aguardando e serão excluídos junto.',
   ],
+  endsOthers: ['Your other devices will be signed out.', 'Seus outros aparelhos sairão da conta.'],
   erasePerson: [
     'Erase my name, birth date and phone too',
     'Apagar também meu nome, nascimento e telefone',
   ],
   eraseSchool: ['Erase the school too', 'Apagar a escola também'],
   eraseSchoolTitle: ['Erase the whole school?', 'Apagar a escola inteira?'],
+  hidePassword: ['Hide password', 'Ocultar senha'],
   language: ['Language', 'Idioma'],
   leave: ['Leave school', 'Sair da escola'],
   leaveAlone: ['You are its only member', 'Você é o único membro'],
@@ -166,6 +179,7 @@ export const profilePhrases = {
   leaveTitle: ['Leave {{school}}?', 'Sair de {{school}}?'],
   light: ['Light', 'Claro'],
   name: ['Name', 'Nome'],
+  newPassword: ['New password', 'Nova senha'],
   notifications: ['Notifications', 'Notificações'],
   notificationsDenied: [
     "Notifications are blocked for this app. Allow them in your phone's or browser's settings. Announcements still appear in the feed.",
@@ -175,6 +189,8 @@ export const profilePhrases = {
     'Announcements can be shown as notifications.',
     'Os avisos podem aparecer como notificações.',
   ],
+  passwordChanged: ['Password changed', 'Senha alterada'],
+  passwordHint: ['At least 8 characters.', 'Pelo menos 8 caracteres.'],
   personGoes: [
     "They are erased after {{days}} days, unless the secretary, who is told, finds that the record is somebody else's or still in use. Attendance counts without your name.",
     'Serão apagados após {{days}} dias, a menos que a secretaria, que é avisada, veja que o registro é de outra pessoa ou ainda está em uso. As presenças contam sem seu nome.',
@@ -192,6 +208,7 @@ export const profilePhrases = {
   schoolDeleted: ['The school was deleted', 'A escola foi excluída'],
   schoolSettings: ['School settings', 'Ajustes da escola'],
   settings: ['Settings', 'Ajustes'],
+  showPassword: ['Show password', 'Mostrar senha'],
   signOut: ['Sign out', 'Sair da conta'],
   skippedTime: [
     'The clocks go forward that day and skip this time. It counts as {{time}}.',

@@ -31,6 +31,7 @@ export const memberPhrases = {
   ],
   assignTo: ['Assign to classes', 'Atribuir classes'],
   by: ['By {{name}}', 'Por {{name}}'],
+  byOperator: ["By the server's operator", 'Pelo operador do servidor'],
   cancelled: ['Request cancelled', 'Pedido cancelado'],
   changeRole: ['Change role', 'Alterar função'],
   chooseFirst: ['Choose who this is', 'Escolha quem é'],

@@ -5,11 +5,11 @@ import { translate as t } from '../i18n';
 import { acceptInvitation } from '../state/invitation';
 import { confirm } from '../state/prompts';
 import { finishSignIn, isSignInAnswer } from '../state/signIn';
-import { joinCodeIn, readInvitation } from '../utils/links';
+import { codeIn, readInvitation } from '../utils/links';
 
 async function follow(url: string | null): Promise<unknown> {
   if (url && isSignInAnswer(url)) return finishSignIn(url);
-  if (!url || !joinCodeIn(url)) return undefined;
+  if (!url || !codeIn(url)) return undefined;
   const invitation = readInvitation(url);
   return typeof invitation === 'string'
     ? confirm({ title: t('access.badLink'), message: t(`access.${invitation}`) })

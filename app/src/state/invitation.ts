@@ -7,7 +7,7 @@ import { confirm } from './prompts';
 import { chooseServer, useServer } from './server';
 import { signOut, useSession } from './session';
 
-/** The join code of the link that opened the app. It waits here while the user signs in. */
+/** The code of the link that opened the app. It waits here while the user signs in. */
 export const useInvitation = create<{ code?: string }>(() => ({}));
 
 async function mayLeave(from: string, to: string): Promise<boolean> {

@@ -25,7 +25,7 @@ export type StackRoutes = {
   SignIn: undefined;
   Connecting: undefined;
   SchoolChoice: undefined;
-  CreateSchool: undefined;
+  CreateSchool: { link?: string } | undefined;
   JoinSchool: undefined;
   Waiting: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;

@@ -1,12 +1,15 @@
-import { APP_SCHEME, joinForm } from '@sunday-school/core';
+import { APP_SCHEME, joinForm, NEW_SCHOOL_PATH } from '@sunday-school/core';
 import { PRESET_SERVER } from '../constants/server';
 
 /* A server is named by its origin, such as `https://school.example.org`. */
 
 export interface Invitation {
   server: string;
+  /** A school's join code, or the token of the operator's link for a new school. */
   code?: string;
 }
+
+export const createsSchool = (code = ''): boolean => /^[\w-]{43}$/.test(code);
 
 export const hostOf = (server: string): string => server.replace(/^https?:\/\//, '');
 
@@ -17,12 +20,14 @@ export const joinPageLink = ({ server, code }: Required<Invitation>): string =>
   `${server}/join/${code}`;
 
 export const phoneAppLink = ({ server, code }: Required<Invitation>): string =>
-  `${APP_SCHEME}://join/${code}?server=${encodeURIComponent(server)}`;
+  `${APP_SCHEME}://${createsSchool(code) ? NEW_SCHOOL_PATH : 'join'}/${code}?server=${encodeURIComponent(server)}`;
 
 export const queryOf = (url: string): URLSearchParams =>
   new URLSearchParams(/\?([^#]*)/.exec(url)?.[1]);
 
-export function joinCodeIn(url: string): string | undefined {
+export function codeIn(url: string): string | undefined {
+  const token = new RegExp(`/${NEW_SCHOOL_PATH}/([\\w-]+)`).exec(url)?.[1];
+  if (createsSchool(token)) return token;
   return joinForm.shape.code.safeParse(/\/join\/(\w+)/i.exec(url)?.[1]).data;
 }
 
@@ -45,5 +50,5 @@ export function readInvitation(text: string): Invitation | 'unreadable' | 'insec
     return 'unreadable';
   }
   if (server !== PRESET_SERVER && !PLAIN_ORIGIN.test(server)) return 'unreadable';
-  return isTrusted(server) ? { server, code: joinCodeIn(link) } : 'insecure';
+  return isTrusted(server) ? { server, code: codeIn(link) } : 'insecure';
 }

@@ -1,3 +1,4 @@
+import { PASSWORD, signInAt } from '../../../server/test/support/client';
 import { button, card, chip, field, row, sees } from '../../support/screen';
 import { dialogCloses, leaves, named, NEW_RECORD, save, shows, types } from './steps';
 
@@ -118,6 +119,27 @@ export const OFFICE_ROWS = [
       acts: ({ secretary }) => secretary.updateProfile({ body: { displayName: 'Sara Reis' } }),
       clash: /Saved: Sara Reis\s+Yours: Sara Lim/,
     },
+  },
+  {
+    name: 'Change password',
+    file: 'components/PasswordDialog.tsx',
+    route: 'changePassword',
+    path: () => '/profile',
+    async fill(page) {
+      await button(page, 'Change password').click();
+      await field(page, 'Current password').fill(PASSWORD);
+      await field(page, 'New password').fill('my first choice');
+    },
+    leave: 'Cancel',
+    control: save,
+    async stored({ server, secretary }) {
+      for (const password of ['my first choice', 'my second choice', PASSWORD])
+        if (await signInAt(server.origin, secretary, password).catch(() => false)) return password;
+    },
+    saved: 'my first choice',
+    retry: { correct: types('New password', 'my second choice'), saved: 'my second choice' },
+    ends: dialogCloses,
+    colleague: 'A change from another device signs this one out',
   },
   {
     ...leaving,

@@ -95,3 +95,29 @@ export function SearchField(props: Props): ReactElement {
     />
   );
 }
+
+/** Its form must have no `draft`, which would store what is typed. */
+export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }): ReactElement {
+  const t = useText();
+  const [isShown, setShown] = useState(false);
+  return (
+    <Field
+      icon="lock-closed-outline"
+      secureTextEntry={!isShown}
+      autoCorrect={false}
+      spellCheck={false}
+      autoCapitalize="none"
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? t('profile.passwordHint') : undefined}
+      trail={
+        <IconButton
+          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          tone="quiet"
+          label={t(isShown ? 'profile.hidePassword' : 'profile.showPassword')}
+          onPress={() => setShown(!isShown)}
+        />
+      }
+      {...props}
+    />
+  );
+}

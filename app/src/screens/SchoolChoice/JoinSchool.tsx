@@ -11,6 +11,8 @@ import { useText } from '../../hooks/useText';
 import { readJson, writeJson } from '../../kv';
 import { typedCodeKey } from '../../state/accounts';
 import { useInvitation } from '../../state/invitation';
+import { createsSchool } from '../../utils/links';
+import { NewPassword, usePasswordStep } from './NewPassword';
 
 function JoinForm({ typedCode }: { typedCode: string }): ReactElement {
   const t = useText();
@@ -18,25 +20,31 @@ function JoinForm({ typedCode }: { typedCode: string }): ReactElement {
   const me = useRead('getMe');
   const { today, session, me: known } = useAccount();
   const earlier = known?.membership;
+  const invited = useInvitation(({ code }) => (createsSchool(code) ? undefined : code));
+  // Only the server knows whether the code is another school's.
+  const password = usePasswordStep();
   const form = useForm({
     schema: joinForm,
     initial: {
-      code: useInvitation.getState().code ?? (earlier ? typedCode : ''),
+      code: invited ?? (earlier ? typedCode : ''),
       role: REQUESTABLE_ROLES.find((role) => role === earlier?.role) ?? 'student',
       birthDate: earlier?.birthDate ?? '',
       note: earlier?.note ?? '',
+      newPassword: '',
     },
-    fieldOf: { unknown_code: 'code' },
+    prepare: password.prepare,
+    fieldOf: { unknown_code: 'code', same_password: 'newPassword' },
     async onSubmit(body) {
       // Kept first, because the request may be stored even if its answer is lost.
       await writeJson(typedCodeKey(session.account), body.code).catch(reportError);
-      await send('joinSchool', { body });
+      await send('joinSchool', { body }).catch(password.hear);
       await me.refetch();
       useInvitation.setState({ code: undefined });
     },
   });
   return (
     <FormScreen form={form} title={t('access.join')} action={t('access.askToJoin')}>
+      {password.isAsked && <NewPassword {...form.field('newPassword')} />}
       <Field
         label={t('member.joinCode')}
         icon="key-outline"

@@ -1,21 +1,18 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ExitRows } from '../../components/ExitRows';
 import { Screen } from '../../components/Screen';
 import { ItemCard } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useGo } from '../../hooks/useGo';
+import { useOpenInvitation } from '../../hooks/useOpenInvitation';
 import { useText } from '../../hooks/useText';
-import { useInvitation } from '../../state/invitation';
 import { firstNameOf } from '../../utils/wording';
 
 export function SchoolChoiceScreen(): ReactElement {
   const t = useText();
   const go = useGo();
   const name = firstNameOf(useAccount().me?.user.displayName ?? '');
-  const code = useInvitation((invitation) => invitation.code);
-  useEffect(() => {
-    if (code) go.navigate('JoinSchool');
-  }, [code, go]);
+  useOpenInvitation();
   return (
     <Screen greeting title={t('access.welcome', { name })} subtitle={t('access.chooseSchool')}>
       <ItemCard

@@ -29,7 +29,7 @@ export function DecisionList(): ReactElement {
       reading={usePages('listDecisions', { query: {} })}
       keyOf={byId}
       empty={{ icon: 'time', title: t('member.noHistory') }}
-      renderItem={({ item: { kind, at, by, subject, role, personName, reason } }) => {
+      renderItem={({ item: { kind, at, by, byOperator, subject, role, personName, reason } }) => {
         const [lead, mood] = LOOKS[kind];
         const facts =
           kind === 'erased'
@@ -48,7 +48,10 @@ export function DecisionList(): ReactElement {
                 ? t('member.erased')
                 : `${t(`member.${kind}`)}: ${showAuthor(subject)}`
             }
-            detail={dotted(t('member.by', { name: showAuthor(by) }), showMoment(at))}
+            detail={dotted(
+              byOperator ? t('member.byOperator') : t('member.by', { name: showAuthor(by) }),
+              showMoment(at),
+            )}
           >
             {!!facts && (
               <Txt kind="small" tone="text">
