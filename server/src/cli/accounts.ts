@@ -2,7 +2,7 @@ import { toInstant } from '@sunday-school/core';
 import type { Connection } from '../db/connection';
 import { openDatabase } from '../db/open';
 import type { Db } from '../db/schema';
-import { writeToSchool } from '../db/write';
+import { ERASED, writeToSchool } from '../db/write';
 import { issuePasswordLink } from '../features/auth/passwordLinks';
 import type { UserRow } from '../features/auth/passwords';
 import { BY_OPERATOR, recordDecision } from '../features/history/decisions';
@@ -67,7 +67,8 @@ async function showSchool(db: Db, schoolKey: number): Promise<string> {
 export function listSchools(settings: Settings): Promise<string> {
   return withDatabase(settings, async ({ db }) => {
     const shown = [];
-    for (const { key } of await db.selectFrom('schools').select('key').orderBy('key').execute())
+    const schools = db.selectFrom('schools').select('key').where('revision', '<>', ERASED);
+    for (const { key } of await schools.orderBy('key').execute())
       shown.push(await showSchool(db, key));
     return shown.join('\n\n') || 'There is no school.';
   });

@@ -8,6 +8,7 @@ import { openSqlite } from '../db/sqlite';
 import { afterRestore, type SchoolOutcome } from '../features/restore/afterRestore';
 import type { Settings } from '../support/settings';
 import { existingDatabaseFile } from './embedded';
+import { quoted } from './terminal';
 
 /** A file that is missing or damaged knows nothing, and one of release 0.1.0 only its erasures. */
 async function ledgerIn(file: string): Promise<LedgerEntry[]> {
@@ -28,7 +29,7 @@ async function ledgerIn(file: string): Promise<LedgerEntry[]> {
 }
 
 function notesOn({ name, hasSecretary, waitingAgain }: SchoolOutcome): string[] {
-  const school = JSON.stringify(name);
+  const school = quoted(name);
   return [
     !hasSecretary && `${school} has no secretary now. Run \`make-secretary EMAIL\`.`,
     waitingAgain > 0 && `${school} must approve ${waitingAgain} of its requests again.`,
