@@ -257,11 +257,11 @@ test("a signed-out account's e-mail is kept only while something of it is unsent
   const account = await accountOf({ server, userId: 'tom' });
   await storage.write(`draft:${account}:sheet:class:${DAY}`, '{}');
   await storage.write(`outbox:${account}:entry:1`, '{}');
-  await noteSignOut(account, 'tom@example.org');
+  await noteSignOut(account, { user: { email: 'tom@example.org' } });
   await noteSignOut(account, undefined);
   expect(await unsentByAccount(server)).toEqual([{ email: 'tom@example.org', count: 2 }]);
   expect(await unsentByAccount('https://other.example.org')).toEqual([]);
   await storage.removeMany([`draft:${account}:sheet:class:${DAY}`, `outbox:${account}:entry:1`]);
-  await noteSignOut(account, 'tom@example.org');
+  await noteSignOut(account, { user: { email: 'tom@example.org' } });
   expect(await storage.read(`account:${account}`)).not.toContain('@');
 });

@@ -35,7 +35,7 @@ export interface Wiring {
   onSignedOut(token: string, isErased: boolean): void;
   /** Whether the latest request reached the signed-in user's server. */
   onContact(reached: boolean, serverTime?: number): void;
-  onChecked(server: string, misfit: Misfit | undefined): void;
+  onChecked(server: string, misfit: Misfit | undefined, epoch: string | undefined): void;
 }
 
 let wiring: Wiring = {
@@ -113,7 +113,7 @@ export async function checkServer(server: string, signal?: AbortSignal): Promise
   const misfit =
     API_LEVEL > newest ? 'serverTooOld' : API_LEVEL < oldest ? 'serverTooNew' : undefined;
   fits.set(server, !misfit);
-  wiring.onChecked(server, misfit);
+  wiring.onChecked(server, misfit, health.epoch);
   if (misfit) throw new Failure('busy', { code: misfit, message: translate(`access.${misfit}`) });
 }
 

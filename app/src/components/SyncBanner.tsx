@@ -4,6 +4,7 @@ import { addDays } from '@sunday-school/core';
 import { useContext } from 'react';
 import { AccountContext } from '../hooks/useAccount';
 import { useGo } from '../hooks/useGo';
+import { useLegacy } from '../hooks/useLegacy';
 import { useSettled } from '../hooks/useSettled';
 import { useSheetDrafts } from '../hooks/useSheetDrafts';
 import { useText } from '../hooks/useText';
@@ -34,6 +35,7 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const count = useOutbox(({ entries }) => entries.filter(isWaiting).length);
   const stranded = useSheetDrafts(({ isStranded }) => isStranded).length;
   const troubled = useOutbox(countHeld) - count + stranded;
+  const earlier = useLegacy().count;
   const slow = useSettled(count > 0, QUICK_MS);
   const { name } = useRoute();
   const expires = useBrowserStorage((storage) => storage.expires);
@@ -47,7 +49,7 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   if (!account?.me || name === 'Outbox') return undefined;
   const banner = {
     onPress: () => go.navigate('Outbox'),
-    pressing: !!misfit || count + troubled > 0,
+    pressing: !!misfit || count + troubled + earlier > 0,
   };
   if (misfit) {
     const text = dotted(t(`access.${misfit}`), count > 0 && t('sync.kept', { count }));
@@ -68,9 +70,11 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
       count > 0 &&
       t('sync.connectBy', { date: showDay(addDays(account.today, SAFE_DAYS), 'weekday') }),
     troubled > 0 && t('sync.needAttention', { count: troubled }),
+    earlier > 0 && t('sync.fromEarlier', { count: earlier }),
   );
   if (troubled > 0) return { ...banner, text, mood: 'error', icon: 'alert-circle' };
   if (offline) return { ...banner, text, mood: 'warning', icon: 'cloud-offline' };
+  if (earlier > 0) return { ...banner, text, mood: 'warning', icon: 'time' };
   if (text) return { ...banner, text, mood: 'primary', icon: 'cloud-upload' };
   return mayInstall ? installOffer : undefined;
 }

@@ -1,6 +1,8 @@
 import { failedWith } from '../api/failure';
+import { useContact } from '../state/contact';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
+import { JOURNAL_DAYS } from '../state/outbox/journal';
 import { confirm } from '../state/prompts';
 import { eraseAccount, signOut } from '../state/session';
 import { paragraphs } from '../utils/paragraphs';
@@ -35,20 +37,25 @@ export function useExits(): { signOut(): void; deleteData(erasePerson: boolean):
     }
   }
 
+  async function leave(): Promise<void> {
+    const count = countHeldChanges();
+    const unsaved = sheetDraftIds().length;
+    // A server that does not answer may be lost, which makes the journal the only copy.
+    const isAtRisk = !useContact.getState().reachable && (await session.outbox.hasJournal());
+    const warning = {
+      title: count > 0 ? t('sync.signOutTitle', { count }) : t('sync.signOutOffline'),
+      message: paragraphs(
+        count > unsaved && t('sync.signOutText'),
+        unsaved > 0 && t('sync.signOutUnsaved', { count: unsaved }),
+        isAtRisk && t('sync.signOutJournal', { days: JOURNAL_DAYS }),
+      ),
+      action: t('profile.signOut'),
+    };
+    if ((count === 0 && !isAtRisk) || (await confirm(warning))) await signOut();
+  }
+
   return {
-    signOut() {
-      const count = countHeldChanges();
-      const unsaved = sheetDraftIds().length;
-      const warning = {
-        title: t('sync.signOutTitle', { count }),
-        message: paragraphs(
-          count > unsaved && t('sync.signOutText'),
-          unsaved > 0 && t('sync.signOutUnsaved', { count: unsaved }),
-        ),
-        action: t('profile.signOut'),
-      };
-      run(signOut, count > 0 ? warning : undefined);
-    },
+    signOut: () => run(leave),
     deleteData: (erasePerson) => run(() => erase(erasePerson)),
   };
 }

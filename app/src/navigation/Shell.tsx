@@ -14,6 +14,7 @@ import { setSchoolRegion } from '../utils/schoolRegion';
 import type { Stage } from './linking';
 import { StageStack } from './StageStack';
 import { useIncomingLinks } from './useIncomingLinks';
+import { useRestoreNews } from './useRestoreNews';
 import { useSchoolLink } from './useSchoolLink';
 
 function stageOf(me: Me | undefined): Stage {
@@ -32,6 +33,7 @@ function SignedIn({ session, fromStart }: { session: Session; fromStart: boolean
   const account = useMemo(() => ({ session, me, today }), [session, me, today]);
 
   useSchoolLink(session, stage === 'Home');
+  useRestoreNews(session, me);
   useEffect(() => {
     if (stage === 'Home') void askToKeepStorage();
   }, [stage]);

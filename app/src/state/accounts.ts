@@ -1,7 +1,9 @@
+import type { Me } from '@sunday-school/core';
 import { PRESET_SERVER } from '../constants/server';
 import { readAllJson, readJson, removeAll, storage, writeJson } from '../kv';
 import { draftPrefix } from './drafts';
 import { entryPrefix, queuePrefix } from './outbox/queue';
+import { journalPrefix, listRecords } from './outbox/records';
 import { inboxPrefix } from './push/inbox';
 
 /*
@@ -15,8 +17,10 @@ interface Owner {
 }
 
 interface Known extends Owner {
-  /** Only of an account that was signed out with something unsent. */
+  /** Only of an account that was signed out with something unsent, or with a journal. */
   email?: string;
+  /** With `email`: the epoch in which the server last knew the account. */
+  epoch?: string;
 }
 
 const PREFIX = 'account:';
@@ -56,17 +60,32 @@ const countIn = (keys: string[], account: string): number =>
 export interface Unsent {
   /** Missing where the phone never learnt it, as for an account that 0.1.0 signed out. */
   email?: string;
-  /** Queued changes and unsaved drafts. */
+  /** Queued changes and unsaved drafts, and the journal of another epoch. */
   count: number;
 }
 
-/** The accounts of a server for which this phone holds something unsent. */
-export async function unsentByAccount(server: string): Promise<Unsent[]> {
+/** The accounts of a server for which this phone holds something unsent. `epoch` is the server's. */
+export async function unsentByAccount(server: string, epoch?: string): Promise<Unsent[]> {
   const [known, keys] = await Promise.all([knownAccounts(), storage.keys('')]);
-  return known
+  const all = known
     .filter((one) => one.server === server)
-    .map(({ account, email }) => ({ email, count: countIn(keys, account) }))
-    .filter(({ count }) => count > 0);
+    .map(async ({ account, email, epoch: last = '' }) => {
+      const records = await listRecords({ account, storage });
+      const forgotten = records.filter((record) => record.epoch !== (epoch ?? last));
+      return { email, count: countIn(keys, account) + forgotten.length };
+    });
+  return (await Promise.all(all)).filter(({ count }) => count > 0);
+}
+
+/**
+ * This user's earlier accounts, which a restore has taken from the server. Within one epoch, an
+ * address gets a new account only once the old one is erased.
+ */
+export async function lostAccountsOf(server: string, { user, epoch }: Me): Promise<string[]> {
+  return (await knownAccounts())
+    .filter((one) => one.server === server && one.email === user.email && one.userId !== user.id)
+    .filter((one) => (one.epoch ?? '') !== epoch)
+    .map(({ account }) => account);
 }
 
 /** How many queued changes and unsaved drafts this phone holds for a server, whoever made them. */
@@ -74,13 +93,16 @@ export async function countUnsent(server: string): Promise<number> {
   return (await unsentByAccount(server)).reduce((sum, { count }) => sum + count, 0);
 }
 
-/** At sign-out, keeps the e-mail of an account that leaves something unsent, and of no other. */
-export async function noteSignOut(account: string, email: string | undefined): Promise<void> {
+/** At sign-out, keeps the e-mail of an account that leaves something behind, and of no other. */
+export async function noteSignOut(account: string, me: Me | undefined): Promise<void> {
   const known = await readJson<Known>(PREFIX + account);
   if (!known) return;
-  const leavesSome = countIn(await storage.keys(''), account) > 0;
-  const kept = leavesSome ? (email ?? known.email) : undefined;
-  if (kept !== known.email) await writeJson(PREFIX + account, { ...known, email: kept });
+  const keys = await storage.keys('');
+  const leavesSome =
+    countIn(keys, account) > 0 || keys.some((key) => key.startsWith(journalPrefix(account)));
+  const { email, epoch }: Partial<Known> = !leavesSome ? {} : me ? { ...me.user, ...me } : known;
+  if (email !== known.email || epoch !== known.epoch)
+    await writeJson(PREFIX + account, { ...known, email, epoch });
 }
 
 /** Holds the join code that the account last typed, which the server sends to leaders only. */
@@ -88,7 +110,7 @@ export const typedCodeKey = (account: string): string => `typedCode:${account}`;
 
 export async function forgetAccount(account: string): Promise<void> {
   await Promise.all(
-    [queuePrefix(account), draftPrefix(account), inboxPrefix(account)].map(removeAll),
+    [queuePrefix, journalPrefix, draftPrefix, inboxPrefix].map((of) => removeAll(of(account))),
   );
   await storage.removeMany([typedCodeKey(account), PREFIX + account]);
 }

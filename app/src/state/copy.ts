@@ -6,13 +6,13 @@ import { draftPrefix, openDrafts, type DraftKeeper, type DraftsShown } from './d
 import { cachePrefix } from './kept';
 import { followChanges, type OnChanges } from './liveUpdates';
 import { EMPTY_OUTBOX, type Outbox, type OutboxShown } from './outbox';
-import { isWaiting, type Entry } from './outbox/entries';
+import { isWaiting, type Entry, type NewEntry } from './outbox/entries';
 import { createJournal } from './outbox/journal';
 import { createQueue, entryPrefix } from './outbox/queue';
 import { createRecovery, shedding } from './outbox/recovery';
 import type { Parts } from './parts';
 import { persist } from './persistence';
-import { serveLists } from './registers';
+import { heldRegister, serveLists } from './registers';
 import { createWriter, type Writer } from './writer';
 
 /** All that a phone holds of its user's school, and what keeps it current. */
@@ -32,7 +32,7 @@ export interface Copy extends Pick<Writer, 'watch' | 'checkClass'> {
   follow(onChanges: OnChanges): () => void;
   /** Takes up what another tab did under this storage key. */
   hear(key: string): Promise<void>;
-  /** Drops the school's data. The queue and the drafts stay in storage. */
+  /** Drops the school's data. The queue, the journal and the drafts stay in storage. */
   close(): Promise<void>;
 }
 
@@ -118,6 +118,13 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
     parts.onLeaving(writer.giveWay),
   ];
 
+  /** Whom an observation is about. */
+  function subjectOf({ classId, change }: NewEntry): NewEntry['about'] {
+    if (change.kind !== 'observation') return undefined;
+    const students = heldRegister(cache.client, classId)?.students;
+    return students?.find(({ personId }) => personId === change.personId);
+  }
+
   async function takeUp(name: string): Promise<void> {
     const { client, standing, reread } = cache;
     const kept = await reread(name, writer.mayTakeUp);
@@ -129,10 +136,14 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
     cache: () => cache,
     drafts,
     outbox: {
-      add: (entry) => queue.add({ epoch: cache.epoch || undefined, ...entry }).then(writer.nudge),
+      add: (entry) =>
+        queue
+          .add({ epoch: cache.epoch || undefined, about: subjectOf(entry), ...entry })
+          .then(writer.nudge),
       retry: (key, change) => queue.retry(key, change).then(writer.nudge),
       replace: (key, entry) => queue.replace(key, entry).then(writer.nudge),
-      record: recovery.record,
+      // The change itself was made, so what storage refuses now is left to the writer's tries.
+      record: (takeBack) => recovery.record(takeBack).catch(writer.wake),
       hasJournal: async () => (await journal.list()).length > 0,
       forgetJournal: recovery.forget,
       discard: queue.discard,

@@ -10,12 +10,14 @@ interface ServerChoice {
   server?: string;
   /** Why the app cannot work with it, as far as it has been asked. */
   misfit?: Misfit;
+  /** Its epoch, when it was last asked. */
+  epoch?: string;
 }
 
 export const useServer = create<ServerChoice>(() => ({ server: PRESET_SERVER }));
 
 function show(server: string | undefined): void {
-  if (server !== useServer.getState().server) useServer.setState({ server, misfit: undefined });
+  if (server !== useServer.getState().server) useServer.setState({ server }, true);
 }
 
 export async function loadServer(signedInAt?: string): Promise<void> {
@@ -29,7 +31,7 @@ export async function chooseServer(server: string): Promise<void> {
 }
 
 wire({
-  onChecked(server, misfit) {
-    if (server === useServer.getState().server) useServer.setState({ misfit });
+  onChecked(server, misfit, epoch) {
+    if (server === useServer.getState().server) useServer.setState({ misfit, epoch });
   },
 });

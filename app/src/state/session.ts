@@ -9,7 +9,13 @@ import { readJson, removeAll, storage, writeJson } from '../kv';
 import { onOutsideChange } from '../kv/sharing';
 import { createLock } from '../kv/turns';
 import { isTrusted } from '../utils/links';
-import { accountOf, forgetAccount, giveUnownedToPreset, noteSignOut } from './accounts';
+import {
+  accountOf,
+  forgetAccount,
+  giveUnownedToPreset,
+  lostAccountsOf,
+  noteSignOut,
+} from './accounts';
 import { ME, type ServerCache } from './cache';
 import { onBetterChance } from './contact';
 import { openCopy, type Copy } from './copy';
@@ -34,13 +40,18 @@ export interface Session extends Credentials, Omit<Copy, 'cache'> {
 }
 
 const KEY = 'session';
+/** Between two sessions: the server of the last, and its epoch then. */
+const LAST_KEY = 'lastSession';
 const REVOKED_PREFIX = 'revoke:';
 
-/** `failed` is true after a sign-in that did not work, or a token that stopped working. */
-export const useSession = create<{ session?: Session; failed: boolean }>(() => ({ failed: false }));
+/** `failed` is true after a sign-in that did not work, and `ended` once a token has stopped working. */
+export const useSession = create<{ session?: Session; failed: boolean | 'ended' }>(() => ({
+  failed: false,
+}));
 
 const inTurn = createLock();
 const current = (): Session | undefined => useSession.getState().session;
+const userOf = ({ cache }: Session): Me | undefined => cache.client.getQueryData(ME);
 
 async function open(credentials: Credentials): Promise<void> {
   const show = (): void =>
@@ -55,14 +66,21 @@ async function open(credentials: Credentials): Promise<void> {
   });
   show();
   checkOwnServer();
+  await storage.remove(LAST_KEY).catch(reportError);
 }
 
-/** Ends the session and drops the school's data. The queue and the drafts stay for that account. */
-async function close(failed: boolean): Promise<void> {
+export async function lastEpochAt(server: string): Promise<string | undefined> {
+  const last = await readJson<{ server: string; epoch?: string }>(LAST_KEY);
+  return last?.server === server ? last.epoch : undefined;
+}
+
+/** Ends the session and drops the school's data. Its queue, journal and drafts stay. */
+async function close(failed: false | 'ended'): Promise<void> {
   const session = current();
   if (!session) return;
-  const email = session.cache.client.getQueryData<Me>(ME)?.user.email;
-  await noteSignOut(session.account, email).catch(reportError);
+  const { account, server, cache } = session;
+  await noteSignOut(account, userOf(session)).catch(reportError);
+  await writeJson(LAST_KEY, { server, epoch: cache.epoch }).catch(reportError);
   useSession.setState({ session: undefined, failed });
   await session.close().catch(reportError);
 }
@@ -122,16 +140,25 @@ export function resumeSession(): Promise<void> {
 }
 
 export async function startSession(server: string, token: string, userId: string): Promise<void> {
-  await writeJson(KEY, { server, token, account: await accountOf({ server, userId }) });
+  const account = await accountOf({ server, userId });
+  // What an earlier sign-in left may be from before a restore.
+  await removeAll(cachePrefix(account));
+  await writeJson(KEY, { server, token, account });
   await resumeSession();
 }
 
 export async function signOut(): Promise<void> {
   const session = current();
+  await session?.outbox.forgetJournal();
   await storage.remove(KEY);
   if (session)
     await storage.write(REVOKED_PREFIX + session.token, session.server).catch(reportError);
   await resumeSession();
+}
+
+async function forgetUser({ server, account }: Session, me: Me | undefined): Promise<void> {
+  const lost = me ? await lostAccountsOf(server, me) : [];
+  await Promise.all([account, ...lost].map(forgetAccount));
 }
 
 /** The server has ended this token. Of an erased account, the phone then keeps nothing. */
@@ -139,11 +166,15 @@ function end(token: string, isErased: boolean): Promise<void> {
   return inTurn('session', async () => {
     const session = current();
     if (token !== session?.token) return;
-    await storage.remove(KEY).catch(reportError);
-    await close(!isErased);
-    if (!isErased) return;
-    await forgetAccount(session.account).catch(reportError);
-    flash(translate('refusal.account_erased'));
+    const me = userOf(session);
+    await close(!isErased && 'ended');
+    if (isErased) {
+      await forgetUser(session, me).catch(reportError);
+      flash(translate('refusal.account_erased'));
+    }
+    // The token goes last, so that after a kill the server's refusal brings all this about again.
+    if ((await readJson<Credentials>(KEY))?.token === token)
+      await storage.remove(KEY).catch(reportError);
   });
 }
 

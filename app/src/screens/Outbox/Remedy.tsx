@@ -5,7 +5,10 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
 import type { TextKey } from '../../i18n';
-import type { Entry, QueuedChange } from '../../state/outbox/entries';
+import { predatesRestore, type Entry, type QueuedChange } from '../../state/outbox/entries';
+import { canRehome } from '../../state/outbox/rehome';
+import { isRollTaker } from '../../state/registers';
+import { RehomeDialog } from './RehomeDialog';
 
 /** A phone whose clock was wrong dated it wrongly, and the rest of it is still good. */
 function redated(change: QueuedChange, date: Day): QueuedChange {
@@ -35,15 +38,11 @@ function insisting(change: QueuedChange, code: string): [TextKey, QueuedChange?]
 }
 
 /** The way on for a parked entry. */
-export function Remedy({
-  entry: { key, change },
-  code,
-}: {
-  entry: Entry;
-  code: string;
-}): ReactElement {
+export function Remedy({ entry, code }: { entry: Entry; code: string }): ReactElement {
   const t = useText();
-  const { session, today } = useAccount();
+  const { key, change } = entry;
+  const { session, me, today } = useAccount();
+  const [rehoming, setRehoming] = useState(false);
   const { run } = useAction();
   const [date, setDate] = useState(today);
   const retry = (next?: QueuedChange): void => run(() => session.outbox.retry(key, next));
@@ -60,5 +59,19 @@ export function Remedy({
     );
   }
   const [label, next] = insisting(change, code);
-  return <Button icon="refresh" label={t(label)} onPress={() => retry(next)} />;
+  return (
+    <>
+      {predatesRestore(entry, me?.epoch) && canRehome(change) && isRollTaker(me) && (
+        <Button icon="school-outline" label={t('sync.rehome')} onPress={() => setRehoming(true)} />
+      )}
+      <Button icon="refresh" label={t(label)} onPress={() => retry(next)} />
+      {rehoming && (
+        <RehomeDialog
+          entry={entry}
+          onSave={(other) => run(() => session.outbox.replace(key, other))}
+          onClose={() => setRehoming(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { Button, Inline, ItemCard, Notice, Txt, type IconName } from '../../components/UI';
+import { Button, Inline, ItemCard, Notice, Stack, Txt, type IconName } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
 import { useSharing } from '../../hooks/useSharing';
 import type { UnsavedSheet } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
-import type { Entry, QueuedChange } from '../../state/outbox/entries';
+import { predatesRestore, type Entry, type QueuedChange } from '../../state/outbox/entries';
+import { acceptLegacy, discardLegacy } from '../../state/predecessors';
+import { isRollTaker } from '../../state/registers';
 import { showDay } from '../../utils/dates';
 import { dotted } from '../../utils/wording';
 import { causeOf, describe } from './describe';
@@ -41,13 +43,15 @@ function DiscardButton({ discard }: { discard(): unknown }): ReactElement {
   );
 }
 
-export function EntryCard({ entry }: { entry: Entry }): ReactElement {
+/** One that is `earlier` is a lost account's, and can only be read. */
+export function EntryCard({ entry, earlier }: { entry: Entry; earlier?: boolean }): ReactElement {
   const t = useText();
-  const { outbox } = useAccount().session;
+  const { outbox, cache } = useAccount().session;
   const { share } = useSharing();
-  const { key, change, className, parked } = entry;
+  const { key, change, className } = entry;
+  const parked = !earlier && entry.parked;
   const title = dotted(t(`sync.${change.kind}`), className);
-  const text = describe(change);
+  const text = describe(entry);
   return (
     <ItemCard
       lead={ICONS[change.kind]}
@@ -55,10 +59,12 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
       title={title}
       detail={dotted(
         showDay(change.date, 'weekday'),
-        t(parked ? 'sync.needsAttention' : 'sheet.waiting'),
+        t(parked ? 'sync.needsAttention' : earlier ? 'sync.ofEarlier' : 'sheet.waiting'),
       )}
     >
-      {parked && <Notice mood="error" text={causeOf(entry, parked)} />}
+      {parked && (
+        <Notice mood="error" text={causeOf(entry, parked, predatesRestore(entry, cache.epoch))} />
+      )}
       <Txt kind="small" tone="text" selectable>
         {text}
       </Txt>
@@ -71,9 +77,51 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
           label={t('sync.shareAsText')}
           onPress={() => share(`${dotted(title, showDay(change.date))}\n${text}`)}
         />
-        <DiscardButton discard={() => outbox.discard(key)} />
+        {!earlier && <DiscardButton discard={() => outbox.discard(key)} />}
       </Inline>
     </ItemCard>
+  );
+}
+
+/** What can be done with all that the user's earlier account left. */
+export function LegacyOffer({ count }: { count: number }): ReactElement {
+  const t = useText();
+  const { session, me } = useAccount();
+  const { run, busy } = useAction();
+  const sending = {
+    title: t('sync.adoptTitle', { count }),
+    message: t('sync.adoptText', { school: me?.school?.name }),
+    action: t('sync.sendNow'),
+  };
+  const discarding = {
+    title: t('sync.discardEarlierTitle', { count }),
+    message: t('sync.discardEarlierText'),
+    action: t('common.discard'),
+    danger: true,
+  };
+  return (
+    <Stack gap={8}>
+      <Notice
+        mood="warning"
+        icon="time"
+        text={t(isRollTaker(me) ? 'sync.earlierText' : 'sync.earlierWaits')}
+      />
+      {isRollTaker(me) && (
+        <Button
+          kind="main"
+          icon="cloud-upload-outline"
+          label={t('sync.adopt')}
+          busy={busy}
+          onPress={() => run(() => acceptLegacy(session), sending)}
+        />
+      )}
+      <Button
+        danger
+        kind="bare"
+        label={t('common.discard')}
+        onPress={() => run(() => discardLegacy(session), discarding)}
+      />
+    </Stack>
   );
 }
 

@@ -9,12 +9,16 @@ import { writeFigure } from '../Sheet/figures';
 
 type Roll = NonNullable<ChangeOf<'sheet'>['roll']>;
 
+/** An erased person's name is gone from the phone too. */
+export const nameOf = ({ fullName }: { fullName: string }): string =>
+  fullName || t('term.removedPerson');
+
 function rollLines(roll: Roll): string[] {
   const tag = personTags(roll);
   return [true, false].flatMap((side) => {
     const names = roll
       .filter(({ present }) => present === side)
-      .map(({ personId, fullName }) => [fullName, tag(personId)].filter(Boolean).join(' '));
+      .map((one) => [nameOf(one), tag(one.personId)].filter(Boolean).join(' '));
     const label = t(side ? 'sheet.present' : 'sheet.absent');
     return names.length > 0 ? `${label} (${names.length}): ${names.join(', ')}` : [];
   });
@@ -35,7 +39,7 @@ function sheetLines({ roll, edits, reviewed }: ChangeOf<'sheet'>): string[] {
     return value !== undefined && `${t(`sheet.${figure}`)}: ${writeFigure(figure, value)}`;
   });
   const lines = [
-    ...(roll ? rollLines(roll) : [countLine(Object.values(edits.marks))]),
+    ...(roll?.length ? rollLines(roll) : [countLine(Object.values(edits.marks))]),
     dotted(...figures),
   ].filter(Boolean);
   return lines.length === 0 && reviewed !== undefined ? [t('sync.reviewed')] : lines;
@@ -61,15 +65,22 @@ function linesOf(change: QueuedChange): string[] {
 }
 
 /** What a change holds, in words that need no access to its class. */
-export const describe = (change: QueuedChange): string => linesOf(change).join('\n');
+export const describe = ({ about, change }: Entry): string =>
+  [...(about ? [nameOf(about)] : []), ...linesOf(change)].join('\n');
 
 /** Why a parked entry waits for its user. */
 export function causeOf(
   { className: name, change }: Entry,
   { code, message }: NonNullable<Entry['parked']>,
+  wasRestored: boolean,
 ): string {
-  if (code === SKIPPED_MARKS) return t('sync.skippedMarks');
+  if (code === SKIPPED_MARKS)
+    return t(wasRestored ? 'sync.restoredWithoutPeople' : 'sync.skippedMarks');
   if (code !== 'forbidden') return message;
+  if (wasRestored)
+    return t('sync.restoredWithoutClass', {
+      name: change.kind === 'move' ? [...new Set([name, change.to.className])].join(' / ') : name,
+    });
   const isElsewhere = change.kind === 'move' && change.to.className !== name;
   return isElsewhere
     ? t('sync.lostEitherClass', { name, other: change.to.className })

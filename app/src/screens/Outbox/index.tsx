@@ -3,13 +3,14 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Button, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
+import { useLegacy } from '../../hooks/useLegacy';
 import { atHand } from '../../hooks/useRead';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
 import { useContact } from '../../state/contact';
 import { useOutbox } from '../../state/outbox';
 import { isWaiting, type Entry } from '../../state/outbox/entries';
-import { DraftCard, EntryCard, UnreadableCard } from './cards';
+import { DraftCard, EntryCard, LegacyOffer, UnreadableCard } from './cards';
 
 const cardOf = (entry: Entry): ReactElement => <EntryCard key={entry.key} entry={entry} />;
 
@@ -20,7 +21,10 @@ export function OutboxScreen(): ReactElement {
   const { entries, unreadable, stuck } = useOutbox();
   const reachable = useContact((contact) => contact.reachable);
   const waiting = entries.filter(isWaiting);
+  const legacy = useLegacy();
   const cards = [
+    ...(legacy.count > 0 ? [<LegacyOffer key="legacy" count={legacy.count} />] : []),
+    ...legacy.entries.map((entry) => <EntryCard key={entry.key} earlier entry={entry} />),
     ...unreadable.map((key) => <UnreadableCard key={key} storageKey={key} />),
     ...entries.filter(({ parked }) => parked).map(cardOf),
     ...useSheetDrafts().map((sheet) => <DraftCard key={sheet.id} sheet={sheet} />),

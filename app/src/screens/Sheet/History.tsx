@@ -12,6 +12,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useText } from '../../hooks/useText';
 import { sheetDraftId, useDrafts } from '../../state/drafts';
 import { useOutbox } from '../../state/outbox';
+import type { TakeBack } from '../../state/outbox/recovery';
 import { sheetInput } from '../../state/registers';
 import { hasWaitingSave } from '../../state/roll';
 import type { ScreenProps } from '../../types/routes';
@@ -45,11 +46,21 @@ export function SheetHistoryScreen({
   const latest = history.data?.[0]?.revision;
   const movedTo = view?.movedTo;
 
-  const refresh = (): Promise<void> => session.refreshClass(classId);
+  const done =
+    (action: TakeBack['change']['action']) =>
+    async ({ receipt }: { receipt?: string }) => {
+      await session.outbox.record({
+        classId,
+        className,
+        receipt,
+        change: { kind: 'redo', action, date },
+      });
+      await session.refreshClass(classId);
+    };
   const open = (place: SheetPlace): void =>
     go.popTo('Sheet', { classId: place.classId, date: place.date });
   const remove = (): void =>
-    run(() => send('deleteSheet', input).then(refresh), {
+    run(() => send('deleteSheet', input).then(done('deleteSheet')), {
       title: t('sheet.deleteTitle'),
       message: t('sheet.deleteText'),
       action: t('sheet.delete'),
@@ -58,7 +69,10 @@ export function SheetHistoryScreen({
   const putBack = ({ revision, madeAt }: SheetEvent): void =>
     puttingBack.run(
       () =>
-        send('putBackSheet', { ...input, body: { revision, baseRevision: latest } }).then(refresh),
+        send('putBackSheet', {
+          ...input,
+          body: { revision, baseRevision: latest, epoch: session.cache.epoch },
+        }).then(done('putBackSheet')),
       {
         title: t('sheet.putBackTitle', { time: showMoment(madeAt) }),
         message: t('sheet.putBackText'),
@@ -89,7 +103,7 @@ export function SheetHistoryScreen({
               icon="arrow-undo"
               label={t('sheet.restore')}
               busy={busy}
-              onPress={() => run(() => send('restoreSheet', input).then(refresh))}
+              onPress={() => run(() => send('restoreSheet', input).then(done('restoreSheet')))}
             />
           )}
           {view && (isSaved(view) || drafted) && (

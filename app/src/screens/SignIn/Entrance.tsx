@@ -10,6 +10,7 @@ import { signIn, useSignIn } from '../../state/signIn';
 import { hostOf } from '../../utils/links';
 import { OpenInApp } from './OpenInApp';
 import { UnsentNotices } from './UnsentNotices';
+import { useWasRestored } from './useWasRestored';
 
 interface Props {
   server: string;
@@ -19,7 +20,9 @@ interface Props {
 /** The way into one server, whose host is in view before a password is typed. */
 export function Entrance({ server, onOtherServer }: Props): ReactElement {
   const t = useText();
-  const failed = useSession((state) => state.failed);
+  const restored = useWasRestored(server);
+  // A sign-in that a restore ended has not failed.
+  const failed = useSession(({ failed }) => (failed === 'ended' ? restored === false : failed));
   const misfit = useServer((choice) => choice.misfit);
   const invited = useInvitation((state) => !!state.code);
   const { steps, otherIssuer } = useSignIn();
@@ -35,6 +38,7 @@ export function Entrance({ server, onOtherServer }: Props): ReactElement {
       </Inline>
       {failed && <Notice mood="error" text={t('refusal.signed_out')} />}
       {failed && cause && <Notice mood="warning" text={t(`access.${cause}`)} />}
+      {restored && <Notice icon="time" text={t('sync.restoredSignIn')} />}
       <UnsentNotices server={server} />
       {invited && !failed && <Notice text={t('access.invited')} />}
       <Stack gap={4}>

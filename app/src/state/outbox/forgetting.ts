@@ -1,7 +1,7 @@
 import type { Mark } from '@sunday-school/core';
 import type { StoredEntry } from './entries';
 
-/* What is left of an acknowledged entry once part of it must go. Undefined where nothing is. */
+/* What is left of an acknowledged entry once part of it must go. */
 
 /** Marks that the server did not apply go on as an entry of their own. */
 export function withoutMarks(entry: StoredEntry, skipped: Mark[] = []): StoredEntry {
@@ -18,8 +18,8 @@ export function observationOf({ saveId, change }: StoredEntry): string | undefin
   return change.kind === 'observation' ? saveId : undefined;
 }
 
-/** Erased people keep their marks. They lose their names, and what was observed of them. */
-export function withoutPeople(entry: StoredEntry, erased: string[]): StoredEntry | undefined {
+/** Erased people lose their names. Their marks still count. */
+export function withoutPeople(entry: StoredEntry, erased: string[]): StoredEntry {
   const { change, about } = entry;
   const unnamed = <T extends { personId: string }>(one: T): T =>
     erased.includes(one.personId) ? { ...one, fullName: '' } : one;
@@ -33,9 +33,8 @@ export function withoutPeople(entry: StoredEntry, erased: string[]): StoredEntry
     case 'student':
       return { ...entry, change: unnamed(change) };
     case 'observation':
-      return erased.includes(change.personId ?? '') ? undefined : entry;
     case 'observationEdit':
-      return erased.includes(change.edits.personId ?? about?.personId ?? '') ? undefined : entry;
+      return { ...entry, about: about && unnamed(about) };
     case 'redo':
       return entry;
   }

@@ -21,7 +21,7 @@ export interface Outbox {
   retry(key: string, change?: QueuedChange): Promise<void>;
   /** Puts a parked entry back in line as another save, for a class or people that were made anew. */
   replace(key: string, entry: NewEntry): Promise<void>;
-  /** Keeps what was taken back online, so that it is done again after a restore. */
+  /** Keeps what was taken back online, so that it is done again after a restore. It never fails. */
   record(takeBack: TakeBack): Promise<void>;
   /** Whether the journal holds anything. */
   hasJournal(): Promise<boolean>;

@@ -25,11 +25,8 @@ export interface Queue {
   retry(key: string, change?: QueuedChange): Promise<void>;
   /** Puts a parked entry back in line as another save, made at the same time. */
   replace(key: string, entry: NewEntry): Promise<void>;
-  /** Rewrites a class's entries that came back from the journal. Undefined removes one. */
-  amendReplays(
-    classId: string,
-    change: (entry: StoredEntry) => StoredEntry | undefined,
-  ): Promise<void>;
+  /** Rewrites a class's entries that came back from the journal. */
+  amendReplays(classId: string, change: (entry: StoredEntry) => StoredEntry): Promise<void>;
   discard(key: string): Promise<void>;
 }
 
@@ -208,9 +205,7 @@ export function createQueue(
       changing(async () => {
         for (const key of await storage.keys(replayPrefix(account))) {
           if (known.get(key)?.entry?.classId !== classId) continue;
-          const entry = note(key, await storage.read(key));
-          const next = entry && change(entry);
-          if (entry) await (next ? write(key, next) : remove([key]));
+          await amend(key, change);
         }
       }),
     discard: (key) => changing(() => remove([key])),

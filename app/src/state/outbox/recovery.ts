@@ -1,5 +1,6 @@
 import type { Me } from '@sunday-school/core';
 import { Failure } from '../../api/failure';
+import { createLock } from '../../kv/turns';
 import { ME, StorageFull, type ServerCache } from '../cache';
 import type { Parts } from '../parts';
 import { heldRegister, isRollTaker } from '../registers';
@@ -66,6 +67,8 @@ export function createRecovery(
   let isTold = false;
   /** For each class, the erased people that its records are known to be rid of. */
   const scrubbed = new Map<string, string>();
+  const unrecorded = new Set<TakeBack>();
+  const inTurn = createLock();
 
   async function askServer(signal?: AbortSignal): Promise<Me> {
     const me = await call('getMe', undefined, { signal });
@@ -98,11 +101,27 @@ export function createRecovery(
     }
   }
 
+  const recordAll = (): Promise<void> =>
+    inTurn('record', async () => {
+      for (const takeBack of unrecorded) {
+        const { receipt, ...made } = takeBack;
+        const { of } = made.change;
+        const now = epoch ?? cacheNow().epoch ?? '';
+        if (of)
+          await journal.amend(made.classId, (one) => (observationOf(one) === of ? undefined : one));
+        if (receipt)
+          await keep([{ ...(await queue.stamp({ ...made, epoch: now })), receipt }], now);
+        unrecorded.delete(takeBack);
+      }
+    });
+
   const classes = async (): Promise<string[]> => [
     ...new Set((await journal.list()).map(({ classId }) => classId)),
   ];
 
   async function lineUp(): ReturnType<Recovery['lineUp']> {
+    // A storage that stays full must not hold up the sending that would empty it.
+    await recordAll().catch(() => undefined);
     const known = epoch;
     const { count = 0, left = undefined } =
       known === undefined || isRequeued ? {} : await journal.requeue(known);
@@ -145,12 +164,9 @@ export function createRecovery(
       await scrub(applied.map(({ classId }) => classId));
     },
 
-    async record({ receipt, ...made }) {
-      const { classId, change } = made;
-      const now = epoch ?? cacheNow().epoch ?? '';
-      if (receipt) await keep([{ ...(await queue.stamp({ ...made, epoch: now })), receipt }], now);
-      if (change.of)
-        await journal.amend(classId, (one) => (observationOf(one) === change.of ? undefined : one));
+    record(takeBack) {
+      unrecorded.add(takeBack);
+      return recordAll();
     },
 
     async tidy(lost) {

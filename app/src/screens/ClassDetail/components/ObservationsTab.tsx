@@ -10,7 +10,7 @@ import {
   Skeleton,
   Txt,
 } from '../../../components/UI';
-import { useSchool } from '../../../hooks/useAccount';
+import { useAccount, useSchool } from '../../../hooks/useAccount';
 import { explain, useAction, useSend } from '../../../hooks/useAction';
 import { useReportFailure } from '../../../hooks/useFailedReads';
 import { useGo } from '../../../hooks/useGo';
@@ -24,6 +24,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
   const go = useGo();
   const send = useSend();
+  const { outbox } = useAccount().session;
   const { run } = useAction();
   const { membership, is } = useSchool();
   const { shown, stored } = useObservations(of.id);
@@ -39,6 +40,12 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
     action: t('common.delete'),
     danger: true,
   };
+
+  async function remove({ id, saveId, date }: ShownObservation): Promise<void> {
+    const { receipt } = await send('deleteObservation', { params: { id } });
+    const change = { kind: 'redo', action: 'deleteObservation', date, of: saveId } as const;
+    await outbox.record({ classId: of.id, className: of.name, receipt, change });
+  }
 
   return (
     <>
@@ -60,7 +67,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
         }
         empty={stored.data && { icon: 'chatbox', title: t('class.noObservations') }}
         renderItem={({ item }) => {
-          const { id, date, text, personName, authorId, authorName, waiting } = item;
+          const { date, text, personName, authorId, authorName, waiting } = item;
           return (
             <ItemCard
               title={personName ?? t('class.wholeClass')}
@@ -78,9 +85,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
                         icon="trash-outline"
                         tone="quiet"
                         label={t('common.delete')}
-                        onPress={() =>
-                          run(() => send('deleteObservation', { params: { id } }), question)
-                        }
+                        onPress={() => run(() => remove(item), question)}
                       />
                     )}
                   </Inline>

@@ -106,7 +106,9 @@ export function Review({
 
   function merge(body: LookAlike): void {
     action.run(async () => {
-      await send('mergeNewcomers', { ...sheetInput(classId, date), body });
+      const { receipt } = await send('mergeNewcomers', { ...sheetInput(classId, date), body });
+      const change = { kind: 'redo', action: 'mergeNewcomers', date } as const;
+      await session.outbox.record({ classId, className, receipt, change });
       await session.refreshClass(classId);
     });
   }
