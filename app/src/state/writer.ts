@@ -132,6 +132,7 @@ export function createWriter(
       answer(served);
       await shelf.fetch(cache, survey.rest, signal);
       await recovery.tidy(journalled.filter((id) => !survey.own.has(id)));
+      if (await recovery.resume()) nudge();
     } catch (error) {
       due = true;
       if (signal.aborted) return;

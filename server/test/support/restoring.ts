@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
 import { databaseFile } from '../../src/db/open';
 import { signInAt, signUpAt } from './client';
 import { scratchDatabase } from './database';
@@ -9,13 +8,15 @@ import { command, scratchFolder, serve } from './process';
 import { foundSchool } from './school';
 
 /** A school on the built server, whose operator backs it up and restores it as the manual says. */
-export async function restorableSchool() {
+export async function restorableSchool({ onFinished = undefined } = {}) {
+  // A browser flow brings its own, since Playwright cannot load Vitest.
+  onFinished ??= (await import('vitest')).onTestFinished;
   const { url, drop } = await scratchDatabase();
   const env = { DATA_DIR: scratchFolder(), BACKUP_DIR: scratchFolder(), DATABASE_URL: url };
   const file = join(scratchFolder(), 'backup');
   let server = await serve(env);
   const { origin, port } = server;
-  onTestFinished(() => server.stop().then(drop));
+  onFinished(() => server.stop().then(drop));
 
   /** Puts the backup in place without the product's help. */
   function setBack() {

@@ -1,7 +1,11 @@
 import { SHEET_FIGURES } from '@sunday-school/core';
 import { translate as t } from '../../i18n';
-import type { ChangeOf, Entry, QueuedChange } from '../../state/outbox/entries';
-import { SKIPPED_MARKS } from '../../state/outbox/queue';
+import {
+  SKIPPED_MARKS,
+  type ChangeOf,
+  type Entry,
+  type QueuedChange,
+} from '../../state/outbox/entries';
 import { showDay } from '../../utils/dates';
 import { personTags } from '../../utils/namesakes';
 import { dotted } from '../../utils/wording';

@@ -135,6 +135,17 @@ export const isWaiting = (entry: Entry): boolean => !entry.parked;
 /** Parked because its class is not the user's. It is sent by itself if the class comes back. */
 export const awaitsClass = (entry: Entry): boolean => entry.parked?.code === 'forbidden';
 
+/** The code under which marks that the server could not apply are parked. */
+export const SKIPPED_MARKS = 'skipped_marks';
+
+/** The people for want of whom an entry is parked. */
+export function awaitedPeople({ parked, change }: Entry): string[] {
+  if (parked?.code !== SKIPPED_MARKS && parked?.code !== 'no_person') return [];
+  if (change.kind === 'sheet') return Object.keys(change.edits.marks);
+  const subject = change.kind === 'observationEdit' ? change.edits : change;
+  return 'personId' in subject && subject.personId ? [subject.personId] : [];
+}
+
 /** The classes that an entry needs. */
 export const classesOf = ({ classId, change }: Entry): string[] =>
   change.kind === 'move' ? [classId, change.to.classId] : [classId];

@@ -27,8 +27,8 @@ export interface Journal {
   drop(which: (record: Filed) => boolean): Promise<void>;
   /** Either clock may be wrong or jump, so a record is old only once both say so. */
   isOld(record: Filed): boolean;
-  /** Gives up the oldest of what the server has in this epoch. False where there is none. */
-  shed(epoch: string | undefined): Promise<boolean>;
+  /** Gives up the oldest of what the server has in this epoch, but for `spared`. False where there is none. */
+  shed(epoch: string | undefined, spared?: StoredEntry[]): Promise<boolean>;
 }
 
 export function createJournal(
@@ -134,8 +134,9 @@ export function createJournal(
       Math.abs(dayOf(serverNow()) - serverDay) > JOURNAL_DAYS,
 
     // It takes no turn, since a write within one may be what needs the room.
-    async shed(epoch) {
-      const records = (await list()).filter((record) => record.epoch === epoch);
+    async shed(epoch, spared = []) {
+      const ids = new Set(spared.map(({ saveId }) => saveId));
+      const records = (await list()).filter((one) => one.epoch === epoch && !ids.has(one.saveId));
       await remove(records.slice(0, Math.ceil(records.length / 8)));
       return records.length > 0;
     },

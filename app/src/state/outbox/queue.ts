@@ -3,6 +3,7 @@ import { parseJson } from '../../kv/json';
 import type { Parts } from '../parts';
 import {
   ENTRY_FORMAT,
+  SKIPPED_MARKS,
   sortable,
   storedEntry,
   storedHead,
@@ -29,9 +30,6 @@ export interface Queue {
   amendReplays(classId: string, change: (entry: StoredEntry) => StoredEntry): Promise<void>;
   discard(key: string): Promise<void>;
 }
-
-/** The code under which marks that the server could not apply are parked. */
-export const SKIPPED_MARKS = 'skipped_marks';
 
 export const queuePrefix = (account: string): string => `outbox:${account}:`;
 export const entryPrefix = (account: string): string => `${queuePrefix(account)}entry:`;
@@ -185,6 +183,8 @@ export function createQueue(
             await amend(entry.key, () => ({
               ...rest,
               ...asNew(),
+              // What a replay leaves keeps its first rank.
+              receipt: entry.receipt,
               parked: { code: SKIPPED_MARKS, message: '' },
             }));
         }

@@ -4,7 +4,14 @@ import { createLock } from '../../kv/turns';
 import { ME, StorageFull, type ServerCache } from '../cache';
 import type { Parts } from '../parts';
 import { heldRegister, isRollTaker } from '../registers';
-import type { ChangeOf, Entry, NewEntry, StoredEntry } from './entries';
+import {
+  awaitedPeople,
+  predatesRestore,
+  type ChangeOf,
+  type Entry,
+  type NewEntry,
+  type StoredEntry,
+} from './entries';
 import { observationOf, withoutMarks, withoutPeople } from './forgetting';
 import type { Journal } from './journal';
 import type { Queue } from './queue';
@@ -33,6 +40,11 @@ export interface Recovery {
   classes(): Promise<string[]>;
   /** Forgets these classes, what is old, and the people whom the registers list as erased. */
   tidy(lost: string[]): Promise<void>;
+  /**
+   * Phones come back in any order, so an entry may name a newcomer whom another has yet to bring
+   * back. This puts those in line whose people are there now, and says whether there were any.
+   */
+  resume(): Promise<boolean>;
   /** Forgets everything if the server says that the user takes no rolls. */
   checkMembership(signal: AbortSignal): Promise<void>;
   /** Forgets everything but what a restore has made the only copy. */
@@ -67,6 +79,8 @@ export function createRecovery(
   let isTold = false;
   /** For each class, the erased people that its records are known to be rid of. */
   const scrubbed = new Map<string, string>();
+  /** For each parked entry, the people with whom it was last tried, so that it is not tried for ever. */
+  const tried = new Map<string, string>();
   const unrecorded = new Set<TakeBack>();
   const inTurn = createLock();
 
@@ -86,7 +100,7 @@ export function createRecovery(
   async function keep(entries: StoredEntry[], now: string): Promise<void> {
     for (const { classId } of entries) scrubbed.delete(classId);
     await shedding(
-      () => journal.shed(now),
+      () => journal.shed(now, entries),
       () => journal.keep(entries, now),
     );
   }
@@ -179,6 +193,22 @@ export function createRecovery(
       }
       const { entries } = await queue.load();
       await scrub([...records, ...entries].map(({ classId }) => classId));
+    },
+
+    async resume() {
+      const { client, epoch: now } = cacheNow();
+      let isAny = false;
+      for (const entry of now ? (await queue.load()).entries : []) {
+        const students = heldRegister(client, entry.classId)?.students ?? [];
+        const back = awaitedPeople(entry)
+          .filter((id) => students.some(({ personId }) => personId === id))
+          .join();
+        if (!back || !predatesRestore(entry, now) || tried.get(entry.key) === back) continue;
+        await queue.retry(entry.key);
+        tried.set(entry.key, back);
+        isAny = true;
+      }
+      return isAny;
     },
 
     async checkMembership(signal) {
