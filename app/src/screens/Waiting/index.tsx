@@ -5,6 +5,7 @@ import { Button, Card, EmptyState, MenuRow, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
+import { useOpenInvitation } from '../../hooks/useOpenInvitation';
 import { useText } from '../../hooks/useText';
 
 export function WaitingScreen(): ReactElement | null {
@@ -13,6 +14,7 @@ export function WaitingScreen(): ReactElement | null {
   const send = useSend();
   const { membership, school } = useAccount().me ?? {};
   const [refreshing, cancelling] = [useAction(), useAction()];
+  useOpenInvitation();
   if (!membership || !school) return null;
   const { id, status, role, rejectReason } = membership;
 

@@ -42,10 +42,14 @@ export const replayKey = (
   { order, epoch, saveId }: { order: number; epoch: string; saveId: string },
 ): string => `${replayPrefix(account)}${sortable(order)}:${epoch}:${saveId}`;
 
-/** The marks that a save or a move could not apply, as a save of their own where the sheet is. */
+/** The marks that an entry could not apply, as a save of their own where the sheet is. */
 function leftOver({ change, classId, className }: Entry, skipped: Mark[]): NewEntry | undefined {
-  if (change.kind !== 'sheet' && change.kind !== 'move') return undefined;
   const marks = Object.fromEntries(skipped.map(({ personId, present }) => [personId, present]));
+  if (change.kind === 'redo') {
+    const save = { kind: 'sheet', date: change.date, baseRevision: 0, edits: { marks } } as const;
+    return { classId, className, change: save };
+  }
+  if (change.kind !== 'sheet' && change.kind !== 'move') return undefined;
   const roll = change.roll?.flatMap((row) => {
     const present = marks[row.personId];
     return present === undefined ? [] : [{ ...row, present }];
