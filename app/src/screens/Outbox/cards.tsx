@@ -3,6 +3,7 @@ import { Button, Inline, ItemCard, Notice, Stack, Txt, type IconName } from '../
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useGo } from '../../hooks/useGo';
+import { useLegacy } from '../../hooks/useLegacy';
 import { useSharing } from '../../hooks/useSharing';
 import type { UnsavedSheet } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
@@ -84,7 +85,8 @@ export function EntryCard({ entry, earlier }: { entry: Entry; earlier?: boolean 
 }
 
 /** What can be done with all that the user's earlier account left. */
-export function LegacyOffer({ count }: { count: number }): ReactElement {
+export function LegacyOffer(): ReactElement {
+  const { count, unsaved } = useLegacy();
   const t = useText();
   const { session, me } = useAccount();
   const { run, busy } = useAction();
@@ -121,6 +123,7 @@ export function LegacyOffer({ count }: { count: number }): ReactElement {
         label={t('common.discard')}
         onPress={() => run(() => discardLegacy(session), discarding)}
       />
+      {unsaved > 0 && <Notice icon="create" text={t('sync.signOutUnsaved', { count: unsaved })} />}
     </Stack>
   );
 }

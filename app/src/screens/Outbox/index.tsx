@@ -23,7 +23,7 @@ export function OutboxScreen(): ReactElement {
   const waiting = entries.filter(isWaiting);
   const legacy = useLegacy();
   const cards = [
-    ...(legacy.count > 0 ? [<LegacyOffer key="legacy" count={legacy.count} />] : []),
+    ...(legacy.count > 0 ? [<LegacyOffer key="legacy" />] : []),
     ...legacy.entries.map((entry) => <EntryCard key={entry.key} earlier entry={entry} />),
     ...unreadable.map((key) => <UnreadableCard key={key} storageKey={key} />),
     ...entries.filter(({ parked }) => parked).map(cardOf),
