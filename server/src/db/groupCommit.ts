@@ -11,28 +11,38 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
+type Answer = () => void;
+
+async function run(trx: Db, { work, resolve }: Waiting): Promise<Answer> {
+  const result = await work(trx);
+  return () => resolve(result as never);
+}
+
+async function runInSavepoint(trx: Db, one: Waiting): Promise<Answer> {
+  await sql`savepoint one`.execute(trx);
+  const answer = await run(trx, one).catch(async (error: unknown) => {
+    // After a full disk SQLite may have rolled back everything, and then the whole group fails.
+    await sql`rollback to one`.execute(trx).catch(() => Promise.reject(error));
+    return () => one.reject(error);
+  });
+  await sql`release one`.execute(trx);
+  return answer;
+}
+
 /**
- * Runs transactions that arrive together under one commit, and so one sync to disk. Each has a
- * savepoint and fails by itself, and none is answered before the commit has succeeded.
+ * Runs transactions that arrive together under one commit, and so one sync to disk. Each
+ * fails by itself, and none is answered before the commit has succeeded.
  */
 export function groupCommits(db: Db): <T>(work: (db: Db) => Promise<T>) => Promise<T> {
   const waiting: Waiting[] = [];
   let isBusy = false;
 
-  async function runEach(trx: Db, group: Waiting[]): Promise<(() => void)[]> {
-    const answers: (() => void)[] = [];
+  async function runEach(trx: Db, group: Waiting[]): Promise<Answer[]> {
+    const answers: Answer[] = [];
     const until = performance.now() + LONGEST_GROUP_MS;
-    for (const { work, resolve, reject } of group) {
-      await sql`savepoint one`.execute(trx);
-      try {
-        const result = await work(trx);
-        answers.push(() => resolve(result as never));
-      } catch (error) {
-        // After a full disk SQLite may have rolled back everything, and then the whole group fails.
-        await sql`rollback to one`.execute(trx).catch(() => Promise.reject(error));
-        answers.push(() => reject(error));
-      }
-      await sql`release one`.execute(trx);
+    for (const one of group) {
+      // The first fails with the transaction. A savepoint would keep copies of every page it touches.
+      answers.push(await (answers.length === 0 ? run(trx, one) : runInSavepoint(trx, one)));
       if (group.length < LARGEST_GROUP && performance.now() < until)
         group.push(...waiting.splice(0, 1));
     }

@@ -14,6 +14,9 @@ import { giveTurn } from '../support/turns';
 
 /** Longer statements carry lists that will not come again. */
 const LONGEST_CACHED_SQL = 4_000;
+const LONG_WRITE_MS = 200;
+/** SQLite's default. */
+const CHECKPOINT_PAGES = 1_000;
 
 function withStatementCache(database: Database.Database): SqliteDatabase {
   const statements = new LRUCache<string, Database.Statement>({
@@ -60,6 +63,7 @@ const isRead = ({ sql }: CompiledQuery): boolean => /^\s*select\b/.test(sql);
  */
 class SharedDriver extends SoleDriver {
   #first!: DatabaseConnection;
+  #beganAt = 0;
   #second?: { driver: SoleDriver; connection: Promise<DatabaseConnection> };
 
   constructor(
@@ -88,7 +92,7 @@ class SharedDriver extends SoleDriver {
       executeQuery: async (query) => {
         await giveTurn();
         if (!session.isWriter) {
-          if (isRead(query)) return this.#read(query);
+          if (isRead(query)) return this.#read<never>(query).finally(giveTurn);
           await super.acquireConnection();
           session.isWriter = true;
         }
@@ -99,6 +103,22 @@ class SharedDriver extends SoleDriver {
       },
     };
     return session;
+  }
+
+  override async beginTransaction(session: Session): Promise<void> {
+    await super.beginTransaction(session);
+    this.#beganAt = performance.now();
+  }
+
+  /** A long write leaves its checkpoint to the next commit, so that requests get in between the two. */
+  override async commitTransaction(session: Session): Promise<void> {
+    if (performance.now() - this.#beganAt < LONG_WRITE_MS) return super.commitTransaction(session);
+    this.database.pragma('wal_autocheckpoint = 0');
+    try {
+      await super.commitTransaction(session);
+    } finally {
+      this.database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    }
   }
 
   override async releaseConnection(session?: Session): Promise<void> {

@@ -8,12 +8,19 @@ import type { Write } from '../../db/write';
 import { enrol } from './enrol';
 import { packParts } from './parts';
 
-export interface Joining {
+interface Joining {
   klass: Pick<ClassRef, 'key' | 'id'>;
   personKeys: number[];
 }
 
 const CLASSES_AT_ONCE = 30;
+
+/** UUIDs that count up from a random start, which an index takes much faster than scattered ones. */
+function runningIds(): () => string {
+  const start = randomUUID().slice(0, -6);
+  let count = 0;
+  return () => start + (count++).toString(16).padStart(6, '0');
+}
 
 interface Sheets {
   key: number;
@@ -49,6 +56,7 @@ async function tiesOf(db: Db, classKeys: number[], today: Day): Promise<Map<numb
  */
 export async function enrolMany(write: Write, joinings: Joining[], today: Day): Promise<void> {
   const { db, now, changed } = write;
+  const nextId = runningIds();
   for (const some of chunks(joinings, CLASSES_AT_ONCE)) {
     const classKeys = some.map(({ klass }) => klass.key);
     const sheets = await sheetsOf(db, classKeys, today);
@@ -65,7 +73,7 @@ export async function enrolMany(write: Write, joinings: Joining[], today: Day): 
       const parts = packParts([{ since, until: null, begunAt: now }]);
       for (const personKey of personKeys.filter(isPlain))
         rows.push({
-          id: randomUUID(),
+          id: nextId(),
           classKey: klass.key,
           personKey,
           since,

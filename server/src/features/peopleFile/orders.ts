@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { chunks, fold } from '@sunday-school/core';
-import type { ClassRef } from '../../access/classes';
 import { bit } from '../../db/schema';
 import type { Someone } from './identify';
 import { pack, type Packed } from './packed';
@@ -19,7 +18,8 @@ export interface Orders {
   /** Digests of rows that led to someone else before. */
   forgotten: Packed<string[]>[];
   digests: Packed<[string, Slot][]>[];
-  intakes: { name: string; klass?: Pick<ClassRef, 'key' | 'id'>; people: Slot[] }[];
+  /** A class without a `key` is new. */
+  intakes: { id: string; key?: number; name: string; people: Slot[] }[];
 }
 
 const ROWS_IN_PIECE = 125;
@@ -52,7 +52,12 @@ export function ordersOf({ outcomes, intakes, known }: ImportPlan): Orders {
     people: inPieces(people),
     forgotten: inPieces(fresh.map(([digest]) => digest).filter((one) => known.imported.has(one))),
     digests: inPieces(fresh.map(([digest, who]): [string, Slot] => [digest, slotOf(who)])),
-    intakes: intakes.map((one) => ({ ...one, people: one.people.map(slotOf) })),
+    intakes: intakes.map(({ klass, name, people }) => ({
+      id: klass?.id ?? randomUUID(),
+      key: klass?.key,
+      name,
+      people: people.map(slotOf),
+    })),
   };
 }
 

@@ -1,9 +1,8 @@
-import type { Day } from '@sunday-school/core';
+import { chunks, fold, type Day } from '@sunday-school/core';
 import { insertAll, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted } from '../../support/refusal';
-import { addClass } from '../classes/records';
-import { enrolMany, type Joining } from '../enrollments/enrolMany';
+import { enrolMany } from '../enrollments/enrolMany';
 import type { Orders } from './orders';
 import { unpack } from './packed';
 
@@ -68,15 +67,36 @@ async function announceDetails({ db, changed }: Write, personKeys: number[]): Pr
   for (const { id } of classes) changed('attendance', id);
 }
 
+/** Gives their keys by id. */
+async function addClasses(
+  { db, schoolKey }: Write,
+  classes: Orders['intakes'],
+): Promise<Map<string, number>> {
+  const keys = new Map<string, number>();
+  for (const some of chunks(classes, 100)) {
+    const added = await db
+      .insertInto('classes')
+      .values(
+        some.map(({ id, name }) => ({ id, schoolKey, name, nameKey: fold(name), ageGroup: '' })),
+      )
+      .returning(['id', 'key'])
+      .execute();
+    for (const { id, key } of added) keys.set(id, key);
+  }
+  return keys;
+}
+
 export async function storeImport(write: Write, orders: Orders, today: Day): Promise<void> {
   await announceDetails(write, await storePeople(write, orders));
   await remember(write, orders);
   write.changed('people');
-  const joinings: Joining[] = [];
-  for (const { name, klass, people } of orders.intakes)
-    joinings.push({
-      klass: klass ?? permitted(await addClass(write, { name, ageGroup: '' })),
-      personKeys: people.map((slot) => permitted(orders.keys[slot])),
-    });
+  const keys = await addClasses(
+    write,
+    orders.intakes.filter(({ key }) => !key),
+  );
+  const joinings = orders.intakes.map(({ id, key, people }) => ({
+    klass: { id, key: permitted(key ?? keys.get(id)) },
+    personKeys: people.map((slot) => permitted(orders.keys[slot])),
+  }));
   await enrolMany(write, joinings, today);
 }
