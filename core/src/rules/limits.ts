@@ -20,7 +20,7 @@ export const LIMITS = {
   peopleFileClasses: 2_000,
   peopleFileEnrolments: 50_000,
   peopleFileRowsOfOneName: 500,
-  peopleFileSeconds: 30,
+  peopleFileSeconds: 60,
   /** The heap of a process that reads a file. */
   workerMegabytes: 384,
   lessonsPerUnit: 52,

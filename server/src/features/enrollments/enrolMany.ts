@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { chunks, groupBy, type Day } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { addDays, chunks, groupBy, type Day } from '@sunday-school/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { ClassRef } from '../../access/classes';
 import type { Db } from '../../db/schema';
 import { insertAll, keyIn } from '../../db/sql';
@@ -40,18 +40,25 @@ async function sheetsOf(db: Db, classKeys: number[], today: Day): Promise<Map<nu
 
 type Tie = { classKey: number; personKey: number };
 
-/** By class, whoever has had an enrolment in it, or has a mark that a new one would reach. */
-async function tiesOf(db: Db, classKeys: number[], today: Day): Promise<Map<number, Tie[]>> {
-  const inClasses = keyIn('classKey', classKeys);
+/** By class, whoever has an enrolment or a mark that a new enrolment would reach or replace. */
+async function tiesOf(db: Db, classes: Sheets[], today: Day): Promise<Map<number, Tie[]>> {
+  const among = (some: Sheets[]): Expression<SqlBool> =>
+    keyIn(
+      'classKey',
+      some.map(({ key }) => key),
+    );
+  const inClasses = among(classes);
+  const hasOpenStart = among(classes.filter(({ liveSheet }) => !liveSheet));
   const { rows } = await sql<Tie>`select "classKey", "personKey" from enrollments where ${inClasses}
+      and (${hasOpenStart} or until is null or until >= ${addDays(today, -1)} or since > until)
     union select "classKey", "personKey" from sheets join marks on "sheetKey" = sheets.key
     where ${inClasses} and date >= ${today}`.execute(db);
   return groupBy(rows, ({ classKey }) => classKey);
 }
 
 /**
- * Leaves what `enrol` would for each class, in a fraction of the time. Someone who is new to a
- * class has no enrolment to join and changes no roll, so theirs is simply added. The caller has
+ * Leaves what `enrol` would for each class, in a fraction of the time. Most new enrolments
+ * meet no other and change no roll, so they are simply added. The caller has
  * checked that no class grows too large.
  */
 export async function enrolMany(write: Write, joinings: Joining[], today: Day): Promise<void> {
@@ -60,7 +67,7 @@ export async function enrolMany(write: Write, joinings: Joining[], today: Day): 
   for (const some of chunks(joinings, CLASSES_AT_ONCE)) {
     const classKeys = some.map(({ klass }) => klass.key);
     const sheets = await sheetsOf(db, classKeys, today);
-    const ties = await tiesOf(db, classKeys, today);
+    const ties = await tiesOf(db, [...sheets.values()], today);
     const rows = [];
     for (const { klass, personKeys } of some) {
       const { anySheet, liveSheet, lastRollAt } = sheets.get(klass.key) ?? {};

@@ -39,6 +39,8 @@ export interface Reading {
   order: DateOrder | undefined;
   /** Whether a tab's own dates outrank `order`, which may have been given for another tab. */
   hasOtherTabs: boolean;
+  /** Sees each entry as it is made, and may refuse the file. */
+  counted(entry: Entry): Entry;
   today: Day;
   say: Say;
   known: KnownClasses;
@@ -116,7 +118,9 @@ export function readEntries(
   }
 
   return {
-    entries: rows.map(({ listing, cells, birth }) => readEntry(listing, cells, birth)),
+    entries: rows.map(({ listing, cells, birth }) =>
+      reading.counted(readEntry(listing, cells, birth)),
+    ),
     ambiguousDate: order ? undefined : births.find(isAmbiguous),
   };
 }

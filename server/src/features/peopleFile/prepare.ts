@@ -64,13 +64,15 @@ async function prepare(
   { school, today, isRepeat }: Circumstances,
 ): Promise<Prepared> {
   const say = speaker(language);
+  const known = knownOf(school, today);
   const reading = await readPeopleFile(bytes, choices.tabs ?? {}, {
     order: choices.dateOrder,
     today,
     language,
     knownClasses: school.classes.filter(({ archivedOn }) => !archivedOn).map(({ name }) => name),
+    knownEnrolments: [...known.places.values()].flat().length,
   });
-  const plan = planImport(reading, linesOf(reading.entries), knownOf(school, today), choices, say);
+  const plan = planImport(reading, linesOf(reading.entries), known, choices, say);
   const { result } = plan;
   if (needsDateOrder && result.ambiguousDate)
     throw new Refusal('ambiguous_dates', { value: result.ambiguousDate });

@@ -6,6 +6,7 @@ import {
   type TabChoice,
   type TabReading,
 } from '@sunday-school/core';
+import { Refusal } from '../../support/refusal';
 import { speaker } from '../../support/words';
 import { classKey } from './classNames';
 import { ofKind } from './column';
@@ -55,7 +56,14 @@ export async function readPeopleFile(
     today,
     language,
     knownClasses,
-  }: { order?: DateOrder; today: Day; language: Language; knownClasses: string[] },
+    knownEnrolments = 0,
+  }: {
+    order?: DateOrder;
+    today: Day;
+    language: Language;
+    knownClasses: string[];
+    knownEnrolments?: number;
+  },
 ): Promise<FileReading> {
   const say = speaker(language);
   const known = new Set(knownClasses.map(classKey));
@@ -63,7 +71,15 @@ export async function readPeopleFile(
   const read = tabs.filter(({ isRead }) => isRead);
   if (read.reduce((sum, { listings }) => sum + listings.length, 0) > LIMITS.peopleFileRows)
     throw tooManyRows();
-  const reading = { order, today, say, known, hasOtherTabs: read.length > 1 };
+  const limit = LIMITS.peopleFileEnrolments;
+  // The plan counts exactly. This stops a file that is too large even if it names all that are stored.
+  let room = limit + knownEnrolments;
+  function counted(entry: Entry): Entry {
+    if (!entry.isProblem && !entry.archived) room -= entry.classNames.length;
+    if (room < 0) throw new Refusal('file_too_many_enrolments', { limit });
+    return entry;
+  }
+  const reading = { order, today, say, known, counted, hasOtherTabs: read.length > 1 };
   const results = tabs.flatMap((tab, index) =>
     tab.isRead && ofKind(tab.columns, ...NAME_KINDS).length > 0
       ? readEntries(tab, index, reading)

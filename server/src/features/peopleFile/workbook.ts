@@ -34,27 +34,27 @@ function cellText({ t: type, v: value }: CellObject): string {
 function rowsOf(sheet: WorkSheet | undefined): Row[] {
   // The reader leaves out a tab that it cannot read.
   if (!sheet) throw new Refusal('file_unreadable');
-  const lines = new Map<number, string[]>();
-  for (const address of Object.keys(sheet)) {
-    const text = address.startsWith('!') ? '' : cellText(sheet[address] as CellObject);
-    if (!text) continue;
-    const { r: row, c: column } = utils.decode_cell(address);
-    if (row >= LAST_ROW || column >= LIMITS.peopleFileColumns) throw tooManyRows();
-    const cells = lines.get(row + 1) ?? [];
-    cells[column] = text;
-    lines.set(row + 1, cells);
-  }
-  return Array.from(lines, ([line, cells]) => ({
-    line,
-    cells: Array.from(cells, (one = '') => one),
-  }))
-    .filter(isFilled)
-    .sort((a, b) => a.line - b.line);
+  const rows: Row[] = [];
+  // These arrays have gaps, which `forEach` skips.
+  sheet['!data']?.forEach((stored, index) => {
+    const cells: string[] = [];
+    stored.forEach((cell, column) => {
+      // One character more shows that it is too long, should its column be read.
+      const text = cellText(cell).slice(0, LIMITS.peopleFileCellLength + 1);
+      if (!text) return;
+      if (index >= LAST_ROW || column >= LIMITS.peopleFileColumns) throw tooManyRows();
+      while (cells.length < column) cells.push('');
+      cells.push(text);
+    });
+    if (cells.length > 0) rows.push({ line: index + 1, cells });
+  });
+  return rows.filter(isFilled);
 }
 
 export function readWorkbook(bytes: Buffer): Table[] {
   try {
     const { SheetNames, Sheets } = read(boundedWorkbook(bytes), {
+      dense: true,
       cellDates: true,
       UTC: true,
       cellText: false,
