@@ -20,6 +20,8 @@ export const LIMITS = {
   peopleFileClasses: 2_000,
   peopleFileEnrolments: 50_000,
   peopleFileRowsOfOneName: 500,
+  /** Of one school, which are read one at a time. */
+  peopleFilesWaiting: 10,
   peopleFileSeconds: 60,
   /** The heap of a process that reads a file. */
   workerMegabytes: 384,

@@ -26,6 +26,11 @@ export const peopleFileRefusals = {
     'This workbook is larger than {{megabytes}} MB once unpacked',
     'Esta planilha passa de {{megabytes}} MB depois de descompactada',
   ],
+  files_waiting: [
+    429,
+    'Other files of this school are still being read. Try again in a moment.',
+    'Outros arquivos desta escola ainda estão sendo lidos. Tente de novo daqui a pouco.',
+  ],
   file_too_demanding: [
     413,
     'This file takes too much time or memory to read. Save the list alone as CSV, or split it.',

@@ -13,6 +13,8 @@ import { storeImport } from './store';
 const MOST_TRIES = 4;
 
 const schools = lanes<string>();
+/** The files that are held in memory. The app gives up a preview at each new choice. */
+const waiting = new Set<{ schoolId: string; hasLeft(): boolean }>();
 
 async function wasStored(db: Db, schoolKey: number, saveId: string): Promise<boolean> {
   const receipt = await db
@@ -57,12 +59,26 @@ async function attempt(
  * Previews or stores a file, and gives its `ImportResult` as JSON. Planning is too slow for the
  * inside of a write, so a plan that a colleague overtook is made again.
  */
-export function runImport(host: Host, member: Member, request: ImportRequest): Promise<Buffer> {
-  return schools.run(member.schoolId, async () => {
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
-      const answer = await attempt(host, member, request);
-      if (answer) return answer;
-    }
-    throw new Refusal('import_changed');
-  });
+export async function runImport(
+  host: Host,
+  member: Member,
+  request: ImportRequest,
+  hasLeft: () => boolean,
+): Promise<Buffer> {
+  const { schoolId } = member;
+  const own = [...waiting].filter((one) => one.schoolId === schoolId && !one.hasLeft());
+  if (own.length >= LIMITS.peopleFilesWaiting) throw new Refusal('files_waiting');
+  const file = { schoolId, hasLeft };
+  waiting.add(file);
+  try {
+    return await schools.run(schoolId, async () => {
+      for (let tries = 0; tries < MOST_TRIES && !hasLeft(); tries++) {
+        const answer = await attempt(host, member, request);
+        if (answer) return answer;
+      }
+      throw new Refusal('import_changed');
+    });
+  } finally {
+    waiting.delete(file);
+  }
 }

@@ -12,7 +12,7 @@ export const peopleFile: Feature = (host) => {
     request: Omit<ImportRequest, 'language'>,
   ): Promise<ImportResult> {
     const { runImport } = await import('./import');
-    const json = await runImport(host, caller, { ...request, language });
+    const json = await runImport(host, caller, { ...request, language }, () => reply.raw.destroyed);
     // The worker has serialised the result, and Fastify sends bytes as they are.
     reply.type('application/json; charset=utf-8');
     return json as unknown as ImportResult;

@@ -1,4 +1,4 @@
-import { read, utils, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { LIMITS } from '@sunday-school/core';
 import { unzipSync, zipSync } from 'fflate';
 import { Refusal } from '../../support/refusal';
