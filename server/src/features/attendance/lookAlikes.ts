@@ -8,7 +8,7 @@ import { mergePeople, planMerge } from '../people/merge';
 import { receiptOf } from './receipts';
 import { findSheet, type Place } from './sheets';
 import type { Stamp } from './standing';
-import { noteTurn } from './turns';
+import { keyOfMember, noteTurn, type Turn } from './turns';
 
 /* Two newcomers of one sheet who are likely one person. */
 
@@ -44,30 +44,33 @@ export async function flagLookAlikes(
   }
 }
 
-/** Merges a pair that a sheet has flagged, and no other. False where they are one already. */
-async function mergeFlagged(
+/** Whether a sheet created `gone`, and has flagged the two as likely one person. */
+async function areFlagged(db: Db, place: Place, gone: number, survivor: number): Promise<boolean> {
+  const created = await db
+    .selectFrom('newcomers')
+    .select(['personKey', 'likeKey'])
+    .where('sheetKey', '=', (await findSheet(db, place))?.key ?? 0)
+    .where('created', '=', 1)
+    .execute();
+  const likes = new Map(created.map(({ personKey, likeKey }) => [personKey, likeKey]));
+  // Which of two created people bears the flag depends on whose save arrived first.
+  return likes.get(gone) === survivor || (likes.has(gone) && likes.get(survivor) === gone);
+}
+
+/** With `flaggedAt`, only a pair that its sheet has flagged. False where they are one already. */
+async function mergePair(
   write: Write,
   byKey: number,
-  sheetKey: number,
   { personId, intoPersonId }: LookAlike,
-  eitherWay = false,
+  flaggedAt?: Place,
 ): Promise<boolean> {
   const { db, schoolKey } = write;
   const people = await findPeople(db, schoolKey, [personId, intoPersonId]);
   const [gone, survivor] = [permitted(people.get(personId)), permitted(people.get(intoPersonId))];
   if (gone.key === survivor.key) return false;
-  const created = await db
-    .selectFrom('newcomers')
-    .select(['personKey', 'likeKey'])
-    .where('sheetKey', '=', sheetKey)
-    .where('created', '=', 1)
-    .execute();
-  const likes = new Map(created.map(({ personKey, likeKey }) => [personKey, likeKey]));
-  const isFlagged =
-    likes.get(gone.key) === survivor.key ||
-    (eitherWay && likes.has(gone.key) && likes.get(survivor.key) === gone.key);
+  const isAllowed = !flaggedAt || (await areFlagged(db, flaggedAt, gone.key, survivor.key));
   const by = { key: byKey, schoolKey };
-  const plan = isFlagged && (await planMerge(db, by, gone.id, survivor.id));
+  const plan = isAllowed && (await planMerge(db, by, gone.id, survivor.id));
   // Only a secretary decides whose record an account is linked to.
   if (!plan || plan.movesAccount) throw new Refusal('not_look_alikes');
   await mergePeople(write, by, plan);
@@ -83,18 +86,15 @@ export async function mergeLookAlikes(
 ): Promise<string | undefined> {
   const sheet = await findSheet(write.db, place);
   if (sheet?.deletedIn !== null) throw new Refusal('no_sheet');
-  if (!(await mergeFlagged(write, member.key, sheet.key, pair))) return undefined;
+  if (!(await mergePair(write, member.key, pair, place))) return undefined;
   const at = await noteTurn(write, member, [place], { kind: 'merge', pair });
   return receiptOf(write.db, [place], at);
 }
 
 /** After a restore the two come back in either order. Until both have, there is nothing to merge. */
-export async function mergeAgain(
-  write: Write,
-  byKey: number,
-  place: Place,
-  pair: LookAlike,
-): Promise<void> {
-  const sheet = await findSheet(write.db, place);
-  if (sheet) await unlessRefused(write, () => mergeFlagged(write, byKey, sheet.key, pair, true));
+export async function mergeAgain(write: Write, place: Place, turn: Turn): Promise<void> {
+  const { pair, by, isHearsay } = turn;
+  if (!pair) return;
+  const byKey = await keyOfMember(write, by);
+  await unlessRefused(write, () => mergePair(write, byKey, pair, isHearsay ? place : undefined));
 }

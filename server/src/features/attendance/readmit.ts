@@ -9,7 +9,7 @@ import { admitNewcomers } from './newcomers';
 import type { FirstTime } from './receipts';
 import { studentsIn, type Place, type SheetRow } from './sheets';
 import type { Stamp } from './standing';
-import { keyOfMember, type Turn } from './turns';
+import type { Turn } from './turns';
 
 /* The people of a replayed save. */
 
@@ -87,9 +87,7 @@ export async function readmit(
   const former = await formerPart(write, place, since, { ...first, begunAt });
   const by = { ...stamp, seen: 0 };
   const admitted = await admitNewcomers(write, place, sheet, wanted, by, former);
-  for (const { pair, by: mergedBy } of passed) {
-    if (pair) await mergeAgain(write, await keyOfMember(write, mergedBy), place, pair);
-  }
+  for (const turn of passed) await mergeAgain(write, place, turn);
   const students = await studentsIn(write, place.klass.key);
   return admitted.filter((key) => students.some((student) => student.key === key));
 }

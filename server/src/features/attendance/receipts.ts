@@ -13,7 +13,7 @@ const firstTime = z.object({
   epoch,
   /** The last turn of its sheet by then. */
   turn: moment.int().nullable(),
-  /** Where it followed a move. */
+  /** Where that was, unless it is where the save was sent. */
   place: address.optional(),
   /** When the enrolment of its newcomers began. */
   begunAt: moment.int().optional(),

@@ -14,7 +14,7 @@ import { loadHeld } from './standing';
 import { addBlankSheet, clearSheet, storeSheet } from './store';
 import {
   isAt,
-  keepTurn,
+  keepTurn, keyOfMember,
   markTurn,
   NOBODY,
   turnsAt,
@@ -125,15 +125,15 @@ async function putBackAgain(write: Write, by: Author, place: Place, turn: Turn):
 }
 
 /** Takes a turn as of its own time. Either of its classes may be missing. */
-export async function retakeTurn(present: Write, byKey: number, turn: Turn): Promise<void> {
+export async function retakeTurn(present: Write, turn: Turn): Promise<void> {
   const write = { ...present, now: Math.min(turn.at, present.now) };
-  const by = { key: byKey, id: turn.by, epoch: turn.epoch };
+  const by = { key: await keyOfMember(write, turn.by), id: turn.by, epoch: turn.epoch };
   const { kind, move, pair } = turn;
   const place = await findPlace(write, turn);
   const to = move && (await findPlace(write, move.to));
   if (move) await moveAgain(write, by, place, to, move, await keysOf(write, turn.dropped));
   else if (!place) return;
-  else if (pair) await mergeAgain(write, byKey, place, pair);
+  else if (pair) await mergeAgain(write, place, turn);
   else if (kind === 'clear') await startOver(write, by, place);
   else if (kind === 'putBack') await putBackAgain(write, by, place, turn);
   else {
@@ -173,10 +173,9 @@ async function catchUpWith(write: Write, member: Member, turn: Turn): Promise<bo
     const takesAway = address === turn ? turn.kind !== 'restore' && !turn.pair : turn.move?.clears;
     if (takesAway && (await hasWorkSince(db, place, turn.at))) return false;
   }
-  // A receipt is no proof of what someone else did.
-  const isOwn = turn.by === member.id;
-  await retakeTurn(write, isOwn ? member.key : NOBODY, turn);
-  await keepTurn(write, isOwn ? turn : { ...turn, by: '' });
+  const told = { ...turn, by: turn.by === member.id ? member.id : '', isHearsay: true };
+  await retakeTurn(write, told);
+  await keepTurn(write, told);
   return true;
 }
 

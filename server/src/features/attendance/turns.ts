@@ -42,6 +42,8 @@ export const turnShape = address.extend({
 export type Turn = z.output<typeof turnShape> & {
   /** The saves since the turn before, whose phones may never have heard that they arrived. */
   saves?: string[];
+  /** It is known from a receipt alone, which is no proof. */
+  isHearsay?: boolean;
 };
 
 /** Whom a sheet's history names, and the epoch in which they acted. */

@@ -20,7 +20,7 @@ import { receiptOf } from './receipts';
 import { findSheet, isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
 import { loadHeld, loadSurroundings, sourceOf, type HeldValues } from './standing';
 import { storeSheet, wholeVersion } from './store';
-import { idsOf, noteTurn, type Author } from './turns';
+import { addressOf, idsOf, noteTurn, type Author } from './turns';
 
 /* Deleting a sheet, restoring it, and putting back an earlier version. */
 
@@ -204,7 +204,7 @@ export async function putBackSheet(
     students.filter(({ key }) => after.get(key)?.value === value).map((one) => one.personId);
   const figures = Object.fromEntries(SHEET_FIGURES.map((one) => [one, after.get(one)?.value]));
   return receiptOf(db, [place], turn, {
-    first: { rank, receivedAt: now, rollAt: takenAt, epoch: member.epoch, turn },
+    first: { rank, receivedAt: now, rollAt: takenAt, epoch: member.epoch, turn, place: addressOf(place) },
     version: { ...figures, saveId, present: marked(1), absent: marked(0) },
   });
 }

@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '../../db/ledger';
 import { unlessRefused, type Write } from '../../db/write';
 import { retakeTurn } from '../attendance/retake';
-import { keyOfMember, type Turn } from '../attendance/turns';
+import type { Turn } from '../attendance/turns';
 import { removeObservation, tombstoneOf } from '../observations/records';
 import type { Since } from './access';
 
@@ -21,9 +21,8 @@ export async function carryTurns(write: Write, turns: Turn[]): Promise<void> {
   const own = new Set<unknown>(classes.map(({ id }) => id));
   for (const turn of turns) {
     if (!own.has(turn.classId) && !own.has(turn.move?.to.classId)) continue;
-    const byKey = await keyOfMember(write, turn.by);
     // A class that is full in the backup must not stop the restore.
-    await unlessRefused(write, () => retakeTurn(write, byKey, turn));
+    await unlessRefused(write, () => retakeTurn(write, turn));
   }
 }
 
