@@ -85,34 +85,51 @@ function saveIdOf(sent: unknown): string {
   return typeof saveId === 'string' ? saveId : '';
 }
 
+/** A write takes no further entry after this long, so that other schools get their turn. */
+const TURN_MS = 100;
+
+async function applySome(
+  write: Write,
+  batch: Omit<Batch, 'classOf'>,
+  entries: unknown[],
+  say: Parameters<typeof wordRefusal>[0],
+): Promise<QueueResult[]> {
+  const began = performance.now();
+  const classes = new Map<string, ClassRef>();
+  async function classOf(id: string): Promise<ClassRef> {
+    const klass = classes.get(id) ?? (await ownClass(write.db, batch.member, id));
+    classes.set(id, klass);
+    batch.touched.add(id);
+    return klass;
+  }
+  const results: QueueResult[] = [];
+  for (const sent of entries) {
+    const saveId = saveIdOf(sent);
+    try {
+      const { value, problems } = check(queueEntry, sent);
+      if (problems) throw new InvalidInput(problems);
+      const step = (): Promise<Applied> => apply(write, { ...batch, classOf }, value);
+      const { skipped, receipt } = await onItsOwn(write, step);
+      results.push({ saveId, receipt, ...(!!skipped?.length && { skipped }) });
+    } catch (error) {
+      if (!(error instanceof Refusal || error instanceof InvalidInput)) throw error;
+      const { code, message } = wordRefusal(say, error);
+      results.push({ saveId, error: { code, message } });
+    }
+    if (performance.now() - began > TURN_MS) break;
+  }
+  return results;
+}
+
 export const queue: Feature = ({ serve, write, db }) => {
   serve(routes.sendQueue, async ({ caller, body: { sentAt, entries, date }, say }) => {
     const touched = new Set<string>();
-    const results = await write(caller, async (tx) => {
-      const classes = new Map<string, ClassRef>();
-      async function classOf(id: string): Promise<ClassRef> {
-        const klass = classes.get(id) ?? (await ownClass(tx.db, caller, id));
-        classes.set(id, klass);
-        touched.add(id);
-        return klass;
-      }
-      const batch = { member: caller, sentAt, classOf, touched };
-      const results: QueueResult[] = [];
-      for (const sent of entries) {
-        const saveId = saveIdOf(sent);
-        try {
-          const { value, problems } = check(queueEntry, sent);
-          if (problems) throw new InvalidInput(problems);
-          const { skipped, receipt } = await onItsOwn(tx, () => apply(tx, batch, value));
-          results.push({ saveId, receipt, ...(!!skipped?.length && { skipped }) });
-        } catch (error) {
-          if (!(error instanceof Refusal || error instanceof InvalidInput)) throw error;
-          const { code, message } = wordRefusal(say, error);
-          results.push({ saveId, error: { code, message } });
-        }
-      }
-      return results;
-    });
+    const results: QueueResult[] = [];
+    while (results.length < entries.length) {
+      const rest = entries.slice(results.length);
+      const batch = { member: caller, sentAt, touched };
+      results.push(...(await write(caller, (tx) => applySome(tx, batch, rest, say))));
+    }
     const versions = await registerVersions(db, caller, [...touched]);
     return { results, registers: await readRegisters(db, caller, versions, date) };
   });
