@@ -1,4 +1,5 @@
 import { dateSave } from '@sunday-school/core';
+import { revivingNothing } from './restores';
 import { replyOf } from './tab';
 
 /** The way to the real server. A read that it has answered is not put to it again until something changes. */
@@ -6,6 +7,7 @@ export function createFront({ world, schedule }) {
   const replies = new Map();
   const datedAt = new Map();
   const polls = [];
+  const [applied, replayed, forgettable, forgotten] = [0, 1, 2, 3].map(() => new Set());
 
   function changed() {
     replies.clear();
@@ -13,11 +15,16 @@ export function createFront({ world, schedule }) {
   }
 
   async function deliver(token, input) {
-    const reply = await replyOf(world, token, 'sendQueue', input);
-    if (reply.status !== 200) return reply;
     const { entries, sentAt } = input.body;
-    entries.forEach(({ saveId, updatedAt = sentAt }, index) => {
-      if (!reply.data.results[index].error && !datedAt.has(saveId))
+    const send = () => replyOf(world, token, 'sendQueue', input);
+    const isOld = entries.every(({ saveId, receipt }) => receipt || applied.has(saveId));
+    const reply = await (isOld ? revivingNothing({ world }, send) : send());
+    if (reply.status !== 200) return reply;
+    entries.forEach(({ saveId, receipt, updatedAt = sentAt }, index) => {
+      if (reply.data.results[index].error) return;
+      applied.add(saveId);
+      if (receipt) replayed.add(saveId);
+      if (!datedAt.has(saveId))
         datedAt.set(saveId, dateSave(world.now, Date.parse(updatedAt), Date.parse(sentAt)));
     });
     changed();
@@ -30,6 +37,15 @@ export function createFront({ world, schedule }) {
   return {
     /** By `saveId`: when the server must take it to have been made, from its first delivery that worked. */
     datedAt,
+    /** The `saveId`s that were taken in this epoch, and those that ever came with a receipt. */
+    ...{ applied, replayed },
+    /** The labels of saves that a journal need not keep, and of those that then met a restore. */
+    ...{ forgettable, forgotten },
+    restored() {
+      applied.clear();
+      for (const label of forgettable) forgotten.add(label);
+      changed();
+    },
     /** To be called after each write that does not come this way. */
     changed,
     holdPoll: (poll) => polls.push(poll),

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createWorld } from '../../server/test/support/world';
+import { afterEach, expect, test, vi } from 'vitest';
 import { checkHistory } from './checks';
-import { checkCopies } from './copyChecks';
-import { playHistory } from './history';
+import { eachEntry, FIRST_SEED, on, useSimulation } from './simulate';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 50);
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 
 const broken = vi.hoisted(() => ({}));
 
@@ -20,23 +17,8 @@ vi.mock('@sunday-school/core', async (original) => {
   };
 });
 
-let world;
-beforeEach(async () => {
-  world = await createWorld();
-  return () => world.close();
-});
+const { simulate } = useSimulation(checkHistory);
 afterEach(() => void Object.assign(broken, { merge: false, roster: false }));
-
-async function simulate(count, tamper, all = checkHistory) {
-  const check = { copies: checkCopies, all };
-  let saves = 0;
-  for (let seed = FIRST_SEED; seed < FIRST_SEED + count; seed++) {
-    saves += await playHistory(world, seed, check, tamper).catch((cause) =>
-      Promise.reject(new Error(`Seed ${seed}: ${cause.message}`, { cause })),
-    );
-  }
-  return saves;
-}
 
 test(
   `in ${HISTORIES} histories, no save is lost, applied twice or overruled, and each phone ends with the server's copy`,
@@ -47,14 +29,6 @@ test(
     expect(saves).toBeGreaterThan(5 * HISTORIES);
   },
 );
-
-/** Changes one route's requests on their way, and leaves the others alone. */
-const on = (route, tamper) => (line, name, input, options) =>
-  name === route
-    ? tamper((other = input) => line(name, other, options), input)
-    : line(name, input, options);
-
-const eachEntry = ({ body }, change) => ({ body: { ...body, entries: body.entries.map(change) } });
 
 test('it fails when the last save to arrive wins', async () => {
   broken.merge = true;

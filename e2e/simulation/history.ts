@@ -3,6 +3,7 @@ import { START, TODAY } from '../../server/test/support/world';
 import { officeActions, phoneActions, screenOf, sheetActions } from './actions';
 import { createFront } from './front';
 import { createPhone } from './phone';
+import { noteLostClasses, planRestores, restoreActions, signInAgain } from './restores';
 
 const USER_ACTIONS = 36;
 /** More steps than this without coming to rest is a loop that never ends. */
@@ -66,12 +67,18 @@ async function setUp(world, seed, tamper) {
     movesSheets: random.chance(0.5),
     /** What the users did, for the checks. */
     ...{ made: [], enrolled: [], recounts: [], setBacks: [] },
+    ...{ backups: [], lostPhones: [], erased: [], deletedNotes: [] },
     assign: ({ id }, phones) =>
       secretary.updateClass({
         params: { id },
-        body: { teacherMembershipIds: phones.map(({ user }) => user.membership.id) },
+        body: {
+          teacherMembershipIds: phones.flatMap(({ user, removed }) =>
+            removed ? [] : user.membership.id,
+          ),
+        },
       }),
     async setRole(phone, role) {
+      if (phone.removed) return;
       if (role !== phone.role)
         await secretary.updateMembership({ params: phone.user.membership, body: { role } });
       phone.role = role;
@@ -116,6 +123,7 @@ async function setUp(world, seed, tamper) {
 async function heal(history) {
   history.healed = true;
   for (const phone of history.phones) {
+    await signInAgain(history, phone);
     const wasCutOff = phone.offline || phone.expired || !phone.inFront;
     phone.expired = false;
     // The others get no hint, and must catch up by themselves.
@@ -128,7 +136,13 @@ async function heal(history) {
 
 /** Gives everyone every class back. The users then insist on whatever is still parked. */
 async function restoreRights(history) {
-  const { phones, classes } = history;
+  const { school, phones, classes } = history;
+  for (const phone of phones.filter(({ removed }) => removed)) {
+    const { user } = Object.assign(phone, { removed: false, role: 'teacher' });
+    const params = await user.joinSchool({ body: { code: school.joinCode, role: 'teacher' } });
+    const body = { role: 'teacher', personId: user.membership.personId };
+    user.membership = await school.secretary.approveMembership({ params, body });
+  }
   for (const phone of phones) if (phone.role === 'student') await history.setRole(phone, 'teacher');
   for (const klass of classes) await history.assign(klass, phones);
   history.changed();
@@ -154,7 +168,7 @@ export async function playHistory(
   world,
   seed,
   check,
-  tamper = (line, ...request) => line(...request),
+  { tamper = (line, ...request) => line(...request), restores = false } = {},
 ) {
   const history = await setUp(world, seed, tamper);
   const { random, phones, places } = history;
@@ -162,6 +176,12 @@ export async function playHistory(
     of(history),
   );
   const often = [...Array(10).fill('takeRoll'), ...Array(3).fill('reconnect'), 'moveSheet', 'tap'];
+  if (restores) {
+    Object.assign(inOffice, restoreActions(history));
+    often.push(...Array(5).fill('signIn'), ...Array(4).fill('takeRoll'), 'addNewcomer');
+    often.push('observe', 'observe', 'deleteObservation', 'reconnect', 'reconnect');
+  }
+  const plan = restores ? planRestores(history, USER_ACTIONS) : new Map();
   const menu = [...often, ...Object.keys({ ...onSheet, ...onPhone, ...inOffice })];
 
   try {
@@ -172,13 +192,17 @@ export async function playHistory(
     for (const phone of phones) phone.offline = random.chance(0.4);
 
     for (let count = 0; count < USER_ACTIONS; count++) {
+      await plan.get(count)?.();
       const [action, phone] = [random.pick(menu), random.pick(phones)];
       const place = random.pick([...places, places[0], ...Array(3).fill(places[1])]);
       if (action in onSheet) {
         const screen = screenOf(history, phone, place);
         if (screen) onSheet[action](screen);
       } else if (action in onPhone) onPhone[action](phone);
-      else await inOffice[action](phone, place).then(history.changed);
+      else {
+        await inOffice[action](phone, place).then(history.changed);
+        if (restores) await noteLostClasses(history);
+      }
       await history.run(random.below(60));
     }
 

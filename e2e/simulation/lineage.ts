@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 
 /** What the server stored of a history, each save joined to what a phone was told to save. */
-export async function storedEvents({ world, classes, phones, made, datedAt, movesSheets }) {
+export async function storedEvents(history) {
+  const { world, classes, made, datedAt, movesSheets } = history;
+  const phones = [...history.phones, ...history.lostPhones];
   const events = await world.db
     .selectFrom('sheetEvents')
     .innerJoin('sheets', 'sheets.key', 'sheetKey')
     .innerJoin('classes', 'classes.key', 'classKey')
     .select(['classes.id as classId', 'date', 'sheetKey', 'kind', 'saveId', 'receivedAt'])
-    .select(['sheetEvents.revision', 'skipped', 'detail', 'startsOver'])
+    .select(['sheetEvents.revision', 'skipped', 'detail', 'startsOver', 'queueId'])
     .where(
       'classes.id',
       'in',
@@ -43,7 +45,8 @@ export async function storedEvents({ world, classes, phones, made, datedAt, move
           ...event,
           move: moves.find((one) => one.sheetKey === sheetKey && one.arrivedIn === revision),
         };
-      if (kind !== 'save') return event;
+      // After a restore, a fresh start and a put-back's values are saves of no queue.
+      if (kind !== 'save' || !event.queueId) return event;
       const phone = phones.find(({ stored }) => stored.has(saveId));
       assert(phone, 'applied twice: the server holds a save that no phone stored');
       const entry = phone.stored.get(saveId);

@@ -19,9 +19,10 @@ const LOGIN_AS_JSON = { status: 200, contentType: JSON_TYPE, data: { login: 'req
 /** A request that has left goes on whatever happens to the phone, and may arrive late or twice. */
 function lineOf(phone, history, whileAlive) {
   const { random, schedule, faulty } = history;
+  const signedInWith = phone.user.token;
   return (name, input, { signal } = {}) =>
     new Promise((resolve, reject) => {
-      const token = phone.expired ? 'expired' : phone.user.token;
+      const token = phone.expired ? 'expired' : signedInWith;
       const giveUp = () => reject(new Failure('offline'));
       const answer = (reply) => whileAlive(() => (reply ? resolve(reply) : giveUp()));
       const changes = name === 'sendQueue';
@@ -121,6 +122,7 @@ export function createPhone({ user, history, tabCount }) {
         call: (name, input, options) => history.tamper(line, name, input, options),
         newId: history.newId,
         now: () => world.now + phone.skew,
+        serverNow: () => world.now,
         after(_, run) {
           let isOff = false;
           whileAlive(() => isOff || run(), { slow: true });

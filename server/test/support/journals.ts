@@ -44,7 +44,8 @@ export function journalling(world, user, classId) {
       await phone.signIn();
       const results = await deliver(journal);
       return results.flatMap(({ error, skipped }, index) => {
-        if (skipped) return { ...journal[index], kind: 'sheet', saveId: randomUUID(), marks: skipped };
+        if (skipped)
+          return { ...journal[index], kind: 'sheet', saveId: randomUUID(), marks: skipped };
         return error ? { ...journal[index], code: error.code } : [];
       });
     },

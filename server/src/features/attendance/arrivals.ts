@@ -105,7 +105,7 @@ export async function takeMove(
   if (receipt) {
     if (await catchUp(write, member, readSheetReceipt(receipt).turns))
       return { saveId, skipped: [], receipt };
-    throw new Refusal('sheet_changed');
+    if (!move.anyway) throw new Refusal('sheet_changed');
   }
   const seen = epoch === member.epoch ? baseRevision : baseRevision && 0;
   return moveSheet(write, member, from, to, { ...move, baseRevision: seen });

@@ -14,7 +14,8 @@ import { loadHeld } from './standing';
 import { addBlankSheet, clearSheet, storeSheet } from './store';
 import {
   isAt,
-  keepTurn, keyOfMember,
+  keepTurn,
+  keyOfMember,
   markTurn,
   NOBODY,
   turnsAt,

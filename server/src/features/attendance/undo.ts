@@ -204,7 +204,14 @@ export async function putBackSheet(
     students.filter(({ key }) => after.get(key)?.value === value).map((one) => one.personId);
   const figures = Object.fromEntries(SHEET_FIGURES.map((one) => [one, after.get(one)?.value]));
   return receiptOf(db, [place], turn, {
-    first: { rank, receivedAt: now, rollAt: takenAt, epoch: member.epoch, turn, place: addressOf(place) },
+    first: {
+      rank,
+      receivedAt: now,
+      rollAt: takenAt,
+      epoch: member.epoch,
+      turn,
+      place: addressOf(place),
+    },
     version: { ...figures, saveId, present: marked(1), absent: marked(0) },
   });
 }
