@@ -72,6 +72,13 @@ test('38 classes in each row are refused, in the preview as at the commit', asyn
   expect(await people()).toEqual([]);
 });
 
+test('a backlog of over 2 MB in one request is refused', async () => {
+  const body = { sentAt: new Date().toISOString(), entries: ['x'.repeat(2_000_001)] };
+  expect(await neighbour.school.secretary.try('sendQueue', { body })).toEqual(
+    refusal(413, 'too_large'),
+  );
+});
+
 test('a workbook past the caps is refused, while another school saves and imports', async () => {
   // The reader makes a cell for each one that a link covers.
   const afterData = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';

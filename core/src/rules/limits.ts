@@ -5,7 +5,8 @@ export const LIMITS = {
   marksPerSheet: 5_000,
   newcomersPerSave: 500,
   entriesPerRequest: 200,
-  queueBytes: 10_000_000,
+  /** Twice the largest save. Parsing much more would hold the server's thread too long. */
+  queueBytes: 2_000_000,
   peoplePerEnrolment: 5_000,
   headCount: 100_000,
   amountCents: 10_000_000,
