@@ -2,20 +2,16 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { TABLE_ORDER } from '../src/db/schema';
 import { digest } from '../src/support/secrets';
-import { httpClient, signUpAt } from './support/client';
+import { signInAt, signUpAt } from './support/client';
 import { cleanUp, command, scratchFolder, serve } from './support/process';
 import { foundSchool } from './support/school';
+import { allRows } from './support/stored';
 import { refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld();
 afterAll(cleanUp);
 
-async function everythingStored() {
-  const tables = [];
-  for (const table of TABLE_ORDER)
-    tables.push(await world.db.selectFrom(table).selectAll().execute());
-  return JSON.stringify(tables).toLowerCase();
-}
+const everythingStored = async () => (await allRows(world.db)).join().toLowerCase();
 
 test('the list of tables that these tests search is complete', async () => {
   const found = (await world.db.introspection.getTables()).map(({ name }) => name);
@@ -57,7 +53,11 @@ test('deletion leaves nothing of the account, and what it wrote stays by a remov
   expect(await found()).toEqual(traces);
 
   expect(await leaver.requestDeletion()).toMatchObject({ status: 'done' });
-  expect(await found()).toEqual([]);
+  // The ledger keeps the random id, to say that no earlier password of it counts.
+  expect(await found()).toEqual([id]);
+  expect((await allRows(world.db)).filter((row) => row.includes(id))).toEqual([
+    expect.stringMatching(/^ledger .*"value":""/),
+  ]);
   expect(await leaver.try('getMe')).toEqual(refusal(401, 'account_erased'));
   expect((await school.secretary.listFinance()).items).toMatchObject([
     { amountCents: 5, authorName: null },
@@ -112,7 +112,7 @@ test('a restore erases a deleted school again, and keeps the account', async () 
   await secretary.deleteSchool({ params: { id } });
   await server.stop();
   expect((await command(['restore', file, '--force'], env)).code).toBe(0);
-  const me = await httpClient((await serve(env)).origin, secretary.token).getMe();
+  const me = await (await signInAt((await serve(env)).origin, secretary)).getMe();
   expect(me).toMatchObject({ user: { displayName: 'Sara Secretary' }, school: null });
 });
 

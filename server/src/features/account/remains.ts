@@ -47,7 +47,7 @@ const OF_CLASS: Part[] = [
   },
   { ...ofClass('units'), parts: [{ table: 'lessons', owner: 'unitKey' }] },
   ofClass('enrollments'),
-  { ...ofClass('sheets'), atOnce: 50, parts: OF_SHEET },
+  { ...ofClass('sheets'), atOnce: 30, parts: OF_SHEET },
 ];
 
 /** People go first. A table that is missing here goes with its owner, in one step. */
