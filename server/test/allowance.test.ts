@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR, LIMITS, routes } from '@sunday-school/core';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { httpClient, signUpAt } from './support/client';
 import { scratchDatabase } from './support/database';
 import { furnishedSchool } from './support/everyRoute';
@@ -11,6 +11,8 @@ import { refusal, TODAY, useWorld } from './support/world';
 
 const world = useWorld({ NEW_SCHOOLS: 'open' });
 afterAll(cleanUp);
+// One address may found only so many schools in a day.
+beforeEach(async () => void (await world.db.deleteFrom('throttles').execute()));
 
 const MOST = LIMITS.dailyBytesPerSchool;
 const OVER = refusal(429, 'daily_limit');

@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import { routes } from '@sunday-school/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestOf } from './support/client';
+import { postgresUrl } from './support/database';
 import { furnishedSchool } from './support/everyRoute';
 import { cleanUp } from './support/process';
 import { restorableSchool } from './support/restoring';
@@ -68,10 +69,34 @@ describe('a request that waits for its write while its sender loses their rights
 
   const forMembers = writing.filter((name) => routes[name].who !== 'account');
   test.each([...forMembers, 'endMembership'])('%s is refused after a removal', async (name) => {
-    const remove = (sender) =>
-      school.callers.secretary.endMembership({ params: sender.membership });
+    // As another process would, since this one's writes to a school wait in line.
+    const remove = ({ membership }) =>
+      world.db
+        .updateTable('memberships')
+        .set({ status: 'removed' })
+        .where('id', '=', membership.id)
+        .execute();
     expect(await overtaken(name, remove)).toEqual(refusal(403, 'forbidden'));
   });
+
+  test.runIf(postgresUrl)(
+    'many that wait for one school leave connections for the others',
+    async () => {
+      const busy = await world.school();
+      const { waiting } = await world.connection.transact(async (db) => {
+        await db
+          .selectFrom('schools')
+          .select('key')
+          .where('id', '=', busy.id)
+          .forUpdate()
+          .execute();
+        const waiting = Array.from({ length: 15 }, () => busy.addPerson('Ana'));
+        for (let n = 0; n < 5; n++) await school.callers.secretary.getMe();
+        return { waiting };
+      });
+      expect(await Promise.all(waiting)).toHaveLength(15);
+    },
+  );
 });
 
 /** Sends a request's headers, and gives what sends its body once it is past the gate. */
