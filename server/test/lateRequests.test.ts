@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { routes } from '@sunday-school/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { hashPassword } from '../src/features/auth/passwords';
 import { requestOf } from './support/client';
 import { postgresUrl } from './support/database';
 import { furnishedSchool } from './support/everyRoute';
@@ -38,6 +39,14 @@ describe('a request that waits for its write while its sender loses their rights
       return [secretary, { params: { id } }];
     }
     const sender = await newSecretary();
+    if (name === 'changePassword') {
+      const passwordHash = await hashPassword(input.body.currentPassword);
+      await world.db
+        .updateTable('users')
+        .set({ passwordHash })
+        .where('id', '=', sender.user.id)
+        .execute();
+    }
     if (name !== 'reviewImport') return [sender, input];
     const { plan } = await sender.reviewImport(input);
     return [sender, { body: { ...input.body, commit: { id: crypto.randomUUID(), plan } } }];
