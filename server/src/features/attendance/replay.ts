@@ -8,10 +8,11 @@ import { reviewNotices } from './notices';
 import { keepOutOfSight, readmit } from './readmit';
 import type { FirstTime } from './receipts';
 import { findPlace } from './retake';
-import { hasValues, openSheet, storeSave, type Save, type Saved } from './save';
+import { openSheet, type Saved } from './save';
 import { findSheet, isMoved, type Place, type SheetRow } from './sheets';
 import { loadSurroundings, NO_SURROUNDINGS, sourceOf } from './standing';
 import { addressOf, isAt, turnsAt, turnsFrom, type Turn } from './turns';
+import { hasValues, storeSave, type Save } from './values';
 
 /* A save that was applied once, and that a restore may have taken away. */
 

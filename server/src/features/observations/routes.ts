@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { routes, type Observation } from '@sunday-school/core';
 import { inOwnClasses, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
