@@ -22,10 +22,12 @@ export function createFront({ world, schedule }) {
     if (reply.status !== 200) return reply;
     entries.forEach(({ saveId, receipt, updatedAt = sentAt }, index) => {
       if (reply.data.results[index].error) return;
+      const dated = dateSave(world.now, Date.parse(updatedAt), Date.parse(sentAt));
+      // Without its receipt, a save that a restore took away is dated anew.
+      if (!(receipt ? datedAt : applied).has(saveId))
+        datedAt.set(saveId, Math.max(dated, datedAt.get(saveId) ?? dated));
       applied.add(saveId);
       if (receipt) replayed.add(saveId);
-      if (!datedAt.has(saveId))
-        datedAt.set(saveId, dateSave(world.now, Date.parse(updatedAt), Date.parse(sentAt)));
     });
     changed();
     return reply;
