@@ -10,7 +10,7 @@ const HISTORIES = Number(process.env.HISTORIES ?? 20);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 
 /** One thing that a user does to a sheet, having just read it. */
-async function act(random, phone, places, deletes) {
+async function act(random, phone, places, sheetsLeave) {
   const [place, to] = [random.pick([...places, places[0], places[0]]), random.pick(places)];
   const params = { id: place.classId, date: place.date };
   const { revision, students, lookAlikes } = await phone.user.getSheet({ params });
@@ -24,8 +24,10 @@ async function act(random, phone, places, deletes) {
     ...Array(4).fill(() => send({ marks })),
     () => send({ visitors: random.below(99), figuresOnly: true }),
     ...Array(2).fill(() => send({ ...newcomer('Gil Souza'), baseRevision: 0 })),
-    () => send({ kind: 'move', toClassId: to.classId, toDate: to.date, onto: true }),
-    () => deletes && phone.online('deleteSheet', { params }),
+    () =>
+      (sheetsLeave || to.classId === place.classId) &&
+      send({ kind: 'move', toClassId: to.classId, toDate: to.date, onto: true }),
+    () => sheetsLeave && phone.online('deleteSheet', { params }),
     () => phone.online('restoreSheet', { params }),
     () => phone.online('putBackSheet', { params, body: { revision: random.below(revision + 1) } }),
   ])();
@@ -33,7 +35,7 @@ async function act(random, phone, places, deletes) {
 
 async function play(seed) {
   const random = seeded(seed);
-  const deletes = random.chance(0.6);
+  const sheetsLeave = random.chance(0.6);
   const school = await world.school();
   const classes = [
     await school.addClass('Juniors', ['Ana', 'Ben', 'Cai']),
@@ -53,14 +55,14 @@ async function play(seed) {
   const gist = ({ deleted, movedTo, session, students }) => ({
     ...{ deleted, movedTo, taken: session?.taken, visitors: session?.visitors },
     present: students.flatMap(({ personId, present }) => (present ? personId : [])).sort(),
-    // A deleted sheet's newcomer who is marked on another comes back from that one's date only.
-    ...(!deletes && session?.taken && { roll: students.length }),
+    // A newcomer whose sheet left the class comes back only from another that marks them.
+    ...(!sheetsLeave && session?.taken && { roll: students.length }),
   });
 
   const backups = [];
   for (let step = 0; step < 24; step++) {
     if (step % 8 === 0) backups.push(await world.backUp());
-    await act(random, random.pick(phones), places, deletes);
+    await act(random, random.pick(phones), places, sheetsLeave);
   }
   const before = await read();
   for (let restores = 0; restores < 2; restores++) {
