@@ -8,14 +8,18 @@ import {
 } from '@sunday-school/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { absenteePhrases } from './absentees';
 import { accessPhrases, profilePhrases } from './account';
 import { sheetPhrases } from './attendance';
-import { classPhrases, reportPhrases } from './classes';
+import { classPhrases } from './classes';
+import { classRegisterPhrases } from './classRegister';
 import { commonPhrases } from './common';
+import { dayReportPhrases } from './dayReport';
 import { importPhrases } from './import';
 import { memberPhrases } from './members';
 import { financePhrases, newsPhrases, troublePhrases } from './office';
 import { peoplePhrases } from './people';
+import { reportPhrases } from './reports';
 import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
 
@@ -30,6 +34,9 @@ const groups = {
   sync: syncPhrases,
   class: classPhrases,
   report: reportPhrases,
+  absent: absenteePhrases,
+  day: dayReportPhrases,
+  register: classRegisterPhrases,
   member: memberPhrases,
   people: peoplePhrases,
   import: importPhrases,

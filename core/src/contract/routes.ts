@@ -1,9 +1,12 @@
+import { absenteeRoutes } from './absentees';
 import { accountRoutes } from './account';
 import { announcementRoutes } from './announcements';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { changeRoutes } from './changes';
+import { classRegisterRoutes } from './classRegister';
 import { classRoutes } from './classes';
+import { dayReportRoutes } from './dayReport';
 import { financeRoutes } from './finance';
 import { memberRoutes } from './members';
 import { observationRoutes } from './observations';
@@ -33,6 +36,9 @@ export const routes = {
   ...queueRoutes,
   ...changeRoutes,
   ...reportRoutes,
+  ...absenteeRoutes,
+  ...dayReportRoutes,
+  ...classRegisterRoutes,
   ...unitRoutes,
   ...testRoutes,
   ...financeRoutes,

@@ -227,6 +227,8 @@ export interface Tables {
     withdrawn: Json | null;
   };
   observations: OfClass & {
+    /** It notes that the person was contacted about their absence. */
+    contact: Generated<Bit>;
     saveId: string;
     personKey: number | null;
     date: Day;

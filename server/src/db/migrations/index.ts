@@ -6,6 +6,7 @@ import { repeats } from './002-repeats';
 import { roll } from './003-roll';
 import { people } from './004-people';
 import { restores } from './005-restores';
+import { reports } from './006-reports';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
@@ -16,6 +17,7 @@ export const MIGRATIONS: MigrationList = {
   '003-roll': roll,
   '004-people': people,
   '005-restores': restores,
+  '006-reports': reports,
 };
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */

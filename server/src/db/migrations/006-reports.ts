@@ -1,0 +1,3 @@
+export function reports(): string[] {
+  return ['alter table observations add column contact integer not null default 0'];
+}
