@@ -299,7 +299,19 @@ export async function tourOf(server) {
         ['announcements', '/announcements'],
         ['compose', '/announce', (page) => page.getByRole('checkbox').click()],
         ['profile', '/profile'],
+        ['change-password', '/profile', tap(card, /Change password|Alterar senha/)],
         ['school-settings', '/school'],
+        [
+          'server-trouble',
+          '/',
+          async (page) => {
+            await page.context().route('**/api/health', async (route) => {
+              const health = await (await route.fetch()).json();
+              await route.fulfill({ json: { ...health, troubles: ['backup'] } });
+            });
+            await page.reload();
+          },
+        ],
       ],
     ],
   ]);

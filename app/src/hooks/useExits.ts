@@ -1,8 +1,8 @@
+import { JOURNAL_DAYS } from '@sunday-school/core';
 import { failedWith } from '../api/failure';
 import { useContact } from '../state/contact';
 import { useOutbox } from '../state/outbox';
 import { countHeld } from '../state/outbox/entries';
-import { JOURNAL_DAYS } from '../state/outbox/journal';
 import { confirm } from '../state/prompts';
 import { eraseAccount, signOut } from '../state/session';
 import { paragraphs } from '../utils/paragraphs';

@@ -16,6 +16,9 @@ import { day, editOf, id, instant } from './fields';
 import { observationForm } from './observations';
 import { errorAnswer, type RouteTable } from './route';
 
+/** A phone keeps what the server acknowledged for this long, to send it again after a restore. */
+export const JOURNAL_DAYS = 30;
+
 const common = {
   saveId,
   classId: id,

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/schema';
 import { Refusal } from '../support/refusal';
 
-export const THROTTLE_WINDOW = 15 * MINUTE;
+const THROTTLE_WINDOW = 15 * MINUTE;
 
 export const FAMILIAR_FOR = 90 * DAY;
 const MOST_FAMILIAR = 20;

@@ -6,8 +6,8 @@ export const privacyPhrases = {
 
   onServer: ['What this server stores', 'O que este servidor guarda'],
   account: [
-    'Your account: your name, your e-mail and a hash of your password, never the password itself.',
-    'Sua conta: seu nome, seu e-mail e um hash da sua senha, nunca a própria senha.',
+    'Your account: your name, your e-mail and a hash of your password, never the password itself. After a password link, the school that issued it.',
+    'Sua conta: seu nome, seu e-mail e um hash da sua senha, nunca a própria senha. Após um link de senha, a escola que o gerou.',
   ],
   membership: [
     "Your place in a school: your role, the birth date and note that you may give when you ask to join, and the secretary's decisions.",
@@ -22,18 +22,18 @@ export const privacyPhrases = {
     'Os registros da escola: a presença e quem a marcou, ofertas, observações dos professores, lições, provas com respostas e notas, avisos e finanças.',
   ],
   technical: [
-    "When each of your sign-ins was last used, and your phone's token for notifications, if it has one. To stop guessing, tries at signing in and joining are counted for {{throttleMinutes}} minutes, under a hash of the e-mail, account or network address.",
-    'Quando cada sessão sua foi usada pela última vez e o token de notificações do seu celular, se houver. Para impedir adivinhações, as tentativas de entrar na conta ou em uma escola são contadas por {{throttleMinutes}} minutos, sob um hash do e-mail, da conta ou do endereço de rede.',
+    "When each of your sign-ins was last used, and your phone's token for notifications, if it has one. To stop guessing, tries at signing in and joining are counted for up to a day, under a hash of the e-mail, account or network address. A hash of each browser and address where you signed in is kept for {{familiarDays}} days, so that guessers cannot lock you out.",
+    'Quando cada sessão sua foi usada pela última vez e o token de notificações do seu celular, se houver. Para impedir adivinhações, as tentativas de entrar na conta ou em uma escola são contadas por até um dia, sob um hash do e-mail, da conta ou do endereço de rede. Um hash de cada navegador e endereço em que você entrou é guardado por {{familiarDays}} dias, para que ninguém bloqueie seu acesso errando a senha.',
   ],
 
   onPhone: ['What your phone or browser stores', 'O que seu celular ou navegador guarda'],
   phoneCopy: [
-    "To work without a signal: your sign-in, the server's address, your preferences, a copy of school data that your role may see, your drafts, and changes that are waiting to be sent.",
-    'Para funcionar sem sinal: sua sessão, o endereço do servidor, suas preferências, uma cópia de dados da escola que sua função pode ver, seus rascunhos e as alterações que aguardam envio.',
+    "To work without a signal: your sign-in, the server's address, your preferences, a copy of school data that your role may see, your drafts, and changes that are waiting to be sent. Rolls and observations that it has sent stay for {{journalDays}} days, with their names, in case the server must be restored from a backup.",
+    'Para funcionar sem sinal: sua sessão, o endereço do servidor, suas preferências, uma cópia de dados da escola que sua função pode ver, seus rascunhos e as alterações que aguardam envio. As chamadas e observações já enviadas ficam por {{journalDays}} dias, com os nomes, caso o servidor precise ser restaurado de um backup.',
   ],
   phoneSignOut: [
-    'Signing out removes the copy. Drafts and unsent changes stay for your next sign-in. Deleting your account removes them from the device on which you do it.',
-    'Sair da conta remove a cópia. Rascunhos e alterações não enviadas ficam para quando você entrar de novo. Excluir a conta os remove do aparelho em que você fizer isso.',
+    'Signing out by choice removes the copy and what was sent. Drafts and unsent changes stay for your next sign-in. Deleting your account removes them from the device on which you do it.',
+    'Sair da conta por vontade própria remove a cópia e o que já foi enviado. Rascunhos e alterações não enviadas ficam para quando você entrar de novo. Excluir a conta os remove do aparelho em que você fizer isso.',
   ],
 
   whoSees: ['Who sees it', 'Quem vê'],
@@ -86,8 +86,8 @@ export const privacyPhrases = {
     'Uma sessão termina quando você sai da conta, ou após {{sessionDays}} dias sem uso.',
   ],
   backups: [
-    "The server's automatic backups are deleted after {{backupDays}} days, and until then hold what was erased since. The newest stays until there is a newer. Any other copy is the operator's to delete.",
-    'Os backups automáticos do servidor são excluídos após {{backupDays}} dias e, até lá, contêm o que foi apagado nesse meio-tempo. O mais recente fica até haver outro mais novo. Outras cópias ficam a cargo de quem administra o servidor.',
+    "The server's automatic backups are deleted after {{backupDays}} days, and until then hold what was erased since. The newest sound one stays until there is a newer, and a server that was switched off may take two days to catch up. A restore erases again. Any other copy is the operator's to delete.",
+    'Os backups automáticos do servidor são excluídos após {{backupDays}} dias e, até lá, contêm o que foi apagado nesse meio-tempo. O mais recente em bom estado fica até haver outro, e um servidor que ficou desligado pode levar dois dias para se atualizar. Uma restauração apaga de novo o que já havia sido apagado. Outras cópias ficam a cargo de quem administra o servidor.',
   ],
   operatorBackups: [
     'Backups of this server are up to its operator, who decides how long they are kept. They may hold what was erased since.',

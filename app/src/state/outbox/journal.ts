@@ -1,3 +1,4 @@
+import { DAY, JOURNAL_DAYS } from '@sunday-school/core';
 import { bytesOf } from '../../kv/room';
 import { StorageFull } from '../cache';
 import type { Parts } from '../parts';
@@ -5,10 +6,8 @@ import type { StoredEntry } from './entries';
 import { replayKey, replayPrefix } from './queue';
 import { journalPrefix, keyOf, listRecords, pack, unpack, type Filed } from './records';
 
-export const JOURNAL_DAYS = 30;
 /** Five weeks of 80 classes of 25 fit, also where each character takes two bytes. */
 const MOST_BYTES = 2_200_000;
-const DAY_MS = 86_400_000;
 
 /** What the server has acknowledged, kept in case a restore makes it forget. Tabs share it. */
 export interface Journal {
@@ -40,7 +39,7 @@ export function createJournal(
     storage.removeMany(records.map(({ key }) => key));
   const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
     parts.lock(journalPrefix(account), work);
-  const dayOf = (time: number): number => Math.floor(time / DAY_MS);
+  const dayOf = (time: number): number => Math.floor(time / DAY);
 
   /** Replays count too: they come back under the order that they had. */
   async function lastOrder(records: Filed[]): Promise<number> {

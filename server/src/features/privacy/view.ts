@@ -1,6 +1,6 @@
-import { DAY, ERASURE_DAYS, MINUTE, type Language } from '@sunday-school/core';
+import { DAY, ERASURE_DAYS, JOURNAL_DAYS, type Language } from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
-import { THROTTLE_WINDOW } from '../../access/throttle';
+import { FAMILIAR_FOR } from '../../access/throttle';
 import { BACKUPS_KEPT_FOR } from '../../db/backups';
 import { html, page, type Markup } from '../../support/page';
 import type { privacyPhrases } from '../../support/privacyPhrases';
@@ -19,7 +19,8 @@ export function privacyView(
     sessionDays: SESSION_IDLE_LIMIT / DAY,
     backupDays: BACKUPS_KEPT_FOR / DAY,
     erasureDays: ERASURE_DAYS,
-    throttleMinutes: THROTTLE_WINDOW / MINUTE,
+    familiarDays: FAMILIAR_FOR / DAY,
+    journalDays: JOURNAL_DAYS,
     removedUser: say('term.removedUser'),
   };
   const word = (topic: Topic): string => say(`privacy.${topic}`, figures);
