@@ -17,5 +17,6 @@ export * from './ProgressBar';
 export * from './Rows';
 export * from './SelectField';
 export * from './SummaryCard';
+export * from './Table';
 export * from './Tap';
 export * from './Txt';

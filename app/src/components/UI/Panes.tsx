@@ -1,0 +1,42 @@
+import { createContext, useContext, useState, type ReactElement } from 'react';
+import { Animated, ScrollView, View, type ViewProps } from 'react-native';
+import type { PanesProps } from '../../types/panes';
+
+const Across = createContext<Animated.Value | number>(0);
+
+/** Scrolls both ways under a heading that stays. Whatever is `Frozen` in it stays at the left. */
+export function Panes({ heading, width, onScroll, children, ...rest }: PanesProps): ReactElement {
+  const [x] = useState(() => new Animated.Value(0));
+  const follow = Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
+    useNativeDriver: true,
+  });
+  return (
+    <Across value={x}>
+      <Animated.ScrollView
+        {...rest}
+        horizontal
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onScroll={follow}
+        contentContainerStyle={{ width, minWidth: '100%' }}
+      >
+        <ScrollView
+          nestedScrollEnabled
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+        >
+          <View>{heading}</View>
+          {children}
+        </ScrollView>
+      </Animated.ScrollView>
+    </Across>
+  );
+}
+
+export function Frozen({ style, ...rest }: ViewProps): ReactElement {
+  const translateX = useContext(Across);
+  return <Animated.View {...rest} style={[style, { zIndex: 1, transform: [{ translateX }] }]} />;
+}

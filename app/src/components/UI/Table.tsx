@@ -1,0 +1,212 @@
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, RADIUS, TARGET } from '../../constants/shape';
+import { paletteStyles } from '../../hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Frozen, Panes } from './Panes';
+import { Tap } from './Tap';
+import { Txt, type Tone } from './Txt';
+
+export interface TableColumn {
+  /** It wraps at its spaces. */
+  title: string;
+  /** What a screen reader calls a heading that can be tapped, where the title says too little. */
+  label?: string;
+  onPress?(): void;
+  sorted?: 'ascending' | 'descending';
+}
+
+/** A short text, or a sign with its meaning. A sign without an icon is an empty cell. */
+export type TableCell = string | { icon?: IconName; tone?: Tone; label: string };
+
+export interface TableRow {
+  key: string;
+  title: string;
+  detail?: string;
+  /** A tap on the title. */
+  onPress?(): void;
+  /** One for each column after the first. */
+  cells: readonly TableCell[];
+}
+
+interface Props {
+  label: string;
+  /** The first stands over the rows' titles. */
+  columns: readonly TableColumn[];
+  rows: readonly TableRow[];
+  totals?: readonly TableRow[];
+}
+
+const ROWS_AT_ONCE = 25;
+/** A table with more rows scrolls under its heading, and leaves this much of the window free. */
+const LONG = { rows: 15, leaves: 150 };
+const TITLES = { share: 0.4, most: 240 };
+const [LETTER, PADDING] = [8, 8];
+
+/** Each column after the first is as wide as its longest text, or the longest word of its heading. */
+function widthsOf(columns: Props['columns'], rows: Props['rows'], fontScale: number): number[] {
+  return columns.slice(1).map(({ title }, at) => {
+    const letters = [...title.split(/[ \n]/), ...rows.map(({ cells }) => cells[at])].reduce(
+      (most: number, cell) => (typeof cell === 'string' ? Math.max(most, cell.length) : most),
+      0,
+    );
+    return Math.max(TARGET, Math.ceil((letters + 1) * LETTER * fontScale) + PADDING);
+  });
+}
+
+/**
+ * Figures in columns, for a screen's scrolling content. The first column stays while the rest
+ * scroll sideways, and on a wide screen the table outgrows the column that other content keeps to.
+ */
+export function Table({ label, columns, rows, totals }: Props): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [drawn, setDrawn] = useState(ROWS_AT_ONCE);
+  const room = window.width - insets.left - insets.right - 2 * GUTTER;
+  const sizes = useMemo(
+    () =>
+      [
+        Math.min(Math.round(room * TITLES.share), TITLES.most),
+        ...widthsOf(columns, [...rows, ...(totals ?? [])], window.fontScale),
+      ].map((width) => ({ width, flexGrow: 1 })),
+    [columns, rows, totals, room, window.fontScale],
+  );
+  const width = sizes.reduce((sum, size) => sum + size.width, 0);
+  return (
+    <View style={[styles.card, { width: Math.min(width + GUTTER, room) }]}>
+      <Panes
+        role="table"
+        aria-label={label}
+        width={width}
+        style={rows.length > LONG.rows && { maxHeight: window.height - insets.top - LONG.leaves }}
+        onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+          const nearsEnd = contentSize.height - contentOffset.y < 2 * window.height;
+          if (nearsEnd && drawn < rows.length) setDrawn(drawn + ROWS_AT_ONCE);
+        }}
+        heading={
+          <View role="row" style={[styles.row, styles.tinted]}>
+            {columns.map((column, at) => (
+              <Heading key={at} {...column} size={sizes[at]} frozen={at === 0} />
+            ))}
+          </View>
+        }
+      >
+        {/* More rows than the window holds, or there would be nothing to scroll. */}
+        {rows.slice(0, Math.max(drawn, window.height / TARGET)).map((row) => (
+          <Row key={row.key} row={row} sizes={sizes} />
+        ))}
+        {totals?.map((row) => (
+          <Row key={row.key} row={row} sizes={sizes} total />
+        ))}
+      </Panes>
+    </View>
+  );
+}
+
+function Target({ onPress, ...rest }: ViewProps & { onPress?(): void }): ReactNode {
+  return onPress ? <Tap {...rest} onPress={onPress} /> : <View {...rest} />;
+}
+
+function Heading({
+  title,
+  label,
+  onPress,
+  sorted,
+  size,
+  frozen,
+}: TableColumn & { size?: ViewStyle; frozen: boolean }): ReactElement {
+  const styles = useStyles();
+  const Box = frozen ? Frozen : View;
+  return (
+    <Box
+      role="columnheader"
+      aria-sort={sorted}
+      style={[size, frozen && styles.titles, styles.tinted]}
+    >
+      <Target
+        onPress={onPress}
+        aria-label={onPress && label}
+        style={[styles.target, frozen ? styles.padded : styles.cell]}
+      >
+        <Txt kind="caption" tone={onPress && 'primary'} centred={!frozen} style={styles.bold}>
+          {title}
+        </Txt>
+        {sorted && (
+          <Icon
+            name={sorted === 'ascending' ? 'caret-up' : 'caret-down'}
+            tone="primary"
+            size={12}
+          />
+        )}
+      </Target>
+    </Box>
+  );
+}
+
+const Row = memo(function Row({
+  row: { title, detail, onPress, cells },
+  sizes,
+  total,
+}: {
+  row: TableRow;
+  sizes: ViewStyle[];
+  total?: boolean;
+}) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, total && styles.tinted]}>
+      <Frozen role="rowheader" style={[sizes[0], styles.titles, total && styles.tinted]}>
+        <Target onPress={onPress} style={[styles.target, styles.padded]}>
+          <Txt kind="label" tone={onPress && 'primary'}>
+            {title}
+          </Txt>
+          {!!detail && <Txt kind="caption">{detail}</Txt>}
+        </Target>
+      </Frozen>
+      {cells.map((cell, at) =>
+        typeof cell === 'string' ? (
+          <Txt
+            key={at}
+            role="cell"
+            kind={total ? 'label' : 'small'}
+            tone="text"
+            style={[sizes[at + 1], styles.figure]}
+          >
+            {cell}
+          </Txt>
+        ) : (
+          <View
+            key={at}
+            role="cell"
+            accessible
+            aria-label={cell.label}
+            style={[sizes[at + 1], styles.cell]}
+          >
+            {cell.icon && <Icon name={cell.icon} tone={cell.tone} size={20} />}
+          </View>
+        ),
+      )}
+    </View>
+  );
+});
+
+const useStyles = paletteStyles((palette) => ({
+  card: {
+    alignSelf: 'center',
+    minWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.surface,
+    boxShadow: `0 2px 8px ${palette.shadow}`,
+  },
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.border },
+  titles: { borderRightWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  tinted: { backgroundColor: palette.primaryTint },
+  target: { flexGrow: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: 4 },
+  padded: { paddingHorizontal: PADDING },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  figure: { alignSelf: 'center', textAlign: 'center', fontVariant: ['tabular-nums'] },
+  bold: { fontWeight: '600' },
+}));
