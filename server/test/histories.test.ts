@@ -53,7 +53,7 @@ function requestFor(run, { kind, klass, people, offsets, number }, index) {
   const ids = [...new Set(people.map((at) => run.people[at]))];
   const [person, second = person] = ids;
   const params = { id, date };
-  const figures = { visitors: number % 5, offeringCents: number };
+  const figures = { visitors: number % 5, bibles: number % 7, offeringCents: number };
   const marksFor = (all) =>
     all.map((personId, bit) => ({ personId, present: !((number >> bit) & 1) }));
   const save = ({ newcomer, ...body }, madeAt = now) => [
@@ -142,15 +142,19 @@ async function countsOf({ secretary, classIds }) {
   return counts;
 }
 
-async function expectSameAsPaper({ paper, secretary, classIds }) {
+/** Each holds one more answer of the server to the paper school of a run. */
+const RECOUNTS = [];
+
+async function expectSameAsPaper(run) {
+  for (const recount of RECOUNTS) await recount(run);
+  const { paper, secretary, classIds } = run;
   const lines = paper.lines();
   const tally = (which) => ({
     present: lines.filter((line) => which(line) && line.present).length,
     expected: lines.filter(which).length,
   });
-  const taken = paper.live().filter(({ takenAt }) => takenAt !== null);
-  const sum = (figure) =>
-    paper.live().reduce((total, { values }) => total + (values.get(figure)?.value ?? 0), 0);
+  const taken = paper.sheets().filter((sheet) => sheet.taken);
+  const sum = (figure) => paper.sheets().reduce((total, sheet) => total + sheet[figure], 0);
   const { items: registers } = await secretary.listRegisters({
     query: { classIds: classIds.join() },
   });

@@ -1,5 +1,7 @@
 import { addDays } from '@sunday-school/core';
 
+const FIGURES = ['visitors', 'bibles', 'offeringCents'];
+
 /**
  * The rules of the roll, kept the slow way in plain lists. It is told what users did, and shares no
  * code and no stored row with the server.
@@ -14,7 +16,7 @@ export function paperSchool() {
   const termsOf = (klass, person) =>
     terms.filter((term) => term.klass === klass && term.person === person);
   const isStudent = (klass, person) => termsOf(klass, person).length > 0;
-  const isFigure = (item) => item === 'visitors' || item === 'offeringCents';
+  const isFigure = (item) => FIGURES.includes(item);
   const earlier = (a, b) => (a === null || b === null ? (a ?? b) : Math.min(a, b));
 
   function blank(klass, date) {
@@ -166,6 +168,19 @@ export function paperSchool() {
       target.takenAt = earlier(target.takenAt, source.takenAt);
       moves.push({ from, to, at: now });
     },
+    /** `{klass, person}` for each enrolment that covers a day from `from` to `to`. */
+    enrolled: (from, to = from) =>
+      terms
+        .filter(({ since, until }) => since <= to && from <= until && since <= until)
+        .map(({ klass, person }) => ({ klass, person })),
+    /** `{klass, date, taken}` and the figures of each sheet that is not deleted. */
+    sheets: () =>
+      live().map(({ klass, date, takenAt, values }) => ({
+        klass,
+        date,
+        taken: takenAt !== null,
+        ...Object.fromEntries(FIGURES.map((figure) => [figure, values.get(figure)?.value ?? 0])),
+      })),
     /** One line for each person on each roll. */
     lines: () =>
       live()
