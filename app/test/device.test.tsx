@@ -109,9 +109,9 @@ test('people are shared as a CSV that Excel reads, also a second time', async ()
 });
 
 test("a PDF is on the region's paper, and replaces an earlier one of its name", async () => {
-  await sharePdf('report.pdf', 'First');
+  await sharePdf('report.pdf', { html: 'First', margin: 36 });
   system.locale = BRAZIL;
-  await sharePdf('report.pdf', 'Second');
+  await sharePdf('report.pdf', { html: 'Second', margin: 36 });
   expect(files.shared.map(({ text }) => text)).toEqual(['612x792 First', '595x842 Second']);
   expect([...files.disk.keys()]).toEqual(['file:///cache/report.pdf']);
 });

@@ -42,6 +42,7 @@ export * from './rules/scoring';
 export * from './rules/search';
 export * from './rules/spans';
 export * from './rules/zones';
+export * from './text/csv';
 export * from './text/escape';
 export * from './text/phrases';
 export * from './text/problems';

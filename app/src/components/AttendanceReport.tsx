@@ -79,9 +79,25 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
                     const page = reportPage({
                       title: t('report.pdfTitle'),
                       subtitle,
-                      nameHeading,
-                      rows: withTags(total.rows),
-                      total,
+                      parts: [
+                        {
+                          columns: [
+                            nameHeading,
+                            t('report.present'),
+                            t('report.expected'),
+                            t('report.rate'),
+                          ],
+                          rows: [
+                            ...withTags(total.rows),
+                            { ...total, name: t('report.total') },
+                          ].map((row) => [
+                            row.name,
+                            showNumber(row.present),
+                            showNumber(row.expected),
+                            showRate(row.rate),
+                          ]),
+                        },
+                      ],
                     });
                     return sharePdf(`attendance-${period.from}-${period.to}.pdf`, page);
                   })

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { PickedFile } from '../types/files';
+import type { PickedFile, PrintedPage } from '../types/files';
 import { paperSize } from './region';
 
 export async function pickFile(): Promise<PickedFile | undefined> {
@@ -26,12 +26,16 @@ export async function shareCsv(name: string, text: string): Promise<void> {
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-export async function sharePdf(name: string, html: string): Promise<void> {
+export async function sharePdf(
+  name: string,
+  { html, margin, landscape }: PrintedPage,
+): Promise<void> {
+  const { width, height } = paperSize();
   // iOS takes its margins from here, and Android from the page's own style.
   const { uri } = await printToFileAsync({
     html,
-    ...paperSize(),
-    margins: { top: 50, right: 50, bottom: 50, left: 50 },
+    ...(landscape ? { width: height, height: width } : { width, height }),
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
   });
   const file = emptyCacheFile(name);
   await new File(uri).move(file);

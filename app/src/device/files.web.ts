@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '../types/files';
+import type { PickedFile, PrintedPage } from '../types/files';
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
@@ -21,7 +21,7 @@ export async function shareCsv(name: string, text: string): Promise<void> {
 const FRAME_ID = 'printed-page';
 
 /** Opens the print dialog, which can save a PDF. expo-print would print the app instead. */
-export async function sharePdf(_name: string, html: string): Promise<void> {
+export async function sharePdf(_name: string, { html }: PrintedPage): Promise<void> {
   document.getElementById(FRAME_ID)?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     id: FRAME_ID,

@@ -3,3 +3,10 @@ export interface PickedFile {
   size: number;
   bytes(): Promise<Uint8Array>;
 }
+
+export interface PrintedPage {
+  html: string;
+  /** In points. */
+  margin: number;
+  landscape?: boolean;
+}

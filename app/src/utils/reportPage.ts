@@ -1,51 +1,88 @@
-import { chunks, escapeHtml, type ReportRow, type Tally } from '@sunday-school/core';
-import { currentLanguage, translate as t } from '../i18n';
-import { showRate } from './wording';
+import { chunks, escapeHtml } from '@sunday-school/core';
+import { currentLanguage } from '../i18n';
+import type { PrintedPage } from '../types/files';
+
+export interface PrintedTable {
+  heading?: string;
+  columns: readonly string[];
+  rows: readonly (readonly string[])[];
+  /** Rows in bold, at the foot. */
+  totals?: readonly (readonly string[])[];
+  /** How many columns at the start hold words, which wrap. The rest hold figures. One by default. */
+  wordColumns?: number;
+  /** Draws every cell's box, to be filled in by hand. */
+  ruled?: boolean;
+  startsPage?: boolean;
+}
 
 export interface PrintedReport {
   title: string;
   subtitle: string;
-  nameHeading: string;
-  rows: ReportRow[];
-  total: Tally & { rate: number };
+  /** Tables and paragraphs, in order. */
+  parts: readonly (PrintedTable | string)[];
+  landscape?: boolean;
+  /** Shrinks the type to fit one page, as far as it stays readable. */
+  onePage?: boolean;
 }
 
-/** WebKit, which prints on iOS, repeats no header, so each page gets a table of its own. */
-const ROWS_ON_A_PAGE = 26;
+/** In points. `height` lies within the margins of both A4 and US Letter. */
+const MARGIN = 36;
+const PORTRAIT = { height: 720, rows: 26 };
+const LANDSCAPE = { height: 520, rows: 20 };
+const LINE = { usual: 20, least: 7 };
 
-const STYLE = `
-  @page { margin: 18mm }
-  body { font: 11pt system-ui, sans-serif; color: #222 }
+const style = (line: number, landscape?: boolean): string => `
+  @page { margin: ${MARGIN}pt; size: ${landscape ? 'landscape' : 'portrait'} }
+  body { font: ${Math.min(10, line * 0.75)}pt/1.15 system-ui, sans-serif; color: #222; margin: 0 }
   h1 { font-size: 16pt; margin: 0 }
+  h2 { font-size: 1.1em; margin: 1em 0 0; break-after: avoid }
+  p { margin: 0.5em 0; overflow-wrap: anywhere }
+  section.turned { break-before: page }
   table { width: 100%; border-collapse: collapse }
-  table + table { break-before: page }
-  th + th { width: 15% }
-  tr { break-inside: avoid }
-  th, td { padding: 4pt 6pt; border-bottom: 1px solid #ccc; text-align: right; white-space: nowrap }
-  th { border-bottom: 2px solid #222 }
-  tr > :first-child { text-align: left; white-space: normal; overflow-wrap: anywhere }
+  tr { break-inside: avoid; height: ${line}pt }
+  th, td { padding: 0 0.4em; border-bottom: 0.5pt solid #bbb; text-align: right }
+  th { border-bottom: 1.5pt solid #222; font-size: 0.85em }
+  td { white-space: nowrap }
+  .words { text-align: left; white-space: normal; overflow-wrap: anywhere; min-width: 10em }
+  .ruled th, .ruled td { border: 0.5pt solid #888 }
+  .ruled tr > :not(.words) { text-align: center; min-width: 1.8em; padding: 0 0.2em }
   .total { font-weight: bold }`;
 
-/** A report's table as a page to print. Whatever users typed stays text. */
-export function reportPage({ title, subtitle, nameHeading, rows, total }: PrintedReport): string {
-  const cells = (tag: string, texts: string[]): string =>
-    texts.map((text) => `<${tag}>${escapeHtml(text)}</${tag}>`).join('');
-  const line = (name: string, { present, expected, rate }: PrintedReport['total']): string =>
-    cells('td', [name, String(present), String(expected), showRate(rate)]);
-  const headings = cells('th', [
-    nameHeading,
-    t('report.present'),
-    t('report.expected'),
-    t('report.rate'),
-  ]);
-  const lines = [
-    ...rows.map((row) => `<tr>${line(row.name, row)}</tr>`),
-    `<tr class="total">${line(t('report.total'), total)}</tr>`,
-  ];
-  const tables = chunks(lines, ROWS_ON_A_PAGE).map(
-    (page) => `<table><thead><tr>${headings}</tr></thead><tbody>${page.join('')}</tbody></table>`,
+const element = (tag: string, text: string, kind?: string): string =>
+  `<${tag}${kind ? ` class="${kind}"` : ''}>${escapeHtml(text)}</${tag}>`;
+
+/** WebKit, which prints on iOS, repeats no header, so each page gets a table of its own. */
+function tables(table: PrintedTable, rowsOnPage: number): string {
+  const { heading, columns, rows, totals = [], wordColumns = 1, ruled, startsPage } = table;
+  const cells = (tag: string, texts: readonly string[]): string =>
+    texts.map((text, at) => element(tag, text, at < wordColumns ? 'words' : '')).join('');
+  const pages = rows.length > rowsOnPage ? chunks(rows, rowsOnPage) : [rows];
+  const foot = totals.map((row) => `<tr class="total">${cells('td', row)}</tr>`).join('');
+  return pages
+    .map(
+      (page, at) => `<section${at > 0 || startsPage ? ' class="turned"' : ''}>
+        ${heading ? element('h2', heading) : ''}<table${ruled ? ' class="ruled"' : ''}>
+        <thead><tr>${cells('th', columns)}</tr></thead>
+        <tbody>${page.map((row) => `<tr>${cells('td', row)}</tr>`).join('')}
+        ${at === pages.length - 1 ? foot : ''}</tbody></table></section>`,
+    )
+    .join('');
+}
+
+const linesOf = (part: PrintedTable | string): number =>
+  typeof part === 'string' ? 1.5 : part.rows.length + (part.totals?.length ?? 0) + 3;
+
+/** A report as a page to print. Every text stays text. */
+export function reportPage(report: PrintedReport): PrintedPage {
+  const { title, subtitle, parts, landscape, onePage } = report;
+  const paper = landscape ? LANDSCAPE : PORTRAIT;
+  const lines = parts.reduce((sum, part) => sum + linesOf(part), 5);
+  const fitted = Math.max(LINE.least, Math.min(LINE.usual, paper.height / lines));
+  const body = parts.map((part) =>
+    typeof part === 'string' ? element('p', part) : tables(part, onePage ? Infinity : paper.rows),
   );
-  return `<!doctype html><html lang="${currentLanguage()}"><meta charset="utf-8">
-    <title>${escapeHtml(title)}</title><style>${STYLE}</style>
-    <h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p>${tables.join('')}</html>`;
+  const html = `<!doctype html><html lang="${currentLanguage()}"><meta charset="utf-8">
+    ${element('title', title)}<style>${style(onePage ? fitted : LINE.usual, landscape)}</style>
+    ${element('h1', title)}${element('p', subtitle)}${body.join('')}</html>`;
+  return { html, margin: MARGIN, landscape };
 }

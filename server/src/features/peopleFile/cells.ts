@@ -1,10 +1,17 @@
-import { check, classForm, fold, LIMITS, phoneNumber, type ColumnKind } from '@sunday-school/core';
+import {
+  check,
+  classForm,
+  fold,
+  LIMITS,
+  phoneNumber,
+  unguardCell,
+  type ColumnKind,
+} from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
 import { wordProblems, type Say } from '../../support/words';
 import { isDate, joinDate } from './birthDates';
 import { classKey } from './classNames';
 import type { Column } from './column';
-import { unguard } from './csv';
 import { NAME_KINDS } from './headers';
 import { shown, type Row } from './rows';
 import {
@@ -37,7 +44,7 @@ export function cellsOf({ line, cells }: Row, columns: Column[]): Cells {
     const limit = LIMITS.peopleFileCellLength;
     if (cell.length > limit)
       throw new Refusal('file_long_cell', { line, limit, column: column.position + 1 });
-    const text = unguard(isExact ? cell : visible(cell));
+    const text = unguardCell(isExact ? cell : visible(cell));
     const isEmpty = NAME_KINDS.includes(column.kind) ? isBlank(text) : isNothing(text);
     return text && (isExact || !isEmpty) ? { column, text } : [];
   });

@@ -1,4 +1,4 @@
-import { groupBy, type Day, type Language } from '@sunday-school/core';
+import { groupBy, guardCell, LIST_SEPARATOR, type Day, type Language } from '@sunday-school/core';
 import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
@@ -6,7 +6,6 @@ import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn, keysInPieces } from '../../db/sql';
 import { speaker } from '../../support/words';
 import { joinClasses } from './classNames';
-import { guard, LIST_SEPARATOR } from './csv';
 
 async function readPeople(db: Db, keys: number[], today: Day): Promise<Exported[]> {
   const people = await db
@@ -64,10 +63,10 @@ export function peopleCsv(people: Exported[], language: Language, { isStart = tr
     say(`file.${column}`),
   );
   const rows = people.map((person) => [
-    guard(person.fullName),
+    guardCell(person.fullName),
     person.birthDate ?? '',
-    guard(person.phone ?? ''),
-    guard(joinClasses(person.classNames)),
+    guardCell(person.phone ?? ''),
+    guardCell(joinClasses(person.classNames)),
     person.archived ? say('file.yes') : '',
     person.id,
   ]);
