@@ -1,5 +1,6 @@
 import { LEADERS, ROLES, SECRETARY, STAFF, type Role } from '@sunday-school/core';
 import type { ComponentType } from 'react';
+import { AbsenteesScreen } from '../screens/Absentees';
 import { AnnouncementsScreen } from '../screens/Announcements';
 import { ComposeScreen } from '../screens/Announcements/Compose';
 import { ClassDetailScreen } from '../screens/ClassDetail';
@@ -64,6 +65,7 @@ export const MEMBER_SCREENS: { [Name in ScreenName]?: MemberScreenEntry<Name> } 
   AttendedClasses: { path: 'as-student/classes', who: STAFF, component: MyClassesScreen },
   AttendedTests: { path: 'as-student/tests', who: STAFF, component: MyTestsScreen },
   Reports: { path: 'reports', who: STAFF, component: ReportsScreen },
+  Absentees: { path: 'absentees', who: STAFF, component: AbsenteesScreen },
   People: { path: 'people', who: STAFF, component: PeopleScreen },
   Person: { path: 'people/:personId', who: STAFF, component: PersonScreen },
   PersonForm: { path: 'edit-person', who: STAFF, component: PersonFormScreen },

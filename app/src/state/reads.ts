@@ -45,6 +45,7 @@ export const READS = {
   getDashboard: { on: ['attendance', 'classes', 'units'] },
   getAttendanceReport: { on: ['attendance', 'classes'] },
   getMyAttendance: { on: ['attendance', 'classes'], keep: 1 },
+  listAbsentees: { on: ['attendance', 'classes', 'people', 'observations'], keep: 1 },
   listUnits: { on: ['units', 'classes'] },
   getUnit: { on: ['units'] },
   listTests: { on: ['tests', 'results', 'classes'], ticks: true },

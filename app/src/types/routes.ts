@@ -48,6 +48,7 @@ export type StackRoutes = {
   AttendedTests: undefined;
   Reports: undefined;
 
+  Absentees: undefined;
   People: undefined;
   Person: OfPerson;
   PersonForm: Partial<OfPerson & OfClass> | undefined;

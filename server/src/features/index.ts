@@ -1,3 +1,4 @@
+import { absentees } from './absentees/routes';
 import { account } from './account/routes';
 import { announcements } from './announcements/routes';
 import { attendance } from './attendance/routes';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   queue,
   changes,
   reports,
+  absentees,
   units,
   tests,
   submissions,
