@@ -170,6 +170,7 @@ test('a report of 200 students prints with its names as text', async ({ server, 
     },
   });
   const page = await phone(school.secretary, `/classes/${klass.id}?tab=report`);
+  await chip(page, 'By student').click();
   await button(page, 'Export as PDF').click();
   const printed = page.frameLocator('#printed-page');
   await expect(printed.locator('tbody tr')).toHaveCount(201);

@@ -3,6 +3,7 @@ import { addDays, DAY, isOnRoll, MINUTE } from '@sunday-school/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { paperSchool } from './support/paperSchool';
+import { checkRollBooks } from './support/rollBook';
 import { START, TODAY, useWorld } from './support/world';
 
 const world = useWorld();
@@ -143,7 +144,7 @@ async function countsOf({ secretary, classIds }) {
 }
 
 /** Each holds one more answer of the server to the paper school of a run. */
-const RECOUNTS = [];
+const RECOUNTS = [checkRollBooks];
 
 async function expectSameAsPaper(run) {
   for (const recount of RECOUNTS) await recount(run);

@@ -12,7 +12,6 @@ import { absenteePhrases } from './absentees';
 import { accessPhrases, profilePhrases } from './account';
 import { sheetPhrases } from './attendance';
 import { classPhrases } from './classes';
-import { classRegisterPhrases } from './classRegister';
 import { commonPhrases } from './common';
 import { dayReportPhrases } from './dayReport';
 import { importPhrases } from './import';
@@ -20,6 +19,7 @@ import { memberPhrases } from './members';
 import { financePhrases, newsPhrases, troublePhrases } from './office';
 import { peoplePhrases } from './people';
 import { reportPhrases } from './reports';
+import { rollBookPhrases } from './rollBook';
 import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
 
@@ -36,7 +36,7 @@ const groups = {
   report: reportPhrases,
   absent: absenteePhrases,
   day: dayReportPhrases,
-  register: classRegisterPhrases,
+  register: rollBookPhrases,
   member: memberPhrases,
   people: peoplePhrases,
   import: importPhrases,

@@ -27,6 +27,7 @@ export const READS = {
   listEnrollments: { on: ['attendance'], ofClass: true },
   getSheet: { on: ['attendance'], ofClass: true },
   listSheets: { on: ['attendance'], ofClass: true },
+  getRollBook: { on: ['attendance'], ofClass: true },
   listSheetHistory: { on: ['attendance'], ofClass: true },
   getDaySheets: { on: ['attendance'], keep: 1 },
   listObservations: { on: ['observations'], ofClass: true, keep: 1 },

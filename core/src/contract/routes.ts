@@ -4,7 +4,6 @@ import { announcementRoutes } from './announcements';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { changeRoutes } from './changes';
-import { classRegisterRoutes } from './classRegister';
 import { classRoutes } from './classes';
 import { dayReportRoutes } from './dayReport';
 import { financeRoutes } from './finance';
@@ -15,6 +14,7 @@ import { peopleFileRoutes } from './peopleFile';
 import { queueRoutes } from './queue';
 import { regionRoutes } from './regions';
 import { reportRoutes } from './reports';
+import { rollBookRoutes } from './rollBook';
 import { schoolRoutes } from './schools';
 import { serverRoutes } from './server';
 import { testRoutes } from './tests';
@@ -38,7 +38,7 @@ export const routes = {
   ...reportRoutes,
   ...absenteeRoutes,
   ...dayReportRoutes,
-  ...classRegisterRoutes,
+  ...rollBookRoutes,
   ...unitRoutes,
   ...testRoutes,
   ...financeRoutes,

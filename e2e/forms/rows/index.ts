@@ -38,6 +38,7 @@ export const ROWS = [
 export const STORE_NOTHING = {
   'components/AttendanceReport.tsx': 'prints',
   'components/InstallOffer.tsx': "opens the browser's own question",
+  'screens/ClassDetail/rollBook/index.tsx': 'prints',
   'screens/Outbox/cards.tsx': 'edits the queue, which has a simulation of its own',
   'screens/Outbox/Remedy.tsx': 'edits the queue, which has a simulation of its own',
   'screens/People/index.tsx': 'exports',

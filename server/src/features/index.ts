@@ -16,6 +16,7 @@ import { privacy } from './privacy/routes';
 import { queue } from './queue/routes';
 import { regions } from './regions/routes';
 import { reports } from './reports/routes';
+import { rollBook } from './rollBook/routes';
 import { schools } from './schools/routes';
 import { tests } from './tests/routes';
 import { submissions } from './tests/submissions';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   changes,
   reports,
   absentees,
+  rollBook,
   units,
   tests,
   submissions,

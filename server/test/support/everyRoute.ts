@@ -229,6 +229,7 @@ export async function furnishedSchool(world) {
     updateObservation: [CLASS_STAFF, on(made.observation, { body: { ...note, personId: ana.id } })],
     deleteObservation: [CLASS_STAFF, on(made.observation)],
     getAttendanceReport: [CLASS_STAFF, { query: { ...period, by: 'student', classId } }],
+    getRollBook: [CLASS_STAFF, on(klass, { query: period })],
     getDashboard: [CLASS_STAFF, { query: { ...period, unitId: unit.id } }],
     getMyAttendance: [[...STAFF, 'student', 'otherStudent', 'outsider']],
     listAbsentees: [CLASS_STAFF, { query: { classId, atLeast: 1 } }],

@@ -9,31 +9,35 @@ import { useGo } from '../../../hooks/useGo';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
+import { RollBookView } from '../rollBook';
 
 export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
   const go = useGo();
   const { today } = useSchool();
-  const [listsSheets, setListsSheets] = useState(false);
+  const [view, setView] = useState<'rollBook' | 'students' | 'sheets'>('rollBook');
   const sheets = usePages(
     'listSheets',
     { params: { id: of.id }, query: {} },
-    { enabled: listsSheets },
+    { enabled: view === 'sheets' },
   );
   const open = (date: string): void => go.navigate('Sheet', { classId: of.id, date });
   const action = { label: t('sheet.take'), onPress: () => open(today) };
   const controls = (
     <Chips
+      tight
       label={t('class.report')}
       options={[
-        { value: false, label: t('report.byStudent') },
-        { value: true, label: t('report.everySheet') },
+        { value: 'rollBook', label: t('rollBook.title') },
+        { value: 'students', label: t('report.byStudent') },
+        { value: 'sheets', label: t('report.everySheet') },
       ]}
-      value={listsSheets}
-      onChange={setListsSheets}
+      value={view}
+      onChange={setView}
     />
   );
-  if (!listsSheets)
+  if (view === 'rollBook') return <RollBookView of={of} action={action} controls={controls} />;
+  if (view === 'students')
     return <AttendanceReport by="student" of={of} action={action} controls={controls} />;
   return (
     <List

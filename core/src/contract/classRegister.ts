@@ -1,3 +1,0 @@
-import type { RouteTable } from './route';
-
-export const classRegisterRoutes = {} as const satisfies RouteTable;
