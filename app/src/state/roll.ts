@@ -5,6 +5,7 @@ import {
   SHEET_FIGURES,
   SHEETS_IN_REGISTER,
   type Day,
+  type DaySheet,
   type Register,
   type SheetFigure,
   type SheetPlace,
@@ -136,6 +137,18 @@ export function viewSheet(overlay: Overlay, register: HeldRegister, date: Day): 
   };
 }
 
+/** What a saved sheet adds to a report. */
+export function countedSheet(overlay: Overlay, classId: string, date: Day): DaySheet | undefined {
+  const copy = overlay.sheetAt(classId, date);
+  if (!copy.saved) return undefined;
+  const roll = rollOf(copy, date);
+  const { marks, visitors = 0, bibles = 0, offeringCents = 0 } = roll.edits;
+  const figures = { visitors, bibles, offeringCents };
+  if (roll.takenAt === null) return { ...figures, roll: null };
+  const roster = overlay.studentsOf(classId).filter((one) => counts(one, roll));
+  return { ...figures, roll: new Map(roster.map(({ personId }) => [personId, !!marks[personId]])) };
+}
+
 export interface SheetStanding extends Tally, Pick<SheetView, 'status' | 'taken'> {
   /** It has a disagreement, a revival or look-alikes for the user to look at. */
   flagged: boolean;
@@ -148,18 +161,15 @@ export function standingOfSheet(
   date: Day,
 ): SheetStanding {
   const copy = overlay.sheetAt(register.classId, date);
-  const roll = rollOf(copy, date);
-  const taken = roll.takenAt !== null;
-  const roster = taken
-    ? overlay.studentsOf(register.classId).filter((one) => counts(one, roll))
-    : [];
+  const roll = countedSheet(overlay, register.classId, date)?.roll;
+  const marks = [...(roll?.values() ?? [])];
   const { disagreements, revived, lookAlikes } = copy.notices;
   return {
     status: statusOf(copy, knowsDate(register, date)),
-    taken,
+    taken: !!roll,
     flagged: revived || disagreements.length + lookAlikes.length > 0,
-    present: roster.filter(({ personId }) => roll.edits.marks[personId]).length,
-    expected: roster.length,
+    present: marks.filter(Boolean).length,
+    expected: marks.length,
   };
 }
 

@@ -4,6 +4,7 @@ import {
   authorName,
   byId,
   chosenTime,
+  day,
   done,
   flag,
   id,
@@ -35,6 +36,8 @@ const announcement = z.object({
   sent: z.boolean(),
   /** It is still to be sent, and the caller is its author, a coordinator or a secretary. */
   mayCancel: z.boolean(),
+  /** Of a reminder to a class's teachers: the date whose roll it asks for. */
+  reminderFor: day.nullable(),
   authorName,
 });
 export type Announcement = z.output<typeof announcement>;

@@ -26,9 +26,12 @@ const schoolClass = z.object({
   ageGroup: z.string(),
   room: z.string().nullable(),
   archived: z.boolean(),
+  archivedOn: day.optional(),
   /** Students are sent no teachers and no count. */
   teacherMembershipIds: z.array(id),
   teacherNames: z.array(z.string()),
+  /** In the order of the names. */
+  teacherPhones: z.array(z.string().nullable()).optional(),
   studentCount: z.int().optional(),
 });
 export type SchoolClass = z.output<typeof schoolClass>;

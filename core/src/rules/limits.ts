@@ -12,6 +12,7 @@ export const LIMITS = {
   amountCents: 10_000_000,
   observationLength: 2_000,
   reportYears: 20,
+  classesPerReminder: 2_000,
   registersPerRequest: 50,
   peopleFileBytes: 5_000_000,
   peopleFileUnpackedBytes: 50_000_000,

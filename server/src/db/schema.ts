@@ -265,6 +265,8 @@ export interface Tables {
     body: string;
     authorKey: number;
     sendAt: number;
+    /** The date whose roll it asks its class's teachers for. */
+    reminderFor: Day | null;
     /** The school's revision at sending; null until then. */
     sentIn: number | null;
     /** When to post it to the relay next; null where there is nothing to post. */

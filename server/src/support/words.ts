@@ -48,11 +48,20 @@ const pagePhrases = {
   ],
 } as const satisfies Phrases;
 
+const reminderPhrases = {
+  title: ['Please take the roll: {{name}}', 'Faça a chamada, por favor: {{name}}'],
+  body: [
+    "The report for {{day}} is waiting for this class's roll.",
+    'O relatório de {{day}} aguarda a chamada desta classe.',
+  ],
+} as const satisfies Phrases;
+
 const groups = {
   refusal: refusalPhrases,
   problem: problemPhrases,
   term: termPhrases,
   page: pagePhrases,
+  reminder: reminderPhrases,
   privacy: privacyPhrases,
   file: filePhrases,
   import: importPhrases,

@@ -1,9 +1,14 @@
 import { dayIn } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { enrolledBetween } from '../../db/sql';
 import { OF_LIVE_SCHOOL, type Write } from '../../db/write';
 import type { Host } from '../feature';
 import { dropUnsendable } from './rights';
+
+/** Whom a reminder goes to: a class's teachers, but for its author. */
+export const teachersBut = (classKey: number | null, authorKey: number): RawBuilder<unknown> =>
+  sql`select "membershipKey" from "classTeachers"
+    where "classKey" = ${classKey} and "membershipKey" <> ${authorKey}`;
 
 /**
  * Sends an announcement: fixes its audience as it stands now, and tells their open apps. It does
@@ -20,10 +25,10 @@ export async function send(
     .where('key', '=', key)
     .where('sentIn', 'is', null)
     .where('sendAt', '<=', now)
-    .returning('classKey')
+    .returning(['classKey', 'authorKey', 'reminderFor'])
     .executeTakeFirst();
   if (!claimed) return;
-  const { classKey } = claimed;
+  const { classKey, authorKey, reminderFor } = claimed;
   const { timeZone, classId } = await db
     .selectFrom('schools')
     .select([
@@ -33,7 +38,7 @@ export async function send(
     .where('key', '=', schoolKey)
     .executeTakeFirstOrThrow();
   const today = dayIn(timeZone, now);
-  const inClass = sql`and (key in (select "membershipKey" from "classTeachers" where "classKey" = ${classKey})
+  const inClass = reminderFor ? sql`and key in (${teachersBut(classKey, authorKey)})` : sql`and (key in (select "membershipKey" from "classTeachers" where "classKey" = ${classKey})
     or "personKey" in (select "personKey" from enrollments
       where "classKey" = ${classKey} and ${enrolledBetween(today, today)}))`;
   await sql`insert into recipients ("announcementKey", "membershipKey")

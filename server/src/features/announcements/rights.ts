@@ -45,9 +45,11 @@ async function whileEnrolled(db: Db, member: Member): Promise<Expression<SqlBool
 /**
  * Leaders see all that was sent. Others see what they wrote or received and, however late they
  * joined, the school's, those of the classes that they teach, and their own class's while enrolled.
+ * A reminder is in the feed of those whom it reminded, and in no other.
  */
 export async function inFeed(db: Db, member: Member): Promise<Expression<SqlBool>> {
-  if (holds(member.role, LEADERS)) return sql`"sentIn" is not null`;
+  const sent = sql<SqlBool>`"sentIn" is not null and ("reminderFor" is null or ${sentTo(member)})`;
+  if (holds(member.role, LEADERS)) return sent;
   const reasons = [
     sql`announcements."classKey" is null`,
     sql`"authorKey" = ${member.key}`,
@@ -56,5 +58,5 @@ export async function inFeed(db: Db, member: Member): Promise<Expression<SqlBool
       where "membershipKey" = ${member.key})`,
     ...(await whileEnrolled(db, member)),
   ];
-  return sql`"sentIn" is not null and (${sql.join(reasons, sql` or `)})`;
+  return sql`${sent} and (${sql.join(reasons, sql` or `)})`;
 }

@@ -33,7 +33,7 @@ function listAnnouncements(
   const rows = db
     .selectFrom('announcements')
     .leftJoin('classes', 'classes.key', 'announcements.classKey')
-    .select(['announcements.id', 'title', 'body', 'sendAt', 'sentIn', 'authorKey'])
+    .select(['announcements.id', 'title', 'body', 'sendAt', 'sentIn', 'authorKey', 'reminderFor'])
     .select([
       'classes.id as classId',
       'name as className',

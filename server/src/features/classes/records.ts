@@ -25,13 +25,14 @@ async function staffDetails(
   member: Member,
   classKeys: number[],
 ): Promise<
-  (key: number) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'studentCount'>
+  (key: number) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'teacherPhones' | 'studentCount'>
 > {
   const teachers = await db
     .selectFrom('classTeachers')
     .innerJoin('memberships', 'memberships.key', 'classTeachers.membershipKey')
     .innerJoin('users', 'users.key', 'memberships.userKey')
-    .select(['classKey', 'memberships.id', 'displayName'])
+    .leftJoin('people', 'people.key', 'memberships.personKey')
+    .select(['classKey', 'memberships.id', 'displayName', 'phone'])
     .where(keyIn('classKey', classKeys))
     .orderBy('searchKey')
     .execute();
@@ -47,6 +48,7 @@ async function staffDetails(
   return (key) => ({
     teacherMembershipIds: teachersOf.get(key)?.map(({ id }) => id) ?? [],
     teacherNames: teachersOf.get(key)?.map(({ displayName }) => displayName) ?? [],
+    teacherPhones: teachersOf.get(key)?.map(({ phone }) => phone) ?? [],
     studentCount: countOf.get(key) ?? 0,
   });
 }
@@ -66,6 +68,7 @@ export async function showClasses(
     ageGroup,
     room,
     archived: archivedOn !== null,
+    ...(archivedOn && { archivedOn }),
     ...(details?.(key) ?? { teacherMembershipIds: [], teacherNames: [] }),
   }));
 }
