@@ -1,3 +1,60 @@
 import type { Phrases } from '@sunday-school/core';
 
-export const dayReportPhrases = {} as const satisfies Phrases;
+export const dayReportPhrases = {
+  asOf: [
+    'From what this phone holds, last updated {{time}}.',
+    'Com os dados deste celular, atualizados em {{time}}.',
+  ],
+  attending: ['Present + visitors', 'Presentes + visitantes'],
+  classes: ['Class by class', 'Classe por classe'],
+  countedOnce: [
+    'Someone in two classes counts once among the people, and on each roll in the rate.',
+    'Quem está em duas classes conta uma vez entre as pessoas, e em cada chamada na frequência.',
+  ],
+  figuresOnly: ['Roll not taken', 'Chamada por fazer'],
+  leadBy_bibles: ['Most Bibles', 'Mais Bíblias'],
+  leadBy_offeringCents: ['Largest offering', 'Maior oferta'],
+  leadBy_rate: ['Best rate', 'Maior frequência'],
+  leadBy_visitors: ['Most visitors', 'Mais visitantes'],
+  leaders: ['Leading classes', 'Classes em destaque'],
+  missing: ['Not reported ({{count}})', 'Sem chamada ({{count}})'],
+  name: ['Class', 'Classe'],
+  noTeacher: ['No teacher is assigned', 'Sem professor designado'],
+  noneSent: ['No new reminder was sent', 'Nenhum lembrete novo foi enviado'],
+  openSheet: ['Open the sheet', 'Abrir a chamada'],
+  outcome_needless: ['No longer waited for', 'Já não estão pendentes'],
+  outcome_nobody: ['Nobody to remind', 'Ninguém para lembrar'],
+  outcome_sent: ['Reminded now', 'Lembrados agora'],
+  outcome_sentBefore: ['Already reminded', 'Já lembrados'],
+  pdf: ['PDF', 'PDF'],
+  remind: ['Remind the teachers', 'Lembrar os professores'],
+  reminded: ['{{by}} reminded {{to}}: {{time}}', '{{by}} lembrou {{to}}: {{time}}'],
+  reported: [
+    '{{rolls}} of {{total}} classes reported',
+    '{{rolls}} de {{total}} classes com chamada',
+  ],
+  rolls: ['Classes reported', 'Classes com chamada'],
+  sent: ['Reminder sent', 'Lembrete enviado'],
+  share: ['Share', 'Compartilhar'],
+  tie: ['{{names}} (tie)', '{{names}} (empate)'],
+  tiedMany: ['the {{count}} classes marked *', 'as {{count}} classes marcadas com *'],
+  title: ["Day's report", 'Relatório do dia'],
+  unknown: ['Not known offline', 'Sem informação offline'],
+  unknownClasses: [
+    'Not on this phone, and so not counted ({{count}})',
+    'Sem dados neste celular, e fora da conta ({{count}})',
+  ],
+  unreported: ['Not reported', 'Sem chamada'],
+  unsaved: [
+    '{{name}} has unsaved changes, which are not counted.',
+    '{{name}} tem alterações não salvas, que não entram na conta.',
+  ],
+  waiting_one: [
+    'Includes {{count}} sheet that is waiting to sync.',
+    'Inclui {{count}} chamada aguardando envio.',
+  ],
+  waiting_other: [
+    'Includes {{count}} sheets that are waiting to sync.',
+    'Inclui {{count}} chamadas aguardando envio.',
+  ],
+} as const satisfies Phrases;

@@ -46,7 +46,10 @@ export function heldReport(
   );
   const previous =
     knowsBefore && before !== EVER
-      ? { date: before, sheets: classes.flatMap(({ id }) => countedSheet(overlay, id, before) ?? []) }
+      ? {
+          date: before,
+          sheets: classes.flatMap(({ id }) => countedSheet(overlay, id, before) ?? []),
+        }
       : undefined;
   return {
     report: reportDay(date, onDay, previous),

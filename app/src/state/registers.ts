@@ -88,6 +88,8 @@ export interface HeldRegister extends Register {
 }
 
 export const registerKey = (id: string): ReadKey => ['register', { params: { id } }];
+/** Its time is when every register was last found to be current. */
+export const LAST_CHECK: ReadKey = ['lastCheck'];
 export const sheetInput = (id: string, date: Day): Input<'getSheet'> => ({ params: { id, date } });
 
 /** For watching a register. It never fetches: that is the writer's alone. */

@@ -10,7 +10,7 @@ import {
 import type { Query } from '@tanstack/react-query';
 import type { ServerCache } from './cache';
 import type { Parts } from './parts';
-import { classOf } from './reads';
+import { classOf, type ReadName } from './reads';
 import { fetchClasses, heldRegister, isRecent, registerKey, type HeldRegister } from './registers';
 
 /* The writer's steps on the registers that a cache holds. Only its loop may take them. */
@@ -49,6 +49,12 @@ export interface Shelf {
 
 /** A register names the lessons of a little more than this many days back. */
 const LESSON_DAYS = 84;
+
+const OF_ALL_CLASSES: unknown[] = [
+  'getDaySheets',
+  'getDayReport',
+  'listAbsentees',
+] satisfies ReadName[];
 
 const isFilling = ({ state }: Query): boolean =>
   state.data !== undefined || state.fetchStatus !== 'idle';
@@ -114,7 +120,7 @@ export function createShelf({ call, now }: Pick<Parts, 'call' | 'now'>): Shelf {
     const lost = new Set(classesHeld().filter((id) => inQuestion.has(id) && !own.has(id)));
     if (lost.size > 0) {
       cache.forget(
-        ({ queryKey }) => queryKey[0] === 'getDaySheets' || lost.has(classOf(queryKey) ?? ''),
+        ({ queryKey }) => OF_ALL_CLASSES.includes(queryKey[0]) || lost.has(classOf(queryKey) ?? ''),
       );
     }
 

@@ -8,7 +8,7 @@ import { createSender } from './outbox/sender';
 import type { Parts } from './parts';
 import { persist } from './persistence';
 import { createShelf, type Watch } from './shelf';
-import { heldRegister, takesRolls, type HeldRegister } from './registers';
+import { heldRegister, LAST_CHECK, takesRolls, type HeldRegister } from './registers';
 
 /**
  * The one loop that sends entries and stores registers. It has one request under way at a time, also
@@ -131,6 +131,7 @@ export function createWriter(
       await shelf.fetch(cache, survey.urgent, signal);
       answer(served);
       await shelf.fetch(cache, survey.rest, signal);
+      cache.client.setQueryData(LAST_CHECK, true);
       await recovery.tidy(journalled.filter((id) => !survey.own.has(id)));
       if (await recovery.resume()) nudge();
     } catch (error) {

@@ -52,7 +52,8 @@ export const dayReportRoutes = {
   getDayReport: {
     method: 'GET',
     path: '/reports/day/:date',
-    summary: "One date's figures for the caller's classes, beside those of the previous roll's date",
+    summary:
+      "One date's figures for the caller's classes, beside those of the previous roll's date",
     who: STAFF,
     params: onDate,
     answer: z.object({

@@ -20,9 +20,11 @@ function AnnouncementCard({
   opened: boolean;
 }): ReactElement {
   const t = useText();
+  const go = useGo();
   const send = useSend();
   const action = useAction();
   const { id, title, body, className, authorName, sendAt, sent, mayCancel } = announcement;
+  const { classId, reminderFor: date } = announcement;
   const question = {
     title: t('news.cancelTitle'),
     action: t('news.cancel'),
@@ -42,6 +44,12 @@ function AnnouncementCard({
       trail={opened && <Pill mood="success" text={t('news.new')} />}
     >
       <Txt selectable>{body}</Txt>
+      {classId && date && (
+        <Button
+          label={t('day.openSheet')}
+          onPress={() => go.navigate('Sheet', { classId, date })}
+        />
+      )}
       {mayCancel && (
         <Button
           danger

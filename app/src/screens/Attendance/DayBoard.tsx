@@ -5,7 +5,16 @@ import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TallyCard } from '../../components/TallyCard';
 import { showStanding } from '../../components/sheetStatus';
-import { Badge, Chips, ItemCard, Notice, SearchField, Txt } from '../../components/UI';
+import {
+  Badge,
+  Button,
+  Chips,
+  Inline,
+  ItemCard,
+  Notice,
+  SearchField,
+  Txt,
+} from '../../components/UI';
 import { useUnsavedNotices } from '../../components/UnsavedSheets';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useClassSearch } from '../../hooks/useClasses';
@@ -67,6 +76,16 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
                 <Notice key={notice.text} {...notice} />
               ))}
               {groups.taken.length > 0 && <TallyCard tally={pool(groups.taken)} />}
+              <Inline wrap>
+                <Button
+                  grow
+                  low
+                  kind="main"
+                  label={t('day.title')}
+                  onPress={() => go.navigate('DayReport', { date })}
+                />
+                <Button grow label={t('absent.title')} onPress={() => go.navigate('Absentees')} />
+              </Inline>
               {count >= SEARCH_FROM && (
                 <SearchField label={t('class.search')} value={query} onChange={setQuery} />
               )}

@@ -21,7 +21,7 @@ export function AttendanceScreen(): ReactElement {
   const [date, setDate] = useSheetDay();
   const [only, second] = classes.data ?? [];
   return membership.role === 'teacher' && only && !second ? (
-    <RollCall classId={only.id} date={date} onDate={setDate} />
+    <RollCall offersReport classId={only.id} date={date} onDate={setDate} />
   ) : (
     <DayBoard classes={classes} date={date} onDate={setDate} />
   );

@@ -28,6 +28,7 @@ interface Props {
   onDate(day: Day): void;
   view: SheetView;
   recent: Day[];
+  offersReport?: boolean;
 }
 
 export const OpenSheet = memo(function OpenSheet({
@@ -37,6 +38,7 @@ export const OpenSheet = memo(function OpenSheet({
   onDate,
   view,
   recent,
+  offersReport,
 }: Props) {
   const t = useText();
   const go = useGo();
@@ -110,6 +112,13 @@ export const OpenSheet = memo(function OpenSheet({
       notices={notices}
       actions={
         <>
+          {offersReport && (
+            <IconButton
+              icon="stats-chart-outline"
+              label={t('day.title')}
+              onPress={() => go.navigate('DayReport', { date })}
+            />
+          )}
           <IconButton
             icon="calendar-outline"
             label={t('sheet.otherDate')}

@@ -38,7 +38,9 @@ export async function send(
     .where('key', '=', schoolKey)
     .executeTakeFirstOrThrow();
   const today = dayIn(timeZone, now);
-  const inClass = reminderFor ? sql`and key in (${teachersBut(classKey, authorKey)})` : sql`and (key in (select "membershipKey" from "classTeachers" where "classKey" = ${classKey})
+  const inClass = reminderFor
+    ? sql`and key in (${teachersBut(classKey, authorKey)})`
+    : sql`and (key in (select "membershipKey" from "classTeachers" where "classKey" = ${classKey})
     or "personKey" in (select "personKey" from enrollments
       where "classKey" = ${classKey} and ${enrolledBetween(today, today)}))`;
   await sql`insert into recipients ("announcementKey", "membershipKey")

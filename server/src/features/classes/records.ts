@@ -25,7 +25,9 @@ async function staffDetails(
   member: Member,
   classKeys: number[],
 ): Promise<
-  (key: number) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'teacherPhones' | 'studentCount'>
+  (
+    key: number,
+  ) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'teacherPhones' | 'studentCount'>
 > {
   const teachers = await db
     .selectFrom('classTeachers')

@@ -17,7 +17,10 @@ export const dayReport: Feature = ({ serve, write, db, settings }) => {
       const classes = (await ownClasses(tx.db, caller)).filter(({ id }) => asked.has(id));
       permitted(classes.length === asked.size);
       if (date > lastSheetDay(caller.today)) throw new Refusal('sheet_in_future');
-      const day = new Date(date).toLocaleDateString(language, { dateStyle: 'full', timeZone: 'UTC' });
+      const day = new Date(date).toLocaleDateString(language, {
+        dateStyle: 'full',
+        timeZone: 'UTC',
+      });
       const sender = {
         member: caller,
         relays: !!settings.relay,

@@ -1,0 +1,31 @@
+import type { DayReport } from '@sunday-school/core';
+import type { ReactElement } from 'react';
+import { Card, Inline, SectionTitle, Stack, Txt } from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useText } from '../../hooks/useText';
+import { leadsOf, showCount, showLeaders } from './wording';
+
+export function Leaders({ report }: { report: DayReport }): ReactElement | null {
+  const t = useText();
+  const { currency } = useSchool().school;
+  const leads = leadsOf(report);
+  if (leads.length === 0) return null;
+  return (
+    <Stack gap={8}>
+      <SectionTitle>{t('day.leaders')}</SectionTitle>
+      <Card>
+        {leads.map((lead) => (
+          <Inline key={lead.by} gap={12} accessible>
+            <Stack grow gap={0}>
+              <Txt kind="small">{t(`day.leadBy_${lead.by}`)}</Txt>
+              <Txt kind="strong">{showLeaders(report, lead)}</Txt>
+            </Stack>
+            <Txt kind="heading" tone="primary">
+              {showCount(lead.by, lead.value, currency)}
+            </Txt>
+          </Inline>
+        ))}
+      </Card>
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Button, Inline } from '../../components/UI';
+import { sharePdf } from '../../device/files';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useSharing } from '../../hooks/useSharing';
+import { useText } from '../../hooks/useText';
+import { asPage } from './asPage';
+import { asText } from './asText';
+import type { ShownReport } from './useDayReport';
+
+export function ShareDock({ report }: { report: ShownReport }): ReactElement {
+  const t = useText();
+  const { school } = useSchool();
+  const { share } = useSharing();
+  const printing = useAction();
+  return (
+    <Inline style={{ alignItems: 'stretch' }}>
+      <Button
+        grow
+        kind="main"
+        icon="share-social-outline"
+        label={t('day.share')}
+        onPress={() => share(asText(report, school))}
+      />
+      <Button
+        icon="document-outline"
+        label={t('day.pdf')}
+        busy={printing.busy}
+        onPress={() =>
+          printing.run(() => sharePdf(`report-${report.date}.pdf`, asPage(report, school)))
+        }
+      />
+    </Inline>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Day, DayReport, Reminder } from '@sunday-school/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useRead, type Reading } from '../../hooks/useRead';
+import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
+import { useContact } from '../../state/contact';
+import { heldReport } from '../../state/dayReport';
+import { useOutbox } from '../../state/outbox';
+import { isWaiting } from '../../state/outbox/entries';
+import type { ReadKey } from '../../state/reads';
+import { classesQuery, heldRegister, LAST_CHECK, registerKey } from '../../state/registers';
+
+export interface ShownReport extends DayReport {
+  reminders: Reminder[];
+  /** While the server does not answer: when the figures were last known to be current. */
+  asOf?: number;
+  /** How many of its sheets have a save that the server lacks. */
+  waiting: number;
+}
+
+/** The later of the server's report and the phone's own. Only the phone's has the saves that wait. */
+export function useDayReport(date: Day): Reading<ShownReport> {
+  const client = useQueryClient();
+  const input = { params: { date } };
+  const { data: served, error, refetch } = useRead('getDayReport', input, { optional: true });
+  const classes = useQuery(classesQuery).data;
+  const ids = classes?.map(({ id }) => id) ?? [];
+  const overlay = useOverlay(useHeldRegisters(ids));
+  const held = useMemo(
+    () => classes && heldReport(overlay, classes, (id) => heldRegister(client, id), date),
+    [overlay, classes, client, date],
+  );
+  const waits = useOutbox(({ entries }) =>
+    entries
+      .filter(isWaiting)
+      .some(
+        ({ change }) => change.kind === 'move' || (change.kind === 'sheet' && change.date <= date),
+      ),
+  );
+  const { reachable, clockError } = useContact();
+  const isLive = reachable && !error;
+
+  const timeOf = (key: ReadKey): number => client.getQueryState(key)?.dataUpdatedAt ?? 0;
+  const servedAt = timeOf(['getDayReport', input]);
+  const fetchedAt = ids.map(registerKey).map(timeOf).filter(Boolean);
+  const checkedAt = timeOf(LAST_CHECK) || Math.min(...fetchedAt);
+  const show = (report: DayReport, at: number, waiting = 0): ShownReport => ({
+    ...report,
+    reminders: served?.reminders ?? [],
+    asOf: isLive ? undefined : at - clockError,
+    waiting,
+  });
+
+  function choose(): ShownReport | undefined {
+    const isLater = Math.max(timeOf(LAST_CHECK), ...fetchedAt) > servedAt;
+    // A report with gaps is shown only where the server's cannot stand in for it.
+    if (!held || fetchedAt.length === 0 || !(waits || (isLater && (held.isWhole || !isLive))))
+      return served && show(served, servedAt);
+    return show(
+      held.report,
+      checkedAt,
+      ids.filter((id) => overlay.sheetAt(id, date).waiting).length,
+    );
+  }
+  return { data: choose(), error, refetch };
+}
