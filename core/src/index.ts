@@ -27,6 +27,7 @@ export * from './contract/typed';
 export * from './contract/units';
 export * from './palette';
 export * from './rules/dates';
+export * from './rules/dayReport';
 export * from './rules/edits';
 export * from './rules/limits';
 export * from './rules/matching';

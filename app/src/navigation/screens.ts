@@ -8,6 +8,7 @@ import { EnrolScreen } from '../screens/ClassDetail/Enrol';
 import { MoveStudentsScreen } from '../screens/ClassDetail/MoveStudents';
 import { ObservationFormScreen } from '../screens/ClassDetail/ObservationForm';
 import { ClassFormScreen } from '../screens/Classes/ClassForm';
+import { DayReportScreen } from '../screens/DayReport';
 import { FinanceScreen } from '../screens/Finance';
 import { ImportPeopleScreen } from '../screens/ImportPeople';
 import { InviteScreen } from '../screens/Invite';
@@ -48,6 +49,7 @@ export const MEMBER_SCREENS: { [Name in ScreenName]?: MemberScreenEntry<Name> } 
     who: STAFF,
     component: SheetHistoryScreen,
   },
+  DayReport: { path: 'day-report/:date', who: STAFF, component: DayReportScreen },
   ClassDetail: { path: 'classes/:classId', who: STAFF, component: ClassDetailScreen },
   ClassForm: { path: 'edit-class', who: STAFF, component: ClassFormScreen },
   Enrol: { path: 'classes/:classId/enrol', who: STAFF, component: EnrolScreen },

@@ -17,7 +17,7 @@ export const ESSENTIAL = 9;
 const MEMBERS: Freshness = { on: ['members'] };
 const MATCHES: Freshness = { on: ['members', 'people', 'classes'] };
 
-/** Every answer that the app holds. The last four are no single route's. */
+/** Every answer that the app holds. The last five are no single route's. */
 export const READS = {
   health: { on: [], ticks: true },
   getMe: { on: ['me', 'school'], keep: ESSENTIAL },
@@ -45,6 +45,7 @@ export const READS = {
   listDecisions: MEMBERS,
   getDashboard: { on: ['attendance', 'classes', 'units'] },
   getAttendanceReport: { on: ['attendance', 'classes'] },
+  getDayReport: { on: ['attendance', 'classes', 'announcements'], keep: 1 },
   getMyAttendance: { on: ['attendance', 'classes'], keep: 1 },
   listAbsentees: { on: ['attendance', 'classes', 'people', 'observations'], keep: 1 },
   listUnits: { on: ['units', 'classes'] },
@@ -56,12 +57,16 @@ export const READS = {
   getFinanceSummary: { on: ['finance', 'attendance'] },
   listAnnouncements: { on: ['announcements', 'scheduled', 'inbox', 'classes'], keep: 1 },
   listRegions: { on: [] },
-  classes: { on: ['classes'], keep: ESSENTIAL },
+  classes: { on: ['classes', 'people'], keep: ESSENTIAL },
   register: { on: [], ofClass: true, keep: 3 },
   registerCheck: { on: [] },
+  lastCheck: { on: [], keep: 3 },
   directory: { on: ['people'], keep: 2 },
 } satisfies Partial<
-  Record<RouteName | 'classes' | 'register' | 'registerCheck' | 'directory', Freshness>
+  Record<
+    RouteName | 'classes' | 'register' | 'registerCheck' | 'lastCheck' | 'directory',
+    Freshness
+  >
 >;
 
 export type ReadName = keyof typeof READS;

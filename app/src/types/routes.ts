@@ -32,6 +32,7 @@ export type StackRoutes = {
 
   Sheet: OfSheet;
   SheetHistory: OfSheet;
+  DayReport: { date: Day };
   Outbox: undefined;
 
   ClassDetail: OfClass & { tab?: ClassTab };

@@ -1,4 +1,5 @@
 import { CLASS_ROWS } from './classes';
+import { DAY_REPORT_ROWS } from './dayReport';
 import { FINANCE_ROWS } from './finance';
 import { IMPORT_ROWS } from './import';
 import { MEMBER_ROWS } from './members';
@@ -30,6 +31,7 @@ export const ROWS = [
   ...IMPORT_ROWS,
   ...MEMBER_ROWS,
   ...SHEET_ROWS,
+  ...DAY_REPORT_ROWS,
   ...TEST_ROWS,
   ...OFFICE_ROWS,
 ];
@@ -39,6 +41,7 @@ export const STORE_NOTHING = {
   'components/AttendanceReport.tsx': 'prints',
   'components/InstallOffer.tsx': "opens the browser's own question",
   'screens/ClassDetail/rollBook/index.tsx': 'prints',
+  'screens/DayReport/ShareDock.tsx': 'shares and prints',
   'screens/Outbox/cards.tsx': 'edits the queue, which has a simulation of its own',
   'screens/Outbox/Remedy.tsx': 'edits the queue, which has a simulation of its own',
   'screens/People/index.tsx': 'exports',

@@ -5,6 +5,7 @@ import { attendance } from './attendance/routes';
 import { auth } from './auth/routes';
 import { changes } from './changes/routes';
 import { classes } from './classes/routes';
+import { dayReport } from './dayReport/routes';
 import { enrollments } from './enrollments/routes';
 import type { Feature } from './feature';
 import { finance } from './finance/routes';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   queue,
   changes,
   reports,
+  dayReport,
   absentees,
   rollBook,
   units,

@@ -231,6 +231,8 @@ export async function furnishedSchool(world) {
     getAttendanceReport: [CLASS_STAFF, { query: { ...period, by: 'student', classId } }],
     getRollBook: [CLASS_STAFF, on(klass, { query: period })],
     getDashboard: [CLASS_STAFF, { query: { ...period, unitId: unit.id } }],
+    getDayReport: [own(STAFF), sheet],
+    remindTeachers: [LEADERS, { ...sheet, body: { classIds: [second.id] } }],
     getMyAttendance: [[...STAFF, 'student', 'otherStudent', 'outsider']],
     listAbsentees: [CLASS_STAFF, { query: { classId, atLeast: 1 } }],
     getFirstSteps: [[...LEADERS, 'outsider']],
