@@ -154,7 +154,7 @@ test.describe('the sheet', () => {
     await chip(page, 'Youth').click();
     for (const name of NAMES.slice(0, 2)) await row(page, name).click();
     await button(page, 'Move 2').click();
-    await card(page, 'Cai Tran').click();
+    await button(page, 'Enrolment dates: Cai Tran').click();
     await field(page, 'Last day').fill(daysAgo(3));
     await button(page, 'Save').click();
     await expect(chip(page, 'Former 3')).toBeVisible();

@@ -165,7 +165,7 @@ test('enrolling changes a saved sheet only from a chosen date, after saying so',
   await button(page, 'Enrol students').click();
   await row(page, 'Ben').click();
   await button(page, 'Enrol 1').click();
-  await expect(card(page, 'Ben')).toBeVisible();
+  await expect(button(page, 'Enrolment dates: Ben')).toBeVisible();
   await button(page, 'Enrol students').click();
   await row(page, 'Cai').click();
   await field(page, 'First day').fill(daysAgo(1));

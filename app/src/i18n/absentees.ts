@@ -36,6 +36,7 @@ export const absenteePhrases = {
     'Keep taking the roll. Whoever stops coming appears here.',
     'Continue fazendo a chamada. Quem deixar de vir aparece aqui.',
   ],
+  notContacted: ['Not contacted yet', 'Ainda sem contato'],
   note: ['Note a contact', 'Registrar contato'],
   noteFor: ['Note a contact: {{name}}', 'Registrar contato: {{name}}'],
   noteHint: ['Saved as an observation in {{name}}.', 'Fica como observação em {{name}}.'],

@@ -86,7 +86,6 @@ export const classPhrases = {
   observations: ['Observations', 'Observações'],
   observe: ['Add observation', 'Adicionar observação'],
   one: ['Class', 'Classe'],
-  openPerson: ['Open their page', 'Abrir ficha'],
   recount: ['Recount them', 'Recalcular'],
   recountTitle: ['Change saved sheets?', 'Alterar chamadas já salvas?'],
   report: ['Report', 'Relatório'],

@@ -1,6 +1,7 @@
 import type { Phrases } from '@sunday-school/core';
 
 export const peoplePhrases = {
+  absent: ['Absent', 'Faltou'],
   add: ['Add person', 'Adicionar pessoa'],
   archiveText: [
     'They leave the attendance sheets from now on. Their history stays, and you can restore them.',
@@ -14,6 +15,7 @@ export const peoplePhrases = {
     'Archived: not on new attendance sheets.',
     'No arquivo: não aparece nas novas chamadas.',
   ],
+  attendance: ['Attendance by date', 'Frequência por data'],
   birthDate: ['Birth date (optional)', 'Data de nascimento (opcional)'],
   birthDateChoice: [
     'Which birth date stays? The other is dropped.',
@@ -24,6 +26,7 @@ export const peoplePhrases = {
     'As datas de nascimento são diferentes. Podem ser duas pessoas.',
   ],
   edit: ['Edit person', 'Editar pessoa'],
+  enrolmentOf: ['Enrolment dates: {{name}}', 'Datas da matrícula: {{name}}'],
   erase: ['Erase their details', 'Apagar os dados'],
   eraseNow: ['Erase now', 'Apagar agora'],
   eraseText: [
@@ -94,8 +97,13 @@ export const peoplePhrases = {
     'Not in any class that you can see.',
     'Não está em nenhuma classe que você possa ver.',
   ],
+  noObservations: [
+    'None in the classes that you can see.',
+    'Nenhuma nas classes que você pode ver.',
+  ],
   none: ['No people yet – add the first one', 'Nenhuma pessoa ainda – adicione a primeira'],
   notInMyClasses: ['Not in my classes', 'Fora das minhas classes'],
+  observations: ['Observations', 'Observações'],
   one: ['Person', 'Pessoa'],
   otherBirthDate: ['different birth date', 'outra data de nascimento'],
   otherOrder: ['same name in another order', 'mesmo nome em outra ordem'],
@@ -105,6 +113,7 @@ export const peoplePhrases = {
     'Which phone stays? The other is dropped.',
     'Qual telefone fica? O outro é descartado.',
   ],
+  present: ['Present', 'Presente'],
   record: ['This record', 'Este registro'],
   sameBirthDate: ['same birth date', 'mesma data de nascimento'],
   sameName: ['same name', 'mesmo nome'],

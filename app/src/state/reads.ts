@@ -35,6 +35,8 @@ export const READS = {
   listPeople: { on: ['people', 'classes'] },
   listErasures: { on: ['people'] },
   getPerson: { on: ['people', 'attendance'] },
+  listPersonMarks: { on: ['people', 'attendance', 'classes'] },
+  listPersonObservations: { on: ['observations', 'classes'] },
   listSimilarPeople: MATCHES,
   listSuggestions: MATCHES,
   previewMerge: { on: [] },

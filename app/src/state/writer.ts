@@ -6,6 +6,7 @@ import { queuePrefix, type Queue } from './outbox/queue';
 import type { Recovery } from './outbox/recovery';
 import { createSender } from './outbox/sender';
 import type { Parts } from './parts';
+import type { ReadKey } from './reads';
 import { persist } from './persistence';
 import { createShelf, type Watch } from './shelf';
 import { heldRegister, LAST_CHECK, takesRolls, type HeldRegister } from './registers';
@@ -215,12 +216,12 @@ export function createWriter(
 /** Lists that no screen shows are fetched too, since the phone may be offline when one next does. */
 function refetchObservations({ client }: ServerCache, sent: Entry[]): Promise<unknown> {
   const observed = sent.filter(({ change }) => change.kind.startsWith('observation'));
+  const keys: ReadKey[] = [...new Set(observed.map(({ classId }) => classId))].map((id) => [
+    'listObservations',
+    { params: { id } },
+  ]);
+  if (observed.some(({ change }) => 'contact' in change)) keys.push(['listAbsentees']);
   return Promise.all(
-    [...new Set(observed.map(({ classId }) => classId))].map((id) =>
-      client.invalidateQueries({
-        queryKey: ['listObservations', { params: { id } }],
-        refetchType: 'all',
-      }),
-    ),
+    keys.map((queryKey) => client.invalidateQueries({ queryKey, refetchType: 'all' })),
   );
 }

@@ -13,6 +13,8 @@ export const observation = z.object({
   personName: z.string().nullable(),
   date: day,
   text: z.string(),
+  /** It notes that the person was contacted about their absence. */
+  contact: z.boolean(),
   /** The author's membership. */
   authorId: id,
   authorName,
@@ -25,11 +27,22 @@ export const observationForm = z.object({
   personId: optional(id),
 });
 
+export const newObservation = observationForm.extend({ contact: z.boolean().optional() });
+
 export const observationRoutes = {
   listObservations: {
     method: 'GET',
     path: '/classes/:id/observations',
     summary: "A class's observations, newest first",
+    who: STAFF,
+    params: byId,
+    query: z.object(paging),
+    answer: pageOf(observation),
+  },
+  listPersonObservations: {
+    method: 'GET',
+    path: '/people/:id/observations',
+    summary: "The observations about a person in the caller's classes, newest first",
     who: STAFF,
     params: byId,
     query: z.object(paging),
@@ -41,7 +54,7 @@ export const observationRoutes = {
     summary: 'Records an observation of today or earlier, once for each saveId',
     who: STAFF,
     params: byId,
-    body: observationForm.extend({ saveId: saveId.optional() }),
+    body: newObservation.extend({ saveId: saveId.optional() }),
     // A repeat that arrives after the observation was deleted has only its saveId to answer with.
     answer: observation.partial().extend({ saveId }),
   },

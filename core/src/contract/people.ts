@@ -59,6 +59,14 @@ export const classAttendance = z.object({
 });
 export type ClassAttendance = z.output<typeof classAttendance>;
 
+const personMark = z.object({
+  date: day,
+  classId: id,
+  className: z.string(),
+  present: z.boolean(),
+});
+export type PersonMark = z.output<typeof personMark>;
+
 export const fullName = line(1, 120);
 export const phoneNumber = line(1, 40).refine((phone) => /\d/.test(phone), problem('phone'));
 
@@ -113,6 +121,15 @@ export const peopleRoutes = {
       account,
       classes: z.array(classAttendance),
     }),
+  },
+  listPersonMarks: {
+    method: 'GET',
+    path: '/people/:id/attendance',
+    summary: "A person's mark on each roll of the caller's classes, newest first",
+    who: STAFF,
+    params: byId,
+    query: z.object(paging),
+    answer: pageOf(personMark),
   },
   createPerson: {
     method: 'POST',

@@ -13,7 +13,7 @@ import {
   studentAddition,
 } from './attendance';
 import { day, editOf, id, instant } from './fields';
-import { observationForm } from './observations';
+import { newObservation, observationForm } from './observations';
 import { errorAnswer, type RouteTable } from './route';
 
 /** A phone keeps what the server acknowledged for this long, to send it again after a restore. */
@@ -32,7 +32,7 @@ export const queueEntry = z.discriminatedUnion('kind', [
   sheetSave.omit({ sentAt: true }).extend({ kind: z.literal('sheet'), ...common, date: day }),
   sheetMove.omit({ sentAt: true }).extend({ kind: z.literal('move'), ...common, date: day }),
   studentAddition.extend({ kind: z.literal('student'), ...common, updatedAt: instant.optional() }),
-  observationForm.extend({ kind: z.literal('observation'), ...common }),
+  newObservation.extend({ kind: z.literal('observation'), ...common }),
   editOf(observationForm).extend({
     kind: z.literal('observationEdit'),
     ...common,

@@ -229,7 +229,7 @@ export const CLASS_ROWS = [
     name: 'Edit enrolment',
     route: 'updateEnrollment',
     async fill(page) {
-      await card(page, 'Ana').click();
+      await button(page, 'Enrolment dates: Ana').click();
       await field(page, /^First day/).fill(daysAgo(7));
     },
     leave: 'Cancel',
@@ -249,7 +249,7 @@ export const CLASS_ROWS = [
     ...enrolment,
     name: 'Take back an enrolment',
     route: 'deleteEnrollment',
-    fill: (page) => card(page, 'Ana').click(),
+    fill: (page) => button(page, 'Enrolment dates: Ana').click(),
     control: named(/mistake/),
     asks: 'Remove enrolment',
     saved: [],
@@ -269,6 +269,27 @@ export const CLASS_ROWS = [
     control: save,
     stored: observations,
     saved: ['A lively hour'],
+    colleague: NEW_RECORD,
+  },
+  {
+    name: 'Note a contact',
+    file: 'screens/Absentees/ContactDialog.tsx',
+    route: 'sendQueue',
+    isQueued: true,
+    async arrange(school) {
+      const { klass } = await withClass(school);
+      for (const days of [7, 14, 21]) await klass.mark(daysAgo(days), []);
+      return { klass };
+    },
+    path: () => '/absentees',
+    async fill(page) {
+      await button(page, 'Note a contact: Ana').click();
+      await field(page, /^What did you hear/).fill('Away until May');
+    },
+    leave: 'Cancel',
+    control: save,
+    stored: observations,
+    saved: ['Away until May'],
     colleague: NEW_RECORD,
   },
   {

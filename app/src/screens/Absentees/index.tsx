@@ -1,26 +1,80 @@
-import { ABSENCES_TO_FLAG } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { ABSENCES_TO_FLAG, type Absentee } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import { List } from '../../components/List';
-import { PhoneLine } from '../../components/PhoneLine';
 import { Screen } from '../../components/Screen';
-import { ItemCard } from '../../components/UI';
-import { useRead } from '../../hooks/useRead';
+import { Chips, Notice, SelectField } from '../../components/UI';
+import { useClasses } from '../../hooks/useClasses';
 import { useText } from '../../hooks/useText';
+import { useOutbox } from '../../state/outbox';
+import { isWaiting, type Entry } from '../../state/outbox/entries';
+import { showMoment } from '../../utils/dates';
+import { dotted } from '../../utils/wording';
+import { AbsenteeCard } from './AbsenteeCard';
+import { ContactDialog } from './ContactDialog';
+import { useAbsentees } from './useAbsentees';
+
+const LENGTHS = [1, 2, ABSENCES_TO_FLAG, 5, 10].map((value) => ({ value, label: `${value}+` }));
+
+const isWaitingSheet = (entry: Entry): boolean =>
+  isWaiting(entry) && ['sheet', 'move'].includes(entry.change.kind);
 
 export function AbsenteesScreen(): ReactElement {
   const t = useText();
-  const reading = useRead('listAbsentees', { query: { atLeast: ABSENCES_TO_FLAG } });
+  const classes = useClasses().data ?? [];
+  const [chosen, setChosen] = useState('');
+  const classId = classes.some(({ id }) => id === chosen) ? chosen : '';
+  const [atLeast, setAtLeast] = useState(ABSENCES_TO_FLAG);
+  const [noting, setNoting] = useState<Absentee>();
+  const { readAt, ...reading } = useAbsentees(classId, atLeast);
+  const hasUnsent = useOutbox(({ entries }) => entries.some(isWaitingSheet));
   return (
-    <Screen list title={t('absent.title')}>
+    <Screen
+      list
+      title={t('absent.title')}
+      subtitle={dotted(
+        reading.data
+          ? t('absent.people', { count: reading.data.length })
+          : t('absent.uncounted', { atLeast }),
+        !!readAt && t('absent.asOf', { time: showMoment(readAt) }),
+      )}
+    >
       <List
-        reading={{ ...reading, data: reading.data?.items }}
+        reading={reading}
         keyOf={({ personId }) => personId}
-        renderItem={({ item: { fullName, absences, phone } }) => (
-          <ItemCard title={fullName} detail={t('sheet.absencesInARow', { count: absences })}>
-            {!!phone && <PhoneLine name={fullName} phone={phone} />}
-          </ItemCard>
-        )}
+        initialNumToRender={5}
+        empty={{
+          icon: 'happy',
+          title: t('absent.nobody', { atLeast }),
+          text: t('absent.nobodyText'),
+        }}
+        header={
+          <>
+            {classes.length > 1 && (
+              <SelectField
+                optional
+                label={t('absent.class')}
+                placeholder={t('absent.allClasses')}
+                options={classes}
+                value={classId}
+                onChange={setChosen}
+              />
+            )}
+            <Chips
+              even
+              labelled
+              label={t('absent.length')}
+              options={LENGTHS}
+              value={atLeast}
+              onChange={setAtLeast}
+            />
+            {hasUnsent && <Notice mood="warning" text={t('absent.unsent')} />}
+          </>
+        }
+        renderItem={({ item }) => <AbsenteeCard absentee={item} onNote={() => setNoting(item)} />}
       />
+      {noting && (
+        <ContactDialog absentee={noting} classId={classId} onClose={() => setNoting(undefined)} />
+      )}
     </Screen>
   );
 }

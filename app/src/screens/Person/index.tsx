@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Output } from '../../api/client';
 import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
 import { LoadedScreen } from '../../components/Loaded';
+import { PhoneLine } from '../../components/PhoneLine';
 import { Screen } from '../../components/Screen';
 import {
   Card,
@@ -24,9 +25,11 @@ import type { ScreenProps } from '../../types/routes';
 import { showDay } from '../../utils/dates';
 import { tagOf } from '../../utils/namesakes';
 import { showAge } from '../../utils/wording';
+import { DatedMarks } from './DatedMarks';
 import { ErasureRequest } from './ErasureRequest';
+import { Observations } from './Observations';
 
-function Classes({ classes }: Pick<Output<'getPerson'>, 'classes'>): ReactElement {
+function SchoolLife({ person: { id, classes } }: { person: Output<'getPerson'> }): ReactElement {
   const t = useText();
   const go = useGo();
   return (
@@ -40,6 +43,10 @@ function Classes({ classes }: Pick<Output<'getPerson'>, 'classes'>): ReactElemen
           onPress={() => go.navigate('ClassDetail', { classId: attendance.classId })}
         />
       ))}
+      {classes.some(({ expected }) => expected > 0) && (
+        <DatedMarks personId={id} namesClass={classes.length > 1} />
+      )}
+      <Observations personId={id} />
     </>
   );
 }
@@ -48,7 +55,7 @@ function ErasedPage({ person }: { person: Output<'getPerson'> }): ReactElement {
   return (
     <Screen title={person.fullName} subtitle={tagOf(person.id)}>
       <Notice icon="trash" text={useText()('people.erasedText')} />
-      <Classes classes={person.classes} />
+      <SchoolLife person={person} />
     </Screen>
   );
 }
@@ -96,9 +103,10 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
           {!!birthDate && (
             <Line lead="gift" title={showDay(birthDate)} detail={showAge(birthDate, today)} />
           )}
-          {!!phone && <Line lead="call" title={phone} />}
+          {!!phone && <PhoneLine name={name} phone={phone} />}
         </Card>
       )}
+      <SchoolLife person={person} />
       <SectionTitle>{t('profile.account')}</SectionTitle>
       {account ? (
         <ItemCard
@@ -111,7 +119,6 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
       ) : (
         <ItemCard lead="person" title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')} />
       )}
-      <Classes classes={classes} />
       <Group title={t('people.record')}>
         {is(SECRETARY) && (
           <MenuRow

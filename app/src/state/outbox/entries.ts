@@ -56,7 +56,10 @@ const kinds = {
     fullName: z.string(),
     isNew: z.boolean(),
   }),
-  observation: observation.extend({ kind: z.literal('observation') }),
+  observation: observation.extend({
+    kind: z.literal('observation'),
+    contact: z.boolean().optional(),
+  }),
   observationEdit: z.object({
     kind: z.literal('observationEdit'),
     /** The observation's `saveId` and, for showing, its date. */

@@ -37,10 +37,12 @@ export const absentees: Feature = ({ serve, db }) => {
       .where(enrolledBetween(caller.today, caller.today))
       .execute();
     const students = enrolments.filter(({ classKey }) => !chosen || classKey === chosen.key);
-    const all = await runsOf(db, caller, [...new Set(students.map(({ personKey }) => personKey))]);
-    const runs = new Map(
-      all.filter(({ absences }) => absences >= atLeast).map((run) => [run.personKey, run]),
+    const all = await runsOf(
+      db,
+      caller,
+      students.map(({ personKey }) => personKey),
     );
+    const runs = new Map([...all].filter(([, { absences }]) => absences >= atLeast));
     const people = await db
       .selectFrom('people')
       .select(['key', 'id as personId', 'fullName', 'phone'])
@@ -50,17 +52,22 @@ export const absentees: Feature = ({ serve, db }) => {
       .orderBy('key')
       .execute();
     const contacts = await latestContacts(db, runs.keys());
-    const enrolled = groupBy(enrolments, ({ personKey }) => personKey);
+    const inClass = groupBy(
+      enrolments.filter(({ personKey }) => runs.has(personKey)),
+      ({ classKey }) => classKey,
+    );
+    const classesOf = new Map(
+      people.map(({ key }) => [key, new Set<Absentee['classes'][number]>()]),
+    );
+    for (const { key, archivedOn: _, ...shown } of classes)
+      for (const { personKey } of inClass.get(key) ?? []) classesOf.get(personKey)?.add(shown);
     const items = people.map(({ key, ...person }) => {
-      const { absences, absentSince, lastPresent } = runs.get(key)!;
-      const contact = contacts.get(key);
+      const [run, contact] = [runs.get(key)!, contacts.get(key)];
       return {
         ...person,
-        ...{ absences, absentSince, lastPresent },
-        classes: classes
-          .filter((one) => enrolled.get(key)?.some(({ classKey }) => classKey === one.key))
-          .map(({ id, name }) => ({ id, name })),
-        contact: contact && contact.date >= absentSince ? contact : null,
+        ...run,
+        classes: [...classesOf.get(key)!],
+        contact: contact && contact.date >= run.absentSince ? contact : null,
       };
     });
     return wholeList(items.sort((a, b) => b.absences - a.absences));

@@ -120,3 +120,27 @@ export function countSheets(packed: string, counts: Counts): Tally {
   }
   return total;
 }
+
+/** The rolls of a group as one text, for `findMarks`. */
+export const JOINED_ROLLS = sql<string>`string_agg(roll, ',') || ','`;
+
+/** Tells of each entry whose person key is set in `wanted`, and makes no object for the others. */
+export function findMarks(
+  rolls: string,
+  wanted: Uint8Array,
+  found: (personKey: number, present: boolean) => void,
+): void {
+  let [key, present] = [0, true];
+  for (let at = 0; at < rolls.length; at++) {
+    const code = rolls.charCodeAt(at);
+    if (code >= ZERO) {
+      key = key * 10 + code - ZERO;
+    } else if (code === MINUS) {
+      present = false;
+    } else {
+      if (wanted[key]) found(key, present);
+      key = 0;
+      present = true;
+    }
+  }
+}

@@ -1,6 +1,7 @@
 import { holds, LEADERS, type Day, type Observation, type Page } from '@sunday-school/core';
 import { randomUUID } from 'node:crypto';
-import type { ClassRef } from '../../access/classes';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { inOwnClasses, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { findPeople } from '../../access/people';
 import { noteInLedger, readNote } from '../../db/ledger';
@@ -16,38 +17,66 @@ import { unhide } from '../people/withdrawn';
 export type Klass = Pick<ClassRef, 'key' | 'id'>;
 export type Fields = { date: Day; text: string; personId?: string | null };
 
-export function listObservations(
+function readObservations(
   db: Db,
-  klass: Klass,
   page: PageRequest,
-  saveId?: string,
+  which: Expression<SqlBool>,
 ): Promise<Page<Observation>> {
-  let rows = db
+  const rows = db
     .selectFrom('observations')
+    .innerJoin('classes', 'classes.key', 'observations.classKey')
     .leftJoin('people', 'people.key', 'observations.personKey')
     .select([
       'observations.id',
       'saveId',
       'date',
       'text',
+      'contact',
+      'classes.id as classId',
       'people.id as personId',
       'fullName as personName',
     ])
     .select([membershipId('authorKey').as('authorId'), memberName('authorKey').as('authorName')])
-    .where('classKey', '=', klass.key);
-  if (saveId) rows = rows.where('saveId', '=', saveId);
+    .where(which);
   const order = { by: { date: 'text', 'observations.key': 'number' }, descending: true } as const;
   return readPage(rows, page, order, (found) =>
-    found.map((row) => ({ ...row, classId: klass.id })),
+    found.map((row) => ({ ...row, contact: !!row.contact })),
   );
 }
+
+export const listObservations = (
+  db: Db,
+  klass: Klass,
+  page: PageRequest,
+): Promise<Page<Observation>> => readObservations(db, page, sql`"classKey" = ${klass.key}`);
+
+export const listObservationsAbout = (
+  db: Db,
+  member: Member,
+  personKey: number,
+  page: PageRequest,
+): Promise<Page<Observation>> =>
+  readObservations(
+    db,
+    page,
+    sql`"personKey" = ${personKey} and ${inOwnClasses(member, 'observations')}`,
+  );
 
 export async function findObservation(
   db: Db,
   klass: Klass,
   saveId: string,
 ): Promise<Observation | undefined> {
-  return (await listObservations(db, klass, { limit: 1 }, saveId)).items[0];
+  const which = sql<SqlBool>`"classKey" = ${klass.key} and "saveId" = ${saveId}`;
+  return (await readObservations(db, { limit: 1 }, which)).items[0];
+}
+
+/** A contact also shows among the absentees of the person's other classes. */
+function announce(
+  write: Write,
+  { classId, contact }: { classId: string; contact?: boolean },
+): void {
+  write.changed('observations', contact ? undefined : classId);
 }
 
 export const mayChange = (member: Member, { authorId }: Observation): boolean =>
@@ -71,7 +100,7 @@ export async function addObservation(
   write: Write,
   member: Member,
   klass: Klass,
-  { saveId, personId, date, text }: Fields & { saveId: string },
+  { saveId, personId, date, text, contact }: Fields & { saveId: string; contact?: boolean },
 ): Promise<void> {
   if (!(await firstTime(write, saveId)) || (await isBuried(write.db, member, saveId))) return;
   requireNotFuture(member, date);
@@ -86,9 +115,10 @@ export async function addObservation(
       saveId,
       date,
       text,
+      contact: contact ? 1 : 0,
     })
     .execute();
-  write.changed('observations', klass.id);
+  announce(write, { classId: klass.id, contact });
 }
 
 export async function storeFields(
@@ -105,16 +135,16 @@ export async function storeFields(
     .set({ date, text, personKey, edits })
     .where('id', '=', stored.id)
     .execute();
-  write.changed('observations', stored.classId);
+  announce(write, stored);
 }
 
 export async function removeObservation(
   write: Write,
-  { id, classId }: Pick<Observation, 'id' | 'classId'>,
+  { id, ...where }: Pick<Observation, 'id' | 'classId'> & { contact?: boolean },
 ): Promise<void> {
   await write.db.deleteFrom('observations').where('id', '=', id).execute();
   await noteDeleted(write, id);
-  write.changed('observations', classId);
+  announce(write, where);
 }
 
 /** The ledger's subject for a deleted observation, which neither a backup nor a phone brings back. */

@@ -2,11 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { routes, type Observation } from '@sunday-school/core';
 import { inOwnClasses, ownClass } from '../../access/classes';
 import type { Member } from '../../access/gate';
+import { ownPerson } from '../../access/people';
 import type { Db } from '../../db/schema';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
 import { deleteObservation, editObservation } from './edits';
-import { addObservation, findObservation, listObservations, mayChange } from './records';
+import {
+  addObservation,
+  findObservation,
+  listObservations,
+  listObservationsAbout,
+  mayChange,
+} from './records';
 
 /** An observation that the member may edit or delete. */
 async function ownObservation(db: Db, member: Member, id: string): Promise<Observation> {
@@ -27,6 +34,11 @@ export const observations: Feature = ({ serve, write, db }) => {
   serve(routes.listObservations, async ({ caller, params, query }) =>
     listObservations(db, await ownClass(db, caller, params.id), query),
   );
+
+  serve(routes.listPersonObservations, async ({ caller, params, query }) => {
+    const { key } = await ownPerson(db, caller.schoolKey, params.id);
+    return listObservationsAbout(db, caller, key, query);
+  });
 
   serve(routes.addObservation, ({ caller, params, body: { saveId = randomUUID(), ...fields } }) =>
     write(caller, async (tx) => {

@@ -6,7 +6,7 @@ import { createOnce } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
 import type { Feature } from '../feature';
 import { recordDecision } from '../history/decisions';
-import { attendanceOf } from '../reports/person';
+import { attendanceOf, listMarks } from '../reports/person';
 import { editPersonAs } from './edit';
 import { callOffErasure, dueErasures, eraseIfDue, erasePerson, listErasures } from './erasure';
 import { accountsOf, findMatches } from './matches';
@@ -34,6 +34,10 @@ export const people: Feature = ({ serve, write, every, db, connection }) => {
       classes: classes.filter(({ classId }) => visible.has(classId)),
     };
   });
+
+  serve(routes.listPersonMarks, async ({ caller, params, query }) =>
+    listMarks(db, caller, (await ownPerson(db, caller.schoolKey, params.id)).key, query),
+  );
 
   serve(routes.createPerson, ({ caller, body: { id, ...request } }) =>
     write(caller, (tx) =>

@@ -4,8 +4,13 @@ import {
   withRate,
   type ClassAttendance,
   type Day,
+  type Page,
+  type PersonMark,
 } from '@sunday-school/core';
 import { sql } from 'kysely';
+import { inOwnClasses } from '../../access/classes';
+import type { Member } from '../../access/gate';
+import { readPage, type PageRequest } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { rollHas } from '../attendance/roll';
 import { classesOf } from '../enrollments/enrol';
@@ -47,4 +52,29 @@ export async function attendanceOf(
     });
   }
   return result;
+}
+
+export function listMarks(
+  db: Db,
+  member: Member,
+  personKey: number,
+  page: PageRequest,
+): Promise<Page<PersonMark>> {
+  const [came, missed] = [rollHas(personKey, true), rollHas(personKey, false)];
+  const rolls = db
+    .selectFrom('classes')
+    .innerJoin('sheets', 'sheets.classKey', 'classes.key')
+    .select(['date', 'classes.id as classId', 'name as className', came.as('present')])
+    .where(
+      'classes.key',
+      'in',
+      db.selectFrom('enrollments').select('classKey').where('personKey', '=', personKey),
+    )
+    .where(inOwnClasses(member, 'classes'))
+    .where('deletedIn', 'is', null)
+    .where(sql<boolean>`(${came} or ${missed})`);
+  const order = { by: { date: 'text', 'classes.key': 'number' }, descending: true } as const;
+  return readPage(rolls, page, order, (rows) =>
+    rows.map((row) => ({ ...row, present: Boolean(row.present) })),
+  );
 }

@@ -1,10 +1,8 @@
 import { enrollmentDates, type Enrollment } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../../components/FormScreen';
-import { Button, DateField, Inline } from '../../../components/UI';
+import { Button, DateField } from '../../../components/UI';
 import { useAction, useSend } from '../../../hooks/useAction';
-import { useGo } from '../../../hooks/useGo';
-import { mayLeave } from '../../../hooks/useLeaveGuard';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';
 import { askBeforeRecount } from '../../../hooks/withConsent';
@@ -17,10 +15,9 @@ export function EnrolmentDialog({
   onClose(): void;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
   const send = useSend();
   const takingBack = useAction();
-  const { id, personId, fullName } = enrolment;
+  const { id, fullName } = enrolment;
   const form = useRecordForm({
     schema: enrollmentDates,
     record: enrolment,
@@ -41,12 +38,6 @@ export function EnrolmentDialog({
     danger: true,
   };
 
-  async function openPerson(): Promise<void> {
-    if (!(await mayLeave(form))) return;
-    onClose();
-    go.navigate('Person', { personId });
-  }
-
   return (
     <FormDialog form={form} title={fullName} onClose={onClose}>
       <DateField
@@ -61,24 +52,20 @@ export function EnrolmentDialog({
         hint={t('class.lastDayHint')}
         {...form.field('until')}
       />
-      <Inline wrap>
-        <Button grow label={t('class.openPerson')} onPress={() => void openPerson()} />
-        <Button
-          grow
-          danger
-          label={t('class.byMistake')}
-          busy={takingBack.busy}
-          onPress={() =>
-            takingBack.run(
-              () =>
-                askBeforeRecount((askFirst) =>
-                  send('deleteEnrollment', { params: { id }, query: { askFirst: `${askFirst}` } }),
-                ).then(onClose),
-              question,
-            )
-          }
-        />
-      </Inline>
+      <Button
+        danger
+        label={t('class.byMistake')}
+        busy={takingBack.busy}
+        onPress={() =>
+          takingBack.run(
+            () =>
+              askBeforeRecount((askFirst) =>
+                send('deleteEnrollment', { params: { id }, query: { askFirst: `${askFirst}` } }),
+              ).then(onClose),
+            question,
+          )
+        }
+      />
     </FormDialog>
   );
 }

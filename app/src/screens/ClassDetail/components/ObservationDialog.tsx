@@ -4,8 +4,8 @@ import { FormDialog } from '../../../components/FormScreen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';
+import type { ShownObservation } from '../../../hooks/useWaitingObservations';
 import { ObservationFields, observationUpTo } from './ObservationFields';
-import type { ShownObservation } from './useObservations';
 
 interface Props {
   of: SchoolClass;

@@ -15,10 +15,11 @@ import { explain, useAction, useSend } from '../../../hooks/useAction';
 import { useReportFailure } from '../../../hooks/useFailedReads';
 import { useGo } from '../../../hooks/useGo';
 import { useText } from '../../../hooks/useText';
+import type { ShownObservation } from '../../../hooks/useWaitingObservations';
 import { showDay } from '../../../utils/dates';
 import { dotted, showAuthor } from '../../../utils/wording';
 import { ObservationDialog } from './ObservationDialog';
-import { useObservations, type ShownObservation } from './useObservations';
+import { useObservations } from './useObservations';
 
 export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
@@ -67,11 +68,16 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
         }
         empty={stored.data && { icon: 'chatbox', title: t('class.noObservations') }}
         renderItem={({ item }) => {
-          const { date, text, personName, authorId, authorName, waiting } = item;
+          const { date, text, personName, authorId, authorName, contact, waiting } = item;
           return (
             <ItemCard
               title={personName ?? t('class.wholeClass')}
-              detail={dotted(showDay(date), showAuthor(authorName), waiting && t('sheet.waiting'))}
+              detail={dotted(
+                showDay(date),
+                showAuthor(authorName),
+                contact && t('absent.contact'),
+                waiting && t('sheet.waiting'),
+              )}
               trail={
                 (authorId === membership.id || is(LEADERS)) && (
                   <Inline gap={0}>

@@ -1,7 +1,8 @@
 import { endedBefore, type SchoolClass } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '../../../components/List';
-import { Avatar, Button, Chips, Inline, ItemCard } from '../../../components/UI';
+import { Avatar, Button, Card, Chips, IconButton, Inline, Line, Tap } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useStudents } from '../../../hooks/useClasses';
 import { useGo } from '../../../hooks/useGo';
@@ -65,17 +66,28 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
           </>
         }
         renderItem={({ item }) => (
-          <ItemCard
-            lead={<Avatar name={item.fullName} />}
-            title={item.fullName}
-            detail={dotted(
-              tag(item.personId),
-              showAge(item.birthDate, today),
-              item.since && t('class.since', { date: showDay(item.since) }),
-              item.until && t('class.until', { date: showDay(item.until) }),
-            )}
-            onPress={() => setEditing(item)}
-          />
+          <Card style={styles.card}>
+            <Tap
+              style={styles.person}
+              onPress={() => go.push('Person', { personId: item.personId })}
+            >
+              <Line
+                lead={<Avatar name={item.fullName} />}
+                title={item.fullName}
+                detail={dotted(
+                  tag(item.personId),
+                  showAge(item.birthDate, today),
+                  item.since && t('class.since', { date: showDay(item.since) }),
+                  item.until && t('class.until', { date: showDay(item.until) }),
+                )}
+              />
+            </Tap>
+            <IconButton
+              icon="calendar-outline"
+              label={t('people.enrolmentOf', { name: item.fullName })}
+              onPress={() => setEditing(item)}
+            />
+          </Card>
         )}
       />
       {editing && (
@@ -84,3 +96,8 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: 8 },
+  person: { flex: 1, padding: 16, paddingRight: 4 },
+});
