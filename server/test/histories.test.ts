@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, DAY, isOnRoll, MINUTE } from '@sunday-school/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { checkAbsentees } from './support/absentees';
 import { checkDayReports } from './support/dayRecount';
 import { paperSchool } from './support/paperSchool';
 import { checkRollBooks } from './support/rollBook';
@@ -145,7 +146,7 @@ async function countsOf({ secretary, classIds }) {
 }
 
 /** Each holds one more answer of the server to the paper school of a run. */
-const RECOUNTS = [checkDayReports, checkRollBooks];
+const RECOUNTS = [checkAbsentees, checkDayReports, checkRollBooks];
 
 async function expectSameAsPaper(run) {
   for (const recount of RECOUNTS) await recount(run);
