@@ -36,7 +36,7 @@ const groups = {
   report: reportPhrases,
   absent: absenteePhrases,
   day: dayReportPhrases,
-  register: rollBookPhrases,
+  rollBook: rollBookPhrases,
   member: memberPhrases,
   people: peoplePhrases,
   import: importPhrases,

@@ -40,9 +40,9 @@ interface Props {
 
 const ROWS_AT_ONCE = 25;
 /** A table with more rows scrolls under its heading, and leaves this much of the window free. */
-const LONG = { rows: 15, leaves: 150 };
+const LONG = { rows: 13, leaves: 190 };
 const TITLES = { share: 0.4, most: 240 };
-const [LETTER, PADDING] = [8, 8];
+const [LETTER, PADDING] = [8.5, 8];
 
 /** Each column after the first is as wide as its longest text, or the longest word of its heading. */
 function widthsOf(columns: Props['columns'], rows: Props['rows'], fontScale: number): number[] {
@@ -51,7 +51,7 @@ function widthsOf(columns: Props['columns'], rows: Props['rows'], fontScale: num
       (most: number, cell) => (typeof cell === 'string' ? Math.max(most, cell.length) : most),
       0,
     );
-    return Math.max(TARGET, Math.ceil((letters + 1) * LETTER * fontScale) + PADDING);
+    return Math.max(TARGET, Math.ceil(letters * LETTER * fontScale) + PADDING);
   });
 }
 
@@ -74,13 +74,14 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
     [columns, rows, totals, room, window.fontScale],
   );
   const width = sizes.reduce((sum, size) => sum + size.width, 0);
+  const isLong = rows.length + (totals?.length ?? 0) > LONG.rows;
   return (
     <View style={[styles.card, { width: Math.min(width + GUTTER, room) }]}>
       <Panes
         role="table"
         aria-label={label}
         width={width}
-        style={rows.length > LONG.rows && { maxHeight: window.height - insets.top - LONG.leaves }}
+        style={isLong && { maxHeight: window.height - insets.top - LONG.leaves }}
         onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
           const nearsEnd = contentSize.height - contentOffset.y < 2 * window.height;
           if (nearsEnd && drawn < rows.length) setDrawn(drawn + ROWS_AT_ONCE);

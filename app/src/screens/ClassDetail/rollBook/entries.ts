@@ -1,8 +1,8 @@
-import { BOOK_MARKS, rateOf, type RollBook, type Tally } from '@sunday-school/core';
-import { translate as t } from '../../../i18n';
+import { BOOK_MARKS, decimalsOf, rateOf, type RollBook, type Tally } from '@sunday-school/core';
+import { currentLanguage, translate as t } from '../../../i18n';
 import { showDay } from '../../../utils/dates';
 import { personTags } from '../../../utils/namesakes';
-import { dotted, showMoney, showNumber, showRate } from '../../../utils/wording';
+import { dotted, showNumber, showRate } from '../../../utils/wording';
 
 /* What the screen and the paper both say. */
 
@@ -58,6 +58,13 @@ export function totalLines(currency: string): TotalLine[] {
     ofRoll(t('report.rate'), ({ rate }) => showRate(rate)),
     { title: t('sheet.visitors'), show: ({ visitors }) => showNumber(visitors) },
     { title: t('sheet.bibles'), show: ({ bibles }) => showNumber(bibles) },
-    { title: t('sheet.offeringCents'), show: (one) => showMoney(one.offeringCents, currency) },
+    {
+      // The currency is named once, since its sign would widen every date's column.
+      title: t('sheet.offeringIn', { currency }),
+      show: ({ offeringCents }) =>
+        (offeringCents / 100).toLocaleString(currentLanguage(), {
+          minimumFractionDigits: decimalsOf(offeringCents, currency),
+        }),
+    },
   ];
 }
