@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Inline } from '../../components/UI';
+import { Button, Inline, Txt } from '../../components/UI';
 import { sharePdf } from '../../device/files';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
@@ -8,6 +8,7 @@ import { useText } from '../../hooks/useText';
 import { asPage } from './asPage';
 import { asText } from './asText';
 import type { ShownReport } from './useDayReport';
+import { showFreshness } from './wording';
 
 export function ShareDock({ report }: { report: ShownReport }): ReactElement {
   const t = useText();
@@ -15,22 +16,29 @@ export function ShareDock({ report }: { report: ShownReport }): ReactElement {
   const { share } = useSharing();
   const printing = useAction();
   return (
-    <Inline style={{ alignItems: 'stretch' }}>
-      <Button
-        grow
-        kind="main"
-        icon="share-social-outline"
-        label={t('day.share')}
-        onPress={() => share(asText(report, school))}
-      />
-      <Button
-        icon="document-outline"
-        label={t('day.pdf')}
-        busy={printing.busy}
-        onPress={() =>
-          printing.run(() => sharePdf(`report-${report.date}.pdf`, asPage(report, school)))
-        }
-      />
-    </Inline>
+    <>
+      {!!report.asOf && (
+        <Txt kind="small" tone="warning">
+          {showFreshness(report)}
+        </Txt>
+      )}
+      <Inline style={{ alignItems: 'stretch' }}>
+        <Button
+          grow
+          kind="main"
+          icon="share-social-outline"
+          label={t('day.share')}
+          onPress={() => share(asText(report, school))}
+        />
+        <Button
+          icon="document-outline"
+          label={t('day.pdf')}
+          busy={printing.busy}
+          onPress={() =>
+            printing.run(() => sharePdf(`report-${report.date}.pdf`, asPage(report, school)))
+          }
+        />
+      </Inline>
+    </>
   );
 }

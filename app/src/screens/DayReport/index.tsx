@@ -18,7 +18,7 @@ import { ShareDock } from './ShareDock';
 import { Totals } from './Totals';
 import { Unreported } from './Unreported';
 import { useDayReport } from './useDayReport';
-import { hasSheet, showFreshness, showUnknown } from './wording';
+import { hasSheet, showUnknown } from './wording';
 
 export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>): ReactElement {
   const t = useText();
@@ -57,7 +57,6 @@ export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>)
         header={
           report && (
             <>
-              {!!report.asOf && <Notice mood="warning" icon="time" text={showFreshness(report)} />}
               {unsaved.map(({ classId, className: name }) => (
                 <Notice
                   key={classId}

@@ -1,8 +1,9 @@
 import type { Day, DayReport, Reminder } from '@sunday-school/core';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRead, type Reading } from '../../hooks/useRead';
 import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
+import { useSettled } from '../../hooks/useSettled';
 import { useContact } from '../../state/contact';
 import { heldReport } from '../../state/dayReport';
 import { useOutbox } from '../../state/outbox';
@@ -17,6 +18,9 @@ export interface ShownReport extends DayReport {
   /** How many of its sheets have a save that the server lacks. */
   waiting: number;
 }
+
+/** A line that carries nothing takes long to fail, and the report must say its age before then. */
+const SLOW_MS = 2_000;
 
 /** The later of the server's report and the phone's own. Only the phone's has the saves that wait. */
 export function useDayReport(date: Day): Reading<ShownReport> {
@@ -38,10 +42,13 @@ export function useDayReport(date: Day): Reading<ShownReport> {
       ),
   );
   const { reachable, clockError } = useContact();
-  const isLive = reachable && !error;
+  const queryKey: ReadKey = ['getDayReport', input];
+  const isAsking = useIsFetching({ queryKey }) > 0;
+  const isSlow = useSettled(isAsking, SLOW_MS) && isAsking;
+  const isLive = reachable && !error && !isSlow;
 
   const timeOf = (key: ReadKey): number => client.getQueryState(key)?.dataUpdatedAt ?? 0;
-  const servedAt = timeOf(['getDayReport', input]);
+  const servedAt = timeOf(queryKey);
   const fetchedAt = ids.map(registerKey).map(timeOf).filter(Boolean);
   const checkedAt = timeOf(LAST_CHECK) || Math.min(...fetchedAt);
   const show = (report: DayReport, at: number, waiting = 0): ShownReport => ({
