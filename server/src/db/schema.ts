@@ -144,6 +144,8 @@ export interface Tables {
     /** Ended by archiving the person. Restoring them enrols them again until `pausedUntil`. */
     paused: Bit;
     pausedUntil: Day | null;
+    /** When a move brought the person here: the day that it was made or took effect, whichever is later. */
+    movedInOn: Day | null;
     /** How sheets count it, where its dates do not say it all. */
     parts: Json | null;
   };
