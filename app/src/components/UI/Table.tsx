@@ -163,7 +163,7 @@ const Row = memo(function Row({
           <Txt kind="label" tone={onPress && 'primary'}>
             {title}
           </Txt>
-          {!!detail && <Txt kind="caption">{detail}</Txt>}
+          {!!detail && <Txt kind={total ? 'label' : 'caption'}>{detail}</Txt>}
         </Target>
       </Frozen>
       {cells.map((cell, at) =>

@@ -11,11 +11,13 @@ import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
 import { RollBookView } from '../rollBook';
 
+type View = 'rollBook' | 'students' | 'sheets';
+
 export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
   const go = useGo();
   const { today } = useSchool();
-  const [view, setView] = useState<'rollBook' | 'students' | 'sheets'>('rollBook');
+  const [view, setView] = useState<View>('rollBook');
   const sheets = usePages(
     'listSheets',
     { params: { id: of.id }, query: {} },
@@ -24,7 +26,7 @@ export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
   const open = (date: string): void => go.navigate('Sheet', { classId: of.id, date });
   const action = { label: t('sheet.take'), onPress: () => open(today) };
   const controls = (
-    <Chips
+    <Chips<View>
       tight
       label={t('class.report')}
       options={[
