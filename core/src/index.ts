@@ -11,6 +11,7 @@ export * from './contract/fields';
 export * from './contract/fileReading';
 export * from './contract/finance';
 export * from './contract/members';
+export * from './contract/moves';
 export * from './contract/observations';
 export * from './contract/people';
 export * from './contract/peopleFile';

@@ -14,6 +14,7 @@ export const classPhrases = {
   archived: ['Archived', 'Arquivada'],
   archivedOnes: ['Archived', 'Arquivadas'],
   byMistake: ['Enrolled by mistake', 'Matrícula por engano'],
+  byName: ['By name', 'Por nome'],
   chooseStudents: ['Choose at least one student', 'Escolha pelo menos um aluno'],
   current: ['Current', 'Atuais'],
   deleteObservationTitle: ['Delete this observation?', 'Excluir esta observação?'],
@@ -40,6 +41,7 @@ export const classPhrases = {
   former: ['Former', 'Antigos'],
   formerClass: ['No longer enrolled', 'Matrícula encerrada'],
   inUse: ['In use', 'Em uso'],
+  justMovedIn: ['Just moved in', 'Acabou de vir de outra classe'],
   lastDay: ['Last day', 'Último dia'],
   lastDayHint: [
     'Empty means still in the class. Past dates recount those sheets.',
@@ -54,6 +56,11 @@ export const classPhrases = {
     'Em branco significa a partir da próxima chamada. Nenhuma chamada já feita muda.',
   ],
   moveTo: ['New class', 'Nova classe'],
+  movedLeftOut: [
+    'Those who were just moved are marked, and move again only if you tick them one by one.',
+    'Quem acabou de ser transferido está sinalizado, e só muda de novo se você marcar um a um.',
+  ],
+  movesOn: ['Moves to another class on {{date}}', 'Vai para outra classe em {{date}}'],
   name: ['Class name', 'Nome da classe'],
   noObservations: [
     'No observations yet – write the first one',
@@ -85,7 +92,9 @@ export const classPhrases = {
   ],
   observations: ['Observations', 'Observações'],
   observe: ['Add observation', 'Adicionar observação'],
+  oldestFirst: ['Oldest first', 'Mais velhos primeiro'],
   one: ['Class', 'Classe'],
+  order: ['Order', 'Ordem'],
   recount: ['Recount them', 'Recalcular'],
   recountTitle: ['Change saved sheets?', 'Alterar chamadas já salvas?'],
   report: ['Report', 'Relatório'],

@@ -25,6 +25,7 @@ export const READS = {
   getClass: { on: ['classes'] },
   listStaff: { on: ['staff'] },
   listEnrollments: { on: ['attendance'], ofClass: true },
+  listMoveCandidates: { on: ['classes', 'people'] },
   getSheet: { on: ['attendance'], ofClass: true },
   listSheets: { on: ['attendance'], ofClass: true },
   getRollBook: { on: ['attendance'], ofClass: true },

@@ -8,6 +8,7 @@ import { classRoutes } from './classes';
 import { dayReportRoutes } from './dayReport';
 import { financeRoutes } from './finance';
 import { memberRoutes } from './members';
+import { moveRoutes } from './moves';
 import { observationRoutes } from './observations';
 import { peopleRoutes } from './people';
 import { peopleFileRoutes } from './peopleFile';
@@ -31,6 +32,7 @@ export const routes = {
   ...peopleRoutes,
   ...peopleFileRoutes,
   ...classRoutes,
+  ...moveRoutes,
   ...attendanceRoutes,
   ...observationRoutes,
   ...queueRoutes,

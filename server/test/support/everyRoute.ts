@@ -153,6 +153,7 @@ export async function furnishedSchool(world) {
     updateClass: [CLASS_STAFF, on(klass, { body: { room: '2' } })],
     listStaff: [own(LEADERS)],
     listEnrollments: [CLASS_STAFF, on(klass)],
+    listMoveCandidates: [CLASS_STAFF, on(klass)],
     enroll: [CLASS_STAFF, on(klass, { body: { personIds: [ana.id], since: TODAY, until: TODAY } })],
     updateEnrollment: [CLASS_STAFF, on(made.enrollment, { body: { since: TODAY } })],
     deleteEnrollment: [CLASS_STAFF, on(made.enrollment)],

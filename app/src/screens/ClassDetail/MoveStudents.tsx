@@ -1,20 +1,37 @@
-import { moveForm } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { compareKeys, moveForm, type MoveCandidate } from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
 import type { Input } from '../../api/client';
 import { FormScreen } from '../../components/FormScreen';
 import { List } from '../../components/List';
-import { Button, CheckRow, DateField, Notice, SelectField } from '../../components/UI';
+import {
+  Button,
+  CheckRow,
+  Chips,
+  DateField,
+  Icon,
+  Notice,
+  SelectField,
+  Txt,
+} from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
-import { useClass, useClasses, useRegister, useStudentsOn } from '../../hooks/useClasses';
+import { useClass, useClasses, useRegister } from '../../hooks/useClasses';
 import { useGo } from '../../hooks/useGo';
+import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { askBeforeRecount } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
+import { showDay } from '../../utils/dates';
 import { personTags } from '../../utils/namesakes';
 import { toggled } from '../../utils/sets';
 import { dotted, showAge } from '../../utils/wording';
+
+const hasMoved = ({ justMovedIn, movesOn }: MoveCandidate): boolean => justMovedIn || !!movesOn;
+
+/** Those without a birth date come last. */
+const oldestFirst = (a: MoveCandidate, b: MoveCandidate): number =>
+  compareKeys(a.birthDate ?? '9', b.birthDate ?? '9');
 
 export function MoveStudentsScreen({
   route: {
@@ -25,7 +42,9 @@ export function MoveStudentsScreen({
   const go = useGo();
   const send = useSend();
   const { today } = useSchool();
-  const students = useStudentsOn(classId, today);
+  const [byAge, setByAge] = useState(false);
+  const candidates = useRead('listMoveCandidates', { params: { id: classId } });
+  const students = candidates.data?.items;
   const others = useClasses().data?.filter(({ id }) => id !== classId) ?? [];
   const form = useRecordForm({
     schema: moveForm,
@@ -47,9 +66,10 @@ export function MoveStudentsScreen({
       .flatMap(({ personId, fullName }) => (ids.includes(personId) ? [fullName] : []))
       .join(', '),
   );
-  const tag = personTags(students.data);
-  const everyone = students.data?.map(({ personId }) => personId) ?? [];
-  const all = chosen.value.length === everyone.length;
+  const tag = personTags(students);
+  const unmoved = students?.filter((one) => !hasMoved(one)).map(({ personId }) => personId) ?? [];
+  const unchosen = unmoved.filter((id) => !chosen.value.includes(id));
+  const all = unchosen.length === 0 && chosen.value.length > 0;
 
   return (
     <FormScreen
@@ -60,7 +80,10 @@ export function MoveStudentsScreen({
       action={t('class.moveCount', { count: chosen.value.length })}
     >
       <List
-        reading={students}
+        reading={{
+          ...candidates,
+          data: students && byAge ? [...students].sort(oldestFirst) : students,
+        }}
         keyOf={({ personId }) => personId}
         header={
           <>
@@ -77,20 +100,38 @@ export function MoveStudentsScreen({
               hint={t('class.moveHint')}
               {...form.field('date')}
             />
+            <Chips
+              label={t('class.order')}
+              options={[
+                { value: false, label: t('class.byName') },
+                { value: true, label: t('class.oldestFirst') },
+              ]}
+              value={byAge}
+              onChange={setByAge}
+            />
             <Button
               kind="bare"
               label={t(all ? 'common.selectNone' : 'common.selectAll')}
-              onPress={() => chosen.onChange(all ? [] : everyone)}
+              disabled={!all && unchosen.length === 0}
+              onPress={() => chosen.onChange(all ? [] : [...chosen.value, ...unchosen])}
             />
+            {students?.some(hasMoved) && <Txt kind="small">{t('class.movedLeftOut')}</Txt>}
             {!!chosen.error && <Notice mood="error" text={t('class.chooseStudents')} />}
           </>
         }
-        renderItem={({ item: { personId, fullName, birthDate } }) => (
+        renderItem={({ item }) => (
           <CheckRow
-            title={fullName}
-            detail={dotted(tag(personId), showAge(birthDate, today))}
-            checked={chosen.value.includes(personId)}
-            onPress={() => chosen.onChange(toggled(chosen.value, personId))}
+            title={item.fullName}
+            detail={dotted(
+              item.justMovedIn && t('class.justMovedIn'),
+              item.movesOn && t('class.movesOn', { date: showDay(item.movesOn, 'short') }),
+              tag(item.personId),
+              showAge(item.birthDate, today),
+              item.birthDate && t('sheet.born', { date: showDay(item.birthDate) }),
+            )}
+            trail={hasMoved(item) && <Icon name="swap-horizontal" tone="warning" />}
+            checked={chosen.value.includes(item.personId)}
+            onPress={() => chosen.onChange(toggled(chosen.value, item.personId))}
           />
         )}
       />

@@ -50,7 +50,7 @@ export async function enrolOver(
   write: Write,
   klass: Klass,
   personKeys: readonly number[],
-  span: Span,
+  { movedInOn = null, ...span }: Span & Partial<Pick<Enrolment, 'movedInOn'>>,
   at?: number,
 ): Promise<Recount[]> {
   if (isEmptySpan(span)) throw new InvalidInput({ until: { key: 'endBeforeStart' } });
@@ -61,7 +61,7 @@ export async function enrolOver(
       : { ...span, begunAt: await beginByDefault(write, reach, personKeys, at) };
   return reshapeClass(write, klass, (all) => [
     ...all,
-    ...personKeys.map((key) => newEnrolment(key, part)),
+    ...personKeys.map((key) => ({ ...newEnrolment(key, part), movedInOn })),
   ]);
 }
 
@@ -147,7 +147,10 @@ export async function resumeEnrolments(write: Write, personKey: number, today: D
         const since = one.since !== null && one.since > today ? one.since : today;
         return [
           { ...one, paused: 0, pausedUntil: null },
-          newEnrolment(personKey, { since, until: one.pausedUntil, begunAt }),
+          {
+            ...newEnrolment(personKey, { since, until: one.pausedUntil, begunAt }),
+            movedInOn: one.movedInOn,
+          },
         ];
       }),
     );

@@ -41,7 +41,7 @@ export async function moveStudents(
     if (stranger) throw new Refusal('not_enrolled', { name: stranger.fullName });
     return all.map((one) => (moving.has(one.personKey) ? endedBy(one, last, ending) : one));
   });
-  const span = { since: date, until: null };
+  const span = { since: date, until: null, movedInOn: date > today ? date : today };
   const at = chosen ? undefined : write.now;
   return [...left, ...(await enrolOver(write, target, [...moving], span, at))];
 }

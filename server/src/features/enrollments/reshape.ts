@@ -22,7 +22,16 @@ export type Enrolment = Omit<Row, 'parts'> & { parts: Part[] };
 
 export function newEnrolment(personKey: number, part: Part): Enrolment {
   const { since, until } = part;
-  return { id: randomUUID(), personKey, since, until, paused: 0, pausedUntil: null, parts: [part] };
+  return {
+    id: randomUUID(),
+    personKey,
+    since,
+    until,
+    paused: 0,
+    pausedUntil: null,
+    movedInOn: null,
+    parts: [part],
+  };
 }
 
 /** What is left of an enrolment when each of its parts is replaced. It may fall apart, or go. */
@@ -32,6 +41,7 @@ export function withParts(one: Enrolment, replace: (part: Part) => Part[]): Enro
     return [one];
   return parts.map((part, index) => ({
     ...newEnrolment(one.personKey, part),
+    movedInOn: one.movedInOn,
     ...(index === 0 && { id: one.id }),
     ...(part.until === one.until && { paused: one.paused, pausedUntil: one.pausedUntil }),
   }));
@@ -49,6 +59,7 @@ function tidy(enrolments: Enrolment[]): Enrolment[] {
     const [first = next] = touching;
     const { paused, pausedUntil } = touching.find((one) => one.paused) ?? first;
     const span = touching.reduce<Span>(joinSpans, next);
+    const moves = touching.flatMap((one) => one.movedInOn ?? []).sort();
     joined = [
       ...joined.filter((one) => !touching.includes(one)),
       {
@@ -56,6 +67,7 @@ function tidy(enrolments: Enrolment[]): Enrolment[] {
         ...span,
         paused,
         pausedUntil,
+        movedInOn: moves.at(-1) ?? null,
         parts: prune(touching.flatMap((one) => one.parts)),
       },
     ];
@@ -66,7 +78,16 @@ function tidy(enrolments: Enrolment[]): Enrolment[] {
 }
 
 const fingerprint = (one: Row): string =>
-  [one.id, one.personKey, one.since, one.until, one.paused, one.pausedUntil, one.parts].join();
+  [
+    one.id,
+    one.personKey,
+    one.since,
+    one.until,
+    one.paused,
+    one.pausedUntil,
+    one.movedInOn,
+    one.parts,
+  ].join();
 
 /**
  * Every change to a class's enrolments goes through here: `change` gets them all and returns what
@@ -80,7 +101,7 @@ export async function reshapeClass(
 ): Promise<Recount[]> {
   const before = await db
     .selectFrom('enrollments')
-    .select(['id', 'personKey', 'since', 'until', 'paused', 'pausedUntil', 'parts'])
+    .select(['id', 'personKey', 'since', 'until', 'paused', 'pausedUntil', 'movedInOn', 'parts'])
     .where('classKey', '=', klass.key)
     .orderBy('key')
     .execute();

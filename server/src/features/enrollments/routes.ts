@@ -2,7 +2,7 @@ import { isEmptySpan, routes, type Enrollment, type Page, type Span } from '@sun
 import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
-import { readPage, type PageRequest } from '../../db/paging';
+import { readPage, wholeList, type PageRequest } from '../../db/paging';
 import { doOnce, noteDeleted } from '../../db/repeats';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
@@ -11,6 +11,7 @@ import { InvalidInput, permitted } from '../../support/refusal';
 import { readRegister } from '../attendance/registers';
 import type { Feature } from '../feature';
 import { requireNoRecount } from './askFirst';
+import { moveCandidates } from './candidates';
 import { addStudent, enrol, enrollable, openClass, requireUnarchived } from './enrol';
 import { moveStudents } from './move';
 import { NO_DAYS, redate } from './parts';
@@ -100,7 +101,9 @@ export const enrollments: Feature = ({ serve, write, db }) => {
     write(caller, async (tx) => {
       const recounts = await reshapeClass(tx, await ownEnrolment(tx.db, caller, params.id), (all) =>
         all.map((one) =>
-          one.id === params.id ? { ...one, ...NO_DAYS, parts: [NO_DAYS], paused: 0 } : one,
+          one.id === params.id
+            ? { ...one, ...NO_DAYS, parts: [NO_DAYS], paused: 0, movedInOn: null }
+            : one,
         ),
       );
       if (query.askFirst === 'true') requireNoRecount(recounts, [], language);
@@ -108,6 +111,11 @@ export const enrollments: Feature = ({ serve, write, db }) => {
       return {};
     }),
   );
+
+  serve(routes.listMoveCandidates, async ({ caller, params }) => {
+    const { key } = await ownClass(db, caller, params.id);
+    return wholeList(await moveCandidates(db, key, caller.today));
+  });
 
   serve(routes.moveStudents, ({ caller, params, body: { askFirst, ...body }, language }) =>
     write(caller, async (tx) => {
