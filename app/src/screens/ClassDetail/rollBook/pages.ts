@@ -28,6 +28,8 @@ const DATES_ON_PAGE = 14;
 const ROWS_ON_ONE_PAGE = 22;
 /** A month's Sundays, wide enough for an offering written by hand, and lines for newcomers. */
 const BLANK = { columns: 5, spareLines: 5 };
+/** More lines on one page would be too low to write in. */
+const STUDENTS_ON_BLANK_PAGE = 30;
 
 interface Owner {
   school: { name: string; currency: string };
@@ -103,6 +105,7 @@ export function blankPage(students: readonly Named[], today: Day, owner: Owner):
   return reportPage({
     title: t('rollBook.title'),
     subtitle: dotted(owner.school.name, t('rollBook.asOf', { date: showDay(today) })),
+    onePage: students.length <= STUDENTS_ON_BLANK_PAGE,
     parts: [
       {
         heading: owner.className,
