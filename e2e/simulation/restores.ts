@@ -50,8 +50,12 @@ async function restore(history) {
   history.restored();
   for (const [index, user] of users.entries()) {
     assert.equal((await user.try('getMe')).status, 401, 'revoked access works: an old sign-in');
-    for (const right of await accessOf(history, user))
-      assert(before[index].includes(right), 'revoked access works: a role or a class');
+    // What an earlier restore took away was not revoked, and a later backup may have it.
+    const unrevoked = [...before[index], ...(user.lostToRestore ?? [])];
+    const after = await accessOf(history, user);
+    for (const right of after)
+      assert(unrevoked.includes(right), 'revoked access works: a role or a class');
+    user.lostToRestore = before[index].filter((right) => !after.includes(right));
   }
   await world.signInAgain(school.secretary);
   for (const phone of phones) phone.signedOut = true;
