@@ -7,14 +7,35 @@ import type { RouteTable } from './route';
 const reportRow = z.object({ id, name: z.string(), ...counts });
 export type ReportRow = z.output<typeof reportRow>;
 
+const classFigures = z
+  .object({ enrolled: z.int(), visitors: z.int(), bibles: z.int(), offeringCents: z.int() })
+  .partial().shape;
+
+const periodReport = z.object({
+  rows: z.array(reportRow.extend({ ...classFigures, classNames: z.array(z.string()).optional() })),
+  ...counts,
+  ...classFigures,
+  peoplePresent: z.int().optional(),
+});
+export type PeriodReport = z.output<typeof periodReport>;
+
+const dashboard = z.object({
+  byClass: z.array(reportRow),
+  byDate: z.array(z.object({ date: day, ...counts })),
+  top: z.array(reportRow),
+  totals: z.object({ enrolled: z.int(), visitors: z.int(), offeringCents: z.int() }),
+});
+export type Dashboard = z.output<typeof dashboard>;
+
 export const reportRoutes = {
   getAttendanceReport: {
     method: 'GET',
     path: '/reports/attendance',
-    summary: 'Attendance over a period, by class or by student, in order of name',
+    summary:
+      "Attendance over a period, in order of name. By student, a row has classNames. By class, a row and the whole have enrolled, visitors, bibles and offeringCents; the whole's enrolled and peoplePresent count each person once.",
     who: STAFF,
     query: period.safeExtend({ by: z.enum(['class', 'student']), classId: id.optional() }),
-    answer: z.object({ rows: z.array(reportRow), ...counts }),
+    answer: periodReport,
   },
   getDashboard: {
     method: 'GET',
@@ -22,12 +43,7 @@ export const reportRoutes = {
     summary: "The charts, the ranking and the totals of the caller's classes over a period",
     who: STAFF,
     query: period.safeExtend({ unitId: id.optional() }),
-    answer: z.object({
-      byClass: z.array(reportRow),
-      byDate: z.array(z.object({ date: day, ...counts })),
-      top: z.array(reportRow),
-      totals: z.object({ enrolled: z.int(), visitors: z.int(), offeringCents: z.int() }),
-    }),
+    answer: dashboard,
   },
   getMyAttendance: {
     method: 'GET',

@@ -3,6 +3,8 @@ export interface Tally {
   expected: number;
 }
 
+export const NO_MARKS: Readonly<Tally> = { present: 0, expected: 0 };
+
 /** Present marks over the sum of the sheets' rosters; 0 where nobody was expected. */
 export function rateOf({ present, expected }: Tally): number {
   return expected === 0 ? 0 : present / expected;

@@ -65,7 +65,28 @@ export interface Counts {
   personKeys: number[];
 }
 
-export function addToClass(
+export const noCounts = (): Counts => ({
+  byClass: new Map(),
+  cells: new Int32Array(0),
+  personKeys: [],
+});
+
+type PersonTally = Tally & { key: number };
+
+export const tallyOf = ({ cells }: Counts, key: number): PersonTally => ({
+  key,
+  present: cells[2 * key + 1]!,
+  expected: cells[2 * key]!,
+});
+
+/** Gives each person's tally, and starts their count anew. */
+export function drainPeople(counts: Counts): PersonTally[] {
+  const people = counts.personKeys.splice(0).map((key) => tallyOf(counts, key));
+  for (const { key } of people) counts.cells[2 * key] = counts.cells[2 * key + 1] = 0;
+  return people;
+}
+
+function addToClass(
   byClass: Map<number, Tally>,
   key: number,
   present: number,
@@ -77,46 +98,49 @@ export function addToClass(
   tally.expected += expected;
 }
 
-const [MINUS, ZERO, COLON, SEMICOLON] = [45, 48, 58, 59];
+/** An enum, since the bundler writes its values into the loops below, and would not a constant's. */
+const enum Code {
+  Minus = 45,
+  Zero = 48,
+  Colon = 58,
+  Semicolon = 59,
+}
 
 /**
  * Adds sheets, packed as "class:roll;class:roll;", to the counts and returns their total. A year's
  * rolls can hold a million entries, so this reads them in one loop that makes no object for each.
  */
 export function countSheets(packed: string, counts: Counts): Tally {
+  const codes = Buffer.from(packed, 'latin1');
   const total = { present: 0, expected: 0 };
   let { cells } = counts;
-  let [classKey, key, came, present, expected] = [0, 0, 1, 0, 0];
-  for (let at = 0; at < packed.length; at++) {
-    const code = packed.charCodeAt(at);
-    if (code >= ZERO && code < COLON) {
-      key = key * 10 + code - ZERO;
-    } else if (code === MINUS) {
-      came = 0;
-    } else if (code === COLON) {
-      classKey = key;
-      key = 0;
-    } else {
+  for (let at = 0; at < codes.length; at++) {
+    let classKey = 0;
+    let present = 0;
+    let expected = 0;
+    let code = codes[at]!;
+    for (; code < Code.Colon; code = codes[++at]!) classKey = classKey * 10 + code - Code.Zero;
+    while (code !== Code.Semicolon) {
+      const came = Number(codes[at + 1] !== Code.Minus);
+      let key = 0;
+      at += 2 - came;
+      for (code = codes[at]!; code >= Code.Zero && code < Code.Colon; code = codes[++at]!)
+        key = key * 10 + code - Code.Zero;
       // Keys start at 1, so 0 is the end of an empty roll.
-      if (key > 0) {
-        if (2 * key >= cells.length) {
-          cells = new Int32Array(4 * key);
-          cells.set(counts.cells);
-          counts.cells = cells;
-        }
-        if (cells[2 * key]!++ === 0) counts.personKeys.push(key);
-        cells[2 * key + 1]! += came;
-        present += came;
-        expected++;
+      if (key === 0) break;
+      if (2 * key >= cells.length) {
+        cells = new Int32Array(4 * key);
+        cells.set(counts.cells);
+        counts.cells = cells;
       }
-      key = 0;
-      came = 1;
-      if (code !== SEMICOLON) continue;
-      addToClass(counts.byClass, classKey, present, expected);
-      total.present += present;
-      total.expected += expected;
-      present = expected = 0;
+      if (cells[2 * key]!++ === 0) counts.personKeys.push(key);
+      cells[2 * key + 1]! += came;
+      present += came;
+      expected++;
     }
+    addToClass(counts.byClass, classKey, present, expected);
+    total.present += present;
+    total.expected += expected;
   }
   return total;
 }
@@ -133,9 +157,9 @@ export function findMarks(
   let [key, present] = [0, true];
   for (let at = 0; at < rolls.length; at++) {
     const code = rolls.charCodeAt(at);
-    if (code >= ZERO) {
-      key = key * 10 + code - ZERO;
-    } else if (code === MINUS) {
+    if (code >= Code.Zero) {
+      key = key * 10 + code - Code.Zero;
+    } else if (code === Code.Minus) {
       present = false;
     } else {
       if (wanted[key]) found(key, present);
