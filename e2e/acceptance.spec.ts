@@ -147,9 +147,11 @@ test('150.00 of income and 40.00 of expense in March give a balance of 110.00', 
   const page = await phone((await server.school()).secretary, '/more');
   await card(page, 'Finance').click();
   await sees(page, 'No entries in this period – add one');
+  await button(page, /^Period/).click();
   await chip(page, 'Custom').click();
   await field(page, 'From').fill('2026-03-01');
   await field(page, 'To').fill('2026-03-31');
+  await button(page, 'Done').click();
   for (const [type, category, amount] of [
     ['Income', 'Offering', '150.00'],
     ['Expense', 'Material', '40.00'],

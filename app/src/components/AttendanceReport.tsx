@@ -1,22 +1,33 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { call } from '../api/client';
-import { sharePdf } from '../device/files';
+import { shareCsv, sharePdf } from '../device/files';
 import { useSchool } from '../hooks/useAccount';
 import { useAction } from '../hooks/useAction';
 import { useRead } from '../hooks/useRead';
 import { useText } from '../hooks/useText';
 import { showPeriod } from '../utils/dates';
 import { withTags } from '../utils/namesakes';
+import {
+  forPrint,
+  forSpreadsheet,
+  hasFigures,
+  periodTable,
+  type Order,
+  type ReportKind,
+} from '../utils/periodTable';
+import { labelOf, showCount } from '../utils/reportColumns';
+import { reportCsv } from '../utils/reportCsv';
 import { reportPage } from '../utils/reportPage';
-import { dotted, showNumber, showRate } from '../utils/wording';
+import { dotted, showRateOf } from '../utils/wording';
 import { RateBars } from './charts/RateBars';
-import { byId, List } from './List';
+import { Unanswered } from './Loaded';
 import { usePeriodPicker } from './PeriodPicker';
-import { RateLine } from './RateLine';
-import { Button, Card, SummaryCard, type EmptyProps } from './UI';
+import { ReportTable } from './ReportTable';
+import { Scroller } from './Screen';
+import { Button, EmptyState, Inline, SummaryCard, type EmptyProps } from './UI';
 
 interface Props {
-  by: 'class' | 'student';
+  by: ReportKind;
   /** The one class that it covers. Without it, all of the user's. */
   of?: { id: string; name: string };
   /** More controls, above the period. */
@@ -24,89 +35,81 @@ interface Props {
   action: EmptyProps['action'];
 }
 
-/** A report's period, total, chart and table, with its export. */
+const BY_NAME: Order = { by: 'name', descending: false };
+
+/** A report's period, total, table and chart, with its exports. */
 export function AttendanceReport({ by, of, controls, action }: Props): ReactElement {
   const t = useText();
-  const { school } = useSchool();
+  const { name: schoolName, currency } = useSchool().school;
   const [period, periodPicker] = usePeriodPicker('quarter');
+  const [orders, setOrders] = useState({ class: BY_NAME, student: BY_NAME });
   const input = { query: { ...period, by, classId: of?.id } };
   const report = useRead('getAttendanceReport', input);
-  const exporting = useAction();
-  const { data } = report;
-  const rows = useMemo(() => data && withTags(data.rows), [data]);
+  const exports = { pdf: useAction(), csv: useAction() };
+  const [{ data }, isOneClass] = [report, !!of];
+  const table = useMemo(() => data && periodTable(data, by, isOneClass), [data, by, isOneClass]);
+  const bars = useMemo(() => withTags(data?.rows ?? []), [data]);
   const title = t(by === 'class' ? 'report.byClass' : 'report.byStudent');
 
+  async function share(format: keyof typeof exports): Promise<void> {
+    // A file cannot say that it is out of date, so it is made from a new answer.
+    const fresh = periodTable(await call('getAttendanceReport', input), by, isOneClass);
+    const name = `attendance-by-${by}-${period.from}-${period.to}.${format}`;
+    if (format === 'csv')
+      return shareCsv(name, reportCsv(forSpreadsheet(fresh, orders[by], currency)));
+    const page = reportPage({
+      title: t('report.pdfTitle'),
+      subtitle: dotted(schoolName, of?.name, showPeriod(period)),
+      parts: [forPrint(fresh, orders[by], currency), fresh.note ?? ''],
+    });
+    return sharePdf(name, page);
+  }
+
   return (
-    <List
-      reading={{ ...report, data: data && (data.expected > 0 ? rows : []) }}
-      keyOf={byId}
-      renderItem={({ item }) => (
-        <Card>
-          <RateLine row={item} />
-        </Card>
-      )}
-      empty={{
-        icon: 'stats-chart',
-        title: t('report.noSheets'),
-        text: t('report.noSheetsText'),
-        action,
-      }}
-      header={
+    <Scroller>
+      {controls}
+      {periodPicker}
+      {!data || !table ? (
+        <Unanswered reading={report} />
+      ) : !hasFigures(data) ? (
+        <EmptyState
+          icon="stats-chart"
+          title={t('report.noSheets')}
+          text={t('report.noSheetsText')}
+          action={action}
+        />
+      ) : (
         <>
-          {controls}
-          {periodPicker}
-          {data && data.expected > 0 && (
-            <>
-              <SummaryCard
-                figure={showRate(data.rate)}
-                counts={[
-                  { label: t('report.present'), value: showNumber(data.present), tone: 'success' },
-                  { label: t('report.expected'), value: showNumber(data.expected) },
-                ]}
-              />
-              <RateBars tabled title={title} rows={rows ?? []} />
+          <SummaryCard
+            figure={showRateOf(data)}
+            counts={(['present', 'absent'] as const).map((column) => ({
+              label: labelOf(column),
+              value: showCount(column, table.total.figures[column], currency),
+            }))}
+          />
+          <Inline wrap>
+            {(['pdf', 'csv'] as const).map((format) => (
               <Button
+                key={format}
+                grow
                 icon="share-outline"
-                label={t('report.exportPdf')}
+                label={format.toUpperCase()}
+                name={t(format === 'pdf' ? 'report.exportPdf' : 'report.exportCsv')}
                 disabled={!!report.error}
-                busy={exporting.busy}
-                onPress={() =>
-                  exporting.run(async () => {
-                    // Paper cannot say that it is out of date, so it is printed from a new answer.
-                    const total = await call('getAttendanceReport', input);
-                    const subtitle = dotted(school.name, of?.name, showPeriod(period));
-                    const nameHeading = t(by === 'class' ? 'class.one' : 'term.student');
-                    const page = reportPage({
-                      title: t('report.pdfTitle'),
-                      subtitle,
-                      parts: [
-                        {
-                          columns: [
-                            nameHeading,
-                            t('report.present'),
-                            t('report.expected'),
-                            t('report.rate'),
-                          ],
-                          rows: [
-                            ...withTags(total.rows),
-                            { ...total, name: t('report.total') },
-                          ].map((row) => [
-                            row.name,
-                            showNumber(row.present),
-                            showNumber(row.expected),
-                            showRate(row.rate),
-                          ]),
-                        },
-                      ],
-                    });
-                    return sharePdf(`attendance-${period.from}-${period.to}.pdf`, page);
-                  })
-                }
+                busy={exports[format].busy}
+                onPress={() => exports[format].run(() => share(format))}
               />
-            </>
-          )}
+            ))}
+          </Inline>
+          <ReportTable
+            key={by}
+            {...{ title, by, table }}
+            order={orders[by]}
+            onOrder={(order) => setOrders({ ...orders, [by]: order })}
+          />
+          <RateBars tabled title={title} rows={bars} />
         </>
-      }
-    />
+      )}
+    </Scroller>
   );
 }

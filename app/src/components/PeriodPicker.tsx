@@ -4,68 +4,102 @@ import { useSchool } from '../hooks/useAccount';
 import { useText } from '../hooks/useText';
 import { wordProblem } from '../i18n';
 import { PERIOD_KINDS, periodAround, showPeriod, type PeriodKind } from '../utils/dates';
-import { Chips, DateField, IconButton, Inline, Stack, Txt } from './UI';
+import { Button, Chips, DateField, Dialog, IconButton, Inline, Stack } from './UI';
 
-/** A period, and the picker that chooses it. A custom one is taken up only while it is valid. */
-export function usePeriodPicker(initial: Exclude<PeriodKind, 'custom'>): [Period, ReactElement] {
+interface DialogProps {
+  kind: PeriodKind;
+  period: Period;
+  onChoose(kind: PeriodKind, period?: Period): void;
+  onClose(): void;
+}
+
+/** A calendar period is taken at a tap, and a custom one once its dates are valid. */
+function PeriodDialog({ kind, period, onChoose, onClose }: DialogProps): ReactElement {
   const t = useText();
-  const { today } = useSchool();
-  const [kind, setKind] = useState<PeriodKind>(initial);
-  const [chosen, setChosen] = useState<Period>();
-  const [typed, setTyped] = useState<Period>();
-  const period = chosen ?? periodAround(kind === 'custom' ? initial : kind, today);
-  const custom = typed ?? period;
-  const { problems = {} } = check(periodSchema, custom);
-
-  function type(change: Partial<Period>): void {
-    const next = { ...custom, ...change };
-    setTyped(next);
-    if (check(periodSchema, next).value) setChosen(next);
-  }
-
-  const picker = (
-    <Stack gap={kind === 'custom' ? 12 : 4}>
+  const [typed, setTyped] = useState(kind === 'custom' ? period : undefined);
+  const { value, problems = {} } = check(periodSchema, typed ?? period);
+  return (
+    <Dialog
+      title={t('report.period')}
+      onClose={onClose}
+      action={
+        typed && {
+          label: t('common.done'),
+          disabled: !value,
+          onPress: () => onChoose('custom', value),
+        }
+      }
+    >
       <Chips
         label={t('report.period')}
-        options={PERIOD_KINDS.map((value) => ({ value, label: t(`report.${value}`) }))}
-        value={kind}
-        onChange={(next) => {
-          setKind(next);
-          setTyped(undefined);
-          setChosen(next === 'custom' ? period : undefined);
-        }}
+        options={PERIOD_KINDS.map((one) => ({ value: one, label: t(`report.${one}`) }))}
+        value={typed ? 'custom' : kind}
+        onChange={(next) => (next === 'custom' ? setTyped(typed ?? period) : onChoose(next))}
       />
-      {kind === 'custom' ? (
-        <Inline wrap style={{ alignItems: 'flex-start' }}>
-          {(['from', 'to'] as const).map((end) => (
-            <Stack key={end} style={{ flex: 1, minWidth: 160 }}>
-              <DateField
-                label={t(`report.${end}`)}
-                value={custom[end]}
-                error={problems[end] && wordProblem(problems[end])}
-                onChange={(date) => type({ [end]: date })}
-              />
-            </Stack>
-          ))}
-        </Inline>
-      ) : (
-        <Inline>
-          <IconButton
-            icon="chevron-back"
-            label={t('report.earlier')}
-            onPress={() => setChosen(periodAround(kind, addDays(period.from, -1)))}
+      {typed &&
+        (['from', 'to'] as const).map((end) => (
+          <DateField
+            key={end}
+            label={t(`report.${end}`)}
+            value={typed[end]}
+            error={problems[end] && wordProblem(problems[end])}
+            onChange={(date) => setTyped({ ...typed, [end]: date })}
           />
-          <Txt kind="strong" centred aria-live="polite" style={{ flex: 1 }}>
-            {showPeriod(period)}
-          </Txt>
-          <IconButton
-            icon="chevron-forward"
-            label={t('report.later')}
-            onPress={() => setChosen(periodAround(kind, addDays(period.to, 1)))}
-          />
-        </Inline>
+        ))}
+    </Dialog>
+  );
+}
+
+/** A period, and the one line that chooses it. Given `within`, it starts as that and stays near it. */
+export function usePeriodPicker(
+  initial: Exclude<PeriodKind, 'custom'>,
+  within?: Period,
+): [Period, ReactElement] {
+  const t = useText();
+  const { today } = useSchool();
+  const [{ kind, chosen }, setChoice] = useState<{ kind: PeriodKind; chosen?: Period }>({
+    kind: within ? 'custom' : initial,
+  });
+  const [isOpen, setOpen] = useState(false);
+  const [, nearestDay = today] = within ? [within.from, today, within.to].sort() : [];
+  const period =
+    chosen ??
+    (kind === 'custom' ? (within ?? periodAround(initial, today)) : periodAround(kind, nearestDay));
+
+  const picker = (
+    <Inline gap={0}>
+      {kind !== 'custom' && (
+        <IconButton
+          icon="chevron-back"
+          label={t('report.earlier')}
+          disabled={within && period.from <= within.from}
+          onPress={() => setChoice({ kind, chosen: periodAround(kind, addDays(period.from, -1)) })}
+        />
       )}
-    </Stack>
+      <Stack grow aria-live="polite">
+        <Button
+          icon="calendar-outline"
+          label={showPeriod(period)}
+          name={`${t('report.period')}, ${showPeriod(period)}`}
+          onPress={() => setOpen(true)}
+        />
+      </Stack>
+      {kind !== 'custom' && (
+        <IconButton
+          icon="chevron-forward"
+          label={t('report.later')}
+          disabled={within && period.to >= within.to}
+          onPress={() => setChoice({ kind, chosen: periodAround(kind, addDays(period.to, 1)) })}
+        />
+      )}
+      {isOpen && (
+        <PeriodDialog
+          {...{ kind, period }}
+          onChoose={(kind, chosen) => (setChoice({ kind, chosen }), setOpen(false))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Inline>
   );
   return [period, picker];
 }

@@ -1,7 +1,7 @@
 import type { ReportRow } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { useText } from '../hooks/useText';
-import { showRate } from '../utils/wording';
+import { showRateOf } from '../utils/wording';
 import { Line, ProgressBar, Stack, Txt, type LineProps } from './UI';
 
 /** A name with its counts, its rate and a bar. */
@@ -17,11 +17,11 @@ export function RateLine({
     <Stack gap={6} accessible>
       <Line
         title={row.name}
-        detail={t('report.presentOf', { ...row })}
+        detail={row.expected > 0 ? t('report.presentOf', { ...row }) : t('report.noRolls')}
         lead={lead}
         trail={
           <Txt kind="strong" tone="primary">
-            {showRate(row.rate)}
+            {showRateOf(row)}
           </Txt>
         }
       />

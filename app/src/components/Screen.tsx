@@ -41,7 +41,7 @@ export interface ScreenFrame {
 export const TIGHT_GAP = 4;
 
 /** A screen's scrolling content, kept to the column and clear of what lies below. */
-function Scroller({ children }: { children: ReactNode }): ReactElement {
+export function Scroller({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useContext(BottomRoom);
   return (
     <ScrollView

@@ -1,24 +1,28 @@
 import {
-  addDays,
   cityOf,
   isTimeZone,
-  monthEnd,
-  monthStart,
   offsetIn,
   readWallTime,
   toInstant,
   wallTimeIn,
-  weekdayOf,
   writeOffset,
   type ClockReading,
   type Day,
   type Period,
   type WallTime,
 } from '@sunday-school/core';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { endOfYear } from 'date-fns/endOfYear';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfYear } from 'date-fns/startOfYear';
 import { currentLanguage, translate } from '../i18n';
 import { schoolRegion } from './schoolRegion';
 
@@ -30,6 +34,7 @@ const PATTERNS = {
   full: { en: 'MMM d, yyyy', pt: 'd MMM yyyy' },
   long: { en: 'EEEE, MMM d, yyyy', pt: 'EEEE, d MMM yyyy' },
   month: { en: 'MMMM yyyy', pt: "MMMM 'de' yyyy" },
+  shortMonth: { en: 'MMM', pt: 'MMM' },
   time: { en: 'p', pt: 'p' },
 };
 
@@ -121,22 +126,34 @@ export function showWait(since: string, now: number): string {
   return formatDistanceStrict(start, now, { locale: LOCALES[currentLanguage()] });
 }
 
-export const PERIOD_KINDS = ['week', 'month', 'quarter', 'custom'] as const;
+export const PERIOD_KINDS = ['week', 'month', 'quarter', 'year', 'custom'] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
+type CalendarKind = Exclude<PeriodKind, 'custom'>;
 
-/** The week, month or quarter that holds a day. A week starts on Sunday, so it shows the last one. */
-export function periodAround(kind: Exclude<PeriodKind, 'custom'>, day: Day): Period {
-  if (kind === 'month') return { from: monthStart(day), to: monthEnd(day) };
-  if (kind === 'week') {
-    const from = addDays(day, -weekdayOf(day));
-    return { from, to: addDays(from, 6) };
-  }
-  const month = Number(day.slice(5, 7));
-  const from = `${day.slice(0, 4)}-${String(month - ((month - 1) % 3)).padStart(2, '0')}-01`;
-  return { from, to: monthEnd(addDays(from, 75)) };
+const BOUNDS: Record<CalendarKind, Record<'start' | 'end', (date: Date) => Date>> = {
+  week: { start: startOfWeek, end: endOfWeek },
+  month: { start: startOfMonth, end: endOfMonth },
+  quarter: { start: startOfQuarter, end: endOfQuarter },
+  year: { start: startOfYear, end: endOfYear },
+};
+
+/** The calendar's period that holds a day. A week starts on Sunday, so it shows the last one. */
+export function periodAround(kind: CalendarKind, day: Day): Period {
+  const { start, end } = BOUNDS[kind];
+  const date = toLocalDate(day);
+  return { from: toDay(start(date)), to: toDay(end(date)) };
 }
 
 export function showPeriod({ from, to }: Period): string {
-  if (from === monthStart(from) && to === monthEnd(from)) return showDay(from, 'month');
-  return `${showDay(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'full')} – ${showDay(to)}`;
+  const year = from.slice(0, 4);
+  function isWhole(kind: CalendarKind): boolean {
+    const whole = periodAround(kind, from);
+    return whole.from === from && whole.to === to;
+  }
+  if (from === to) return showDay(to);
+  if (isWhole('month')) return showDay(from, 'month');
+  if (isWhole('quarter'))
+    return `${showDay(from, 'shortMonth')} – ${showDay(to, 'shortMonth')} ${year}`;
+  if (isWhole('year')) return year;
+  return `${showDay(from, to.startsWith(year) ? 'short' : 'full')} – ${showDay(to)}`;
 }

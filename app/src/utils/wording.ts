@@ -1,4 +1,4 @@
-import { ageOn, decimalsOf, type Day } from '@sunday-school/core';
+import { ageOn, decimalsOf, rateOf, type Day, type Tally } from '@sunday-school/core';
 import { currentLanguage, translate } from '../i18n';
 
 /** A whole percentage that says 0% or 100% only where that is exact. */
@@ -6,6 +6,10 @@ export function showRate(rate: number): string {
   const rounded = Math.round(rate * 100);
   return `${rate > 0 && rate < 1 ? Math.min(99, Math.max(1, rounded)) : rounded}%`;
 }
+
+/** Where nobody was expected there is no rate, which is not 0%. */
+export const showRateOf = (tally: Tally): string =>
+  tally.expected > 0 ? showRate(rateOf(tally)) : '–';
 
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
@@ -24,7 +28,11 @@ export function showMoney(cents: number, currency: string): string {
   return format.format(cents / 100);
 }
 
-export const showNumber = (value: number): string => value.toLocaleString(currentLanguage());
+/** A table has thousands of small counts, for which `toLocaleString` is slow and changes nothing. */
+export const showNumber = (value: number): string =>
+  Number.isInteger(value) && Math.abs(value) < 1000
+    ? String(value)
+    : value.toLocaleString(currentLanguage());
 
 export function showAge(birthDate: Day | null, today: Day): string | undefined {
   return birthDate ? translate('common.age', { count: ageOn(birthDate, today) }) : undefined;

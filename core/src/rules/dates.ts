@@ -19,14 +19,6 @@ export function weekdayOf(day: Day): number {
   return new Date(dayNumber(day) * DAY).getUTCDay();
 }
 
-export function monthStart(day: Day): Day {
-  return `${day.slice(0, 7)}-01`;
-}
-
-export function monthEnd(day: Day): Day {
-  return addDays(monthStart(addDays(monthStart(day), 31)), -1);
-}
-
 /** Whole years lived on `today`. */
 export function ageOn(birthDate: Day, today: Day): number {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));

@@ -1,44 +1,25 @@
 import type { ReportRow } from '@sunday-school/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { RateLine } from '../RateLine';
 import { Button, Card, IconButton, Inline, Txt } from '../UI';
 
-export const AXIS_WIDTH = 40;
 const TABLE_STEP = 30;
-
-/** The axis that both charts share: always 0 to 100%, however few or low the values are. */
-export function useRateAxis(): object {
-  const palette = usePalette();
-  return {
-    height: 150,
-    maxValue: 100,
-    noOfSections: 4,
-    yAxisLabelTexts: ['0%', '25%', '50%', '75%', '100%'],
-    yAxisLabelWidth: AXIS_WIDTH,
-    yAxisThickness: 0,
-    yAxisTextStyle: { color: palette.quiet, fontSize: 12 },
-    xAxisColor: palette.border,
-    rulesColor: palette.border,
-    xAxisLabelsHeight: 0,
-    disableScroll: true,
-    endSpacing: 0,
-  };
-}
 
 interface Props {
   title: string;
   rows: readonly ReportRow[];
   /** The screen lists the same figures below, so the card offers no table of its own. */
   tabled?: boolean;
+  /** The room to keep until the chart is drawn. */
+  height: number;
   /** Draws the chart in the width that there is. */
   children(width: number): ReactNode;
 }
 
 /** A chart with its text alternative: the same figures as a table. */
-export function ChartCard({ title, rows, tabled, children }: Props): ReactElement {
+export function ChartCard({ title, rows, tabled, height, children }: Props): ReactElement {
   const t = useText();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(0);
@@ -69,12 +50,12 @@ export function ChartCard({ title, rows, tabled, children }: Props): ReactElemen
       )}
       {!listed && rows.length > 0 && (
         <View
-          style={{ minHeight: 190 }}
+          style={{ minHeight: height }}
           onLayout={({ nativeEvent }) =>
             nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
           }
         >
-          {width > 0 && children(width - AXIS_WIDTH)}
+          {width > 0 && children(width)}
         </View>
       )}
     </Card>

@@ -1,98 +1,80 @@
 import type { ReportRow } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { showRate } from '../../utils/wording';
-import { IconButton, Inline, Txt } from '../UI';
-import { AXIS_WIDTH, ChartCard, useRateAxis } from './ChartCard';
+import { Button, Inline, Txt } from '../UI';
+import { ChartCard } from './ChartCard';
 
-/** Wide enough for a short name on two lines. */
-const NARROWEST_SLOT = 56;
-const BAR_WIDTH = 28;
+const BARS = { atFirst: 12, more: 40 };
+const THICKNESS = 10;
+const ONE_LINE = 21;
+/** The room under a label, for its bar and a gap. */
+const UNDER_LABEL = THICKNESS + 8;
 
+/** Bars that lie on their side, each under its label. All rows are as high as the longest label. */
 function Bars({ rows, width }: { rows: readonly ReportRow[]; width: number }): ReactElement {
-  const t = useText();
-  const [wanted, setPage] = useState(0);
-  const perPage = Math.max(1, Math.floor(width / NARROWEST_SLOT));
-  const lastPage = Math.ceil(rows.length / perPage) - 1;
-  const page = Math.min(wanted, lastPage);
-  const shown = rows.slice(page * perPage, (page + 1) * perPage);
-  const slot = width / Math.min(perPage, rows.length);
+  const palette = usePalette();
+  const [labelHeight, setLabelHeight] = useState(ONE_LINE);
+  const pitch = labelHeight + UNDER_LABEL;
+  const height = rows.length * pitch;
+  // The library's own sideways chart keeps room for labels of one line, so an upright one is turned.
+  const turned = {
+    width: height,
+    height: width,
+    left: (width - height) / 2,
+    top: (height - width) / 2 + labelHeight,
+  };
   return (
-    <>
-      <View
-        role="img"
-        accessible
-        aria-label={shown.map(({ name, rate }) => `${name} ${showRate(rate)}`).join(', ')}
-      >
-        <View aria-hidden style={styles.plot}>
-          <BarChart
-            {...useRateAxis()}
-            key={`${page} ${width}`}
-            // On the web the library adds `initialSpacing` twice, so a bar of no width makes the margin.
-            data={[
-              { value: 0, barWidth: 0.01, spacing: (slot - BAR_WIDTH) / 2 },
-              ...shown.map(({ rate }) => ({ value: rate * 100 })),
-            ]}
-            width={width}
-            barWidth={BAR_WIDTH}
-            spacing={slot - BAR_WIDTH}
-            initialSpacing={0}
-            barBorderTopLeftRadius={6}
-            barBorderTopRightRadius={6}
-            frontColor={usePalette().primaryFill}
-            disablePress
-          />
-        </View>
-        <View aria-hidden style={styles.names}>
-          {shown.map(({ id, name, rate }) => (
-            <View key={id} style={{ width: slot, paddingHorizontal: 1 }}>
-              <Txt kind="label" centred maxFontSizeMultiplier={1.2}>
-                {showRate(rate)}
-              </Txt>
-              <Txt
-                kind="small"
-                centred
-                numberOfLines={3}
-                maxFontSizeMultiplier={1.2}
-                style={styles.name}
-              >
-                {name}
-              </Txt>
-            </View>
-          ))}
-        </View>
+    <View
+      role="img"
+      accessible
+      aria-label={rows.map(({ name, rate }) => `${name} ${showRate(rate)}`).join(', ')}
+      style={styles.frame}
+    >
+      <View aria-hidden style={[styles.plot, turned]}>
+        <BarChart
+          key={`${width} ${height}`}
+          data={rows.map(({ rate }) => ({ value: rate * 100 }))}
+          maxValue={100}
+          width={height}
+          height={width}
+          barWidth={THICKNESS}
+          spacing={pitch - THICKNESS}
+          initialSpacing={0}
+          endSpacing={0}
+          barBorderRadius={THICKNESS / 2}
+          frontColor={palette.primaryFill}
+          yAxisLabelWidth={0}
+          yAxisExtraHeight={0}
+          xAxisLabelsHeight={0}
+          hideAxesAndRules
+          disableScroll
+          disablePress
+        />
       </View>
-      {lastPage > 0 && (
-        <Inline>
-          <IconButton
-            icon="chevron-back"
-            label={t('report.previousBars')}
-            disabled={page === 0}
-            onPress={() => setPage(page - 1)}
-          />
-          <Txt kind="small" centred style={{ flex: 1 }}>
-            {t('report.barsShown', {
-              first: page * perPage + 1,
-              last: page * perPage + shown.length,
-              total: rows.length,
-            })}
-          </Txt>
-          <IconButton
-            icon="chevron-forward"
-            label={t('report.nextBars')}
-            disabled={page === lastPage}
-            onPress={() => setPage(page + 1)}
-          />
-        </Inline>
-      )}
-    </>
+      {rows.map(({ id, name, rate }) => (
+        <View key={id} aria-hidden style={{ height: pitch }}>
+          <Inline
+            style={styles.label}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLabelHeight((most) => Math.max(most, Math.ceil(layout.height)))
+            }
+          >
+            <Txt kind="small" tone="text" style={styles.name}>
+              {name}
+            </Txt>
+            <Txt kind="label">{showRate(rate)}</Txt>
+          </Inline>
+        </View>
+      ))}
+    </View>
   );
 }
 
-/** A bar for each row that has sheets. Where they do not all fit with their names, it turns pages. */
+/** A bar for each row that has a roll, the highest rate first. The full width is 100%. */
 export function RateBars({
   rows,
   ...card
@@ -101,16 +83,44 @@ export function RateBars({
   rows: readonly ReportRow[];
   tabled?: boolean;
 }): ReactElement {
-  const counted = rows.filter(({ expected }) => expected > 0);
+  const t = useText();
+  const [shown, setShown] = useState(BARS.atFirst);
+  const ranked = useMemo(
+    () => rows.filter(({ expected }) => expected > 0).sort((a, b) => b.rate - a.rate),
+    [rows],
+  );
   return (
-    <ChartCard {...card} rows={counted}>
-      {(width) => <Bars rows={counted} width={width} />}
+    <ChartCard
+      {...card}
+      rows={ranked}
+      height={Math.min(shown, ranked.length) * (ONE_LINE + UNDER_LABEL)}
+    >
+      {(width) => (
+        <>
+          <Bars rows={ranked.slice(0, shown)} width={width} />
+          {shown < ranked.length && (
+            <Button
+              kind="bare"
+              label={t('report.moreBars', { shown, total: ranked.length })}
+              onPress={() => setShown(shown + BARS.more)}
+            />
+          )}
+        </>
+      )}
     </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { overflow: 'hidden', pointerEvents: 'none' },
-  names: { flexDirection: 'row', marginLeft: AXIS_WIDTH, minHeight: 48 },
-  name: { fontSize: 11 },
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+  plot: { position: 'absolute', transform: [{ rotate: '90deg' }] },
+  label: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: UNDER_LABEL,
+    alignItems: 'flex-end',
+    paddingBottom: 2,
+  },
+  name: { flex: 1 },
 });

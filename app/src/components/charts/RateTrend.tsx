@@ -7,17 +7,18 @@ import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { showRate } from '../../utils/wording';
 import { Txt } from '../UI';
-import { AXIS_WIDTH, ChartCard, useRateAxis } from './ChartCard';
+import { ChartCard } from './ChartCard';
 
 type Point = Tally & { date: Day; rate: number };
 
+const AXIS_WIDTH = 40;
 const MARGIN = 8;
 /** With less room than this for each, dots would run together. */
 const ROOM_FOR_A_DOT = 12;
 
 function Trend({ points, width }: { points: readonly Point[]; width: number }): ReactElement {
   const t = useText();
-  const { secondaryFill } = usePalette();
+  const { secondaryFill, quiet, border } = usePalette();
   const spacing = (width - 2 * MARGIN) / Math.max(1, points.length - 1);
   const ends = points.filter((_, index) => index === 0 || index === points.length - 1);
   const rates = points.map(({ rate }) => rate);
@@ -32,10 +33,21 @@ function Trend({ points, width }: { points: readonly Point[]; width: number }): 
     <View role="img" accessible aria-label={summary}>
       <View aria-hidden style={styles.plot}>
         <LineChart
-          {...useRateAxis()}
           key={`${points.length} ${width}`}
           data={rates.map((rate) => ({ value: rate * 100 }))}
           width={width}
+          height={150}
+          maxValue={100}
+          noOfSections={4}
+          yAxisLabelTexts={['0%', '25%', '50%', '75%', '100%']}
+          yAxisLabelWidth={AXIS_WIDTH}
+          yAxisThickness={0}
+          yAxisTextStyle={{ color: quiet, fontSize: 12 }}
+          xAxisColor={border}
+          rulesColor={border}
+          xAxisLabelsHeight={0}
+          disableScroll
+          endSpacing={0}
           spacing={spacing}
           initialSpacing={points.length === 1 ? width / 2 : MARGIN}
           color={secondaryFill}
@@ -73,8 +85,8 @@ export function RateTrend({
     .map((point) => ({ ...point, id: point.date, name: showDay(point.date) }))
     .reverse();
   return (
-    <ChartCard title={title} rows={rows}>
-      {(width) => <Trend points={points} width={width} />}
+    <ChartCard title={title} rows={rows} height={190}>
+      {(width) => <Trend points={points} width={width - AXIS_WIDTH} />}
     </ChartCard>
   );
 }

@@ -48,6 +48,7 @@ export function MoreScreen(): ReactElement {
           title={t('report.title')}
           onPress={() => go.navigate('Reports')}
         />
+        <MenuRow lead="call" title={t('absent.title')} onPress={() => go.navigate('Absentees')} />
         {is(SECRETARY) && (
           <MenuRow
             lead="wallet"

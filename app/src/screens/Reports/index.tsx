@@ -9,7 +9,11 @@ import { useText } from '../../hooks/useText';
 export function ReportsScreen(): ReactElement {
   const t = useText();
   const go = useGo();
-  const classes = useClasses().data ?? [];
+  const archived = useClasses({ archived: true }).data ?? [];
+  const classes = [
+    ...(useClasses().data ?? []),
+    ...archived.map((one) => ({ ...one, detail: t('class.archived') })),
+  ];
   const [by, setBy] = useState<'class' | 'student'>('class');
   const [classId, setClassId] = useState('');
   return (
