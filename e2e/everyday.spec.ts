@@ -78,7 +78,7 @@ test('the dashboard follows a save on another phone, and narrows to a unit', asy
   await button(page, 'Show as a table: By class').click();
   await expect(page.getByRole('main')).toContainText('Juniors0 of 1 present0%');
   await button(page, /^Unit/).click();
-  await chip(page, 'Acts · Adults').click();
+  await chip(page, /^Acts · Adults/).click();
   await expect(page.getByRole('main')).toContainText('100%1 of 1 present1Enrolled');
 });
 

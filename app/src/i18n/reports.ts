@@ -11,7 +11,6 @@ export const reportPhrases = {
   earlier: ['Earlier period', 'Período anterior'],
   enrolled: ['Enrolled', 'Matriculados'],
   everySheet: ['Every sheet', 'Todas as chamadas'],
-  expected: ['Expected', 'Previstas'],
   exportCsv: ['Export as CSV', 'Exportar em CSV'],
   exportPdf: ['Export as PDF', 'Exportar em PDF'],
   from: ['From', 'De'],

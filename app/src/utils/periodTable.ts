@@ -25,7 +25,11 @@ export interface PeriodTable {
   note?: string;
 }
 
-const STUDENT_COLUMNS = ['rate', 'present', 'absent'] as const;
+/** The rate comes first, so that a phone shows it without scrolling. */
+const COLUMNS: Record<ReportKind, DayColumn[]> = {
+  class: ['rate', ...DAY_COLUMNS.filter((column) => column !== 'rate')],
+  student: ['rate', 'present', 'absent'],
+};
 
 type Counted = Omit<PeriodReport, 'rows'>;
 
@@ -60,7 +64,7 @@ export function periodTable(
       t(by === 'class' ? 'class.one' : 'term.student'),
       ...(showsClasses ? [t('class.one')] : []),
     ],
-    columns: by === 'class' ? DAY_COLUMNS : STUDENT_COLUMNS,
+    columns: COLUMNS[by],
     lines: withTags(report.rows).map((row) => ({
       id: row.id,
       name: row.name,

@@ -23,13 +23,14 @@ export function ChartCard({ title, rows, tabled, height, children }: Props): Rea
   const t = useText();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(0);
+  const offersTable = !tabled && rows.length > 0;
   return (
     <Card>
-      <Inline>
+      <Inline style={offersTable && { marginVertical: -10 }}>
         <Txt kind="strong" role="heading" aria-level={2} style={{ flex: 1 }}>
           {title}
         </Txt>
-        {!tabled && rows.length > 0 && (
+        {offersTable && (
           <IconButton
             icon={listed ? 'bar-chart-outline' : 'list'}
             label={t(listed ? 'report.asChart' : 'report.asTable', { title })}
