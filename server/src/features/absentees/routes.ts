@@ -1,10 +1,26 @@
-import { groupBy, routes, type Absentee } from '@sunday-school/core';
-import { ownClass, ownClasses } from '../../access/classes';
+import { routes, type Absentee } from '@sunday-school/core';
+import { sql } from 'kysely';
+import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
+import type { Member } from '../../access/gate';
 import { wholeList } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn, memberName } from '../../db/sql';
 import type { Feature } from '../feature';
-import { runsOf } from './runs';
+import { runsOf, type ClassPeople, type Run } from './runs';
+
+/** Every class of the school that ever had a student, with those who are `enrolled` today. */
+async function readClasses(db: Db, member: Member): Promise<(ClassRef & ClassPeople & { enrolled: number[] })[]> {
+  const keys = sql`string_agg(cast("personKey" as text), ',')`;
+  const { rows } = await sql<ClassRef & { own: boolean | number; everyone: string; enrolled: string | null }>`
+    select classes.key, classes.id, name, "archivedOn", ${inOwnClasses(member, 'classes')} as own,
+      ${keys} as everyone,
+      ${keys} filter (where ${enrolledBetween(member.today, member.today)}) as enrolled
+    from classes join enrollments on "classKey" = classes.key
+    where "schoolKey" = ${member.schoolKey}
+    group by "nameKey", classes.key order by "nameKey", classes.key`.execute(db);
+  const read = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`) as number[];
+  return rows.map((row) => ({ ...row, own: !!row.own, everyone: read(row.everyone), enrolled: read(row.enrolled) }));
+}
 
 async function latestContacts(
   db: Db,
@@ -24,25 +40,16 @@ async function latestContacts(
 export const absentees: Feature = ({ serve, db }) => {
   serve(routes.listAbsentees, async ({ caller, query: { classId, atLeast } }) => {
     const chosen = classId ? await ownClass(db, caller, classId) : undefined;
-    const classes = (await ownClasses(db, caller)).filter(({ archivedOn }) => !archivedOn);
-    const enrolments = await db
-      .selectFrom('enrollments')
-      .select(['personKey', 'classKey'])
-      .where(
-        keyIn(
-          'classKey',
-          classes.map(({ key }) => key),
-        ),
-      )
-      .where(enrolledBetween(caller.today, caller.today))
-      .execute();
-    const students = enrolments.filter(({ classKey }) => !chosen || classKey === chosen.key);
-    const all = await runsOf(
-      db,
-      caller,
-      students.map(({ personKey }) => personKey),
-    );
-    const runs = new Map([...all].filter(([, { absences }]) => absences >= atLeast));
+    const classes = await readClasses(db, caller);
+    const running = classes.filter(({ own, archivedOn }) => own && !archivedOn);
+    const asked = running.filter(({ key }) => !chosen || key === chosen.key);
+    const students = [...new Set(asked.flatMap(({ enrolled }) => enrolled))];
+    const runs = new Map<number, Run & Pick<Absentee, 'classes'>>();
+    (await runsOf(db, caller.schoolKey, classes, students)).forEach((run, index) => {
+      if (run.absences >= atLeast) runs.set(students[index]!, { ...run, classes: [] });
+    });
+    for (const { id, name, enrolled } of running)
+      for (const key of enrolled) runs.get(key)?.classes.push({ id, name });
     const people = await db
       .selectFrom('people')
       .select(['key', 'id as personId', 'fullName', 'phone'])
@@ -52,21 +59,11 @@ export const absentees: Feature = ({ serve, db }) => {
       .orderBy('key')
       .execute();
     const contacts = await latestContacts(db, runs.keys());
-    const inClass = groupBy(
-      enrolments.filter(({ personKey }) => runs.has(personKey)),
-      ({ classKey }) => classKey,
-    );
-    const classesOf = new Map(
-      people.map(({ key }) => [key, new Set<Absentee['classes'][number]>()]),
-    );
-    for (const { key, archivedOn: _, ...shown } of classes)
-      for (const { personKey } of inClass.get(key) ?? []) classesOf.get(personKey)?.add(shown);
     const items = people.map(({ key, ...person }) => {
       const [run, contact] = [runs.get(key)!, contacts.get(key)];
       return {
         ...person,
         ...run,
-        classes: [...classesOf.get(key)!],
         contact: contact && contact.date >= run.absentSince ? contact : null,
       };
     });

@@ -1,72 +1,75 @@
-import { addDays, type Absentee, type Day } from '@sunday-school/core';
-import { sql } from 'kysely';
-import { inOwnClasses } from '../../access/classes';
-import type { Member } from '../../access/gate';
+import { addDays, type Absentee, type Day, type Period } from '@sunday-school/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
-import { findMarks, JOINED_ROLLS } from '../attendance/roll';
+import { findMarks, joinedRolls } from '../attendance/roll';
 
-type Run = Pick<Absentee, 'absences' | 'absentSince' | 'lastPresent'>;
+export type Run = Pick<Absentee, 'absences' | 'absentSince' | 'lastPresent'>;
+
+export interface ClassPeople {
+  key: number;
+  /** The viewer runs it. */
+  own: boolean;
+  /** Past students too, since a run goes on through a move. */
+  everyone: number[];
+}
 
 /** Most people came in the last few weeks, after which fewer classes need reading. */
 const FIRST_STRETCH_DAYS = 28;
-const STRETCH_DAYS = 91;
+const MOST_ROLLS_AT_ONCE = 8_000;
 
-async function lastSheetBefore(db: Db, { schoolKey }: Member, date: Day): Promise<Day | null> {
-  const { last } = await db
-    .selectFrom('sheets')
-    .select(db.fn.max('date').as('last'))
-    .where('schoolKey', '=', schoolKey)
-    .where('date', '<', date)
-    .executeTakeFirstOrThrow();
-  return last;
+async function lastSheetBefore(db: Db, schoolKey: number, date: Day): Promise<Day | undefined> {
+  const { rows } = await sql<{ date: Day }>`select date from sheets
+    where "schoolKey" = ${schoolKey} and date < ${date} order by date desc limit 1`.execute(db);
+  return rows[0]?.date;
+}
+
+type DateRolls = { date: Day } & Record<'own' | 'others', string>;
+
+async function readRolls(db: Db, schoolKey: number, classes: ClassPeople[], { from, to }: Period): Promise<DateRolls[]> {
+  const among = (some: ClassPeople[]): Expression<SqlBool> => keyIn('classKey', some.map(({ key }) => key));
+  const isOthers = among(classes.filter(({ own }) => !own));
+  const { rows } = await sql<DateRolls>`
+    select date, ${joinedRolls(sql`not ${isOthers}`)} as own, ${joinedRolls(isOthers)} as others
+    from sheets where "schoolKey" = ${schoolKey} and date between ${from} and ${to}
+      and ${among(classes)} and "deletedIn" is null
+    group by date order by date desc`.execute(db);
+  return rows;
 }
 
 /**
- * The runs of absences among these people, read back from the latest roll until each has come.
- * Another's class can end a run, but only the member's own classes give it dates.
+ * Each person's run of absences, read back from the latest roll until all have come. Another's
+ * class can end a run, but only the viewer's own classes give it dates.
  */
-export async function runsOf(db: Db, member: Member, people: number[]): Promise<Map<number, Run>> {
-  const open = new Uint8Array(1 + people.reduce((most, key) => Math.max(most, key), 0));
-  for (const key of people) open[key] = 1;
-  const runs = new Map<number, Run>();
+export async function runsOf(db: Db, schoolKey: number, classes: ClassPeople[], people: number[]): Promise<Run[]> {
+  const runs = people.map((): Run => ({ absences: 0, absentSince: '', lastPresent: null }));
+  /** By person key: their place among the runs, from 1, until they are found present. */
+  const open = new Int32Array(1 + people.reduce((most, key) => Math.max(most, key), 0));
+  people.forEach((key, index) => (open[key] = index + 1));
   const cameElsewhere = new Set<number>();
 
-  function take(date: Day, rolls: string): void {
-    const missed: number[] = [];
-    findMarks(rolls, open, (key, present) => {
-      if (!present) return missed.push(key);
+  function takeDate({ date, own, others }: DateRolls): void {
+    for (const key of findMarks(others, open).present) cameElsewhere.add(key);
+    const { present, absent } = findMarks(own, open);
+    for (const key of present) {
+      if (open[key]) runs[open[key] - 1]!.lastPresent = date;
       open[key] = 0;
-      const run = runs.get(key);
-      if (run) run.lastPresent = date;
-    });
-    for (const key of new Set(missed)) {
-      if (!open[key] || cameElsewhere.has(key)) continue;
-      const absences = 1 + (runs.get(key)?.absences ?? 0);
-      runs.set(key, { absences, absentSince: date, lastPresent: null });
+    }
+    for (const key of absent) {
+      const run = open[key] && !cameElsewhere.has(key) && runs[open[key] - 1];
+      if (!run || run.absentSince === date) continue;
+      run.absences++;
+      run.absentSince = date;
     }
   }
 
-  // Past classes too, since a run goes on through a move.
-  let enrolments = await db
-    .selectFrom('enrollments')
-    .select(['personKey', 'classKey'])
-    .where(keyIn('personKey', people))
-    .execute();
-  let to = await lastSheetBefore(db, member, '9999-12-31');
-  for (let days = FIRST_STRETCH_DAYS; to && enrolments.length > 0; days = STRETCH_DAYS) {
-    const from = addDays(to, 1 - days);
-    const classKeys = new Set(enrolments.map(({ classKey }) => classKey));
-    const { rows } = await sql<{ date: Day; own: boolean | number; rolls: string }>`
-      select date, ${inOwnClasses(member, 'sheets')} as own, ${JOINED_ROLLS} as rolls from sheets
-      where ${keyIn('classKey', classKeys)} and date between ${from} and ${to}
-        and "deletedIn" is null group by 1, 2 order by date desc, own`.execute(db);
-    for (const { date, own, rolls } of rows) {
-      if (own) take(date, rolls);
-      else findMarks(rolls, open, (key, present) => present && cameElsewhere.add(key));
-    }
-    enrolments = enrolments.filter(({ personKey }) => open[personKey]);
-    to = await lastSheetBefore(db, member, from);
+  let from = '9999-12-31';
+  for (let days = FIRST_STRETCH_DAYS; ; days *= 2) {
+    classes = classes.filter(({ everyone }) => everyone.some((key) => open[key]));
+    const to = classes.length > 0 && (await lastSheetBefore(db, schoolKey, from));
+    if (!to) return runs;
+    days = Math.min(days, 7 * Math.ceil(MOST_ROLLS_AT_ONCE / classes.length));
+    from = addDays(to, 1 - days);
+    (await readRolls(db, schoolKey, classes, { from, to })).forEach(takeDate);
   }
-  return runs;
 }

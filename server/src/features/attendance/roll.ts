@@ -1,5 +1,5 @@
 import { isOnRoll, type RollMoment, type RosterSpan, type Tally } from '@sunday-school/core';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 /**
  * A sheet's roster with its marks, packed as "12,-13,14": person keys, negative where absent.
@@ -145,26 +145,27 @@ export function countSheets(packed: string, counts: Counts): Tally {
   return total;
 }
 
-/** The rolls of a group as one text, for `findMarks`. */
-export const JOINED_ROLLS = sql<string>`string_agg(roll, ',') || ','`;
+/** Some of a group's rolls as one text, for `findMarks`. */
+export const joinedRolls = (which: Expression<SqlBool>): RawBuilder<string> =>
+  sql`coalesce(string_agg(roll, ',') filter (where ${which}), '') || ','`;
 
-/** Tells of each entry whose person key is set in `wanted`, and makes no object for the others. */
-export function findMarks(
-  rolls: string,
-  wanted: Uint8Array,
-  found: (personKey: number, present: boolean) => void,
-): void {
-  let [key, present] = [0, true];
+/** The marks of those whose person key is set in `wanted`. It makes no object for the others. */
+export function findMarks(rolls: string, wanted: Int32Array): Record<'present' | 'absent', number[]> {
+  const present: number[] = [];
+  const absent: number[] = [];
+  let key = 0;
+  let list = present;
   for (let at = 0; at < rolls.length; at++) {
     const code = rolls.charCodeAt(at);
     if (code >= Code.Zero) {
       key = key * 10 + code - Code.Zero;
     } else if (code === Code.Minus) {
-      present = false;
+      list = absent;
     } else {
-      if (wanted[key]) found(key, present);
+      if (wanted[key]) list.push(key);
       key = 0;
-      present = true;
+      list = present;
     }
   }
+  return { present, absent };
 }
