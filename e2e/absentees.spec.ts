@@ -34,6 +34,7 @@ test('an absentee is dialled in 3 taps, and their run is the one on the sheet', 
     const page = await phone(user, '/', SMALL);
     await page.evaluate(() => void (window.open = (address) => (window.dialled = address)));
     await tab(page, 'Attendance').click();
+    if (user === tom) await button(page, "Day's report").click();
     await card(page, 'Stopped coming').click();
     await sees(page, '10 absences in a row');
     await button(page, /^Call Ana/).click();
