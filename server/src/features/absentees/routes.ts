@@ -9,9 +9,14 @@ import type { Feature } from '../feature';
 import { runsOf, type ClassPeople, type Run } from './runs';
 
 /** Every class of the school that ever had a student, with those who are `enrolled` today. */
-async function readClasses(db: Db, member: Member): Promise<(ClassRef & ClassPeople & { enrolled: number[] })[]> {
+async function readClasses(
+  db: Db,
+  member: Member,
+): Promise<(ClassRef & ClassPeople & { enrolled: number[] })[]> {
   const keys = sql`string_agg(cast("personKey" as text), ',')`;
-  const { rows } = await sql<ClassRef & { own: boolean | number; everyone: string; enrolled: string | null }>`
+  const { rows } = await sql<
+    ClassRef & { own: boolean | number; everyone: string; enrolled: string | null }
+  >`
     select classes.key, classes.id, name, "archivedOn", ${inOwnClasses(member, 'classes')} as own,
       ${keys} as everyone,
       ${keys} filter (where ${enrolledBetween(member.today, member.today)}) as enrolled
@@ -19,7 +24,12 @@ async function readClasses(db: Db, member: Member): Promise<(ClassRef & ClassPeo
     where "schoolKey" = ${member.schoolKey}
     group by "nameKey", classes.key order by "nameKey", classes.key`.execute(db);
   const read = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`) as number[];
-  return rows.map((row) => ({ ...row, own: !!row.own, everyone: read(row.everyone), enrolled: read(row.enrolled) }));
+  return rows.map((row) => ({
+    ...row,
+    own: !!row.own,
+    everyone: read(row.everyone),
+    enrolled: read(row.enrolled),
+  }));
 }
 
 async function latestContacts(

@@ -26,13 +26,26 @@ async function lastSheetBefore(db: Db, schoolKey: number, date: Day): Promise<Da
 
 type DateRolls = { date: Day } & Record<'own' | 'others', string>;
 
-async function readRolls(db: Db, schoolKey: number, classes: ClassPeople[], { from, to }: Period): Promise<DateRolls[]> {
-  const among = (some: ClassPeople[]): Expression<SqlBool> => keyIn('classKey', some.map(({ key }) => key));
-  const isOthers = among(classes.filter(({ own }) => !own));
+const among = (classes: ClassPeople[]): Expression<SqlBool> =>
+  keyIn(
+    'classKey',
+    classes.map(({ key }) => key),
+  );
+
+async function readRolls(
+  db: Db,
+  schoolKey: number,
+  classes: ClassPeople[],
+  needed: ClassPeople[],
+  { from, to }: Period,
+): Promise<DateRolls[]> {
+  const isOthers = among(needed.filter(({ own }) => !own));
+  // Picking out most of the classes takes longer than reading all.
+  const isRead = needed.length > 0.8 * classes.length ? sql`1 = 1` : among(needed);
   const { rows } = await sql<DateRolls>`
     select date, ${joinedRolls(sql`not ${isOthers}`)} as own, ${joinedRolls(isOthers)} as others
     from sheets where "schoolKey" = ${schoolKey} and date between ${from} and ${to}
-      and ${among(classes)} and "deletedIn" is null
+      and ${isRead} and "deletedIn" is null
     group by date order by date desc`.execute(db);
   return rows;
 }
@@ -41,7 +54,12 @@ async function readRolls(db: Db, schoolKey: number, classes: ClassPeople[], { fr
  * Each person's run of absences, read back from the latest roll until all have come. Another's
  * class can end a run, but only the viewer's own classes give it dates.
  */
-export async function runsOf(db: Db, schoolKey: number, classes: ClassPeople[], people: number[]): Promise<Run[]> {
+export async function runsOf(
+  db: Db,
+  schoolKey: number,
+  classes: ClassPeople[],
+  people: number[],
+): Promise<Run[]> {
   const runs = people.map((): Run => ({ absences: 0, absentSince: '', lastPresent: null }));
   /** By person key: their place among the runs, from 1, until they are found present. */
   const open = new Int32Array(1 + people.reduce((most, key) => Math.max(most, key), 0));
@@ -63,13 +81,14 @@ export async function runsOf(db: Db, schoolKey: number, classes: ClassPeople[], 
     }
   }
 
+  let needed = classes;
   let from = '9999-12-31';
   for (let days = FIRST_STRETCH_DAYS; ; days *= 2) {
-    classes = classes.filter(({ everyone }) => everyone.some((key) => open[key]));
-    const to = classes.length > 0 && (await lastSheetBefore(db, schoolKey, from));
+    needed = needed.filter(({ everyone }) => everyone.some((key) => open[key]));
+    const to = needed.length > 0 && (await lastSheetBefore(db, schoolKey, from));
     if (!to) return runs;
-    days = Math.min(days, 7 * Math.ceil(MOST_ROLLS_AT_ONCE / classes.length));
+    days = Math.min(days, 7 * Math.ceil(MOST_ROLLS_AT_ONCE / needed.length));
     from = addDays(to, 1 - days);
-    (await readRolls(db, schoolKey, classes, { from, to })).forEach(takeDate);
+    (await readRolls(db, schoolKey, classes, needed, { from, to })).forEach(takeDate);
   }
 }

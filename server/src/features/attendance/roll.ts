@@ -150,7 +150,10 @@ export const joinedRolls = (which: Expression<SqlBool>): RawBuilder<string> =>
   sql`coalesce(string_agg(roll, ',') filter (where ${which}), '') || ','`;
 
 /** The marks of those whose person key is set in `wanted`. It makes no object for the others. */
-export function findMarks(rolls: string, wanted: Int32Array): Record<'present' | 'absent', number[]> {
+export function findMarks(
+  rolls: string,
+  wanted: Int32Array,
+): Record<'present' | 'absent', number[]> {
   const present: number[] = [];
   const absent: number[] = [];
   let key = 0;
