@@ -105,7 +105,7 @@ test('on a hanging line, the Students tab and an observation about a newcomer co
   await page.goto(`/classes/${klass.id}`);
   // Well within the 15 s after which a request is given up.
   const atOnce = { timeout: 8_000 };
-  await expect(card(page, 'Eva Reis')).toBeVisible(atOnce);
+  await expect(card(page, /^Eva Reis/)).toBeVisible(atOnce);
   for (const id of klass.students)
     await expect(card(page, `Ana Souza #${id.slice(-4).toUpperCase()}`)).toBeVisible();
   await chip(page, 'Observations').click();

@@ -66,7 +66,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
   const send = useSend();
   const { run } = useAction();
   const { today, is } = useSchool();
-  const { id, fullName: name, birthDate, phone, archived, account, hasAccount, classes } = person;
+  const { id, fullName: name, birthDate, phone, archived, account, hasAccount } = person;
   const params = { id };
   const archiveQuestion = {
     title: t('people.archiveTitle', { name }),
