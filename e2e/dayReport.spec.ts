@@ -1,15 +1,5 @@
 import { expect, test } from './support/fixtures';
-import {
-  button,
-  card,
-  confirm,
-  daysAgo,
-  dialog,
-  readyForOffline,
-  sees,
-  text,
-  today,
-} from './support/screen';
+import { button, card, confirm, daysAgo, dialog, sees, text, today } from './support/screen';
 import { markAndSave, offline, setUp, SMALL_PHONE } from './support/sheet';
 
 const figure = (page, label) =>
@@ -38,7 +28,9 @@ test('a secretary reminds a teacher, sees the roll come in, and shares the repor
   await teens.mark(today(), [teens.students[0]]);
   const page = await phone(school.secretary, '/attendance', SMALL_PHONE);
   const toms = await phone(tom, '/', SMALL_PHONE);
-  await readyForOffline(toms, juniors);
+  await toms.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.startsWith('inbox:')),
+  );
 
   await button(page, "Day's report").click();
   await sees(page, '1 of 3 classes reported');

@@ -145,8 +145,14 @@ export function countedSheet(overlay: Overlay, classId: string, date: Day): DayS
   const { marks, visitors = 0, bibles = 0, offeringCents = 0 } = roll.edits;
   const figures = { visitors, bibles, offeringCents };
   if (roll.takenAt === null) return { ...figures, roll: null };
-  const roster = overlay.studentsOf(classId).filter((one) => counts(one, roll));
-  return { ...figures, roll: new Map(roster.map(({ personId }) => [personId, !!marks[personId]])) };
+  const ids = overlay
+    .studentsOf(classId)
+    .filter((one) => counts(one, roll))
+    .map(({ personId }) => personId);
+  return {
+    ...figures,
+    roll: { present: ids.filter((id) => marks[id]), absent: ids.filter((id) => !marks[id]) },
+  };
 }
 
 export interface SheetStanding extends Tally, Pick<SheetView, 'status' | 'taken'> {
@@ -162,14 +168,14 @@ export function standingOfSheet(
 ): SheetStanding {
   const copy = overlay.sheetAt(register.classId, date);
   const roll = countedSheet(overlay, register.classId, date)?.roll;
-  const marks = [...(roll?.values() ?? [])];
+  const { present = [], absent = [] } = roll ?? {};
   const { disagreements, revived, lookAlikes } = copy.notices;
   return {
     status: statusOf(copy, knowsDate(register, date)),
     taken: !!roll,
     flagged: revived || disagreements.length + lookAlikes.length > 0,
-    present: marks.filter(Boolean).length,
-    expected: marks.length,
+    present: present.length,
+    expected: present.length + absent.length,
   };
 }
 

@@ -1,12 +1,15 @@
 import type { Day } from './dates';
 import type { SheetFigure } from './merge';
-import { rateOf } from './rate';
+import { pool, rateOf, type Tally } from './rate';
 
 /* The day's report. The server counts its rolls with this, and a phone the ones that it holds. */
 
+/** A person's key on the server, or their id on a phone. */
+type Person = string | number;
+
 export interface DaySheet extends Record<SheetFigure, number> {
-  /** Whether each person on the roll is present. Null while it has figures only. */
-  roll: ReadonlyMap<string | number, boolean> | null;
+  /** Null while it has figures only. */
+  roll: { present: readonly Person[]; absent: readonly Person[] } | null;
 }
 
 /** In the order in which they are read out. `attending` is those present plus the visitors. */
@@ -63,30 +66,33 @@ export interface ClassOnDay {
   sheet: DaySheet | 'unreported' | 'unknown';
 }
 
-/** People count once, however many rolls they are on. The rate pools the marks. */
+/** Each person once, and present if they were on any of the rolls. */
+function countPeople(rolls: readonly NonNullable<DaySheet['roll']>[]): Tally {
+  const people = new Set<Person>();
+  for (const roll of rolls) for (const person of roll.present) people.add(person);
+  const present = people.size;
+  for (const roll of rolls) for (const person of roll.absent) people.add(person);
+  return { present, expected: people.size };
+}
+
+/** The counts are of people, and the rate pools the marks. On a single roll those are the same. */
 function totalOf(sheets: readonly DaySheet[]): DayTotals {
-  const people = new Map<string | number, boolean>();
-  const marks = { present: 0, expected: 0 };
-  let [rolls, present] = [0, 0];
-  for (const { roll } of sheets) {
-    if (!roll) continue;
-    rolls++;
-    marks.expected += roll.size;
-    roll.forEach((came, person) => {
-      if (came) marks.present++;
-      if (people.get(person)) return;
-      people.set(person, came);
-      if (came) present++;
-    });
-  }
+  const rolls = sheets.map(({ roll }) => roll).filter((roll) => roll !== null);
+  const marks = pool(
+    rolls.map(({ present, absent }) => ({
+      present: present.length,
+      expected: present.length + absent.length,
+    })),
+  );
+  const { present, expected } = rolls.length > 1 ? countPeople(rolls) : marks;
   const sum = (figure: SheetFigure): number | null =>
     sheets.length > 0 ? sheets.reduce((total, sheet) => total + sheet[figure], 0) : null;
-  const ofRolls = (count: number): number | null => (rolls > 0 ? count : null);
+  const ofRolls = (count: number): number | null => (rolls.length > 0 ? count : null);
   return {
-    rolls,
-    enrolled: ofRolls(people.size),
+    rolls: rolls.length,
+    enrolled: ofRolls(expected),
     present: ofRolls(present),
-    absent: ofRolls(people.size - present),
+    absent: ofRolls(expected - present),
     visitors: sum('visitors'),
     attending: ofRolls(present + (sum('visitors') ?? 0)),
     bibles: sum('bibles'),

@@ -1,9 +1,8 @@
-import { pool, type Day, type SchoolClass } from '@sunday-school/core';
+import type { Day, SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { DayChips } from '../../components/DayChips';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { TallyCard } from '../../components/TallyCard';
 import { showStanding } from '../../components/sheetStatus';
 import {
   Badge,
@@ -23,6 +22,7 @@ import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { dotted } from '../../utils/wording';
+import { DayTally } from './DayTally';
 import { useDayStandings } from './useDayStandings';
 
 interface Props {
@@ -75,7 +75,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
               {unsavedElsewhere.map((notice) => (
                 <Notice key={notice.text} {...notice} />
               ))}
-              {groups.taken.length > 0 && <TallyCard tally={pool(groups.taken)} />}
+              <DayTally date={date} />
               <Inline wrap>
                 <Button
                   grow

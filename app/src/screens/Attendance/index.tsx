@@ -1,7 +1,9 @@
-import type { Day } from '@sunday-school/core';
+import { useIsFocused } from '@react-navigation/native';
+import { ABSENCES_TO_FLAG, type Day } from '@sunday-school/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useAccount';
 import { useClasses } from '../../hooks/useClasses';
+import { useRead } from '../../hooks/useRead';
 import { sheetDraftIds } from '../../hooks/useSheetDrafts';
 import { RollCall } from '../Sheet/RollCall';
 import { DayBoard } from './DayBoard';
@@ -19,6 +21,12 @@ export function AttendanceScreen(): ReactElement {
   const { membership } = useSchool();
   const classes = useClasses();
   const [date, setDate] = useSheetDay();
+  // A teacher may open no other tab before the signal goes.
+  useRead(
+    'listAbsentees',
+    { query: { atLeast: ABSENCES_TO_FLAG } },
+    { optional: true, enabled: useIsFocused() && membership.role === 'teacher' },
+  );
   const [only, second] = classes.data ?? [];
   return membership.role === 'teacher' && only && !second ? (
     <RollCall offersReport classId={only.id} date={date} onDate={setDate} />

@@ -1,11 +1,25 @@
-import { DAY_COLUMNS, owesRoll, type DayRow } from '@sunday-school/core';
+import { owesRoll, type DayRow } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Inline, ItemCard, Stack, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { showRate } from '../../utils/wording';
 import { labelOf, showCount } from './wording';
+
+/** Each figure with the least of the card's width that it takes, so that the cards read down too. */
+const LINES = [
+  [
+    ['enrolled', '27%'],
+    ['present', '22%'],
+    ['absent', '21%'],
+    ['visitors', '21%'],
+  ],
+  [
+    ['attending', '49%'],
+    ['bibles', '21%'],
+    ['offeringCents', '21%'],
+  ],
+] as const;
 
 export function ClassCard({ row, onPress }: { row: DayRow; onPress(): void }): ReactElement {
   const t = useText();
@@ -23,18 +37,16 @@ export function ClassCard({ row, onPress }: { row: DayRow; onPress(): void }): R
       }
       onPress={onPress}
     >
-      <Inline wrap gap={0} style={styles.counts}>
-        {DAY_COLUMNS.filter((column) => column !== 'rate' && row[column] !== null).map((column) => (
-          <Stack key={column} gap={0}>
-            <Txt kind="caption">{labelOf(column)}</Txt>
-            <Txt kind="strong">{showCount(column, row[column], currency)}</Txt>
-          </Stack>
-        ))}
-      </Inline>
+      {LINES.map((line, at) => (
+        <Inline key={at} wrap gap={0}>
+          {line.map(([column, minWidth]) => (
+            <Stack key={column} gap={0} style={{ minWidth, paddingRight: 4 }}>
+              <Txt kind="caption">{labelOf(column)}</Txt>
+              <Txt kind="strong">{showCount(column, row[column], currency)}</Txt>
+            </Stack>
+          ))}
+        </Inline>
+      ))}
     </ItemCard>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { justifyContent: 'space-between', columnGap: 12, rowGap: 8 },
-});

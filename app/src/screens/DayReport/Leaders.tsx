@@ -15,15 +15,17 @@ export function Leaders({ report }: { report: DayReport }): ReactElement | null 
       <SectionTitle>{t('day.leaders')}</SectionTitle>
       <Card>
         {leads.map((lead) => (
-          <Inline key={lead.by} gap={12} accessible>
-            <Stack grow gap={0}>
-              <Txt kind="small">{t(`day.leadBy_${lead.by}`)}</Txt>
-              <Txt kind="strong">{showLeaders(report, lead)}</Txt>
-            </Stack>
-            <Txt kind="heading" tone="primary">
-              {showCount(lead.by, lead.value, currency)}
-            </Txt>
-          </Inline>
+          <Stack key={lead.by} gap={0} accessible>
+            <Inline>
+              <Stack grow>
+                <Txt kind="small">{t(`day.leadBy_${lead.by}`)}</Txt>
+              </Stack>
+              <Txt kind="heading" tone="primary">
+                {showCount(lead.by, lead.value, currency)}
+              </Txt>
+            </Inline>
+            <Txt kind="strong">{showLeaders(report, lead)}</Txt>
+          </Stack>
         ))}
       </Card>
     </Stack>

@@ -3,11 +3,11 @@ import { Button, Inline, Txt } from '../../components/UI';
 import { sharePdf } from '../../device/files';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import type { ShownReport } from '../../hooks/useDayReport';
 import { useSharing } from '../../hooks/useSharing';
 import { useText } from '../../hooks/useText';
 import { asPage } from './asPage';
 import { asText } from './asText';
-import type { ShownReport } from './useDayReport';
 import { showFreshness } from './wording';
 
 export function ShareDock({ report }: { report: ShownReport }): ReactElement {

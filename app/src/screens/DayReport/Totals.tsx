@@ -5,8 +5,8 @@ import { Card, Inline, ProgressBar, Txt } from '../../components/UI';
 import { RADIUS } from '../../constants/shape';
 import { useSchool } from '../../hooks/useAccount';
 import { paletteStyles } from '../../hooks/usePalette';
-import { showDay } from '../../utils/dates';
 import { useText } from '../../hooks/useText';
+import { showDay } from '../../utils/dates';
 import { explainTotals, labelOf, showCount, showCoverage } from './wording';
 
 /** One figure to a line, in the order in which they are read out, each beside the previous date's. */

@@ -12,11 +12,11 @@ import { Button, Card, Icon, Line, SectionTitle, Stack, Tap, Txt } from '../../c
 import { TARGET } from '../../constants/shape';
 import { useSchool } from '../../hooks/useAccount';
 import { useClasses } from '../../hooks/useClasses';
+import type { ShownReport } from '../../hooks/useDayReport';
 import { useText } from '../../hooks/useText';
 import { showMoment } from '../../utils/dates';
 import { dotted, showAuthor } from '../../utils/wording';
 import { RemindButton } from './RemindButton';
-import type { ShownReport } from './useDayReport';
 import { namesOf } from './wording';
 
 const FIRST_SHOWN = 3;

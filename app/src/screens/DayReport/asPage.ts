@@ -5,12 +5,12 @@ import {
   type DayRow,
   type School,
 } from '@sunday-school/core';
+import type { ShownReport } from '../../hooks/useDayReport';
 import { translate as t } from '../../i18n';
 import type { PrintedPage } from '../../types/files';
 import { showDay } from '../../utils/dates';
 import { reportPage } from '../../utils/reportPage';
 import { dotted } from '../../utils/wording';
-import type { ShownReport } from './useDayReport';
 import {
   explainTotals,
   labelOf,
@@ -18,6 +18,7 @@ import {
   showCount,
   showCoverage,
   showFreshness,
+  showLead,
   showLeaders,
 } from './wording';
 
@@ -44,12 +45,11 @@ export function asPage(report: ShownReport, { name, currency }: School): Printed
     const who = isLong(lead)
       ? t('day.tie', { names: t('day.tiedMany', { count: lead.classIds.length }) })
       : showLeaders(report, lead);
-    return `${t(`day.leadBy_${lead.by}`)} (${showCount(lead.by, lead.value, currency)}): ${who}`;
+    return `${showLead(lead, currency)}: ${who}`;
   }
-  const isSchool = classes.length > 1;
-  const foot = isSchool ? [[t('report.total'), ...cells(totals)]] : [];
+  const foot = [[t('report.total'), ...cells(totals)]];
   if (previous) {
-    const rolls = isSchool && `${labelOf('rolls')}: ${previous.rolls}`;
+    const rolls = classes.length > 1 && `${labelOf('rolls')}: ${previous.rolls}`;
     foot.push([dotted(showDay(previous.date), rolls), ...cells(previous)]);
   }
   const notes = [explainTotals(report), showFreshness(report)].filter(Boolean).join(' ');

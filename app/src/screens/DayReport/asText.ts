@@ -1,4 +1,5 @@
 import {
+  chunks,
   DAY_COLUMNS,
   owesRoll,
   type DayColumn,
@@ -6,10 +7,10 @@ import {
   type DayRow,
   type School,
 } from '@sunday-school/core';
+import type { ShownReport } from '../../hooks/useDayReport';
 import { translate as t } from '../../i18n';
 import { showDay } from '../../utils/dates';
 import { dotted } from '../../utils/wording';
-import type { ShownReport } from './useDayReport';
 import {
   explainTotals,
   hasSheet,
@@ -19,6 +20,7 @@ import {
   showCount,
   showCoverage,
   showFreshness,
+  showLead,
   showLeaders,
   showUnknown,
 } from './wording';
@@ -40,11 +42,11 @@ export function asText(report: ShownReport, { name, currency }: School): string 
   const ofClass = (row: DayRow): string =>
     lines(
       dotted(row.name, owesRoll(row) && t('day.figuresOnly')),
-      dotted(...reported(row).map((column) => fact(row, column))),
+      // Two fit a chat's line on a small phone.
+      ...chunks(reported(row), 2).map((pair) => dotted(...pair.map((column) => fact(row, column)))),
     );
   const leads = leadsOf(report).map(
-    (lead) =>
-      `${t(`day.leadBy_${lead.by}`)} (${showCount(lead.by, lead.value, currency)}): ${showLeaders(report, lead)}`,
+    (lead) => `${showLead(lead, currency)}: ${showLeaders(report, lead)}`,
   );
   const missing = classes.filter(owesRoll);
   return [

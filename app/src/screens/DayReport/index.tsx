@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { IconButton, Notice, SectionTitle } from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
+import { useDayReport } from '../../hooks/useDayReport';
 import { useGo } from '../../hooks/useGo';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
@@ -17,7 +18,6 @@ import { Leaders } from './Leaders';
 import { ShareDock } from './ShareDock';
 import { Totals } from './Totals';
 import { Unreported } from './Unreported';
-import { useDayReport } from './useDayReport';
 import { hasSheet, showUnknown } from './wording';
 
 export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>): ReactElement {

@@ -1,8 +1,8 @@
 import type { DayColumn, DayLead, DayReport, DayRow } from '@sunday-school/core';
+import type { ShownReport } from '../../hooks/useDayReport';
 import { translate as t, type TextKey } from '../../i18n';
 import { showMoment } from '../../utils/dates';
 import { showMoney, showNumber, showRate } from '../../utils/wording';
-import type { ShownReport } from './useDayReport';
 
 /* What the screen, the shared text and the PDF say alike. */
 
@@ -42,6 +42,9 @@ export function showCoverage({ classes, totals: { rolls } }: DayReport): string 
 /** A class that is alone leads nobody. */
 export const leadsOf = ({ classes, leaders }: DayReport): DayLead[] =>
   classes.filter(hasSheet).length > 1 ? leaders : [];
+
+export const showLead = ({ by, value }: DayLead, currency: string): string =>
+  `${t(`day.leadBy_${by}`)} (${showCount(by, value, currency)})`;
 
 export function showLeaders({ classes }: DayReport, { classIds }: DayLead): string {
   const names = namesOf(classes.filter(({ id }) => classIds.includes(id)));

@@ -114,7 +114,7 @@ export const OpenSheet = memo(function OpenSheet({
         <>
           {offersReport && (
             <IconButton
-              icon="stats-chart-outline"
+              icon="reader-outline"
               label={t('day.title')}
               onPress={() => go.navigate('DayReport', { date })}
             />

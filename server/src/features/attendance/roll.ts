@@ -43,6 +43,15 @@ export function readRoll(roll: string): Map<number, boolean> {
   return new Map(entries.map((entry) => [Math.abs(entry), entry > 0]));
 }
 
+/** The keys of those who are present and absent on a roll. */
+export function splitRoll(roll: string): { present: number[]; absent: number[] } {
+  const entries = JSON.parse(`[${roll}]`) as number[];
+  return {
+    present: entries.filter((entry) => entry > 0),
+    absent: entries.filter((entry) => entry < 0).map((entry) => -entry),
+  };
+}
+
 /** Whether the sheet in scope has a person as present, or as absent. */
 export function rollHas(personKey: number, present: boolean): RawBuilder<boolean | number> {
   return sql`',' || roll || ',' like ${`%,${present ? personKey : -personKey},%`}`;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { inOwnClasses, ownClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
-import { readRoll } from '../attendance/roll';
+import { splitRoll } from '../attendance/roll';
 
 type SheetRow = Omit<DaySheet, 'roll'> & { classKey: number; roll: string | null };
 
@@ -16,7 +16,7 @@ async function sheetsOn(db: Db, member: Member, date: Day): Promise<Map<number, 
   return new Map(
     rows.map(({ classKey, visitors, bibles, offeringCents, roll }) => [
       classKey,
-      { visitors, bibles, offeringCents, roll: roll === null ? null : readRoll(roll) },
+      { visitors, bibles, offeringCents, roll: roll === null ? null : splitRoll(roll) },
     ]),
   );
 }

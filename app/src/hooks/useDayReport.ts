@@ -1,15 +1,15 @@
 import type { Day, DayReport, Reminder } from '@sunday-school/core';
 import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useRead, type Reading } from '../../hooks/useRead';
-import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
-import { useSettled } from '../../hooks/useSettled';
-import { useContact } from '../../state/contact';
-import { heldReport } from '../../state/dayReport';
-import { useOutbox } from '../../state/outbox';
-import { isWaiting } from '../../state/outbox/entries';
-import type { ReadKey } from '../../state/reads';
-import { classesQuery, heldRegister, LAST_CHECK, registerKey } from '../../state/registers';
+import { useContact } from '../state/contact';
+import { heldReport } from '../state/dayReport';
+import { useOutbox } from '../state/outbox';
+import { isWaiting } from '../state/outbox/entries';
+import type { ReadKey } from '../state/reads';
+import { classesQuery, heldRegister, LAST_CHECK, registerKey } from '../state/registers';
+import { useRead, type Reading } from './useRead';
+import { useHeldRegisters, useOverlay } from './useRegisters';
+import { useSettled } from './useSettled';
 
 export interface ShownReport extends DayReport {
   reminders: Reminder[];
