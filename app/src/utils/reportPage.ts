@@ -25,15 +25,19 @@ export interface PrintedReport {
   onePage?: boolean;
 }
 
-/** In points. `height` lies within the margins of both A4 and US Letter. */
+/** In points. The sizes lie within the margins of both A4 and US Letter. */
 const MARGIN = 36;
-const PORTRAIT = { height: 720, rows: 26 };
-const LANDSCAPE = { height: 520, rows: 20 };
-const LINE = { usual: 20, least: 7 };
+const PORTRAIT = { width: 520, height: 720, rows: 26 };
+const LANDSCAPE = { width: 720, height: 520, rows: 20 };
+const LINE = { usual: 20, least: 6 };
+/** In ems: a letter of a wide typeface, and a cell's padding. */
+const [LETTER, PADDING] = [0.6, 0.8];
+
+const typeSize = (line: number): number => Math.min(10, line * 0.75);
 
 const style = (line: number, landscape?: boolean): string => `
   @page { margin: ${MARGIN}pt; size: ${landscape ? 'landscape' : 'portrait'} }
-  body { font: ${Math.min(10, line * 0.75)}pt/1.15 system-ui, sans-serif; color: #222; margin: 0 }
+  body { font: ${typeSize(line)}pt/1.15 system-ui, sans-serif; color: #222; margin: 0 }
   h1 { font-size: 16pt; margin: 0 }
   h2 { font-size: 1.1em; margin: 1em 0 0; break-after: avoid }
   p { margin: 0.5em 0; overflow-wrap: anywhere }
@@ -69,20 +73,38 @@ function tables(table: PrintedTable, rowsOnPage: number): string {
     .join('');
 }
 
-const linesOf = (part: PrintedTable | string): number =>
-  typeof part === 'string' ? 1.5 : part.rows.length + (part.totals?.length ?? 0) + 3;
+/** About how high a part is, with the words that wrap in the room which the figures leave. */
+function heightOf(part: PrintedTable | string, line: number, width: number): number {
+  const size = typeSize(line);
+  const wrapped = (text: string, ems: number): number =>
+    Math.max(line, Math.ceil((text.length * LETTER) / ems) * size * 1.2);
+  if (typeof part === 'string') return wrapped(part, width / size) + size / 2;
+  const rows = [...part.rows, ...(part.totals ?? [])];
+  const taken = part.columns.slice(1).reduce((ems, title, at) => {
+    const texts = [...title.split(' '), ...rows.map((row) => row[at + 1] ?? '')];
+    return ems + PADDING + LETTER * Math.max(...texts.map(({ length }) => length));
+  }, PADDING);
+  const left = Math.max(10, width / size - taken);
+  return rows.reduce((sum, [words = '']) => sum + wrapped(words, left), 3 * line);
+}
+
+function fittingLine(parts: PrintedReport['parts'], { width, height }: typeof PORTRAIT): number {
+  const needs = (line: number): number =>
+    parts.reduce((sum, part) => sum + heightOf(part, line, width), 5 * line);
+  let line = LINE.usual;
+  while (line > LINE.least && needs(line) > height) line -= 0.25;
+  return line;
+}
 
 /** A report as a page to print. Every text stays text. */
 export function reportPage(report: PrintedReport): PrintedPage {
   const { title, subtitle, parts, landscape, onePage } = report;
   const paper = landscape ? LANDSCAPE : PORTRAIT;
-  const lines = parts.reduce((sum, part) => sum + linesOf(part), 5);
-  const fitted = Math.max(LINE.least, Math.min(LINE.usual, paper.height / lines));
   const body = parts.map((part) =>
     typeof part === 'string' ? element('p', part) : tables(part, onePage ? Infinity : paper.rows),
   );
   const html = `<!doctype html><html lang="${currentLanguage()}"><meta charset="utf-8">
-    ${element('title', title)}<style>${style(onePage ? fitted : LINE.usual, landscape)}</style>
+    ${element('title', title)}<style>${style(onePage ? fittingLine(parts, paper) : LINE.usual, landscape)}</style>
     ${element('h1', title)}${element('p', subtitle)}${body.join('')}</html>`;
   return { html, margin: MARGIN, landscape };
 }

@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { Inline, ItemCard, Stack, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
+import { labelOf, showCount } from '../../utils/reportColumns';
 import { showRate } from '../../utils/wording';
-import { labelOf, showCount } from './wording';
 
 /** Each figure with the least of the card's width that it takes, so that the cards read down too. */
 const LINES = [
   [
     ['enrolled', '27%'],
-    ['present', '22%'],
-    ['absent', '21%'],
+    ['present', '23%'],
+    ['absent', '22%'],
     ['visitors', '21%'],
   ],
   [
-    ['attending', '49%'],
-    ['bibles', '21%'],
+    ['attending', '50%'],
+    ['bibles', '22%'],
     ['offeringCents', '21%'],
   ],
 ] as const;

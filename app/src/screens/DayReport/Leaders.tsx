@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Card, Inline, SectionTitle, Stack, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
-import { leadsOf, showCount, showLeaders } from './wording';
+import { showCount } from '../../utils/reportColumns';
+import { leadsOf, showLeaders } from './wording';
 
 export function Leaders({ report }: { report: DayReport }): ReactElement | null {
   const t = useText();

@@ -7,7 +7,8 @@ import { useSchool } from '../../hooks/useAccount';
 import { paletteStyles } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
-import { explainTotals, labelOf, showCount, showCoverage } from './wording';
+import { labelOf, showCount } from '../../utils/reportColumns';
+import { explainTotals, showCoverage } from './wording';
 
 /** One figure to a line, in the order in which they are read out, each beside the previous date's. */
 export function Totals({ report }: { report: DayReport }): ReactElement {

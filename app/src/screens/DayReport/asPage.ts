@@ -9,13 +9,12 @@ import type { ShownReport } from '../../hooks/useDayReport';
 import { translate as t } from '../../i18n';
 import type { PrintedPage } from '../../types/files';
 import { showDay } from '../../utils/dates';
+import { labelOf, showCount } from '../../utils/reportColumns';
 import { reportPage } from '../../utils/reportPage';
 import { dotted } from '../../utils/wording';
 import {
   explainTotals,
-  labelOf,
   leadsOf,
-  showCount,
   showCoverage,
   showFreshness,
   showLead,

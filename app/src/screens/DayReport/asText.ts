@@ -10,14 +10,13 @@ import {
 import type { ShownReport } from '../../hooks/useDayReport';
 import { translate as t } from '../../i18n';
 import { showDay } from '../../utils/dates';
+import { labelOf, showCount } from '../../utils/reportColumns';
 import { dotted } from '../../utils/wording';
 import {
   explainTotals,
   hasSheet,
-  labelOf,
   leadsOf,
   namesOf,
-  showCount,
   showCoverage,
   showFreshness,
   showLead,

@@ -1,31 +1,10 @@
-import type { DayColumn, DayLead, DayReport, DayRow } from '@sunday-school/core';
+import type { DayLead, DayReport, DayRow } from '@sunday-school/core';
 import type { ShownReport } from '../../hooks/useDayReport';
-import { translate as t, type TextKey } from '../../i18n';
+import { translate as t } from '../../i18n';
 import { showMoment } from '../../utils/dates';
-import { showMoney, showNumber, showRate } from '../../utils/wording';
+import { showCount } from '../../utils/reportColumns';
 
 /* What the screen, the shared text and the PDF say alike. */
-
-const LABELS: Record<DayColumn | 'rolls', TextKey> = {
-  enrolled: 'report.enrolled',
-  present: 'sheet.present',
-  absent: 'sheet.absent',
-  visitors: 'sheet.visitors',
-  attending: 'day.attending',
-  bibles: 'sheet.bibles',
-  offeringCents: 'sheet.offeringCents',
-  rate: 'report.rate',
-  rolls: 'day.rolls',
-};
-type Column = keyof typeof LABELS;
-
-export const labelOf = (column: Column): string => t(LABELS[column]);
-
-export function showCount(column: Column, value: number | null, currency: string): string {
-  if (value === null) return '–';
-  if (column === 'offeringCents') return showMoney(value, currency);
-  return column === 'rate' ? showRate(value) : showNumber(value);
-}
 
 export const namesOf = (rows: readonly DayRow[]): string => rows.map(({ name }) => name).join(', ');
 
