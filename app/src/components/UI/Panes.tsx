@@ -1,14 +1,22 @@
 import { createContext, useContext, useState, type ReactElement } from 'react';
-import { Animated, ScrollView, View, type ViewProps } from 'react-native';
+import { Animated, ScrollView, View, type NativeScrollEvent, type ViewProps } from 'react-native';
 import type { PanesProps } from '../../types/panes';
 
 const Across = createContext<Animated.Value | number>(0);
 
 /** Scrolls both ways under a heading that stays. Whatever is `Frozen` in it stays at the left. */
-export function Panes({ heading, width, onScroll, children, ...rest }: PanesProps): ReactElement {
+export function Panes({
+  heading,
+  width,
+  onDown,
+  onAcross,
+  children,
+  ...rest
+}: PanesProps): ReactElement {
   const [x] = useState(() => new Animated.Value(0));
-  const follow = Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
+  const follow = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x } } }], {
     useNativeDriver: true,
+    listener: ({ nativeEvent }) => onAcross(nativeEvent),
   });
   return (
     <Across value={x}>
@@ -25,7 +33,7 @@ export function Panes({ heading, width, onScroll, children, ...rest }: PanesProp
           bounces={false}
           keyboardShouldPersistTaps="handled"
           stickyHeaderIndices={[0]}
-          onScroll={onScroll}
+          onScroll={({ nativeEvent }) => onDown(nativeEvent)}
           scrollEventThrottle={16}
         >
           <View>{heading}</View>

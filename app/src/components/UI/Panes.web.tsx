@@ -2,10 +2,22 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { PanesProps } from '../../types/panes';
 
-export function Panes({ heading, width, style, children, ...rest }: PanesProps): ReactElement {
+export function Panes({
+  heading,
+  width,
+  onDown,
+  onAcross,
+  style,
+  children,
+  ...rest
+}: PanesProps): ReactElement {
   return (
     <ScrollView
       {...rest}
+      onScroll={({ nativeEvent }) => {
+        onDown(nativeEvent);
+        onAcross(nativeEvent);
+      }}
       tabIndex={0}
       scrollEventThrottle={100}
       style={[style, styles.bothWays]}

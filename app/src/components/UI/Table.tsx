@@ -64,6 +64,7 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [drawn, setDrawn] = useState(ROWS_AT_ONCE);
+  const [atRight, setAtRight] = useState(false);
   const room = window.width - insets.left - insets.right - 2 * GUTTER;
   const sizes = useMemo(
     () =>
@@ -82,7 +83,8 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
         aria-label={label}
         width={width}
         style={isLong && { maxHeight: window.height - insets.top - LONG.leaves }}
-        onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+        onAcross={({ contentOffset }) => setAtRight(contentOffset.x + room >= width - PADDING)}
+        onDown={({ contentOffset, contentSize }) => {
           const nearsEnd = contentSize.height - contentOffset.y < 2 * window.height;
           if (nearsEnd && drawn < rows.length) setDrawn(drawn + ROWS_AT_ONCE);
         }}
@@ -102,6 +104,7 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
           <Row key={row.key} row={row} sizes={sizes} total />
         ))}
       </Panes>
+      {width - PADDING > room && !atRight && <View style={styles.more} />}
     </View>
   );
 }
@@ -201,6 +204,13 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.surface,
     boxShadow: `0 2px 8px ${palette.shadow}`,
+  },
+  /** A shadow at the edge says that more columns lie beyond it. */
+  more: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    boxShadow: `inset -12px 0 10px -12px ${palette.quiet}`,
   },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.border },
   titles: { borderRightWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
