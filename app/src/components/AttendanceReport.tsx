@@ -61,6 +61,7 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
       title: t('report.pdfTitle'),
       subtitle: dotted(schoolName, of?.name, showPeriod(period)),
       parts: [forPrint(fresh, orders[by], currency), fresh.note ?? ''],
+      landscape: by === 'class',
     });
     return sharePdf(name, page);
   }

@@ -2,12 +2,14 @@ import {
   groupBy,
   NO_MARKS,
   pool,
+  rateOf,
   withRate,
   type PeriodReport,
   type Tally,
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
+import { giveTurn } from '../../support/turns';
 import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../attendance/roll';
 import type { Coverage } from './coverage';
 import { inNameOrder } from './names';
@@ -26,6 +28,10 @@ const noSums = (): ClassSums => ({
   figures: { visitors: 0, bibles: 0, offeringCents: 0 },
   people: new Map(),
 });
+
+function addTally(tallies: Map<number, Tally>, key: number, more: Tally): void {
+  tallies.set(key, pool([more, tallies.get(key) ?? NO_MARKS]));
+}
 
 interface CountedClass extends ClassSums {
   id: string;
@@ -47,8 +53,7 @@ async function countClasses(db: Db, coverage: Coverage): Promise<CountedClass[]>
       byClass.set(row.classKey, sums);
       for (const figure of FIGURES) sums.figures[figure] += row[figure];
       countSheets(row.packed, counts);
-      for (const one of drainPeople(counts))
-        sums.people.set(one.key, pool([one, sums.people.get(one.key) ?? NO_MARKS]));
+      for (const one of drainPeople(counts)) addTally(sums.people, one.key, one);
     }
   }
   const enrolments = await db
@@ -92,19 +97,19 @@ export async function reportByClass(db: Db, coverage: Coverage): Promise<PeriodR
 }
 
 export async function reportByStudent(db: Db, coverage: Coverage): Promise<PeriodReport> {
-  const places = (await countClasses(db, coverage)).flatMap(({ name, people, enrolled }) =>
-    Array.from(new Set([...enrolled, ...people.keys()]), (key) => ({
-      key,
-      className: name,
-      marks: people.get(key) ?? NO_MARKS,
-    })),
-  );
-  const byPerson = groupBy(places, ({ key }) => key);
-  const rows = (await inNameOrder(db, [...byPerson.keys()])).map(({ key, id, name }) => {
-    const own = byPerson.get(key) ?? [];
-    const { present, expected } = pool(own.map(({ marks }) => marks));
-    const classNames = own.map(({ className }) => className);
-    return withRate({ id, name, classNames, present, expected });
+  const marks = new Map<number, Tally>();
+  const classNames = new Map<number, string[]>();
+  for (const { name, people, enrolled } of await countClasses(db, coverage)) {
+    for (const [key, tally] of people) addTally(marks, key, tally);
+    for (const key of new Set([...enrolled, ...people.keys()]))
+      classNames.set(key, [...(classNames.get(key) ?? []), name]);
+    await giveTurn();
+  }
+  const rows = (await inNameOrder(db, [...classNames.keys()])).map(({ key, id, name }) => {
+    const tally = marks.get(key) ?? NO_MARKS;
+    const { present, expected } = tally;
+    return { id, name, classNames: classNames.get(key), present, expected, rate: rateOf(tally) };
   });
+  await giveTurn();
   return { rows, ...withRate(pool(rows)) };
 }
