@@ -34,6 +34,17 @@ async function accessOf({ world }, user) {
   return status === 'active' ? [role, ...items.map(({ classId }) => classId)] : [];
 }
 
+const assignments = ({ world }) =>
+  world.db
+    .selectFrom('classTeachers')
+    .innerJoin('classes', 'classes.key', 'classKey')
+    .innerJoin('memberships', 'memberships.key', 'membershipKey')
+    .select(['classes.id as classId', 'memberships.id'])
+    .execute();
+
+const classesOf = ({ membership }, assigned) =>
+  assigned.filter(({ id }) => id === membership.id).map(({ classId }) => classId);
+
 async function restore(history) {
   const { world, random, school, phones, backups } = history;
   // Most of what was saved has reached the server by then, and some of it was taken back.
@@ -45,6 +56,7 @@ async function restore(history) {
   }
   const users = phones.map(({ user }) => user);
   const before = await Promise.all(users.map((user) => accessOf(history, user)));
+  const assigned = await assignments(history);
   world.now += random.pick([1_000, 600_000]);
   await revivingNothing(history, () => world.restore(random.pick(backups)));
   history.restored();
@@ -52,10 +64,10 @@ async function restore(history) {
     assert.equal((await user.try('getMe')).status, 401, 'revoked access works: an old sign-in');
     // What an earlier restore took away was not revoked, and a later backup may have it.
     const unrevoked = [...before[index], ...(user.lostToRestore ?? [])];
-    const after = await accessOf(history, user);
-    for (const right of after)
+    for (const right of await accessOf(history, user))
       assert(unrevoked.includes(right), 'revoked access works: a role or a class');
-    user.lostToRestore = before[index].filter((right) => !after.includes(right));
+    const kept = classesOf(user, await assignments(history));
+    user.lostToRestore = classesOf(user, assigned).filter((id) => !kept.includes(id));
   }
   await world.signInAgain(school.secretary);
   for (const phone of phones) phone.signedOut = true;
@@ -143,12 +155,7 @@ export function restoreActions(history) {
 
 /** Notes the saves that a phone may now drop from its journal, since their class is lost. */
 export async function noteLostClasses({ world, phones, applied, forgettable }) {
-  const assigned = await world.db
-    .selectFrom('classTeachers')
-    .innerJoin('classes', 'classes.key', 'classKey')
-    .innerJoin('memberships', 'memberships.key', 'membershipKey')
-    .select(['classes.id as classId', 'memberships.id'])
-    .execute();
+  const assigned = await assignments({ world });
   for (const { user, role, removed, stored } of phones) {
     if (role === 'coordinator' && !removed) continue;
     const own = assigned.filter(({ id }) => id === user.membership.id && role === 'teacher');
