@@ -9,6 +9,7 @@ import {
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
+import { keyIn, keysInPieces } from '../../db/sql';
 import { giveTurn } from '../../support/turns';
 import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../attendance/roll';
 import type { Coverage } from './coverage';
@@ -105,11 +106,28 @@ export async function reportByStudent(db: Db, coverage: Coverage): Promise<Perio
       classNames.set(key, [...(classNames.get(key) ?? []), name]);
     await giveTurn();
   }
-  const rows = (await inNameOrder(db, [...classNames.keys()])).map(({ key, id, name }) => {
-    const tally = marks.get(key) ?? NO_MARKS;
-    const { present, expected } = tally;
-    return { id, name, classNames: classNames.get(key), present, expected, rate: rateOf(tally) };
-  });
-  await giveTurn();
+  const pieces = await keysInPieces(
+    db
+      .selectFrom('people')
+      .select('key')
+      .where(keyIn('key', classNames.keys()))
+      .orderBy('nameKey')
+      .orderBy('key'),
+  );
+  const rows: PeriodReport['rows'] = [];
+  for (const keys of pieces) {
+    for (const { key, id, name } of await inNameOrder(db, keys)) {
+      const tally = marks.get(key) ?? NO_MARKS;
+      const { present, expected } = tally;
+      rows.push({
+        id,
+        name,
+        classNames: classNames.get(key),
+        present,
+        expected,
+        rate: rateOf(tally),
+      });
+    }
+  }
   return { rows, ...withRate(pool(rows)) };
 }
