@@ -30,10 +30,6 @@ export function useDayReport(date: Day): Reading<ShownReport> {
   const classes = useQuery(classesQuery).data;
   const ids = classes?.map(({ id }) => id) ?? [];
   const overlay = useOverlay(useHeldRegisters(ids));
-  const held = useMemo(
-    () => classes && heldReport(overlay, classes, (id) => heldRegister(client, id), date),
-    [overlay, classes, client, date],
-  );
   const waits = useOutbox(({ entries }) =>
     entries
       .filter(isWaiting)
@@ -58,16 +54,16 @@ export function useDayReport(date: Day): Reading<ShownReport> {
     waiting,
   });
 
-  function choose(): ShownReport | undefined {
-    const isLater = Math.max(timeOf(LAST_CHECK), ...fetchedAt) > servedAt;
-    // A report with gaps is shown only where the server's cannot stand in for it.
-    if (!held || fetchedAt.length === 0 || !(waits || (isLater && (held.isWhole || !isLive))))
-      return served && show(served, servedAt);
-    return show(
-      held.report,
-      checkedAt,
-      ids.filter((id) => overlay.sheetAt(id, date).waiting).length,
-    );
-  }
-  return { data: choose(), error, refetch };
+  const isLater = Math.max(timeOf(LAST_CHECK), ...fetchedAt) > servedAt;
+  const hasNews = fetchedAt.length > 0 && (waits || isLater);
+  const held = useMemo(
+    () =>
+      hasNews && classes && heldReport(overlay, classes, (id) => heldRegister(client, id), date),
+    [hasNews, overlay, classes, client, date],
+  );
+  // A report with gaps is shown only where the server's cannot stand in for it.
+  if (!held || (!held.isWhole && isLive && !waits))
+    return { data: served && show(served, servedAt), error, refetch };
+  const waiting = ids.filter((id) => overlay.sheetAt(id, date).waiting).length;
+  return { data: show(held.report, checkedAt, waiting), error, refetch };
 }
