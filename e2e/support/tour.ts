@@ -26,6 +26,7 @@ export async function tourOf(server) {
       params: { id: students[index] },
       body: { birthDate, phone: `555-010${index}` },
     });
+  await secretary.updatePerson({ params: { id: students[6] }, body: { phone: '555-0106' } });
   const teacher = await school.admit('Hannah Mensah', 'teacher', { classIds: [classId] });
   const student = await school.admit('Ruth Okafor', 'student', { personId: students[7] });
   for (const week of [4, 3, 2, 1, 0]) {
@@ -141,6 +142,11 @@ export async function tourOf(server) {
 
   const inClass = `/classes/${classId}`;
   const tap = (find, name) => (page) => find(page, name).first().click();
+  const inTurn =
+    (...steps) =>
+    async (page) => {
+      for (const step of steps) await step(page);
+    };
   const preview = (step) => async (page) => {
     await page
       .getByRole('textbox')
@@ -192,9 +198,9 @@ export async function tourOf(server) {
         [
           'sheet-add',
           '/',
-          async (page) => (
-            await field(page, /Find a student|Buscar aluno/).fill('mary clarke'),
-            tap(button, /mary clarke/)(page)
+          inTurn(
+            (page) => field(page, /Find a student|Buscar aluno/).fill('mary clarke'),
+            tap(button, /mary clarke/),
           ),
         ],
         ['sheet-disagreement', '/', tap(button, /disagreed|divergiram/)],
@@ -231,7 +237,11 @@ export async function tourOf(server) {
       secretary,
       [
         ['dashboard', '/'],
-        ['dashboard-custom', '/', tap(chip, /Custom|Outro/)],
+        ['dashboard-custom', '/', inTurn(tap(button, /^Per[ií]odo?, /), tap(chip, /Custom|Outro/))],
+        ['dashboard-unit', '/', tap(button, /^Uni/)],
+        ['day-report', `/day-report/${today()}`],
+        ['absentees', '/absentees'],
+        ['contact', '/absentees', tap(button, /conta[ct]+o?\b.*Peter/)],
         ['classes', '/classes'],
         ['attendance', '/attendance'],
         ['more', '/more'],
@@ -252,7 +262,7 @@ export async function tourOf(server) {
           `class-${name}`,
           `${inClass}?tab=${name}`,
         ]),
-        ['enrolment', inClass, tap(card, 'Binh')],
+        ['enrolment', inClass, tap(button, /: Binh/)],
         ['enrol', `${inClass}/enrol`],
         ['move', `${inClass}/move`],
         ['observe', `${inClass}/observe`],
@@ -263,6 +273,7 @@ export async function tourOf(server) {
         ['test-results', `/tests/${test.id}/results`],
         ['marking', `/tests/${test.id}/results`, tap(card, 'Grace')],
         ['reports', '/reports'],
+        ['reports-students', '/reports', tap(chip, /By student|Por aluno/)],
         ['people', '/people'],
         ['person', `/people/${students[0]}`],
         [
