@@ -21,7 +21,10 @@ jest.mock('react-native/Libraries/Components/TextInput/TextInput', () => {
     });
     return createElement('TextInput', {
       ...props,
-      onChangeText: (text) => (onChangeText(text), setTyped(text)),
+      onChangeText: (text) => {
+        onChangeText(text);
+        setTyped(text);
+      },
     });
   }
   TextInput.State = { currentlyFocusedInput: () => null, blurTextInput() {} };

@@ -10,7 +10,10 @@ import { capitalised, showRate } from '../src/utils/wording';
 test('a failing job is tried for ever, at most a minute apart', async () => {
   jest.useFakeTimers();
   const times = [];
-  const job = persist(async () => (times.push(Date.now()), false));
+  const job = persist(async () => {
+    times.push(Date.now());
+    return false;
+  });
   job.nudge();
   await jest.advanceTimersByTimeAsync(3_600_000);
   job.stop();
@@ -46,7 +49,10 @@ describe('the cache', () => {
     const disk = { texts, least: quota };
     Object.assign(storage, {
       keys: async (prefix) => [...texts.keys()].filter((key) => key.startsWith(prefix)),
-      remove: async (key) => void (texts.delete(key), sizes.delete(key)),
+      remove: async (key) => {
+        texts.delete(key);
+        sizes.delete(key);
+      },
       removeMany: async (keys) => void (await Promise.all(keys.map(storage.remove))),
       async read(key) {
         if (sizes.get(key) > largest) throw new Error('Row too big to fit into CursorWindow');

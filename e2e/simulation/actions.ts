@@ -55,7 +55,10 @@ export function sheetActions(history) {
       if (random.chance(0.5)) type(screen);
       save(screen);
     },
-    saveFigures: (screen) => (type(screen), save(screen, true)),
+    saveFigures: (screen) => {
+      type(screen);
+      return save(screen, true);
+    },
     discard: ({ edit }) => edit(undefined),
     addNewcomer(screen) {
       const { view, draft, edit } = screen;

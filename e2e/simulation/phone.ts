@@ -81,7 +81,10 @@ export function createPhone({ user, history, tabCount }) {
     for (const tab of phone.tabs) tab.cache().client.clear();
     const tabs = (phone.tabs = []);
     listeners = { chance: new Set(), leaving: new Set() };
-    const listen = (set) => (listener) => (set.add(listener), () => set.delete(listener));
+    const listen = (set) => (listener) => {
+      set.add(listener);
+      return () => set.delete(listener);
+    };
     /** Without a step, it says whether the app still runs. */
     const whileAlive = (step, options) =>
       step ? schedule(() => born === life && step(), options) : born === life;
@@ -89,8 +92,10 @@ export function createPhone({ user, history, tabCount }) {
     const onDisk = (effect) =>
       new Promise((resolve, reject) =>
         whileAlive(() => {
-          if (faulty(0.005))
-            return ((phone.diskFailed = true), reject(new Error('Storage failed')));
+          if (faulty(0.005)) {
+            phone.diskFailed = true;
+            return reject(new Error('Storage failed'));
+          }
           const result = effect();
           whileAlive(() => resolve(result));
         }),

@@ -207,7 +207,10 @@ test('on a line that is too slow for a large request, a backlog gets through in 
   const { phone, tab, markAna } = await setUp();
   phone.fails = offline;
   for (let count = 0; count < 30; count++) await markAna();
-  phone.fails = (name, input) =>
-    name === 'sendQueue' && input.body.entries.length > 3 && ((world.now += 15_000), offline(name));
+  phone.fails = (name, input) => {
+    if (name !== 'sendQueue' || input.body.entries.length <= 3) return false;
+    world.now += 15_000;
+    return offline(name);
+  };
   await until(() => expect(tab.entries()).toEqual([]));
 });

@@ -16,7 +16,11 @@ export function storageOver(disk, step = async (effect) => effect(), changed = (
     readMany: async (keys) =>
       keys.length ? step(() => keys.map((key) => disk.get(key) ?? null)) : [],
     keys: (prefix) => step(() => [...disk.keys()].filter((key) => key.startsWith(prefix))),
-    write: (key, text) => step(() => void (disk.set(key, text), changed(key, text))),
+    write: (key, text) =>
+      step(() => {
+        disk.set(key, text);
+        changed(key, text);
+      }),
     remove: (key) => step(() => remove(key)),
     // In two halves, since a browser removes them one by one.
     async removeMany(keys) {
@@ -68,6 +72,9 @@ export async function openTab(parts) {
     view: (classId, date) =>
       register(classId) &&
       viewSheet(layOver(register, outbox.getState().entries), register(classId), date),
-    signOut: () => (leave(), copy.close()),
+    signOut: () => {
+      leave();
+      return copy.close();
+    },
   };
 }

@@ -108,12 +108,18 @@ function requestFor(run, { kind, klass, people, offsets, number }, index) {
     archive: () => [
       'updatePerson',
       { params: { id: person }, body: { archived: true } },
-      () => (paper.archive(person, today, now), archived.add(person)),
+      () => {
+        paper.archive(person, today, now);
+        return archived.add(person);
+      },
     ],
     restore: () => [
       'updatePerson',
       { params: { id: away }, body: { archived: false } },
-      () => (paper.restore(away, today, now), archived.delete(away)),
+      () => {
+        paper.restore(away, today, now);
+        return archived.delete(away);
+      },
     ],
     merge: () => [
       'mergePeople',
@@ -133,7 +139,14 @@ function requestFor(run, { kind, klass, people, offsets, number }, index) {
       { params, body: { toClassId: to.klass, toDate: to.date, onto: true } },
       () => paper.moveSheet({ klass: id, date }, to, now),
     ],
-    wait: () => ['health', {}, () => ((world.now += DAY), (run.today = addDays(today, 1)))],
+    wait: () => [
+      'health',
+      {},
+      () => {
+        world.now += DAY;
+        return (run.today = addDays(today, 1));
+      },
+    ],
   }[kind]();
 }
 

@@ -191,7 +191,10 @@ test('the dashboard and both reports equal a plain recount after any history', a
           merge: () => ['mergePeople', { params: { id: ids[0] }, body: { intoPersonId: ids[1] } }],
           delete: () => ['deleteSheet', { params }],
           undelete: () => ['restoreSheet', { params }],
-          wait: () => ((world.now += 7 * DAY), ['health']),
+          wait: () => {
+            world.now += 7 * DAY;
+            return ['health'];
+          },
         };
         expect((await secretary.try(...(await requests[kind]()))).status).toBeLessThan(500);
       }

@@ -65,7 +65,10 @@ export function DayDialog({
   const last = lastSheetDay(useSchool().today);
   const [typed, setTyped] = useState(value);
   const options = useUsualDays({ value, recent });
-  const choose = (day: Day): void => (onClose(), onChange(day));
+  const choose = (day: Day): void => {
+    onClose();
+    onChange(day);
+  };
   return (
     <Dialog
       title={t('sheet.whichDate')}

@@ -95,7 +95,10 @@ export function usePeriodPicker(
       {isOpen && (
         <PeriodDialog
           {...{ kind, period }}
-          onChoose={(kind, chosen) => (setChoice({ kind, chosen }), setOpen(false))}
+          onChoose={(kind, chosen) => {
+            setChoice({ kind, chosen });
+            setOpen(false);
+          }}
           onClose={() => setOpen(false)}
         />
       )}

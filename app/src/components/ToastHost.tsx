@@ -18,7 +18,13 @@ function FlashCard({
   if (!isVisible) return null;
   return (
     <Stack role="status" aria-live="polite" style={styles.frame}>
-      <Card onPress={() => (hide(), onPress?.())} style={styles.card}>
+      <Card
+        onPress={() => {
+          hide();
+          onPress?.();
+        }}
+        style={styles.card}
+      >
         <Line title={text1} detail={text2} lead={<Badge icon={ICONS[tone]} mood={tone} />} />
       </Card>
     </Stack>

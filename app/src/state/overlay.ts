@@ -153,10 +153,10 @@ export function layOver(
     return known;
   }
 
-  const put = (classId: string, date: Day, copy: SheetCopy): SheetCopy => (
-    classAt(classId).sheets.set(date, copy),
-    copy
-  );
+  const put = (classId: string, date: Day, copy: SheetCopy): SheetCopy => {
+    classAt(classId).sheets.set(date, copy);
+    return copy;
+  };
   const sheetAt = (classId: string, date: Day): SheetCopy =>
     classAt(classId).sheets.get(date) ?? put(classId, date, storedCopy(registerOf(classId), date));
 

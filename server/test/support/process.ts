@@ -23,7 +23,10 @@ export function scratchFolder() {
 export function launch([program, ...args], options, signal = 'SIGKILL') {
   const child = spawn(program, args, options);
   const exited = once(child, 'exit');
-  const stop = async (how = 'SIGTERM') => (child.kill(how), (await exited)[0]);
+  const stop = async (how = 'SIGTERM') => {
+    child.kill(how);
+    return (await exited)[0];
+  };
   leftovers.unshift(() => stop(signal));
   return { child, exited, stop };
 }

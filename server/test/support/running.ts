@@ -35,7 +35,14 @@ function settableClock() {
   set(0);
   /** Polls. Each small leap has the server run its jobs, which may have been busy at the last. */
   const soon = (read) =>
-    expect.poll(() => ((drift += MINUTE), set(day), read()), { timeout: 40_000, interval: 300 });
+    expect.poll(
+      () => {
+        drift += MINUTE;
+        set(day);
+        return read();
+      },
+      { timeout: 40_000, interval: 300 },
+    );
   return { set, soon, env: { NODE_OPTIONS: `--require ${JSON.stringify(script)}` } };
 }
 

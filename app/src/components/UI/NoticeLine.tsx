@@ -40,7 +40,17 @@ export function NoticeLine({ notices }: { notices: readonly NoticeProps[] }): Re
       {open && (
         <Dialog title={t('sheet.notices')} onClose={() => setOpen(false)}>
           {notices.map(({ onPress: act, ...notice }, place) => (
-            <Notice key={place} {...notice} onPress={act && (() => (setOpen(false), act()))} />
+            <Notice
+              key={place}
+              {...notice}
+              onPress={
+                act &&
+                (() => {
+                  setOpen(false);
+                  act();
+                })
+              }
+            />
           ))}
         </Dialog>
       )}

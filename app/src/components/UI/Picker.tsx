@@ -60,7 +60,10 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
           onClose={() => setTurning(undefined)}
           action={{
             label: t('common.done'),
-            onPress: () => (choose(turning), setTurning(undefined)),
+            onPress: () => {
+              choose(turning);
+              setTurning(undefined);
+            },
           }}
         >
           <View style={{ alignItems: 'center' }}>

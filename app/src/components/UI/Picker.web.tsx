@@ -30,7 +30,10 @@ export function Picker({ mode, label, value, onChange, max, iconOnly }: PickerPr
         if (whole) onChange(target.value);
       }}
       onFocus={() => setFocused(true)}
-      onBlur={() => (setHalfTyped(undefined), setFocused(false))}
+      onBlur={() => {
+        setHalfTyped(undefined);
+        setFocused(false);
+      }}
       onClick={({ currentTarget }) => iconOnly && currentTarget.showPicker()}
       style={
         iconOnly

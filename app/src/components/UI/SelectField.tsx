@@ -102,7 +102,13 @@ function Opener(props: Shared & ChoiceProps): ReactElement {
           onClose={() => setOpen(false)}
           closeLabel={t(single ? 'common.cancel' : 'common.done')}
         >
-          <Choices {...props} onPick={(id) => (onPick(id), setOpen(!single))} />
+          <Choices
+            {...props}
+            onPick={(id) => {
+              onPick(id);
+              setOpen(!single);
+            }}
+          />
         </Dialog>
       )}
     </FieldFrame>

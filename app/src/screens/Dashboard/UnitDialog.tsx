@@ -34,7 +34,10 @@ export function UnitDialog({ chosen, onChoose, onClose }: Props): ReactElement {
       single
       {...{ title, detail }}
       checked={id === chosen}
-      onPress={() => (onChoose(id), onClose())}
+      onPress={() => {
+        onChoose(id);
+        onClose();
+      }}
     />
   );
   return (

@@ -67,7 +67,10 @@ export function ImportPeopleScreen(): ReactElement {
         unconfirmed={unconfirmed}
         onUnconfirmed={() => setUnconfirmed(true)}
         onStored={finish}
-        onCancel={() => (setUpload(undefined), setUnconfirmed(false))}
+        onCancel={() => {
+          setUpload(undefined);
+          setUnconfirmed(false);
+        }}
       />
     );
   }

@@ -103,7 +103,10 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
         <RelinkDialog
           member={member}
           person={sought}
-          onDone={() => (setSought(undefined), setRelinking(false))}
+          onDone={() => {
+            setSought(undefined);
+            setRelinking(false);
+          }}
           onClose={() => setSought(undefined)}
         />
       )}

@@ -19,7 +19,10 @@ export function NewPersonDialog({
   onClose,
 }: Props): ReactElement {
   const t = useText();
-  const finish = (link: Link): void => (onLink(link), onClose());
+  const finish = (link: Link): void => {
+    onLink(link);
+    onClose();
+  };
   const form = useForm({
     schema: personForm,
     initial: { fullName, birthDate: birthDate ?? '', phone: phone ?? '' },

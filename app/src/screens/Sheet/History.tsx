@@ -146,7 +146,10 @@ export function SheetHistoryScreen({
           from={{ classId, className, date }}
           view={view}
           onClose={() => setMoving(false)}
-          onMoved={(to) => (setMoving(false), open(to))}
+          onMoved={(to) => {
+            setMoving(false);
+            open(to);
+          }}
         />
       )}
     </Screen>

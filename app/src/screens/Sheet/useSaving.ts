@@ -24,7 +24,10 @@ export function useSaving(
   const { session, today } = useAccount();
   const [error, setError] = useState<string>();
   const running = useRef(false);
-  const finish = (): void => (setError(undefined), onDone());
+  const finish = (): void => {
+    setError(undefined);
+    onDone();
+  };
 
   async function save(): Promise<void> {
     const draft = marking.draft();
@@ -65,7 +68,11 @@ export function useSaving(
     },
     discard() {
       const question = { title: t('sheet.discardTitle'), action: t('common.discard') };
-      void confirm({ ...question, danger: true }).then((yes) => yes && (marking.clear(), finish()));
+      void confirm({ ...question, danger: true }).then((yes) => {
+        if (!yes) return;
+        marking.clear();
+        finish();
+      });
     },
   };
 }

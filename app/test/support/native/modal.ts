@@ -35,7 +35,10 @@ jest.mock('react-native/Libraries/Modal/RCTModalHostViewNativeComponent', () => 
       return () => {
         shown.splice(shown.indexOf(latest), 1);
         mockModals.leaving++;
-        const gone = () => (mockModals.leaving--, latest.current.onDismiss());
+        const gone = () => {
+          mockModals.leaving--;
+          latest.current.onDismiss();
+        };
         setTimeout(gone, latest.current.animationType === 'none' ? 0 : 300);
       };
     }, [visible]);

@@ -11,7 +11,10 @@ export const system = mockSystem;
 afterEach(() => Object.assign(system, initial()));
 
 jest.mock('expo-clipboard', () => ({
-  setStringAsync: async (text) => ((mockSystem.clipboard = text), true),
+  setStringAsync: async (text) => {
+    mockSystem.clipboard = text;
+    return true;
+  },
 }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('expo-localization', () => ({

@@ -73,7 +73,10 @@ export function ReviewCard({ request, ticked, obstacle, onChange }: Props): Reac
         <Dialog title={t('member.whoIs', { name })} onClose={() => setSearching(false)}>
           <PeopleChooser
             chosenId={link?.person?.id}
-            onChoose={(person) => (onChange({ ...choice, link: { person } }), setSearching(false))}
+            onChoose={(person) => {
+              onChange({ ...choice, link: { person } });
+              setSearching(false);
+            }}
           />
         </Dialog>
       )}

@@ -43,7 +43,16 @@ export function SaveDock({ sheet, search, lastStep }: Props): ReactElement {
       />
     </Stack>
   ) : (
-    edited && step && <UndoTile text={step.text} onPress={() => (step.undo(), forgetStep())} />
+    edited &&
+    step && (
+      <UndoTile
+        text={step.text}
+        onPress={() => {
+          step.undo();
+          forgetStep();
+        }}
+      />
+    )
   );
   return (
     <>
