@@ -5,7 +5,7 @@ import { accountOf, noteSignOut, unsentByAccount } from '../src/state/accounts';
 import { openCache } from '../src/state/cache';
 import { layOver } from '../src/state/overlay';
 import { heldRegister, registerKey } from '../src/state/registers';
-import { addedBy, sharingWith, standingOfSheet, viewSheet, withAdded } from '../src/state/roll';
+import { addedBy, sharingWith, summariseSheet, viewSheet, withAdded } from '../src/state/roll';
 import {
   afterSaving,
   moveOf,
@@ -132,15 +132,15 @@ describe('a sheet on the phone', () => {
 
   test('a look at the notices ends them at once, and is no waiting save', () => {
     const held = register([student('Ana')], [sheet(DAY, [0], { revived: true })]);
-    const standing = (entries) =>
-      standingOfSheet(
+    const summary = (entries) =>
+      summariseSheet(
         layOver(() => held, entries),
         held,
         DAY,
       );
     const counts = { status: 'synced', taken: true, present: 1, expected: 1 };
-    expect(standing([])).toEqual({ ...counts, flagged: true });
-    expect(standing([waiting(reviewOf(viewOf(held, DAY), DAY))])).toEqual({
+    expect(summary([])).toEqual({ ...counts, flagged: true });
+    expect(summary([waiting(reviewOf(viewOf(held, DAY), DAY))])).toEqual({
       ...counts,
       flagged: false,
     });

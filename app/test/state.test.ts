@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { storage } from '../src/kv';
 import { openCache } from '../src/state/cache';
-import { persist } from '../src/state/persistence';
+import { keepTrying } from '../src/state/retrying';
 import { registerKey } from '../src/state/registers';
 import { periodAround } from '../src/utils/dates';
 import { capitalised, showRate } from '../src/utils/wording';
@@ -10,7 +10,7 @@ import { capitalised, showRate } from '../src/utils/wording';
 test('a failing job is tried for ever, at most a minute apart', async () => {
   jest.useFakeTimers();
   const times = [];
-  const job = persist(async () => {
+  const job = keepTrying(async () => {
     times.push(Date.now());
     return false;
   });

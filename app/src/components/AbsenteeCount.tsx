@@ -1,7 +1,7 @@
 import { ABSENCES_TO_FLAG } from '@sunday-school/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useGo } from '../hooks/useGo';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useRead } from '../hooks/useRead';
 import { useText } from '../hooks/useText';
 import { ItemCard } from './UI';
@@ -9,7 +9,7 @@ import { ItemCard } from './UI';
 /** Says how many have stopped coming, and opens their list, which it has thereby put on the phone. */
 export function AbsenteeCount(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const atLeast = ABSENCES_TO_FLAG;
   const options = { optional: true, enabled: useIsFocused() };
   const count = useRead('listAbsentees', { query: { atLeast } }, options).data?.items.length;
@@ -23,7 +23,7 @@ export function AbsenteeCount(): ReactElement {
           ? t('absent.uncounted', { atLeast })
           : t(count ? 'absent.counted' : 'absent.nobody', { count, atLeast })
       }
-      onPress={() => go.navigate('Absentees')}
+      onPress={() => navigation.navigate('Absentees')}
     />
   );
 }

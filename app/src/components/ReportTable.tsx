@@ -1,7 +1,7 @@
 import { nameSearch } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useSchool } from '../hooks/useAccount';
-import { useGo } from '../hooks/useGo';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useText } from '../hooks/useText';
 import {
   inOrder,
@@ -25,7 +25,7 @@ interface Props {
 /** A period's lines. A heading sorts them, a name opens its class or person, and students can be searched. */
 export function ReportTable({ title, by, table, order, onOrder }: Props): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { currency } = useSchool().school;
   const [query, setQuery] = useState('');
   const { all, search, total } = useMemo(() => {
@@ -37,15 +37,15 @@ export function ReportTable({ title, by, table, order, onOrder }: Props): ReactE
     });
     const open = (id: string): void =>
       by === 'class'
-        ? go.navigate('ClassDetail', { classId: id, tab: 'report' })
-        : go.navigate('Person', { personId: id });
+        ? navigation.navigate('ClassDetail', { classId: id, tab: 'report' })
+        : navigation.navigate('Person', { personId: id });
     const all = table.lines.map((line) => ({
       ...line,
       ...rowOf(line),
       onPress: () => open(line.id),
     }));
     return { all, search: nameSearch(all, ({ name }) => name), total: rowOf(table.total) };
-  }, [table, by, currency, go]);
+  }, [table, by, currency, navigation]);
   const rows = useMemo(() => inOrder(search(query), order), [search, query, order]);
 
   function heading(column: Order['by'], text: string): TableColumn {

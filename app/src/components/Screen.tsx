@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER, TARGET } from '../constants/shape';
 import { useFailedReads } from '../hooks/useFailedReads';
-import { useGo } from '../hooks/useGo';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { useText } from '../hooks/useText';
 import { showMoment } from '../utils/dates';
@@ -68,14 +68,14 @@ export function Screen({
   children,
 }: ScreenFrame & { children: ReactNode }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
   const focused = useIsFocused();
   const failedReads = useFailedReads();
   const syncLine = useSyncLine(needsConnection);
-  useEffect(() => go.setOptions({ title }), [go, title]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const below = keyboardOpen ? 8 : insets.bottom + (inTabs ? FLOATING_TABS_HEIGHT - 8 : GAP);
   // The banner is at the bottom because at the top it would push the rows from under a finger.
@@ -108,13 +108,13 @@ export function Screen({
     >
       <Stack gap={gap} style={[styles.column, styles.top, line && styles.lowTop]}>
         <Inline gap={0} style={line ? styles.lowHeader : styles.header}>
-          {!inTabs && go.canGoBack() && (
+          {!inTabs && navigation.canGoBack() && (
             <View style={styles.back}>
               <IconButton
                 icon="arrow-back"
                 tone="text"
                 label={t('common.back')}
-                onPress={go.goBack}
+                onPress={navigation.goBack}
               />
             </View>
           )}

@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { addDays } from '@sunday-school/core';
 import { useContext } from 'react';
 import { AccountContext } from '../hooks/useAccount';
-import { useGo } from '../hooks/useGo';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useLegacy } from '../hooks/useLegacy';
 import { useSettled } from '../hooks/useSettled';
 import { useSheetDrafts } from '../hooks/useSheetDrafts';
@@ -44,11 +44,11 @@ export function useSyncLine(needsConnection = false): SyncLine | undefined {
   const offersInstall = usePreferences((preferences) => preferences.offersInstall);
   const mayInstall = useMayInstall(inTabs && reachable && offersInstall);
   const installOffer = useInstallOffer();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const account = useContext(AccountContext);
   if (!account?.me || name === 'Outbox') return undefined;
   const banner = {
-    onPress: () => go.navigate('Outbox'),
+    onPress: () => navigation.navigate('Outbox'),
     pressing: !!misfit || count + troubled + earlier > 0,
   };
   if (misfit) {

@@ -1,5 +1,5 @@
 import type { Day } from '@sunday-school/core';
-import { useGo } from '../hooks/useGo';
+import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useSheetDrafts } from '../hooks/useSheetDrafts';
 import { useText } from '../hooks/useText';
 import { showDay } from '../utils/dates';
@@ -8,7 +8,7 @@ import type { NoticeProps } from './UI';
 /** Leads back to sheets with unsaved taps, but for those in view: one class's on a date, or all of that date. */
 export function useUnsavedNotices(shownDate: Day, shownClassId?: string): NoticeProps[] {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const elsewhere = useSheetDrafts(
     ({ classId, date, className }) =>
       !!className && (date !== shownDate || classId !== (shownClassId ?? classId)),
@@ -16,6 +16,6 @@ export function useUnsavedNotices(shownDate: Day, shownClassId?: string): Notice
   return elsewhere.map(({ classId, date, className: name }) => ({
     mood: 'warning',
     text: t('sheet.unsavedElsewhere', { name, date: showDay(date, 'weekday') }),
-    onPress: () => go.push('Sheet', { classId, date }),
+    onPress: () => navigation.push('Sheet', { classId, date }),
   }));
 }

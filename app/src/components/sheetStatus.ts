@@ -1,5 +1,5 @@
 import { translate as t } from '../i18n';
-import type { SheetStanding, SheetStatus } from '../state/roll';
+import type { SheetSummary, SheetStatus } from '../state/roll';
 import { dotted } from '../utils/wording';
 import type { IconName, Mood } from './UI';
 
@@ -18,7 +18,7 @@ export const STATUS_LOOKS: Record<SheetStatus, Look> = {
 };
 
 /** How a list shows where a sheet stands. Figures alone leave it "not taken". */
-export function showStanding({ status, taken, flagged }: SheetStanding): Look & { text: string } {
+export function showStatus({ status, taken, flagged }: SheetSummary): Look & { text: string } {
   const hasFiguresOnly = !taken && (status === 'synced' || status === 'waiting');
   const shown = hasFiguresOnly ? 'untaken' : status;
   return {

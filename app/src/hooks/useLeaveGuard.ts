@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { askBeforeClosing } from '../device/page';
 import { translate as t } from '../i18n';
 import { confirm } from '../state/prompts';
-import { useGo } from './useGo';
+import { useStackNavigation } from './useStackNavigation';
 
 /** Typing or choices that leaving would lose. */
 export interface UnsavedWork {
@@ -33,11 +33,11 @@ export async function mayLeave({ dirty, unconfirmed, discard }: UnsavedWork): Pr
 
 /** Asks before the screen is left, or the browser's page closed, with work that was not saved. */
 export function useLeaveGuard(work: UnsavedWork): void {
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { dirty, isKept } = work;
   usePreventRemove(dirty, ({ data: { action } }) => {
-    if (work.isHandedOver?.()) go.dispatch(action);
-    else void mayLeave(work).then((yes) => yes && go.dispatch(action));
+    if (work.isHandedOver?.()) navigation.dispatch(action);
+    else void mayLeave(work).then((yes) => yes && navigation.dispatch(action));
   });
   useEffect(() => (dirty && !isKept ? askBeforeClosing() : undefined), [dirty, isKept]);
 }

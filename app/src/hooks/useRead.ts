@@ -15,7 +15,7 @@ export interface Reading<T> {
 }
 
 /** For data that needs no request. */
-export const atHand = <T>(data: T): Reading<T> => ({
+export const readingOf = <T>(data: T): Reading<T> => ({
   data,
   error: null,
   refetch: async () => undefined,

@@ -5,7 +5,7 @@ import { sheetDraftId, useDrafts } from '../state/drafts';
 import { addedBy, sharingWith, viewSheet, withAdded, type SheetView } from '../state/roll';
 import { useOverlay, useRegister } from './useRegisters';
 import type { Reading } from './useRead';
-import { useShared } from './useShared';
+import { useStableParts } from './useStableParts';
 
 export interface HeldSheet {
   /** Its rows include those whom the draft adds. Their marks, like every unsaved tap, are the draft's. */
@@ -30,6 +30,6 @@ export function useSheet(classId: string, date: Day): Reading<HeldSheet> {
     () => (last.current = saved && sharingWith(last.current, withAdded(saved, added))),
     [saved, added],
   );
-  const recent = useShared(useMemo(() => overlay.datesOf(classId), [overlay, classId]));
+  const recent = useStableParts(useMemo(() => overlay.datesOf(classId), [overlay, classId]));
   return { data: useMemo(() => view && { view, recent }, [view, recent]), error, refetch };
 }

@@ -1,7 +1,7 @@
 // Only the web fetches its signed-in screens apart. Phones have all their code in one bundle.
 import { create } from 'zustand';
 import { onBetterChance } from '../state/contact';
-import { persist } from '../state/persistence';
+import { keepTrying } from '../state/retrying';
 import type { Stages } from './WithStages';
 
 interface Part {
@@ -21,7 +21,7 @@ async function isGone({ request }: { request?: string }): Promise<boolean> {
   return answer?.status === 404;
 }
 
-const fetching = persist(
+const fetching = keepTrying(
   async () => {
     try {
       useStagesPart.setState({ stages: await import('./stages'), trouble: undefined });

@@ -3,7 +3,7 @@ import { notifier } from '../device/notifier';
 import { flash } from '../state/prompts';
 import { startPush } from '../state/push';
 import { serverGateway } from '../state/push/inbox';
-import { persist } from '../state/persistence';
+import { keepTrying } from '../state/retrying';
 import type { Session } from '../state/session';
 import { navigator } from './StageStack';
 
@@ -30,7 +30,7 @@ export function useSchoolLink(session: Session, active: boolean): void {
     if (!active) return session.follow(() => undefined);
     const gateway = serverGateway(session.account);
     let live = false;
-    const inbox = persist(() => gateway.check({ live }).then(() => true));
+    const inbox = keepTrying(() => gateway.check({ live }).then(() => true));
     const stops = [
       inbox.stop,
       startPush(gateway, ({ id, title, body }) =>

@@ -11,7 +11,7 @@ import { createJournal } from './outbox/journal';
 import { createQueue, entryPrefix } from './outbox/queue';
 import { createRecovery, shedding } from './outbox/recovery';
 import type { Parts } from './parts';
-import { persist } from './persistence';
+import { keepTrying } from './retrying';
 import { heldRegister, serveLists } from './registers';
 import { createWriter, type Writer } from './writer';
 
@@ -103,7 +103,7 @@ export async function openCopy(parts: Parts, mirrors: Mirrors): Promise<Copy> {
   writer.nudge();
 
   // Another tab that clears a batch tells of each entry, and one look sees them all.
-  const reload = persist(
+  const reload = keepTrying(
     async () => {
       if ((await queue.load()).entries.some(isWaiting)) writer.nudge();
       return true;

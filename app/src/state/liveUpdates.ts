@@ -1,7 +1,7 @@
 import type { Change, Topic } from '@sunday-school/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Parts } from './parts';
-import { persist } from './persistence';
+import { keepTrying } from './retrying';
 import { isStaleAfter } from './reads';
 import { fetchLists } from './registers';
 
@@ -40,7 +40,7 @@ export function followChanges(
 ): () => void {
   const rest = (milliseconds: number): Promise<void> =>
     new Promise((resolve) => after(milliseconds, resolve));
-  const lists = persist(() => fetchLists(client).then(() => true), { after });
+  const lists = keepTrying(() => fetchLists(client).then(() => true), { after });
   let cursor: string | undefined;
   let poll = new AbortController();
 
@@ -72,7 +72,7 @@ export function followChanges(
     return true;
   }
 
-  const feed = persist(follow, { longestRest: LONGEST_REST_MS, after });
+  const feed = keepTrying(follow, { longestRest: LONGEST_REST_MS, after });
   const stops = [
     feed.stop,
     lists.stop,

@@ -1,7 +1,7 @@
 import type { Call } from '../api/client';
 import type { Storage } from '../kv';
 import type { Lock } from '../kv/turns';
-import type { After } from './persistence';
+import type { After } from './retrying';
 
 /** All that the phone's copy of the school touches outside itself, so that a test can be the phone. */
 export interface Parts {

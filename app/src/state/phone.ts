@@ -6,7 +6,7 @@ import { storage } from '../kv';
 import { lock } from '../kv/sharing';
 import { inForeground, onBetterChance, trueNow } from './contact';
 import type { Parts } from './parts';
-import { afterTimeout } from './persistence';
+import { afterTimeout } from './retrying';
 
 /** This phone's own storage, network and clock, for one account. */
 export function partsOf({ account, ...caller }: Caller & { account: string }): Parts {

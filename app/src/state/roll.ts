@@ -155,17 +155,13 @@ export function countedSheet(overlay: Overlay, classId: string, date: Day): DayS
   };
 }
 
-export interface SheetStanding extends Tally, Pick<SheetView, 'status' | 'taken'> {
+export interface SheetSummary extends Tally, Pick<SheetView, 'status' | 'taken'> {
   /** It has a disagreement, a revival or look-alikes for the user to look at. */
   flagged: boolean;
 }
 
 /** What a list shows of a sheet. A roll that is not taken expects nobody. */
-export function standingOfSheet(
-  overlay: Overlay,
-  register: HeldRegister,
-  date: Day,
-): SheetStanding {
+export function summariseSheet(overlay: Overlay, register: HeldRegister, date: Day): SheetSummary {
   const copy = overlay.sheetAt(register.classId, date);
   const roll = countedSheet(overlay, register.classId, date)?.roll;
   const { present = [], absent = [] } = roll ?? {};

@@ -7,7 +7,7 @@ import type { Recovery } from './outbox/recovery';
 import { createSender } from './outbox/sender';
 import type { Parts } from './parts';
 import type { ReadKey } from './reads';
-import { persist } from './persistence';
+import { keepTrying } from './retrying';
 import { createShelf, type Watch } from './shelf';
 import { heldRegister, LAST_CHECK, takesRolls, type HeldRegister } from './registers';
 
@@ -146,7 +146,7 @@ export function createWriter(
     }
   }
 
-  const loop = persist(
+  const loop = keepTrying(
     () =>
       inTurn(async () => {
         const { signal } = (fetching = new AbortController());

@@ -271,7 +271,12 @@ const skipped = z.array(mark);
 const changedSheet = sheet.extend({ receipt: receipt.optional() });
 
 /** A sheet in a list. Without `taken` it has figures only, and both counts are 0. */
-const standing = { deleted: z.boolean(), taken: z.boolean(), present: z.int(), expected: z.int() };
+const sheetSummary = {
+  deleted: z.boolean(),
+  taken: z.boolean(),
+  present: z.int(),
+  expected: z.int(),
+};
 
 export const studentAddition = z.object({
   saveId,
@@ -359,7 +364,7 @@ export const attendanceRoutes = {
     who: STAFF,
     params: byId,
     query: z.object(paging),
-    answer: pageOf(z.object({ date: day, ...standing, moved: z.boolean() })),
+    answer: pageOf(z.object({ date: day, ...sheetSummary, moved: z.boolean() })),
   },
   getDaySheets: {
     method: 'GET',
@@ -371,7 +376,7 @@ export const attendanceRoutes = {
       z.object({
         classId: id,
         revision: counter,
-        ...standing,
+        ...sheetSummary,
         /** It has a disagreement, a revival or look-alikes for the caller to look at. */
         flagged: z.boolean(),
       }),

@@ -27,7 +27,7 @@ export function pool(tallies: Iterable<Tally>): Tally {
 export const RANKING_LENGTH = 10;
 
 /** The ranking's order up to the name: most present marks, then the higher rate. */
-export function compareStanding(a: Tally, b: Tally): number {
+export function compareRanking(a: Tally, b: Tally): number {
   return b.present - a.present || rateOf(b) - rateOf(a);
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PhoneLine } from '../../components/PhoneLine';
 import { Button, Card, Icon, Inline, Stack, Tap, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { dotted, showAuthor } from '../../utils/wording';
@@ -17,13 +17,13 @@ export function AbsenteeCard({
   onNote(): void;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { personId, fullName: name, phone, absences, lastPresent, classes, contact } = absentee;
   // A teacher is not told when they last came to another class.
   const where = useSchool().is(LEADERS) ? '' : 'ToYou';
   return (
     <Card style={{ gap: 8 }}>
-      <Tap onPress={() => go.navigate('Person', { personId })}>
+      <Tap onPress={() => navigation.navigate('Person', { personId })}>
         <Inline>
           <Stack grow gap={2}>
             <Txt kind="strong">{name}</Txt>

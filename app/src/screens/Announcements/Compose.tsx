@@ -15,7 +15,7 @@ import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
 import { useForm } from '../../hooks/useForm';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { translate } from '../../i18n';
 import { trueNow } from '../../state/contact';
@@ -37,7 +37,7 @@ function tellOf({ sent, className, sendAt, title, body }: Announcement): Promise
 
 export function ComposeScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const leads = useSchool().is(LEADERS);
   const classes = useClasses().data ?? [];
@@ -64,7 +64,7 @@ export function ComposeScreen(): ReactElement {
         if (stored || failedWith(error, 'deleted_meanwhile')) renewId();
         throw error;
       }
-      go.goBack();
+      navigation.goBack();
     },
   });
   // A draft may be for a class that has been archived since, and must not read as for the whole school.

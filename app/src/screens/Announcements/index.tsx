@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Button, IconButton, ItemCard, Pill, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -20,7 +20,7 @@ function AnnouncementCard({
   opened: boolean;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const action = useAction();
   const { id, title, body, className, authorName, sendAt, sent, mayCancel } = announcement;
@@ -47,7 +47,7 @@ function AnnouncementCard({
       {classId && date && (
         <Button
           label={t('day.openSheet')}
-          onPress={() => go.navigate('Sheet', { classId, date })}
+          onPress={() => navigation.navigate('Sheet', { classId, date })}
         />
       )}
       {mayCancel && (
@@ -67,7 +67,7 @@ export function AnnouncementsScreen({
   route: { params },
 }: ScreenProps<'Announcements'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const writes = useSchool().is(STAFF);
   const feed = usePages('listAnnouncements', { query: { limit: 30 } });
   const scheduled =
@@ -77,7 +77,7 @@ export function AnnouncementsScreen({
     ? ({
         label: t('news.compose'),
         icon: 'add-circle',
-        onPress: () => go.navigate('Compose'),
+        onPress: () => navigation.navigate('Compose'),
       } as const)
     : undefined;
   const isOpened = ({ id }: Announcement): boolean => id === params?.highlight;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { DayChips } from '../../components/DayChips';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { showStanding } from '../../components/sheetStatus';
+import { showStatus } from '../../components/sheetStatus';
 import {
   Badge,
   Button,
@@ -17,13 +17,13 @@ import {
 import { useUnsavedNotices } from '../../components/UnsavedSheets';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useClassSearch } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { dotted } from '../../utils/wording';
 import { DayTally } from './DayTally';
-import { useDayStandings } from './useDayStandings';
+import { useDaySummaries } from './useDaySummaries';
 
 interface Props {
   classes: Reading<SchoolClass[]>;
@@ -36,13 +36,13 @@ const SEARCH_FROM = 9;
 /** The day's classes, so that a secretary sees who has not reported. */
 export function DayBoard({ classes, date, onDate }: Props): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const [filter, setFilter] = useState<'all' | 'untaken' | 'taken'>('all');
   const [query, setQuery] = useState('');
-  const { standings, recent } = useDayStandings(useClassSearch(classes.data, query), date);
+  const { summaries, recent } = useDaySummaries(useClassSearch(classes.data, query), date);
   const unsavedElsewhere = useUnsavedNotices(date);
   const noClasses = useNoClassesPrompt();
-  const all = standings ?? [];
+  const all = summaries ?? [];
   const groups = {
     all,
     untaken: all.filter(({ taken }) => !taken),
@@ -58,7 +58,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
       pinned={<DayChips value={date} onChange={onDate} recent={recent} />}
     >
       <List
-        reading={{ ...classes, data: standings && groups[filter] }}
+        reading={{ ...classes, data: summaries && groups[filter] }}
         keyOf={byId}
         narrowed={query !== ''}
         empty={
@@ -82,9 +82,13 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
                   low
                   kind="main"
                   label={t('day.title')}
-                  onPress={() => go.navigate('DayReport', { date })}
+                  onPress={() => navigation.navigate('DayReport', { date })}
                 />
-                <Button grow label={t('absent.title')} onPress={() => go.navigate('Absentees')} />
+                <Button
+                  grow
+                  label={t('absent.title')}
+                  onPress={() => navigation.navigate('Absentees')}
+                />
               </Inline>
               {count >= SEARCH_FROM && (
                 <SearchField label={t('class.search')} value={query} onChange={setQuery} />
@@ -104,7 +108,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
         }
         renderItem={({ item }) => {
           const { id, name, taken, unsaved, teacherNames, present, expected } = item;
-          const { text, ...look } = showStanding(item);
+          const { text, ...look } = showStatus(item);
           return (
             <ItemCard
               lead={<Badge {...look} />}
@@ -113,7 +117,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
               {...(taken && {
                 trail: <Txt kind="strong" tone="success">{`${present}/${expected}`}</Txt>,
               })}
-              onPress={() => go.navigate('Sheet', { classId: id, date })}
+              onPress={() => navigation.navigate('Sheet', { classId: id, date })}
             />
           );
         }}

@@ -7,7 +7,7 @@ import { CheckRow, DateField, IconButton, SearchField } from '../../components/U
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useClass, useStudentsOn } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -24,7 +24,7 @@ export function EnrolScreen({
   },
 }: ScreenProps<'Enrol'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { today } = useSchool();
   const [query, setQuery] = useState('');
@@ -39,7 +39,7 @@ export function EnrolScreen({
       askBeforeRecount((askFirst) =>
         send('enroll', { params: { id: classId }, body: { ...body, askFirst } }),
       ),
-    onSaved: go.goBack,
+    onSaved: navigation.goBack,
   });
   const chosen = form.field('personIds');
   // A search hides those who were ticked under another, and a message may still have to name them.
@@ -51,7 +51,7 @@ export function EnrolScreen({
   const add = {
     label: t('people.add'),
     icon: 'person-add-outline',
-    onPress: () => go.navigate('PersonForm', { classId }),
+    onPress: () => navigation.navigate('PersonForm', { classId }),
   } as const;
 
   return (

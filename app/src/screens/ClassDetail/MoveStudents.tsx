@@ -16,7 +16,7 @@ import {
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useClass, useClasses, useRegister } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -39,7 +39,7 @@ export function MoveStudentsScreen({
   },
 }: ScreenProps<'MoveStudents'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { today } = useSchool();
   const [byAge, setByAge] = useState(false);
@@ -57,7 +57,7 @@ export function MoveStudentsScreen({
       askBeforeRecount((askFirst) =>
         send('moveStudents', { params: { id: classId }, body: { ...body, askFirst } }),
       ),
-    onSaved: go.goBack,
+    onSaved: navigation.goBack,
   });
   const chosen = form.field('personIds');
   const named = useRegister(classId).data?.students ?? [];

@@ -3,7 +3,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useClass } from '../../hooks/useClasses';
 import { useForm } from '../../hooks/useForm';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { ObservationFields, observationUpTo } from './components/ObservationFields';
@@ -14,7 +14,7 @@ export function ObservationFormScreen({
   },
 }: ScreenProps<'ObservationForm'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { session, today } = useAccount();
   const className = useClass(classId).data?.name ?? '';
   const form = useForm({
@@ -24,7 +24,7 @@ export function ObservationFormScreen({
     onSubmit: ({ personId = null, ...written }) =>
       session.outbox
         .add({ classId, className, change: { kind: 'observation', personId, ...written } })
-        .then(go.goBack),
+        .then(navigation.goBack),
   });
   return (
     <FormScreen form={form} title={t('class.observe')} subtitle={className}>

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Chips, IconButton } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useClass } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { CLASS_TABS, type ClassTab, type ScreenProps } from '../../types/routes';
 import { dotted } from '../../utils/wording';
@@ -25,7 +25,7 @@ const TABS: Record<ClassTab, (props: { of: SchoolClass }) => ReactElement> = {
 
 export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetail'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { today } = useSchool();
   const { classId } = params;
   const tab = CLASS_TABS.find((name) => name === params.tab) ?? 'students';
@@ -47,12 +47,12 @@ export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetai
               <IconButton
                 icon="checkmark-done-circle-outline"
                 label={t('sheet.take')}
-                onPress={() => go.navigate('Sheet', { classId, date: today })}
+                onPress={() => navigation.navigate('Sheet', { classId, date: today })}
               />
               <IconButton
                 icon="create-outline"
                 label={t('class.edit')}
-                onPress={() => go.navigate('ClassForm', { classId })}
+                onPress={() => navigation.navigate('ClassForm', { classId })}
               />
             </>
           }
@@ -62,7 +62,7 @@ export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetai
               label={t('class.sections')}
               options={CLASS_TABS.map((value) => ({ value, label: t(`class.${value}`) }))}
               value={tab}
-              onChange={(chosen) => go.setParams({ tab: chosen })}
+              onChange={(chosen) => navigation.setParams({ tab: chosen })}
             />
           }
         >

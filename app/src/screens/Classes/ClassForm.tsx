@@ -6,14 +6,14 @@ import { Button, Field, MultiSelectField, Notice } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useClass, useClasses, useStaff } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 
 function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const archiving = useAction();
   const leads = useSchool().is(LEADERS);
@@ -35,7 +35,8 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
       return send('createClass', { body });
     },
     update: (id, body) => send('updateClass', { params: { id }, body }),
-    onSaved: (saved) => (existing ? go.goBack() : go.replace('ClassDetail', { classId: saved.id })),
+    onSaved: (saved) =>
+      existing ? navigation.goBack() : navigation.replace('ClassDetail', { classId: saved.id }),
   });
   const typedName = fold(form.values.name);
   const others = [...(useClasses().data ?? []), ...(useClasses({ archived: true }).data ?? [])];
@@ -83,7 +84,7 @@ function ClassForm({ existing }: { existing?: SchoolClass }): ReactElement {
             archiving.run(
               () =>
                 send('updateClass', { params: { id }, body: { archived: !archived } }).then(
-                  () => form.dirty || go.goBack(),
+                  () => form.dirty || navigation.goBack(),
                 ),
               archived ? undefined : question,
             )

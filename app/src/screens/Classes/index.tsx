@@ -5,13 +5,13 @@ import { Chips, IconButton, ItemCard, SearchField } from '../../components/UI';
 import { UnassignedTeachers } from '../../components/UnassignedTeachers';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useClasses, useClassSearch } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { dotted } from '../../utils/wording';
 
 export function ClassesScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const [query, setQuery] = useState('');
   const [wantsArchived, setArchived] = useState(false);
   const [inUse, shelved] = [useClasses(), useClasses({ archived: true })];
@@ -22,7 +22,7 @@ export function ClassesScreen(): ReactElement {
   const add = {
     label: t('class.add'),
     icon: 'add-circle',
-    onPress: () => go.navigate('ClassForm'),
+    onPress: () => navigation.navigate('ClassForm'),
   } as const;
   return (
     <Screen
@@ -62,7 +62,7 @@ export function ClassesScreen(): ReactElement {
               item.room,
               item.teacherNames.join(', '),
             )}
-            onPress={() => go.navigate('ClassDetail', { classId: item.id })}
+            onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
           />
         )}
       />

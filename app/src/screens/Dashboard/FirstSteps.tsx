@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Output } from '../../api/client';
 import { ItemCard, SectionTitle, Txt, type IconName, type LineProps } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 
@@ -21,7 +21,7 @@ export function useFirstSteps(enabled: boolean): Steps | undefined {
 
 export function FirstSteps({ steps }: { steps: Steps }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { joinCode } = useSchool().school;
   const look = (isDone: boolean, icon: IconName, detail: string): Omit<LineProps, 'title'> =>
     isDone
@@ -33,12 +33,12 @@ export function FirstSteps({ steps }: { steps: Steps }): ReactElement {
       <ItemCard
         title={t('common.stepPeople')}
         {...look(steps.people, 'people', t('common.stepPeopleText'))}
-        onPress={() => go.navigate('ImportPeople')}
+        onPress={() => navigation.navigate('ImportPeople')}
       />
       <ItemCard
         title={t('common.stepClasses')}
         {...look(steps.classes, 'school', t('common.stepClassesText'))}
-        onPress={() => go.navigate('ClassForm')}
+        onPress={() => navigation.navigate('ClassForm')}
       />
       <ItemCard
         title={t('common.stepInvite')}
@@ -53,7 +53,7 @@ export function FirstSteps({ steps }: { steps: Steps }): ReactElement {
             {joinCode}
           </Txt>
         }
-        onPress={() => go.navigate('Invite')}
+        onPress={() => navigation.navigate('Invite')}
       />
     </>
   );

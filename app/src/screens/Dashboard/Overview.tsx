@@ -10,7 +10,7 @@ import { RateLine } from '../../components/RateLine';
 import { Button, Card, EmptyState, Pill, SummaryCard, Txt } from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { withTags } from '../../utils/namesakes';
@@ -22,7 +22,7 @@ function Figures({
   dashboard: Dashboard;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { currency } = useSchool().school;
   const noClasses = useNoClassesPrompt();
   const total = pool(byDate);
@@ -64,7 +64,7 @@ function Figures({
           <Button
             kind="main"
             label={t('sheet.take')}
-            onPress={() => go.navigate('Home', { screen: 'Attendance' })}
+            onPress={() => navigation.navigate('Home', { screen: 'Attendance' })}
           />
           <AbsenteeCount />
         </>

@@ -6,7 +6,7 @@ import { Unanswered } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Button, IconButton, Line, Notice } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePendingCount } from '../../hooks/usePendingCount';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -18,7 +18,7 @@ import { UnitDialog, unitName } from './UnitDialog';
 
 export function DashboardScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { school, membership } = useSchool();
   const enabled = useIsFocused();
   const [isChoosing, setChoosing] = useState(false);
@@ -47,7 +47,7 @@ export function DashboardScreen(): ReactElement {
           mood="warning"
           icon="person-add"
           text={t('member.requestsWait', { count })}
-          onPress={() => go.navigate('Members')}
+          onPress={() => navigation.navigate('Members')}
         />
       )}
       <ErasureNotices />

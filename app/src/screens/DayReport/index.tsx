@@ -8,7 +8,7 @@ import { IconButton, Notice, SectionTitle } from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useDayReport } from '../../hooks/useDayReport';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -22,7 +22,7 @@ import { hasSheet, showUnknown } from './wording';
 
 export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { today } = useSchool();
   const date = day.safeParse(params.date).data ?? today;
   const reading = useDayReport(date);
@@ -33,7 +33,7 @@ export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>)
   // A single class's figures are the totals.
   const cards = report && report.classes.length > 1 ? report.classes.filter(hasSheet) : [];
   const unknown = report && showUnknown(report);
-  const openSheet = (classId: string): void => go.push('Sheet', { classId, date });
+  const openSheet = (classId: string): void => navigation.push('Sheet', { classId, date });
 
   return (
     <Screen
@@ -80,7 +80,7 @@ export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>)
         <DayDialog
           value={date}
           recent={report?.previous ? [report.previous.date] : []}
-          onChange={(chosen) => go.setParams({ date: chosen })}
+          onChange={(chosen) => navigation.setParams({ date: chosen })}
           onClose={() => setChoosingDay(false)}
         />
       )}

@@ -16,7 +16,7 @@ import {
   Stack,
   Txt,
 } from '../../components/UI';
-import { atHand } from '../../hooks/useRead';
+import { readingOf } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { Review } from './useReview';
 import { showKind } from './wording';
@@ -153,7 +153,7 @@ export function ColumnsStep({ result, choices, choose }: Review): ReactElement {
   });
   return (
     <List
-      reading={atHand(parts)}
+      reading={readingOf(parts)}
       keyOf={({ key }) => String(key)}
       renderItem={({ item }) => item}
       header={

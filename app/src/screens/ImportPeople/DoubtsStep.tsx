@@ -2,7 +2,7 @@ import type { ImportRow } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { List } from '../../components/List';
 import { CheckRow, Chips, ItemCard, Stack, Txt } from '../../components/UI';
-import { atHand } from '../../hooks/useRead';
+import { readingOf } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { useToday } from '../../hooks/useToday';
 import type { Review } from './useReview';
@@ -55,7 +55,7 @@ export function DoubtsStep(review: Review): ReactElement {
   return (
     <List
       // The open ones are those of the moment of the tap, so that no row goes from under a finger.
-      reading={atHand(
+      reading={readingOf(
         onlyOpen
           ? all.filter(({ key, doubt }) => onlyOpen.has(key) || doubt?.answer === null)
           : all,

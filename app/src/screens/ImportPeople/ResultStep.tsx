@@ -2,7 +2,7 @@ import { groupBy, type ImportChange, type ImportRow } from '@sunday-school/core'
 import { useMemo, useState, type ReactElement } from 'react';
 import { List } from '../../components/List';
 import { CheckRow, Chips, ItemCard, Notice } from '../../components/UI';
-import { atHand } from '../../hooks/useRead';
+import { readingOf } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import type { Review } from './useReview';
@@ -92,7 +92,7 @@ export function ResultStep(review: Review): ReactElement {
   const unread = tabs.filter(({ isRead, name }) => !isRead && name).map(({ name }) => name);
   return (
     <List
-      reading={atHand(byKind.get(kind) ?? [])}
+      reading={readingOf(byKind.get(kind) ?? [])}
       keyOf={({ key }) => key}
       empty={{ icon: 'search', title: t('import.noRows'), text: t('import.checkColumns') }}
       header={

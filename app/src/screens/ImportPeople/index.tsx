@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Button, Field, SectionTitle, Txt } from '../../components/UI';
 import { pickFile } from '../../device/files';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useText } from '../../hooks/useText';
 import { ImportPreview } from './ImportPreview';
@@ -28,7 +28,7 @@ export function ImportPeopleScreen(): ReactElement {
   const [pasted, setPasted] = useState('');
   const [upload, setUpload] = useState<Upload>();
   const [unconfirmed, setUnconfirmed] = useState(false);
-  const go = useGo();
+  const navigation = useStackNavigation();
   const stored = useRef(false);
   useLeaveGuard({
     dirty: !!upload || pasted.trim() !== '',
@@ -57,7 +57,7 @@ export function ImportPeopleScreen(): ReactElement {
 
   function finish(): void {
     stored.current = true;
-    go.goBack();
+    navigation.goBack();
   }
 
   if (upload) {

@@ -9,7 +9,7 @@ import { Avatar, Card, Group, ItemCard, MenuRow, Notice, Stack, Txt } from '../.
 import { RoleChips } from '../../components/requests/RoleChips';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useClasses, useTaughtBy } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -19,7 +19,7 @@ import { RelinkDialog } from './RelinkDialog';
 
 function MemberPage({ member }: { member: MemberRecord }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { run } = useAction();
   const [relinking, setRelinking] = useState(false);
@@ -62,7 +62,7 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
       action: t('member.remove'),
       danger: true,
     };
-    run(() => send('endMembership', { params }).then(go.goBack), question);
+    run(() => send('endMembership', { params }).then(navigation.goBack), question);
   }
 
   if (status !== 'active') {
@@ -79,7 +79,7 @@ function MemberPage({ member }: { member: MemberRecord }): ReactElement {
           lead={<Avatar name={personName ?? ''} />}
           title={personName ?? ''}
           detail={t('member.linkedPerson')}
-          onPress={() => go.navigate('Person', { personId })}
+          onPress={() => navigation.navigate('Person', { personId })}
         />
       )}
       <RoleChips value={role} onChange={changeRole} />

@@ -22,7 +22,7 @@ import {
 import { UnassignedTeachers } from '../../components/UnassignedTeachers';
 import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { sumOf } from '../../hooks/usePendingCount';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
@@ -42,7 +42,7 @@ interface ListProps {
 
 function MemberList({ status, counts, choice, onChoice }: ListProps): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const classes = useClasses().data;
   // Among requests the search is folded away, which leaves room for the first card.
@@ -87,7 +87,7 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
           action: {
             label: t('member.invite'),
             icon: 'qr-code',
-            onPress: () => go.navigate('Invite'),
+            onPress: () => navigation.navigate('Invite'),
           },
         }}
         header={
@@ -101,7 +101,7 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
                     low
                     grow
                     label={t('member.decideTogether')}
-                    onPress={() => go.navigate('ReviewRequests')}
+                    onPress={() => navigation.navigate('ReviewRequests')}
                   />
                   {!searching && (
                     <IconButton
@@ -144,7 +144,7 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
                 item.role === 'teacher' && taughtBy(item),
                 item.email,
               )}
-              onPress={() => go.navigate('Member', { membershipId: item.id })}
+              onPress={() => navigation.navigate('Member', { membershipId: item.id })}
             />
           )
         }
@@ -164,7 +164,7 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
 
 export function MembersScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const counts = useRead('countMemberships').data;
   const [section, setSection] = useState<'pending' | 'active' | 'history'>('pending');
   const [choice, setChoice] = useState<Choice>();
@@ -177,7 +177,7 @@ export function MembersScreen(): ReactElement {
         <IconButton
           icon="qr-code-outline"
           label={t('member.invite')}
-          onPress={() => go.navigate('Invite')}
+          onPress={() => navigation.navigate('Invite')}
         />
       }
       pinned={

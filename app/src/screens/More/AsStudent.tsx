@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Group, MenuRow } from '../../components/UI';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 
 /** For staff who also attend a class. */
 export function AsStudent(): ReactElement | null {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const classes = useRead('getMyAttendance', undefined, { optional: true }).data?.items ?? [];
   if (classes.length === 0) return null;
   return (
@@ -16,12 +16,12 @@ export function AsStudent(): ReactElement | null {
         lead="school"
         title={t('class.mine')}
         detail={classes.map(({ name }) => name).join(', ')}
-        onPress={() => go.navigate('AttendedClasses')}
+        onPress={() => navigation.navigate('AttendedClasses')}
       />
       <MenuRow
         lead="document-text"
         title={t('test.title')}
-        onPress={() => go.navigate('AttendedTests')}
+        onPress={() => navigation.navigate('AttendedTests')}
       />
     </Group>
   );

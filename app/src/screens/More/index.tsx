@@ -4,14 +4,14 @@ import { ErasureNotices } from '../../components/ErasureNotices';
 import { Screen } from '../../components/Screen';
 import { Group, MenuRow, Pill } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePendingCount } from '../../hooks/usePendingCount';
 import { useText } from '../../hooks/useText';
 import { AsStudent } from './AsStudent';
 
 export function MoreScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { school, membership, is } = useSchool();
   const count = usePendingCount();
   return (
@@ -24,21 +24,25 @@ export function MoreScreen(): ReactElement {
             title={t('member.title')}
             detail={count > 0 ? t('member.waitingCount', { count }) : undefined}
             trail={count > 0 && <Pill mood="warning" text={String(count)} />}
-            onPress={() => go.navigate('Members')}
+            onPress={() => navigation.navigate('Members')}
           />
         )}
-        <MenuRow lead="people" title={t('people.title')} onPress={() => go.navigate('People')} />
+        <MenuRow
+          lead="people"
+          title={t('people.title')}
+          onPress={() => navigation.navigate('People')}
+        />
         {is(LEADERS) && (
           <MenuRow
             lead="qr-code"
             title={t('member.invite')}
-            onPress={() => go.navigate('Invite')}
+            onPress={() => navigation.navigate('Invite')}
           />
         )}
         <MenuRow
           lead="megaphone"
           title={t('news.title')}
-          onPress={() => go.navigate('Announcements')}
+          onPress={() => navigation.navigate('Announcements')}
         />
       </Group>
       <AsStudent />
@@ -46,14 +50,18 @@ export function MoreScreen(): ReactElement {
         <MenuRow
           lead="bar-chart"
           title={t('report.title')}
-          onPress={() => go.navigate('Reports')}
+          onPress={() => navigation.navigate('Reports')}
         />
-        <MenuRow lead="call" title={t('absent.title')} onPress={() => go.navigate('Absentees')} />
+        <MenuRow
+          lead="call"
+          title={t('absent.title')}
+          onPress={() => navigation.navigate('Absentees')}
+        />
         {is(SECRETARY) && (
           <MenuRow
             lead="wallet"
             title={t('finance.title')}
-            onPress={() => go.navigate('Finance')}
+            onPress={() => navigation.navigate('Finance')}
           />
         )}
       </Group>
@@ -62,14 +70,14 @@ export function MoreScreen(): ReactElement {
           <MenuRow
             lead="home"
             title={t('profile.schoolSettings')}
-            onPress={() => go.navigate('SchoolSettings')}
+            onPress={() => navigation.navigate('SchoolSettings')}
           />
         )}
         <MenuRow
           lead="person-circle"
           title={t('profile.title')}
           detail={t(`term.${membership.role}`)}
-          onPress={() => go.navigate('Profile')}
+          onPress={() => navigation.navigate('Profile')}
         />
       </Group>
     </Screen>

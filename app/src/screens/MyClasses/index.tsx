@@ -6,14 +6,14 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/UI';
 import { UnitProgress } from '../../components/UnitProgress';
 import { useSchool } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { firstNameOf } from '../../utils/wording';
 
 export function MyClassesScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { school, membership, is } = useSchool();
   const classes = useRead('getMyAttendance');
   const units =
@@ -42,7 +42,7 @@ export function MyClassesScreen(): ReactElement {
                 <UnitProgress
                   key={unit.id}
                   unit={unit}
-                  onPress={() => go.navigate('Unit', { unitId: unit.id })}
+                  onPress={() => navigation.navigate('Unit', { unitId: unit.id })}
                 />
               ))}
           </Stack>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { byId, List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TestCard } from '../../components/TestCard';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 
 export function MyTestsScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   return (
     <Screen list needsConnection title={t('test.title')}>
       <List
@@ -20,7 +20,10 @@ export function MyTestsScreen(): ReactElement {
           text: t('test.noneOfMineText'),
         }}
         renderItem={({ item }) => (
-          <TestCard test={item} onPress={() => go.navigate('TakeTest', { testId: item.id })} />
+          <TestCard
+            test={item}
+            onPress={() => navigation.navigate('TakeTest', { testId: item.id })}
+          />
         )}
       />
     </Screen>

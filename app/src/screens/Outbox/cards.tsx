@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Inline, ItemCard, Notice, Stack, Txt, type IconName } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useLegacy } from '../../hooks/useLegacy';
 import { useSharing } from '../../hooks/useSharing';
 import type { UnsavedSheet } from '../../hooks/useSheetDrafts';
@@ -149,7 +149,7 @@ export function DraftCard({
   sheet: UnsavedSheet;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { drafts } = useAccount().session;
   return (
     <ItemCard
@@ -164,7 +164,7 @@ export function DraftCard({
           <Button
             grow
             label={t('sync.openSheet')}
-            onPress={() => go.push('Sheet', { classId, date })}
+            onPress={() => navigation.push('Sheet', { classId, date })}
           />
         )}
         <DiscardButton discard={() => drafts.set(id, undefined)} />

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Button, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useLegacy } from '../../hooks/useLegacy';
-import { atHand } from '../../hooks/useRead';
+import { readingOf } from '../../hooks/useRead';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useText } from '../../hooks/useText';
 import { useContact } from '../../state/contact';
@@ -46,7 +46,7 @@ export function OutboxScreen(): ReactElement {
       }
     >
       <List
-        reading={atHand(cards)}
+        reading={readingOf(cards)}
         keyOf={({ key }) => key ?? ''}
         renderItem={({ item }) => item}
         header={

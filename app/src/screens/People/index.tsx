@@ -17,7 +17,7 @@ import {
 import { shareCsv } from '../../device/files';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useText } from '../../hooks/useText';
 import { personTags } from '../../utils/namesakes';
@@ -45,7 +45,7 @@ function ArchivedNotice({
   onShowAll(): void;
 }): ReactElement | null {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const [first, second] = people;
   if (!first) return null;
   const names = people.map(({ fullName }) => fullName).join(', ') + (hasMore ? '…' : '');
@@ -53,14 +53,14 @@ function ArchivedNotice({
     <Notice
       icon="archive"
       text={t('people.archivedMatches', { names })}
-      onPress={second ? onShowAll : () => go.navigate('Person', { personId: first.id })}
+      onPress={second ? onShowAll : () => navigation.navigate('Person', { personId: first.id })}
     />
   );
 }
 
 export function PeopleScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { today, is } = useSchool();
   const exporting = useAction();
   const [query, setQuery] = useState('');
@@ -75,7 +75,7 @@ export function PeopleScreen(): ReactElement {
   const add = {
     label: t('people.add'),
     icon: 'add-circle',
-    onPress: () => go.navigate('PersonForm'),
+    onPress: () => navigation.navigate('PersonForm'),
   } as const;
 
   async function exportPeople(): Promise<void> {
@@ -122,7 +122,7 @@ export function PeopleScreen(): ReactElement {
                   grow
                   icon="download-outline"
                   label={t('import.open')}
-                  onPress={() => go.navigate('ImportPeople')}
+                  onPress={() => navigation.navigate('ImportPeople')}
                 />
                 <Button
                   grow
@@ -140,7 +140,7 @@ export function PeopleScreen(): ReactElement {
             lead={<Avatar name={item.fullName} />}
             title={item.fullName}
             detail={dotted(tag(item.id), describePerson(item, today))}
-            onPress={() => go.navigate('Person', { personId: item.id })}
+            onPress={() => navigation.navigate('Person', { personId: item.id })}
           />
         )}
       />

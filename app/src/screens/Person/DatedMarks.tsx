@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Group, Pill, Skeleton, Stack, Tap, Txt } from '../../components/UI';
 import { TARGET } from '../../constants/shape';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
@@ -18,7 +18,7 @@ export function DatedMarks({
   namesClass: boolean;
 }): ReactElement | null {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const [opened, setOpened] = useState(false);
   const { data, error, more } = usePages('listPersonMarks', {
     params: { id: personId },
@@ -33,7 +33,7 @@ export function DatedMarks({
         <Tap
           key={classId + date}
           style={styles.row}
-          onPress={() => go.navigate('Sheet', { classId, date })}
+          onPress={() => navigation.navigate('Sheet', { classId, date })}
         >
           <Stack grow gap={0}>
             <Txt>{showDay(date)}</Txt>

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Dialog, Line, Notice, Skeleton, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { explain, useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { withConsent } from '../../hooks/withConsent';
@@ -30,7 +30,7 @@ function Preview({
   onClose(): void;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { today } = useSchool();
   const action = useAction({ quiet: true });
@@ -51,7 +51,7 @@ function Preview({
       send('mergePeople', { params, body: { ...target, ...picked, keepDetails } }),
     )
       .then(onClose)
-      .then(go.goBack);
+      .then(navigation.goBack);
   return (
     <Dialog
       title={t('people.mergeTitle', { gone: gone.fullName, kept: kept.fullName })}

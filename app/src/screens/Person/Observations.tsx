@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, ItemCard, SectionTitle, Txt } from '../../components/UI';
 import { useClass } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { useWaitingObservations, type ShownObservation } from '../../hooks/useWaitingObservations';
@@ -11,7 +11,7 @@ import { dotted, showAuthor } from '../../utils/wording';
 /** It opens its class's observations, where it can be edited. */
 function ObservationCard({ observation }: { observation: ShownObservation }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { classId, date, text, authorName, contact, waiting } = observation;
   const className = useClass(classId).data?.name;
   return (
@@ -23,7 +23,7 @@ function ObservationCard({ observation }: { observation: ShownObservation }): Re
         contact && t('absent.contact'),
         waiting && t('sheet.waiting'),
       )}
-      onPress={() => go.push('ClassDetail', { classId, tab: 'observations' })}
+      onPress={() => navigation.push('ClassDetail', { classId, tab: 'observations' })}
     >
       <Txt>{text}</Txt>
     </ItemCard>

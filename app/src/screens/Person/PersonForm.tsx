@@ -5,7 +5,7 @@ import { LoadedScreen } from '../../components/Loaded';
 import { PersonFields } from '../../components/PersonFields';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../types/routes';
 /** With a `classId`, a new person is enrolled in that class too. */
 function PersonForm({ existing, classId }: { existing?: Person; classId?: string }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const form = useRecordForm({
     schema: personForm,
@@ -32,7 +32,7 @@ function PersonForm({ existing, classId }: { existing?: Person; classId?: string
         await send('enroll', { params: { id: classId }, body: { personIds: [id] } });
         flash(t('class.enrolled', { name }));
       }
-      go.goBack();
+      navigation.goBack();
     },
   });
   return (
@@ -43,7 +43,7 @@ function PersonForm({ existing, classId }: { existing?: Person; classId?: string
     >
       <PersonFields
         form={form}
-        onSimilar={existing ? undefined : ({ id }) => go.push('Person', { personId: id })}
+        onSimilar={existing ? undefined : ({ id }) => navigation.push('Person', { personId: id })}
       />
     </FormScreen>
   );

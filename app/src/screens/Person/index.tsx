@@ -18,7 +18,7 @@ import {
 } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -31,7 +31,7 @@ import { Observations } from './Observations';
 
 function SchoolLife({ person: { id, classes } }: { person: Output<'getPerson'> }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   return (
     <>
       <SectionTitle>{t('class.title')}</SectionTitle>
@@ -40,7 +40,7 @@ function SchoolLife({ person: { id, classes } }: { person: Output<'getPerson'> }
         <ClassAttendanceCard
           key={attendance.classId}
           attendance={attendance}
-          onPress={() => go.navigate('ClassDetail', { classId: attendance.classId })}
+          onPress={() => navigation.navigate('ClassDetail', { classId: attendance.classId })}
         />
       ))}
       {classes.some(({ expected }) => expected > 0) && (
@@ -62,7 +62,7 @@ function ErasedPage({ person }: { person: Output<'getPerson'> }): ReactElement {
 
 function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { run } = useAction();
   const { today, is } = useSchool();
@@ -90,7 +90,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
         <IconButton
           icon="create-outline"
           label={t('people.edit')}
-          onPress={() => go.navigate('PersonForm', { personId: id })}
+          onPress={() => navigation.navigate('PersonForm', { personId: id })}
         />
       }
     >
@@ -114,7 +114,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
           mood="success"
           title={account.email}
           detail={t(`term.${account.role}`)}
-          onPress={() => go.navigate('Member', { membershipId: account.membershipId })}
+          onPress={() => navigation.navigate('Member', { membershipId: account.membershipId })}
         />
       ) : (
         <ItemCard lead="person" title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')} />
@@ -124,7 +124,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
           <MenuRow
             lead="git-merge"
             title={t('people.merge')}
-            onPress={() => go.navigate('MergePeople', { personId: id })}
+            onPress={() => navigation.navigate('MergePeople', { personId: id })}
           />
         )}
         <MenuRow

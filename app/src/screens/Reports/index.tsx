@@ -3,12 +3,12 @@ import { AttendanceReport } from '../../components/AttendanceReport';
 import { Screen } from '../../components/Screen';
 import { Chips, SelectField } from '../../components/UI';
 import { useClasses } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 
 export function ReportsScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const archived = useClasses({ archived: true }).data ?? [];
   const classes = [
     ...(useClasses().data ?? []),
@@ -23,7 +23,7 @@ export function ReportsScreen(): ReactElement {
         of={by === 'student' ? classes.find(({ id }) => id === classId) : undefined}
         action={{
           label: t('sheet.take'),
-          onPress: () => go.popTo('Home', { screen: 'Attendance' }),
+          onPress: () => navigation.popTo('Home', { screen: 'Attendance' }),
         }}
         controls={
           <>

@@ -21,7 +21,7 @@ import { Screen } from '../../components/Screen';
 import { Button, Card, CheckRow, Inline, Notice, SectionTitle, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useTaughtBy } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -32,7 +32,7 @@ import { NewPersonDialog } from './NewPersonDialog';
 
 function Decide({ request, personId }: { request: MemberRecord; personId?: string }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const action = useAction();
   const classless = useClasslessQuestion();
@@ -62,7 +62,7 @@ function Decide({ request, personId }: { request: MemberRecord; personId?: strin
 
   function finish(): void {
     decided.current = true;
-    go.goBack();
+    navigation.goBack();
   }
 
   async function approve(): Promise<void> {

@@ -7,7 +7,7 @@ import { Button, Card, EmptyState, Txt } from '../../components/UI';
 import { phoneSettings } from '../../device/region';
 import { useSend } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { useInvitation } from '../../state/invitation';
@@ -17,7 +17,7 @@ import { NewPassword, usePasswordStep } from './NewPassword';
 
 function WhomToAsk({ contact }: { contact: string | null }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   return (
     <Screen title={t('access.create')}>
       <Card>
@@ -28,7 +28,7 @@ function WhomToAsk({ contact }: { contact: string | null }): ReactElement {
           </Txt>
         )}
       </Card>
-      <Button label={t('access.join')} onPress={() => go.navigate('JoinSchool')} />
+      <Button label={t('access.join')} onPress={() => navigation.navigate('JoinSchool')} />
     </Screen>
   );
 }

@@ -3,14 +3,14 @@ import { ExitRows } from '../../components/ExitRows';
 import { Screen } from '../../components/Screen';
 import { ItemCard } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useOpenInvitation } from '../../hooks/useOpenInvitation';
 import { useText } from '../../hooks/useText';
 import { firstNameOf } from '../../utils/wording';
 
 export function SchoolChoiceScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const name = firstNameOf(useAccount().me?.user.displayName ?? '');
   useOpenInvitation();
   return (
@@ -19,14 +19,14 @@ export function SchoolChoiceScreen(): ReactElement {
         lead="key"
         title={t('access.join')}
         detail={t('access.joinText')}
-        onPress={() => go.navigate('JoinSchool')}
+        onPress={() => navigation.navigate('JoinSchool')}
       />
       <ItemCard
         lead="home"
         mood="success"
         title={t('access.create')}
         detail={t('access.createText')}
-        onPress={() => go.navigate('CreateSchool')}
+        onPress={() => navigation.navigate('CreateSchool')}
       />
       <ExitRows />
     </Screen>

@@ -6,7 +6,7 @@ import { Button } from '../../components/UI';
 import { phoneSettings } from '../../device/region';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -14,7 +14,7 @@ import { CurrencyField, ZoneField } from './RegionFields';
 
 export function SchoolSettingsScreen(): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { school } = useSchool();
   const { data: regions } = useRead('listRegions');
@@ -29,7 +29,7 @@ export function SchoolSettingsScreen(): ReactElement {
       currency,
     }),
     update: (id, body) => send('updateSchool', { params: { id }, body }),
-    onSaved: go.goBack,
+    onSaved: navigation.goBack,
   });
   const zone = form.field('timeZone');
   const here = phoneSettings().timeZone;

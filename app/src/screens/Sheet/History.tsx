@@ -6,7 +6,7 @@ import { Button, Inline, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages } from '../../hooks/useRead';
 import { useSheet } from '../../hooks/useSheet';
 import { useText } from '../../hooks/useText';
@@ -29,7 +29,7 @@ export function SheetHistoryScreen({
   },
 }: ScreenProps<'SheetHistory'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { session } = useAccount();
   const { run, busy } = useAction();
@@ -58,7 +58,7 @@ export function SheetHistoryScreen({
       await session.refreshClass(classId);
     };
   const open = (place: SheetPlace): void =>
-    go.popTo('Sheet', { classId: place.classId, date: place.date });
+    navigation.popTo('Sheet', { classId: place.classId, date: place.date });
   const remove = (): void =>
     run(() => send('deleteSheet', input).then(done('deleteSheet')), {
       title: t('sheet.deleteTitle'),

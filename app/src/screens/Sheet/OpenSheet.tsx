@@ -6,7 +6,7 @@ import { DayDialog } from '../../components/DayChips';
 import { Screen } from '../../components/Screen';
 import { IconButton } from '../../components/UI';
 import { tick } from '../../device/haptics';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import type { RosterRow, SheetView } from '../../state/roll';
 import type { MarkChanges, Newcomer } from '../../state/sheetDraft';
@@ -41,7 +41,7 @@ export const OpenSheet = memo(function OpenSheet({
   offersReport,
 }: Props) {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const marking = useMarking(classId, date, view);
   const rows = useSteadyRows(view.rows);
   const sheet = { classId, className, date, view, marking };
@@ -116,7 +116,7 @@ export const OpenSheet = memo(function OpenSheet({
             <IconButton
               icon="reader-outline"
               label={t('day.title')}
-              onPress={() => go.navigate('DayReport', { date })}
+              onPress={() => navigation.navigate('DayReport', { date })}
             />
           )}
           <IconButton
@@ -127,7 +127,7 @@ export const OpenSheet = memo(function OpenSheet({
           <IconButton
             icon="time-outline"
             label={t('sheet.history')}
-            onPress={() => go.navigate('SheetHistory', { classId, date })}
+            onPress={() => navigation.navigate('SheetHistory', { classId, date })}
           />
         </>
       }

@@ -1,6 +1,6 @@
 import type { NoticeProps } from '../../components/UI';
 import { useUnsavedNotices } from '../../components/UnsavedSheets';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { showPlace } from '../../utils/sheetValues';
 import { nameIn } from './components/Review';
@@ -10,7 +10,7 @@ import type { SheetInHand } from './useMarking';
 /** What there is to know of a sheet, most pressing first. */
 export function useSheetNotices(sheet: SheetInHand, onReview: () => void): NoticeProps[] {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { classId, date, view } = sheet;
   const { status, movedTo, disagreements, lookAlikes, revived } = view;
   const unsaved = useUnsavedNotices(date, classId);
@@ -32,12 +32,12 @@ export function useSheetNotices(sheet: SheetInHand, onReview: () => void): Notic
       mood: 'warning',
       icon: 'arrow-redo',
       text: t('sheet.wasMoved', { place: showPlace(movedTo) }),
-      onPress: () => go.push('Sheet', { classId: movedTo.classId, date: movedTo.date }),
+      onPress: () => navigation.push('Sheet', { classId: movedTo.classId, date: movedTo.date }),
     },
     status === 'deleted' && {
       mood: 'warning',
       text: t('sheet.wasDeleted'),
-      onPress: () => go.navigate('SheetHistory', { classId, date }),
+      onPress: () => navigation.navigate('SheetHistory', { classId, date }),
     },
     status === 'unknown' && { mood: 'warning', text: t('sheet.noCopy') },
     ...unsaved,

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { showOutcome } from '../../components/TestCard';
 import { Button, Card, EmptyState, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { useDrafts } from '../../state/drafts';
 import { replyTo, saysTheSame, type Reply } from './replies';
@@ -19,7 +19,7 @@ export function Submitted({
   submission: Submission;
 }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { drafts } = useAccount().session;
   const draftId = `test:${id}` as const;
   const draft = useDrafts((state) => state.drafts[draftId]);
@@ -36,7 +36,7 @@ export function Submitted({
 
   function leave(): void {
     drafts.set(draftId, undefined);
-    go.goBack();
+    navigation.goBack();
   }
 
   const outcome = showOutcome(submission);

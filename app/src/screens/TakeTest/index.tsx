@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LoadedScreen } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { EmptyState, type EmptyProps } from '../../components/UI';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { translate } from '../../i18n';
@@ -13,7 +13,7 @@ import { QuestionPages } from './QuestionPages';
 import { Submitted } from './Submitted';
 
 /** Why a test cannot be taken now, if it cannot. */
-function standingOf({ phase, opensAt }: Test): EmptyProps | undefined {
+function obstacleTo({ phase, opensAt }: Test): EmptyProps | undefined {
   if (phase === 'closed')
     return { icon: 'lock-closed', mood: 'error', title: translate('refusal.test_closed') };
   if (phase === 'open') return undefined;
@@ -26,17 +26,20 @@ function standingOf({ phase, opensAt }: Test): EmptyProps | undefined {
 
 export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const reading = useRead('getTest', { params: { id: params.testId }, query: { as: 'student' } });
   return (
     <LoadedScreen title={t('test.one')} reading={reading}>
       {(test) => {
         if (test.submission) return <Submitted test={test} submission={test.submission} />;
-        const standing = standingOf(test);
-        if (!standing) return <QuestionPages test={test} />;
+        const obstacle = obstacleTo(test);
+        if (!obstacle) return <QuestionPages test={test} />;
         return (
           <Screen title={test.title} subtitle={test.className}>
-            <EmptyState {...standing} action={{ label: t('common.done'), onPress: go.goBack }} />
+            <EmptyState
+              {...obstacle}
+              action={{ label: t('common.done'), onPress: navigation.goBack }}
+            />
           </Screen>
         );
       }}

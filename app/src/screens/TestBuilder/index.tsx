@@ -5,7 +5,7 @@ import { LoadedScreen } from '../../components/Loaded';
 import { Button, Field, Inline, MomentField, Notice } from '../../components/UI';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -19,7 +19,7 @@ const WEEK = 7 * DAY;
 
 function Builder({ classId, existing }: { classId: string; existing?: Test }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const form = useRecordForm({
     schema: testForm,
@@ -41,7 +41,8 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
     merge: { questions: mergeQuestions },
     create: (body) => send('createTest', { body }),
     update: (id, body) => send('updateTest', { params: { id }, body }),
-    onSaved: ({ id }) => (existing ? go.goBack() : go.replace('TestResults', { testId: id })),
+    onSaved: ({ id }) =>
+      existing ? navigation.goBack() : navigation.replace('TestResults', { testId: id }),
   });
   const questions = form.field('questions');
   questions.describe?.(t('test.questions'), showQuestions);

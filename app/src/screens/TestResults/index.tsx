@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { showOutcome, TestCard } from '../../components/TestCard';
 import { Avatar, IconButton, ItemCard, SectionTitle } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -17,7 +17,7 @@ import { StatusButton } from './StatusButton';
 
 function Results({ test }: { test: Test }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const action = useAction();
   const [marking, setMarking] = useState<Handed>();
@@ -45,14 +45,14 @@ function Results({ test }: { test: Test }): ReactElement {
               tone="quiet"
               label={t('common.delete')}
               onPress={() =>
-                action.run(() => send('deleteTest', { params }).then(go.goBack), question)
+                action.run(() => send('deleteTest', { params }).then(navigation.goBack), question)
               }
             />
           )}
           <IconButton
             icon="create-outline"
             label={t('test.edit')}
-            onPress={() => go.navigate('TestBuilder', { classId, testId })}
+            onPress={() => navigation.navigate('TestBuilder', { classId, testId })}
           />
         </>
       }
@@ -70,7 +70,10 @@ function Results({ test }: { test: Test }): ReactElement {
         empty={{
           icon: 'people',
           title: t('class.noStudents'),
-          action: { label: t('class.enrol'), onPress: () => go.navigate('Enrol', { classId }) },
+          action: {
+            label: t('class.enrol'),
+            onPress: () => navigation.navigate('Enrol', { classId }),
+          },
         }}
         renderItem={({ item: { personId, fullName, submission } }) => (
           <ItemCard

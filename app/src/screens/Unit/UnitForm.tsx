@@ -5,7 +5,7 @@ import { LoadedScreen } from '../../components/Loaded';
 import { DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -17,7 +17,7 @@ const QUARTER = 13;
 
 function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { today } = useSchool();
   const comingSunday = addDays(today, (7 - weekdayOf(today)) % 7);
@@ -35,7 +35,8 @@ function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): 
       withConsent('drops_done_lessons', question, (dropDoneLessons) =>
         send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons } }),
       ),
-    onSaved: ({ id }) => (existing ? go.goBack() : go.replace('Unit', { unitId: id })),
+    onSaved: ({ id }) =>
+      existing ? navigation.goBack() : navigation.replace('Unit', { unitId: id }),
   });
   return (
     <FormScreen form={form} title={t(existing ? 'unit.edit' : 'unit.add')}>

@@ -7,7 +7,7 @@ import { Badge, Chips, DateField, Field, IconButton, ItemCard } from '../../comp
 import { UnitProgress } from '../../components/UnitProgress';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useRuns } from '../../hooks/useClasses';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
@@ -46,7 +46,7 @@ function LessonDialog({ lesson, onClose }: { lesson: Lesson; onClose(): void }):
 
 function UnitPage({ unit }: { unit: Unit }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { run } = useAction();
   const edits = useRuns(unit.classId);
@@ -70,13 +70,13 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
               tone="quiet"
               label={t('common.delete')}
               onPress={() =>
-                run(() => send('deleteUnit', { params: { id } }).then(go.goBack), question)
+                run(() => send('deleteUnit', { params: { id } }).then(navigation.goBack), question)
               }
             />
             <IconButton
               icon="create-outline"
               label={t('unit.edit')}
-              onPress={() => go.navigate('UnitForm', { classId, unitId: id })}
+              onPress={() => navigation.navigate('UnitForm', { classId, unitId: id })}
             />
           </>
         )

@@ -4,13 +4,13 @@ import { Screen } from '../../components/Screen';
 import { Button, Card, EmptyState, MenuRow, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useOpenInvitation } from '../../hooks/useOpenInvitation';
 import { useText } from '../../hooks/useText';
 
 export function WaitingScreen(): ReactElement | null {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { membership, school } = useAccount().me ?? {};
   const [refreshing, cancelling] = [useAction(), useAction()];
@@ -45,12 +45,12 @@ export function WaitingScreen(): ReactElement | null {
             <Button
               kind="main"
               label={t('access.askAgain')}
-              onPress={() => go.navigate('JoinSchool')}
+              onPress={() => navigation.navigate('JoinSchool')}
             />
             <Button
               kind="bare"
               label={t('access.create')}
-              onPress={() => go.navigate('CreateSchool')}
+              onPress={() => navigation.navigate('CreateSchool')}
             />
           </>
         )}

@@ -4,7 +4,7 @@ import { notifier } from '../../device/notifier';
 import { readJson, writeJson } from '../../kv';
 import type { NotificationPermission, PushGateway, PushMessage } from '../../types/push';
 import { onBetterChance } from '../contact';
-import { persist } from '../persistence';
+import { keepTrying } from '../retrying';
 import { usePreferences } from '../preferences';
 
 export const useNotificationPermission = create<{ permission: NotificationPermission }>(() => ({
@@ -34,7 +34,7 @@ export async function present(
 /** Keeps the phone's token registered for as long as notifications are on and allowed. Returns how to stop. */
 export function startPush(gateway: PushGateway, inApp: (message: PushMessage) => void): () => void {
   let registered: string | null | undefined;
-  const registration = persist(async () => {
+  const registration = keepTrying(async () => {
     const { notifications } = usePreferences.getState();
     let permission = await checkPermission(false);
     if (

@@ -8,7 +8,7 @@ import { replaySave } from './replay';
 import { catchUp, findPlace } from './retake';
 import { saveSheet, type Saved } from './save';
 import { findSheet, type Place } from './sheets';
-import { loadSurroundings, madeAtOf } from './standing';
+import { loadSurroundings, madeAtOf } from './ranks';
 import { addressOf, isAt, turnsAt, turnsFrom, type Turn } from './turns';
 
 /* A change arrives as new, as made before a restore, or as a replay. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { bit, type Db, type Tables } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import { DISPUTED, OVERRULED, readChanges, type StoredChange, type Subject } from './events';
-import type { Held, HeldValues, Unseen } from './standing';
+import type { Held, HeldValues, Unseen } from './ranks';
 
 export type Dispute = Omit<Tables['disagreements'], 'sheetKey'>;
 type Side = Pick<Held, 'value' | 'byKey'>;

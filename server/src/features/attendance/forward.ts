@@ -2,7 +2,7 @@ import type { SheetSave } from '@sunday-school/core';
 import type { Db } from '../../db/schema';
 import { readDetail, type Forwarding } from './events';
 import { findSheet, loadStudents, placeOfSheet, type Place, type SheetRow } from './sheets';
-import { loadSurroundings, NO_SURROUNDINGS, type Surroundings } from './standing';
+import { loadSurroundings, NO_SURROUNDINGS, type Surroundings } from './ranks';
 
 /** The sheet that a save is for, with the save's revisions counted as that sheet counts them. */
 export interface Destination {

@@ -7,7 +7,7 @@ import { permitted, Refusal } from '../../support/refusal';
 import { mergePeople, planMerge } from '../people/merge';
 import { receiptOf } from './receipts';
 import { findSheet, type Place } from './sheets';
-import type { Stamp } from './standing';
+import type { Stamp } from './ranks';
 import { keyOfMember, noteTurn, type Turn } from './turns';
 
 /* Two newcomers of one sheet who are likely one person. */

@@ -25,7 +25,7 @@ import {
   madeAtOf,
   sourceOf,
   type HeldValues,
-} from './standing';
+} from './ranks';
 import { addBlankSheet, clearSheet, storeSheet, wholeVersion } from './store';
 import { addressOf, idsOf, noteTurn, turnsAt, type Author } from './turns';
 

@@ -11,7 +11,7 @@ import { addQueuedPerson, endAtErasure } from '../people/queued';
 import { hideUnused, unhide } from '../people/withdrawn';
 import { flagLookAlikes } from './lookAlikes';
 import type { Place, SheetRow } from './sheets';
-import type { Stamp } from './standing';
+import type { Stamp } from './ranks';
 
 /* A newcomer's enrolment belongs to the sheet on which they were added, and shares its fate. */
 

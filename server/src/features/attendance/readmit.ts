@@ -8,7 +8,7 @@ import { mergeAgain } from './lookAlikes';
 import { admitNewcomers } from './newcomers';
 import type { FirstTime } from './receipts';
 import { studentsIn, type Place, type SheetRow } from './sheets';
-import type { Stamp } from './standing';
+import type { Stamp } from './ranks';
 import type { Turn } from './turns';
 
 /* The people of a replayed save. */

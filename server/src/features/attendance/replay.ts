@@ -10,7 +10,7 @@ import type { FirstTime } from './receipts';
 import { findPlace } from './retake';
 import { openSheet, type Saved } from './save';
 import { findSheet, isMoved, type Place, type SheetRow } from './sheets';
-import { loadSurroundings, NO_SURROUNDINGS, sourceOf } from './standing';
+import { loadSurroundings, NO_SURROUNDINGS, sourceOf } from './ranks';
 import { addressOf, isAt, turnsAt, turnsFrom, type Turn } from './turns';
 import { hasValues, storeSave, type Save } from './values';
 

@@ -10,7 +10,7 @@ import { addEvent } from './events';
 import { mergeAgain } from './lookAlikes';
 import { relocate } from './move';
 import { findSheet, isMoved, type Place, type SheetRow } from './sheets';
-import { loadHeld } from './standing';
+import { loadHeld } from './ranks';
 import { addBlankSheet, clearSheet, storeSheet } from './store';
 import {
   isAt,

@@ -18,14 +18,14 @@ async function ownPlace(db: Db, member: Member, at: { id: string; date: Day }): 
   return { klass: await ownClass(db, member, at.id), date: at.date };
 }
 
-const STANDING = ['deletedIn', 'takenAt', 'present', 'expected'] as const;
+const SUMMARY = ['deletedIn', 'takenAt', 'present', 'expected'] as const;
 
-function standingOf({
+function summaryOf({
   deletedIn,
   takenAt,
   present,
   expected,
-}: Pick<SheetRow, (typeof STANDING)[number]>): {
+}: Pick<SheetRow, (typeof SUMMARY)[number]>): {
   deleted: boolean;
   taken: boolean;
   present: number;
@@ -94,11 +94,11 @@ export const attendance: Feature = ({ serve, write, db }) => {
   serve(routes.listSheets, async ({ caller, params, query }) => {
     const sheets = db
       .selectFrom('sheets')
-      .select(['date', 'movedIn', ...STANDING])
+      .select(['date', 'movedIn', ...SUMMARY])
       .where('classKey', '=', (await ownClass(db, caller, params.id)).key);
     const order = { by: { date: 'text' }, descending: true } as const;
     return readPage(sheets, query, order, (rows) =>
-      rows.map((row) => ({ date: row.date, ...standingOf(row), moved: isMoved(row) })),
+      rows.map((row) => ({ date: row.date, ...summaryOf(row), moved: isMoved(row) })),
     );
   });
 
@@ -106,7 +106,7 @@ export const attendance: Feature = ({ serve, write, db }) => {
     const sheets = await db
       .selectFrom('sheets')
       .innerJoin('classes', 'classes.key', 'sheets.classKey')
-      .select(['classes.id as classId', 'revision', ...STANDING, isFlagged(caller).as('flagged')])
+      .select(['classes.id as classId', 'revision', ...SUMMARY, isFlagged(caller).as('flagged')])
       .where(inOwnClasses(caller, 'sheets'))
       .where('date', '=', params.date)
       .execute();
@@ -114,7 +114,7 @@ export const attendance: Feature = ({ serve, write, db }) => {
       sheets.map(({ classId, revision, flagged, ...row }) => ({
         classId,
         revision,
-        ...standingOf(row),
+        ...summaryOf(row),
         flagged: Boolean(flagged),
       })),
     );

@@ -9,7 +9,7 @@ import { admitNewcomers, bringBackNewcomers, withdrawnAmong } from './newcomers'
 import { reviewNotices } from './notices';
 import { receiptOf, type FirstTime } from './receipts';
 import { isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
-import { madeAtOf, sourceOf, type Stamp } from './standing';
+import { madeAtOf, sourceOf, type Stamp } from './ranks';
 import { addBlankSheet, clearSheet } from './store';
 import { addressOf, noteTurn } from './turns';
 import { hasValues, storeSave, type Stored } from './values';

@@ -60,10 +60,10 @@ export async function findSheet(db: Db, { klass, date }: Place): Promise<SheetRo
   return rows[0];
 }
 
-type Standing = Pick<SheetRow, 'deletedIn' | 'movedIn'>;
+type Removal = Pick<SheetRow, 'deletedIn' | 'movedIn'>;
 
 /** Whether it was moved away, and nobody has started another in its place. */
-export const isMoved = ({ deletedIn, movedIn }: Standing): boolean =>
+export const isMoved = ({ deletedIn, movedIn }: Removal): boolean =>
   deletedIn !== null && deletedIn === movedIn;
 
 export async function placeOfSheet(db: Db, sheetKey: number): Promise<Place> {
@@ -84,7 +84,7 @@ export const showPlace = ({ klass, date }: Place): SheetPlace => ({
 
 export async function movedTo(
   db: Db,
-  sheet: Standing & Pick<SheetRow, 'movedToKey'>,
+  sheet: Removal & Pick<SheetRow, 'movedToKey'>,
 ): Promise<SheetPlace | undefined> {
   if (!isMoved(sheet) || sheet.movedToKey === null) return undefined;
   return showPlace(await placeOfSheet(db, sheet.movedToKey));

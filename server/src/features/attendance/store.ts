@@ -7,7 +7,7 @@ import type { Write } from '../../db/write';
 import { CLEARED, type StoredChange } from './events';
 import { takeRoll } from './roll';
 import type { Place, SheetRow, Student } from './sheets';
-import type { HeldValues } from './standing';
+import type { HeldValues } from './ranks';
 
 /** A row at revision 0, for a first save or move to fill. */
 export async function addBlankSheet(

@@ -18,7 +18,7 @@ import {
 import { bringBackNewcomers, withdrawNewcomers } from './newcomers';
 import { receiptOf } from './receipts';
 import { findSheet, isMoved, studentsIn, type Place, type SheetRow, type Student } from './sheets';
-import { loadHeld, loadSurroundings, sourceOf, type HeldValues } from './standing';
+import { loadHeld, loadSurroundings, sourceOf, type HeldValues } from './ranks';
 import { storeSheet, wholeVersion } from './store';
 import { addressOf, idsOf, noteTurn, type Author } from './turns';
 

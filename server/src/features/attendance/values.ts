@@ -15,7 +15,7 @@ import { addEvent, type Subject } from './events';
 import type { FirstTime } from './receipts';
 import { readRoll } from './roll';
 import { studentsIn, type Place, type SheetRow, type Student } from './sheets';
-import { hasTakenRollSince, loadHeld, loadUnseen, type HeldValues, type Stamp } from './standing';
+import { hasTakenRollSince, loadHeld, loadUnseen, type HeldValues, type Stamp } from './ranks';
 import { storeSheet } from './store';
 import type { Author } from './turns';
 

@@ -93,7 +93,7 @@ export async function countMoved(
 async function moveMarks(db: Db, classKey: number, from: number, to: number): Promise<void> {
   const theirs = sql`"personKey" = ${from}
     and "sheetKey" in (select key from sheets where "classKey" = ${classKey})`;
-  const standing = (
+  const precedence = (
     mark: string,
   ): unknown => sql`(${sql.ref(`${mark}.present`)}, (select rank from "sheetEvents" e
     where e."sheetKey" = marks."sheetKey" and e.revision = ${sql.ref(`${mark}.revision`)}))`;
@@ -102,7 +102,7 @@ async function moveMarks(db: Db, classKey: number, from: number, to: number): Pr
     select "sheetKey", cast(${to} as integer), present, revision from marks where ${theirs}
     on conflict ("sheetKey", "personKey") do update
     set present = excluded.present, revision = excluded.revision
-    where ${standing('excluded')} > ${standing('marks')}`.execute(db);
+    where ${precedence('excluded')} > ${precedence('marks')}`.execute(db);
   await sql`delete from marks where ${theirs}`.execute(db);
   await sql`delete from disagreements where ${theirs}`.execute(db);
   await sql`delete from disagreements where "personKey" = ${to} and kept = 0 and exists (

@@ -8,7 +8,7 @@ import { InvalidInput, Refusal } from '../../support/refusal';
 import { wordRefusal } from '../../support/words';
 import { redoSheet, takeMove, takeSave } from '../attendance/arrivals';
 import { readRegisters, registerVersions } from '../attendance/registers';
-import { madeAtOf } from '../attendance/standing';
+import { madeAtOf } from '../attendance/ranks';
 import { addStudent } from '../enrollments/enrol';
 import type { Feature } from '../feature';
 import { editQueuedObservation, isOfObservation, redoObservation } from '../observations/edits';

@@ -1,5 +1,5 @@
 import {
-  compareStanding,
+  compareRanking,
   NO_MARKS,
   RANKING_LENGTH,
   withRate,
@@ -22,13 +22,13 @@ async function ranking(db: Db, counts: Counts): Promise<ReportRow[]> {
   let best: Tally[] = [];
   for (const one of everyone) {
     const last = best[RANKING_LENGTH - 1];
-    if (!last || compareStanding(one, last) < 0)
-      best = [...best, one].sort(compareStanding).slice(0, RANKING_LENGTH);
+    if (!last || compareRanking(one, last) < 0)
+      best = [...best, one].sort(compareRanking).slice(0, RANKING_LENGTH);
   }
   const last = best.at(-1) ?? NO_MARKS;
-  const placed = everyone.filter((one) => compareStanding(one, last) <= 0);
-  const ahead = placed.filter((one) => compareStanding(one, last) < 0).map(({ key }) => key);
-  const tied = placed.filter((one) => compareStanding(one, last) === 0).map(({ key }) => key);
+  const placed = everyone.filter((one) => compareRanking(one, last) <= 0);
+  const ahead = placed.filter((one) => compareRanking(one, last) < 0).map(({ key }) => key);
+  const tied = placed.filter((one) => compareRanking(one, last) === 0).map(({ key }) => key);
   return [
     ...(await inNameOrder(db, ahead)),
     ...(await inNameOrder(db, tied, RANKING_LENGTH - ahead.length)),
@@ -37,7 +37,7 @@ async function ranking(db: Db, counts: Counts): Promise<ReportRow[]> {
       const { present, expected } = tallyOf(counts, key);
       return withRate({ id, name, present, expected });
     })
-    .sort(compareStanding);
+    .sort(compareRanking);
 }
 
 interface DateRow {

@@ -13,7 +13,7 @@ import {
 import { useAccount, useSchool } from '../../../hooks/useAccount';
 import { explain, useAction, useSend } from '../../../hooks/useAction';
 import { useReportFailure } from '../../../hooks/useFailedReads';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import type { ShownObservation } from '../../../hooks/useWaitingObservations';
 import { showDay } from '../../../utils/dates';
@@ -23,7 +23,7 @@ import { useObservations } from './useObservations';
 
 export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const { outbox } = useAccount().session;
   const { run } = useAction();
@@ -34,7 +34,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
   const write = {
     label: t('class.observe'),
     icon: 'add',
-    onPress: () => go.navigate('ObservationForm', { classId: of.id }),
+    onPress: () => navigation.navigate('ObservationForm', { classId: of.id }),
   } as const;
   const question = {
     title: t('class.deleteObservationTitle'),

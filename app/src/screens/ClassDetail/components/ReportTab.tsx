@@ -5,7 +5,7 @@ import { List } from '../../../components/List';
 import { STATUS_LOOKS } from '../../../components/sheetStatus';
 import { Badge, Chips, ItemCard } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
@@ -15,7 +15,7 @@ type View = 'rollBook' | 'students' | 'sheets';
 
 export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { today } = useSchool();
   const [view, setView] = useState<View>('rollBook');
   const sheets = usePages(
@@ -23,7 +23,7 @@ export function ReportTab({ of }: { of: SchoolClass }): ReactElement {
     { params: { id: of.id }, query: {} },
     { enabled: view === 'sheets' },
   );
-  const open = (date: string): void => go.navigate('Sheet', { classId: of.id, date });
+  const open = (date: string): void => navigation.navigate('Sheet', { classId: of.id, date });
   const action = { label: t('sheet.take'), onPress: () => open(today) };
   const controls = (
     <Chips<View>

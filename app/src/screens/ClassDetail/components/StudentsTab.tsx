@@ -5,7 +5,7 @@ import { List } from '../../../components/List';
 import { Avatar, Button, Card, Chips, IconButton, Inline, Line, Tap } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useStudents } from '../../../hooks/useClasses';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
 import { personTags } from '../../../utils/namesakes';
@@ -15,7 +15,7 @@ import { staysOf, type Stay } from './stays';
 
 export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { today } = useSchool();
   const students = useStudents(classId);
   const stays = useMemo(() => students.data?.flatMap(staysOf), [students.data]);
@@ -30,7 +30,7 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
     : ({
         label: t('class.enrol'),
         icon: 'person-add-outline',
-        onPress: () => go.navigate('Enrol', { classId }),
+        onPress: () => navigation.navigate('Enrol', { classId }),
       } as const);
 
   return (
@@ -48,7 +48,7 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
                   grow
                   icon="swap-horizontal"
                   label={t('class.move')}
-                  onPress={() => go.navigate('MoveStudents', { classId })}
+                  onPress={() => navigation.navigate('MoveStudents', { classId })}
                 />
               </Inline>
             )}
@@ -69,7 +69,7 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
           <Card style={styles.card}>
             <Tap
               style={styles.person}
-              onPress={() => go.push('Person', { personId: item.personId })}
+              onPress={() => navigation.push('Person', { personId: item.personId })}
             >
               <Line
                 lead={<Avatar name={item.fullName} />}

@@ -2,13 +2,13 @@ import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { byId, List } from '../../../components/List';
 import { TestCard } from '../../../components/TestCard';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 
 export function TestsTab({ of: { id: classId } }: { of: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   return (
     <List
       reading={usePages('listTests', { query: { classId } })}
@@ -20,11 +20,14 @@ export function TestsTab({ of: { id: classId } }: { of: SchoolClass }): ReactEle
         action: {
           label: t('test.add'),
           icon: 'add',
-          onPress: () => go.navigate('TestBuilder', { classId }),
+          onPress: () => navigation.navigate('TestBuilder', { classId }),
         },
       }}
       renderItem={({ item }) => (
-        <TestCard test={item} onPress={() => go.navigate('TestResults', { testId: item.id })} />
+        <TestCard
+          test={item}
+          onPress={() => navigation.navigate('TestResults', { testId: item.id })}
+        />
       )}
     />
   );

@@ -2,13 +2,13 @@ import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { byId, List } from '../../../components/List';
 import { UnitProgress } from '../../../components/UnitProgress';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 
 export function UnitsTab({ of: { id: classId } }: { of: SchoolClass }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   return (
     <List
       reading={usePages('listUnits', { query: { classId } })}
@@ -20,11 +20,14 @@ export function UnitsTab({ of: { id: classId } }: { of: SchoolClass }): ReactEle
         action: {
           label: t('unit.add'),
           icon: 'add',
-          onPress: () => go.navigate('UnitForm', { classId }),
+          onPress: () => navigation.navigate('UnitForm', { classId }),
         },
       }}
       renderItem={({ item }) => (
-        <UnitProgress unit={item} onPress={() => go.navigate('Unit', { unitId: item.id })} />
+        <UnitProgress
+          unit={item}
+          onPress={() => navigation.navigate('Unit', { unitId: item.id })}
+        />
       )}
     />
   );

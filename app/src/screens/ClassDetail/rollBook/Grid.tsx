@@ -1,7 +1,7 @@
 import type { RollBook } from '@sunday-school/core';
 import { memo } from 'react';
 import { Icon, Inline, Stack, Table, Txt, type IconName, type Tone } from '../../../components/UI';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';
 import { CELL_KINDS, distinctNames, kindOf, showTally, totalLines, type CellKind } from './entries';
@@ -22,7 +22,7 @@ interface Props {
 /** The period's totals stand under the names, where they stay in view. */
 export const Grid = memo(function Grid({ book, classId, currency }: Props) {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { dates, students } = book;
   const nameOf = distinctNames(students);
   const spansYears = new Set(dates.map(({ date }) => date.slice(0, 4))).size > 1;
@@ -38,14 +38,14 @@ export const Grid = memo(function Grid({ book, classId, currency }: Props) {
           ...dates.map(({ date }) => ({
             title: showDay(date, spansYears ? 'full' : 'short').replace(/ (?=\S+$)/, '\n'),
             label: t('rollBook.openSheet', { date: showDay(date) }),
-            onPress: () => go.navigate('Sheet', { classId, date }),
+            onPress: () => navigation.navigate('Sheet', { classId, date }),
           })),
         ]}
         rows={students.map((student) => ({
           key: student.personId,
           title: nameOf(student),
           detail: showTally(student),
-          onPress: () => go.navigate('Person', { personId: student.personId }),
+          onPress: () => navigation.navigate('Person', { personId: student.personId }),
           cells: dates.map((one, at) => signs.get(kindOf(student.marks[at], one)) ?? ''),
         }))}
         totals={totalLines(currency).map(({ title, show }) => ({

@@ -4,7 +4,7 @@ import { RightsNotice } from '../../../components/requests/RightsNotice';
 import { useClasslessQuestion } from '../../../components/requests/useClasslessQuestion';
 import { Button, Notice, Txt } from '../../../components/UI';
 import { useAction, useSend } from '../../../hooks/useAction';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { flash } from '../../../state/prompts';
 import { describeLink, type Choice } from '../choice';
@@ -12,7 +12,7 @@ import { describeLink, type Choice } from '../choice';
 /** Approves the request whose card was last chosen in, and is in view however long that card is. */
 export function ApproveDock({ choice }: { choice?: Choice }): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const send = useSend();
   const action = useAction();
   const classless = useClasslessQuestion();
@@ -21,7 +21,8 @@ export function ApproveDock({ choice }: { choice?: Choice }): ReactElement {
   const { request, link, classIds } = choice;
   const { id, role } = request;
   if (link.person?.hasAccount) {
-    const open = (): void => go.navigate('Request', { membershipId: id, personId: link.person.id });
+    const open = (): void =>
+      navigation.navigate('Request', { membershipId: id, personId: link.person.id });
     return <Notice mood="warning" text={t('member.chosenLinked')} onPress={open} />;
   }
 

@@ -4,7 +4,7 @@ import { ClassChoice } from '../../../components/requests/ClassChoice';
 import { LinkChoices } from '../../../components/requests/LinkChoices';
 import { useSuggestions } from '../../../components/requests/links';
 import { Button, Card, Inline } from '../../../components/UI';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import type { Choice } from '../choice';
 
@@ -17,7 +17,7 @@ interface Props {
 /** A request that can be approved in two taps: the person here, then Approve below the list. */
 export function RequestCard({ choice, onChange, onReject }: Props): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const { request, link } = choice;
   const suggestions = useSuggestions(request);
   const { id, role, displayName: name } = request;
@@ -49,7 +49,9 @@ export function RequestCard({ choice, onChange, onReject }: Props): ReactElement
           kind="bare"
           label={t('member.moreOptions')}
           name={`${t('member.moreOptions')}: ${name}`}
-          onPress={() => go.navigate('Request', { membershipId: id, personId: link?.person?.id })}
+          onPress={() =>
+            navigation.navigate('Request', { membershipId: id, personId: link?.person?.id })
+          }
         />
       </Inline>
     </Card>

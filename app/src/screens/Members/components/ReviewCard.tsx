@@ -7,7 +7,7 @@ import { LinkChoices } from '../../../components/requests/LinkChoices';
 import { proposedLink, useSuggestions } from '../../../components/requests/links';
 import { RightsNotice } from '../../../components/requests/RightsNotice';
 import { Button, Card, CheckRow, Dialog, Notice } from '../../../components/UI';
-import { useGo } from '../../../hooks/useGo';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { describeLink, type Choice } from '../choice';
 
@@ -21,7 +21,7 @@ interface Props {
 
 export function ReviewCard({ request, ticked, obstacle, onChange }: Props): ReactElement {
   const t = useText();
-  const go = useGo();
+  const navigation = useStackNavigation();
   const [searching, setSearching] = useState(false);
   const suggestions = useSuggestions(request);
   const { data: shown, error } = suggestions;
@@ -64,7 +64,9 @@ export function ReviewCard({ request, ticked, obstacle, onChange }: Props): Reac
         <Notice
           mood="warning"
           text={t('member.chosenLinked')}
-          onPress={() => go.navigate('Request', { membershipId: id, personId: link.person.id })}
+          onPress={() =>
+            navigation.navigate('Request', { membershipId: id, personId: link.person.id })
+          }
         />
       ) : (
         !!obstacle && <Notice mood="warning" text={obstacle} />

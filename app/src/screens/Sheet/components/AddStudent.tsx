@@ -79,7 +79,7 @@ export function AddStudent({ className, view, typed, onClose, onChosen }: Props)
   const similar = useSimilar(checked ?? '', view);
   const tag = personTags(similar);
 
-  function standingOf({ personId, classNames }: Similar): string | undefined {
+  function whereaboutsOf({ personId, classNames }: Similar): string | undefined {
     if (view.rows.some((row) => row.personId === personId)) return t('sheet.onThisSheet');
     if (view.others.some((other) => other.personId === personId)) return t('sheet.guest');
     return classNames?.join(', ');
@@ -116,7 +116,7 @@ export function AddStudent({ className, view, typed, onClose, onChosen }: Props)
           detail={dotted(
             tag(person.personId),
             showAge(person.birthDate, today),
-            standingOf(person),
+            whereaboutsOf(person),
           )}
           onPress={() =>
             onChosen({ personId: person.personId, fullName: person.fullName, isNew: false })

@@ -22,7 +22,7 @@ import { List } from '../../../components/List';
 import { TIGHT_GAP } from '../../../components/Screen';
 import { Button, EmptyState, Inline } from '../../../components/UI';
 import { COLUMN, GUTTER } from '../../../constants/shape';
-import { atHand } from '../../../hooks/useRead';
+import { readingOf } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
 import type { RosterRow } from '../../../state/roll';
 import { useAfterPaint } from '../afterPaint';
@@ -168,7 +168,7 @@ export const Roster = memo(function Roster({
           ref={list}
           windowSize={3}
           initialNumToRender={FIRST_ROWS}
-          reading={atHand(fitting as RosterRow[])}
+          reading={readingOf(fitting as RosterRow[])}
           onViewableItemsChanged={sight.note}
           keyOf={byPerson}
           {...{ renderItem, empty, footer }}

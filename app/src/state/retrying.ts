@@ -1,5 +1,5 @@
 /** Runs a job until it works, resting longer after each failure. */
-export interface Persistence {
+export interface Retrying {
   /** Tries now. During a try, it asks for one more after it. */
   nudge(): void;
   stop(): void;
@@ -16,10 +16,10 @@ export const afterTimeout: After = (milliseconds, run) => {
   return () => clearTimeout(timer);
 };
 
-export function persist(
+export function keepTrying(
   attempt: () => Promise<boolean>,
   { longestRest = LONGEST_REST_MS, after = afterTimeout } = {},
-): Persistence {
+): Retrying {
   let endRest: (() => void) | undefined;
   let failures = 0;
   let busy = false;

@@ -2,6 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { StackRoutes } from '../types/routes';
 
-export function useGo(): NativeStackNavigationProp<StackRoutes> {
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation<NativeStackNavigationProp<StackRoutes>>();
 }

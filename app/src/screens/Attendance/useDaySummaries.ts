@@ -3,9 +3,9 @@ import type { Output } from '../../api/client';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useRead } from '../../hooks/useRead';
 import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
-import { standingOfSheet, type SheetStanding } from '../../state/roll';
+import { summariseSheet, type SheetSummary } from '../../state/roll';
 
-export interface Standing extends SchoolClass, SheetStanding {
+export interface ClassSummary extends SchoolClass, SheetSummary {
   unsaved: boolean;
 }
 
@@ -13,7 +13,7 @@ type Listed = Output<'getDaySheets'>['items'];
 
 const NOTHING = { taken: false, flagged: false, present: 0, expected: 0 };
 
-function listedStanding(listed: Listed | undefined, classId: string): SheetStanding {
+function listedSummary(listed: Listed | undefined, classId: string): SheetSummary {
   const sheet = listed?.find((one) => one.classId === classId);
   if (!sheet) return { ...NOTHING, status: listed ? 'untaken' : 'unknown' };
   if (sheet.deleted) return { ...NOTHING, status: 'deleted' };
@@ -22,28 +22,28 @@ function listedStanding(listed: Listed | undefined, classId: string): SheetStand
 }
 
 /** Where each class's sheet stands on a date: by its register, or by the server's list where that does not tell. */
-export function useDayStandings(
+export function useDaySummaries(
   classes: SchoolClass[] | undefined,
   date: Day,
-): { standings?: Standing[]; recent: Day[] } {
+): { summaries?: ClassSummary[]; recent: Day[] } {
   const ids = classes?.map(({ id }) => id) ?? [];
   const registers = useHeldRegisters(ids);
   const overlay = useOverlay(registers);
   const unsaved = new Set(
     useSheetDrafts().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
   );
-  const held = registers.map((register) => register && standingOfSheet(overlay, register, date));
-  const known = held.map((standing) => (standing?.status === 'unknown' ? undefined : standing));
+  const held = registers.map((register) => register && summariseSheet(overlay, register, date));
+  const known = held.map((summary) => (summary?.status === 'unknown' ? undefined : summary));
   const listed = useRead(
     'getDaySheets',
     { params: { date } },
     { optional: true, enabled: known.includes(undefined) },
   ).data?.items;
 
-  const standings = classes?.map((one, index) => ({
+  const summaries = classes?.map((one, index) => ({
     ...one,
-    ...(known[index] ?? listedStanding(listed, one.id)),
+    ...(known[index] ?? listedSummary(listed, one.id)),
     unsaved: unsaved.has(one.id),
   }));
-  return { standings, recent: [...new Set(ids.flatMap(overlay.datesOf))].sort().reverse() };
+  return { summaries, recent: [...new Set(ids.flatMap(overlay.datesOf))].sort().reverse() };
 }
