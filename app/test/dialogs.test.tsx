@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { CrashGuard } from '../src/components/CrashGuard';
-import { DialogHost } from '../src/components/DialogHost';
+import { CrashGuard } from '../src/components/hosts/CrashGuard';
+import { DialogHost } from '../src/components/hosts/DialogHost';
 import { Button, Dialog } from '../src/components/UI';
 import { useAction } from '../src/hooks/useAction';
 import { launch, newSchool, press, sees, type } from './support/app';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { STAFF } from '@sunday-school/core';
 import type { ComponentType, ReactElement } from 'react';
-import { FloatingTabs, type TabLook } from '../components/FloatingTabs';
+import { FloatingTabs, type TabLook } from './FloatingTabs';
 import { useSchool } from '../hooks/useAccount';
 import { useErasures } from '../hooks/useErasures';
 import { usePendingCount } from '../hooks/usePendingCount';

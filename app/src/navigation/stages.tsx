@@ -1,8 +1,8 @@
 // All that lies behind sign-in. On the web it is a part, which only `WithStages` may import.
 import { holds, type Role } from '@sunday-school/core';
 import type { ComponentType, ReactElement } from 'react';
-import { Forbidden } from '../components/Loaded';
-import { Screen } from '../components/Screen';
+import { Forbidden } from '../components/page/Loaded';
+import { Screen } from '../components/page/Screen';
 import { useText } from '../hooks/useText';
 import { ConnectingScreen } from '../screens/Connecting';
 import { OutboxScreen } from '../screens/Outbox';

@@ -38,8 +38,8 @@ export const ROWS = [
 
 /** Files whose actions change nothing on the server. */
 export const STORE_NOTHING = {
-  'components/AttendanceReport.tsx': 'prints',
-  'components/InstallOffer.tsx': "opens the browser's own question",
+  'components/reports/AttendanceReport.tsx': 'prints',
+  'components/page/InstallOffer.tsx': "opens the browser's own question",
   'screens/ClassDetail/rollBook/index.tsx': 'prints',
   'screens/DayReport/ShareDock.tsx': 'shares and prints',
   'screens/Outbox/cards.tsx': 'edits the queue, which has a simulation of its own',

@@ -122,7 +122,7 @@ export const OFFICE_ROWS = [
   },
   {
     name: 'Change password',
-    file: 'components/PasswordDialog.tsx',
+    file: 'components/account/PasswordDialog.tsx',
     route: 'changePassword',
     path: () => '/profile',
     async fill(page) {

@@ -2,7 +2,7 @@ import type { ReportRow } from '@sunday-school/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../hooks/useText';
-import { RateLine } from '../RateLine';
+import { RateLine } from './RateLine';
 import { Button, Card, IconButton, Inline, Txt } from '../UI';
 
 const TABLE_STEP = 30;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { explain } from '../../hooks/useAction';
 import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
-import { MatchRows } from '../MatchRows';
+import { MatchRows } from '../people/MatchRows';
 import { Button, CheckRow, Notice, Skeleton, Stack } from '../UI';
 import { AlikeNotice } from './AlikeNotice';
 import { newPersonFrom, type Link } from './links';

@@ -2,7 +2,7 @@ import { rejectForm } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { useForm } from '../../hooks/useForm';
 import { useText } from '../../hooks/useText';
-import { FormDialog } from '../FormScreen';
+import { FormDialog } from '../page/FormScreen';
 import { Button, Field } from '../UI';
 
 interface Props {

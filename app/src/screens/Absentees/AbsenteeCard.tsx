@@ -1,6 +1,6 @@
 import { LEADERS } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { PhoneLine } from '../../components/PhoneLine';
+import { PhoneLine } from '../../components/people/PhoneLine';
 import { Button, Card, Icon, Inline, Stack, Tap, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -1,7 +1,7 @@
 import { observationForm, optional, type Absentee } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { FormDialog } from '../../components/FormScreen';
+import { FormDialog } from '../../components/page/FormScreen';
 import { Field } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';

@@ -1,7 +1,7 @@
 import { ABSENCES_TO_FLAG, type Absentee } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Chips, Notice, SelectField } from '../../components/UI';
 import { useClasses } from '../../hooks/useClasses';
 import { useText } from '../../hooks/useText';

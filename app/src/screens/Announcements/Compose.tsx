@@ -9,7 +9,7 @@ import {
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { failedWith, storedIn } from '../../api/failure';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '../../components/page/FormScreen';
 import { CheckRow, Field, MomentField, SelectField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';

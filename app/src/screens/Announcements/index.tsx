@@ -1,7 +1,7 @@
 import { STAFF, type Announcement } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { byId, List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Button, IconButton, ItemCard, Pill, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';

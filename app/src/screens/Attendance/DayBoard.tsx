@@ -1,9 +1,9 @@
 import type { Day, SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { DayChips } from '../../components/DayChips';
-import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
-import { showStatus } from '../../components/sheetStatus';
+import { DayChips } from '../../components/sheets/DayChips';
+import { byId, List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
+import { showStatus } from '../../components/sheets/sheetStatus';
 import {
   Badge,
   Button,
@@ -14,8 +14,8 @@ import {
   SearchField,
   Txt,
 } from '../../components/UI';
-import { useUnsavedNotices } from '../../components/UnsavedSheets';
-import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
+import { useUnsavedNotices } from '../../components/sheets/UnsavedSheets';
+import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useClassSearch } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Reading } from '../../hooks/useRead';

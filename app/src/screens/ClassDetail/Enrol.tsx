@@ -1,8 +1,8 @@
 import { enrolForm } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import type { Input } from '../../api/client';
-import { FormScreen } from '../../components/FormScreen';
-import { byId, List } from '../../components/List';
+import { FormScreen } from '../../components/page/FormScreen';
+import { byId, List } from '../../components/page/List';
 import { CheckRow, DateField, IconButton, SearchField } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';

@@ -1,8 +1,8 @@
 import { compareKeys, moveForm, type MoveCandidate } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import type { Input } from '../../api/client';
-import { FormScreen } from '../../components/FormScreen';
-import { List } from '../../components/List';
+import { FormScreen } from '../../components/page/FormScreen';
+import { List } from '../../components/page/List';
 import {
   Button,
   CheckRow,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '../../components/page/FormScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useClass } from '../../hooks/useClasses';
 import { useForm } from '../../hooks/useForm';

@@ -1,7 +1,7 @@
 import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { LoadedScreen } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
 import { Chips, IconButton } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useClass } from '../../hooks/useClasses';

@@ -1,7 +1,7 @@
 import { classForm, fold, LEADERS, type SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { LoadedScreen } from '../../components/Loaded';
+import { FormScreen } from '../../components/page/FormScreen';
+import { LoadedScreen } from '../../components/page/Loaded';
 import { Button, Field, MultiSelectField, Notice } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';

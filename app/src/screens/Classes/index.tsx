@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { byId, List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Chips, IconButton, ItemCard, SearchField } from '../../components/UI';
-import { UnassignedTeachers } from '../../components/UnassignedTeachers';
-import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
+import { UnassignedTeachers } from '../../components/classes/UnassignedTeachers';
+import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useClasses, useClassSearch } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';

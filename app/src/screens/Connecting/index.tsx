@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Unanswered } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { Unanswered } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
 import { Button } from '../../components/UI';
 import { useExits } from '../../hooks/useExits';
 import { useRead } from '../../hooks/useRead';

@@ -1,6 +1,6 @@
 import type { UnitSummary } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { Loaded } from '../../components/Loaded';
+import { Loaded } from '../../components/page/Loaded';
 import { Button, CheckRow, Dialog, SearchField, Stack, Txt } from '../../components/UI';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { failedWith } from '../../api/failure';
-import { ErasureNotices } from '../../components/ErasureNotices';
-import { Unanswered } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { ErasureNotices } from '../../components/people/ErasureNotices';
+import { Unanswered } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
 import { Button, IconButton, Line, Notice } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

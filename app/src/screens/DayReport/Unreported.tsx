@@ -7,7 +7,7 @@ import {
 } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PhoneLine } from '../../components/PhoneLine';
+import { PhoneLine } from '../../components/people/PhoneLine';
 import { Button, Card, Icon, Line, SectionTitle, Stack, Tap, Txt } from '../../components/UI';
 import { TARGET } from '../../constants/shape';
 import { useSchool } from '../../hooks/useAccount';

@@ -1,11 +1,11 @@
 import { day } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { AbsenteeCount } from '../../components/AbsenteeCount';
-import { DayDialog } from '../../components/DayChips';
-import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { AbsenteeCount } from '../../components/reports/AbsenteeCount';
+import { DayDialog } from '../../components/sheets/DayChips';
+import { byId, List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { IconButton, Notice, SectionTitle } from '../../components/UI';
-import { useNoClassesPrompt } from '../../components/useNoClassesPrompt';
+import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useDayReport } from '../../hooks/useDayReport';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -9,7 +9,7 @@ import {
   type FinanceEntry,
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../../components/FormScreen';
+import { FormDialog } from '../../components/page/FormScreen';
 import { Button, Chips, DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';

@@ -1,8 +1,8 @@
 import type { FinanceEntry } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { byId, List } from '../../components/List';
-import { usePeriodPicker } from '../../components/PeriodPicker';
-import { Screen } from '../../components/Screen';
+import { byId, List } from '../../components/page/List';
+import { usePeriodPicker } from '../../components/reports/PeriodPicker';
+import { Screen } from '../../components/page/Screen';
 import { IconButton, ItemCard, SummaryCard, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { usePages, useRead } from '../../hooks/useRead';

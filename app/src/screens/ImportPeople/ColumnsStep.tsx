@@ -5,7 +5,7 @@ import {
   type TabReading,
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { List } from '../../components/List';
+import { List } from '../../components/page/List';
 import {
   Card,
   CheckRow,

@@ -1,6 +1,6 @@
 import type { ImportRow } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { List } from '../../components/List';
+import { List } from '../../components/page/List';
 import { CheckRow, Chips, ItemCard, Stack, Txt } from '../../components/UI';
 import { readingOf } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';

@@ -2,7 +2,7 @@ import type { TabReading } from '@sunday-school/core';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { failedWith, Failure } from '../../api/failure';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { Button, Chips, IconButton, type ButtonProps } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { mayLeave, type UnsavedWork } from '../../hooks/useLeaveGuard';

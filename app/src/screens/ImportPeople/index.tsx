@@ -2,7 +2,7 @@ import { LIMITS } from '@sunday-school/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
 import { Failure } from '../../api/failure';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { Button, Field, SectionTitle, Txt } from '../../components/UI';
 import { pickFile } from '../../device/files';
 import { useAction } from '../../hooks/useAction';

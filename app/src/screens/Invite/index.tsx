@@ -1,8 +1,8 @@
 import { SECRETARY } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { QrCode } from '../../components/QrCode';
-import { Screen } from '../../components/Screen';
-import { ShareButtons } from '../../components/ShareButtons';
+import { QrCode } from '../../components/school/QrCode';
+import { Screen } from '../../components/page/Screen';
+import { ShareButtons } from '../../components/school/ShareButtons';
 import { Button, Card, Txt } from '../../components/UI';
 import { useAccount, useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';

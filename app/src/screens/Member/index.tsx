@@ -1,10 +1,10 @@
 import { type MemberRecord, type Person } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { LoadedScreen } from '../../components/Loaded';
-import { PeopleChooser } from '../../components/PeopleChooser';
-import { QrCode } from '../../components/QrCode';
-import { Screen } from '../../components/Screen';
-import { ShareButtons } from '../../components/ShareButtons';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { PeopleChooser } from '../../components/people/PeopleChooser';
+import { QrCode } from '../../components/school/QrCode';
+import { Screen } from '../../components/page/Screen';
+import { ShareButtons } from '../../components/school/ShareButtons';
 import { Avatar, Card, Group, ItemCard, MenuRow, Notice, Stack, Txt } from '../../components/UI';
 import { RoleChips } from '../../components/requests/RoleChips';
 import { useAction, useSend } from '../../hooks/useAction';

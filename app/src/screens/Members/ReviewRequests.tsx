@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
-import { byId, List } from '../../components/List';
+import { byId, List } from '../../components/page/List';
 import { askBeforeKeeping, isOnePerson, linkFields } from '../../components/requests/links';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { useClasslessQuestion } from '../../components/requests/useClasslessQuestion';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { Button, Inline, Notice, Txt } from '../../components/UI';
 import { CalledOff, explain, useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

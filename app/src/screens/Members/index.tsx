@@ -6,9 +6,9 @@ import {
   type Role,
 } from '@sunday-school/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { byId, List } from '../../components/List';
+import { byId, List } from '../../components/page/List';
 import { RejectDialog } from '../../components/requests/RejectDialog';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import {
   Avatar,
   Button,
@@ -19,7 +19,7 @@ import {
   SearchField,
   Txt,
 } from '../../components/UI';
-import { UnassignedTeachers } from '../../components/UnassignedTeachers';
+import { UnassignedTeachers } from '../../components/classes/UnassignedTeachers';
 import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -1,7 +1,7 @@
 import { LEADERS, SECRETARY } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { ErasureNotices } from '../../components/ErasureNotices';
-import { Screen } from '../../components/Screen';
+import { ErasureNotices } from '../../components/people/ErasureNotices';
+import { Screen } from '../../components/page/Screen';
 import { Group, MenuRow, Pill } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

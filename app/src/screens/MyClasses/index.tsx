@@ -1,10 +1,10 @@
 import { LIMITS, STAFF } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { ClassAttendanceCard } from '../../components/reports/ClassAttendanceCard';
+import { List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Stack } from '../../components/UI';
-import { UnitProgress } from '../../components/UnitProgress';
+import { UnitProgress } from '../../components/classes/UnitProgress';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';

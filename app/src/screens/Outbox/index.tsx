@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Button, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useLegacy } from '../../hooks/useLegacy';

@@ -1,9 +1,9 @@
 import { LEADERS, type Person } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
-import { ErasureNotices } from '../../components/ErasureNotices';
-import { byId, List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { ErasureNotices } from '../../components/people/ErasureNotices';
+import { byId, List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import {
   Avatar,
   Button,

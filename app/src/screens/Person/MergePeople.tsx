@@ -1,10 +1,10 @@
 import type { Person } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { Failure } from '../../api/failure';
-import { LoadedScreen } from '../../components/Loaded';
-import { MatchRows } from '../../components/MatchRows';
-import { PeopleChooser } from '../../components/PeopleChooser';
-import { Screen } from '../../components/Screen';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { MatchRows } from '../../components/people/MatchRows';
+import { PeopleChooser } from '../../components/people/PeopleChooser';
+import { Screen } from '../../components/page/Screen';
 import { Dialog, Line, Notice, Skeleton, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { explain, useAction, useSend } from '../../hooks/useAction';

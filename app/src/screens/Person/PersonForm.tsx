@@ -1,8 +1,8 @@
 import { personForm, type Person } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { LoadedScreen } from '../../components/Loaded';
-import { PersonFields } from '../../components/PersonFields';
+import { FormScreen } from '../../components/page/FormScreen';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { PersonFields } from '../../components/people/PersonFields';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -1,10 +1,10 @@
 import { SECRETARY } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import type { Output } from '../../api/client';
-import { ClassAttendanceCard } from '../../components/ClassAttendanceCard';
-import { LoadedScreen } from '../../components/Loaded';
-import { PhoneLine } from '../../components/PhoneLine';
-import { Screen } from '../../components/Screen';
+import { ClassAttendanceCard } from '../../components/reports/ClassAttendanceCard';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { PhoneLine } from '../../components/people/PhoneLine';
+import { Screen } from '../../components/page/Screen';
 import {
   Card,
   Group,

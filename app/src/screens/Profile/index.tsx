@@ -1,9 +1,9 @@
 import { profileForm } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { ExitRows } from '../../components/ExitRows';
-import { FormDialog } from '../../components/FormScreen';
-import { InstallOffer, useMayInstall } from '../../components/InstallOffer';
-import { Screen } from '../../components/Screen';
+import { ExitRows } from '../../components/account/ExitRows';
+import { FormDialog } from '../../components/page/FormScreen';
+import { InstallOffer, useMayInstall } from '../../components/page/InstallOffer';
+import { Screen } from '../../components/page/Screen';
 import { Avatar, Chips, Field, Icon, ItemCard, MenuRow, SectionTitle } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';

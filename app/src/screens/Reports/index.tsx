@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { AttendanceReport } from '../../components/AttendanceReport';
-import { Screen } from '../../components/Screen';
+import { AttendanceReport } from '../../components/reports/AttendanceReport';
+import { Screen } from '../../components/page/Screen';
 import { Chips, SelectField } from '../../components/UI';
 import { useClasses } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

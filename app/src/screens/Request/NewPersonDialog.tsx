@@ -1,7 +1,7 @@
 import { personForm, type PersonDetails } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../../components/FormScreen';
-import { PersonFields } from '../../components/PersonFields';
+import { FormDialog } from '../../components/page/FormScreen';
+import { PersonFields } from '../../components/people/PersonFields';
 import type { Link } from '../../components/requests/links';
 import { useForm } from '../../hooks/useForm';
 import { useText } from '../../hooks/useText';

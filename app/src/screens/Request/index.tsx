@@ -1,8 +1,8 @@
 import { type MemberRecord, type Role } from '@sunday-school/core';
 import { useRef, useState, type ReactElement } from 'react';
-import { LoadedScreen, Unanswered } from '../../components/Loaded';
-import { MatchRows } from '../../components/MatchRows';
-import { PeopleChooser } from '../../components/PeopleChooser';
+import { LoadedScreen, Unanswered } from '../../components/page/Loaded';
+import { MatchRows } from '../../components/people/MatchRows';
+import { PeopleChooser } from '../../components/people/PeopleChooser';
 import { AlikeNotice } from '../../components/requests/AlikeNotice';
 import { ClassChoice } from '../../components/requests/ClassChoice';
 import { Applicant } from '../../components/requests/Applicant';
@@ -17,7 +17,7 @@ import {
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { RightsNotice } from '../../components/requests/RightsNotice';
 import { useClasslessQuestion } from '../../components/requests/useClasslessQuestion';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { Button, Card, CheckRow, Inline, Notice, SectionTitle, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useTaughtBy } from '../../hooks/useClasses';

@@ -1,8 +1,8 @@
 import { newSchoolForm } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { SchoolFields } from '../../components/SchoolFields';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/page/FormScreen';
+import { SchoolFields } from '../../components/school/SchoolFields';
+import { Screen } from '../../components/page/Screen';
 import { Button, Card, EmptyState, Txt } from '../../components/UI';
 import { phoneSettings } from '../../device/region';
 import { useSend } from '../../hooks/useAction';

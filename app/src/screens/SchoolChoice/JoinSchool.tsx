@@ -1,6 +1,6 @@
 import { joinForm, REQUESTABLE_ROLES } from '@sunday-school/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '../../components/page/FormScreen';
 import { Chips, DateField, Field } from '../../components/UI';
 import { reportError } from '../../device/crashReports';
 import { useAccount } from '../../hooks/useAccount';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ExitRows } from '../../components/ExitRows';
-import { Screen } from '../../components/Screen';
+import { ExitRows } from '../../components/account/ExitRows';
+import { Screen } from '../../components/page/Screen';
 import { ItemCard } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

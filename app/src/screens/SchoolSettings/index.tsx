@@ -1,7 +1,7 @@
 import { cityOf, schoolForm, type School } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { SchoolFields } from '../../components/SchoolFields';
+import { FormScreen } from '../../components/page/FormScreen';
+import { SchoolFields } from '../../components/school/SchoolFields';
 import { Button } from '../../components/UI';
 import { phoneSettings } from '../../device/region';
 import { useSchool } from '../../hooks/useAccount';

@@ -1,7 +1,7 @@
 import type { SheetEvent, SheetPlace } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
+import { List } from '../../components/page/List';
+import { Screen } from '../../components/page/Screen';
 import { Button, Inline, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';

@@ -1,6 +1,6 @@
 import type { Day } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { LoadedScreen } from '../../components/Loaded';
+import { LoadedScreen } from '../../components/page/Loaded';
 import { useClass } from '../../hooks/useClasses';
 import { useSheet } from '../../hooks/useSheet';
 import { useText } from '../../hooks/useText';

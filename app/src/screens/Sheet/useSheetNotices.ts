@@ -1,5 +1,5 @@
 import type { NoticeProps } from '../../components/UI';
-import { useUnsavedNotices } from '../../components/UnsavedSheets';
+import { useUnsavedNotices } from '../../components/sheets/UnsavedSheets';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { showPlace } from '../../utils/sheetValues';

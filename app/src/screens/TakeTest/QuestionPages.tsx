@@ -2,7 +2,7 @@ import { ANSWER_LENGTH, type Test } from '@sunday-school/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { Button, CheckRow, Field, Inline, ProgressBar, Stack, Txt } from '../../components/UI';
 import { focusOn } from '../../device/focus';
 import { useAccount } from '../../hooks/useAccount';

@@ -1,8 +1,8 @@
 import type { Submission, Test } from '@sunday-school/core';
 import { useEffect, type ReactElement } from 'react';
 import { GivenAnswer } from '../../components/GivenAnswer';
-import { Screen } from '../../components/Screen';
-import { showOutcome } from '../../components/TestCard';
+import { Screen } from '../../components/page/Screen';
+import { showOutcome } from '../../components/classes/TestCard';
 import { Button, Card, EmptyState, Notice } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

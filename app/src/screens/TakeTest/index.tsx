@@ -1,7 +1,7 @@
 import type { Test } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { LoadedScreen } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
 import { EmptyState, type EmptyProps } from '../../components/UI';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';

@@ -1,7 +1,7 @@
 import { DAY, hasKey, LIMITS, testForm, type Test } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { LoadedScreen } from '../../components/Loaded';
+import { FormScreen } from '../../components/page/FormScreen';
+import { LoadedScreen } from '../../components/page/Loaded';
 import { Button, Field, Inline, MomentField, Notice } from '../../components/UI';
 import { useSend } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';

@@ -1,7 +1,7 @@
 import { problem, testForm, type Test } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { FormDialog } from '../../components/FormScreen';
+import { FormDialog } from '../../components/page/FormScreen';
 import { MomentField, Notice, Txt } from '../../components/UI';
 import { useSend } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';

@@ -1,7 +1,7 @@
 import { markOf, marksIn, type Submission, type TestQuestion } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { FormDialog } from '../../components/FormScreen';
+import { FormDialog } from '../../components/page/FormScreen';
 import { GivenAnswer } from '../../components/GivenAnswer';
 import { Button, Dialog, Field, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';

@@ -1,9 +1,9 @@
 import type { Test } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { List } from '../../components/List';
-import { LoadedScreen } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { showOutcome, TestCard } from '../../components/TestCard';
+import { List } from '../../components/page/List';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
+import { showOutcome, TestCard } from '../../components/classes/TestCard';
 import { Avatar, IconButton, ItemCard, SectionTitle } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -1,7 +1,7 @@
 import { addDays, typedCount, unitForm, weekdayOf, type Unit } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { LoadedScreen } from '../../components/Loaded';
+import { FormScreen } from '../../components/page/FormScreen';
+import { LoadedScreen } from '../../components/page/Loaded';
 import { DateField, Field } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';

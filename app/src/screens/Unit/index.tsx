@@ -1,10 +1,10 @@
 import { LESSON_STATUSES, lessonForm, type Lesson, type Unit } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { FormDialog } from '../../components/FormScreen';
-import { LoadedScreen } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { FormDialog } from '../../components/page/FormScreen';
+import { LoadedScreen } from '../../components/page/Loaded';
+import { Screen } from '../../components/page/Screen';
 import { Badge, Chips, DateField, Field, IconButton, ItemCard } from '../../components/UI';
-import { UnitProgress } from '../../components/UnitProgress';
+import { UnitProgress } from '../../components/classes/UnitProgress';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useRuns } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

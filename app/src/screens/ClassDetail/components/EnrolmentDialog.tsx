@@ -1,6 +1,6 @@
 import { enrollmentDates, type Enrollment } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../../../components/FormScreen';
+import { FormDialog } from '../../../components/page/FormScreen';
 import { Button, DateField } from '../../../components/UI';
 import { useAction, useSend } from '../../../hooks/useAction';
 import { useRecordForm } from '../../../hooks/useRecordForm';

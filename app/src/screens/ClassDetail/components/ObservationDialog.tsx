@@ -1,6 +1,6 @@
 import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../../../components/FormScreen';
+import { FormDialog } from '../../../components/page/FormScreen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';

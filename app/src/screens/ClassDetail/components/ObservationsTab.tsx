@@ -1,6 +1,6 @@
 import { LEADERS, type SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { List } from '../../../components/List';
+import { List } from '../../../components/page/List';
 import {
   Button,
   IconButton,

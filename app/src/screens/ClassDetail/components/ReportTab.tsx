@@ -1,8 +1,8 @@
 import type { SchoolClass } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { AttendanceReport } from '../../../components/AttendanceReport';
-import { List } from '../../../components/List';
-import { STATUS_LOOKS } from '../../../components/sheetStatus';
+import { AttendanceReport } from '../../../components/reports/AttendanceReport';
+import { List } from '../../../components/page/List';
+import { STATUS_LOOKS } from '../../../components/sheets/sheetStatus';
 import { Badge, Chips, ItemCard } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';

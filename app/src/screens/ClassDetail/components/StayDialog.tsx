@@ -1,6 +1,6 @@
 import { LIMITS, touches } from '@sunday-school/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Unanswered } from '../../../components/Loaded';
+import { Unanswered } from '../../../components/page/Loaded';
 import { Dialog, Txt } from '../../../components/UI';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';

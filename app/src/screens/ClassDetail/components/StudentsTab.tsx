@@ -1,7 +1,7 @@
 import { endedBefore, type SchoolClass } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '../../../components/List';
+import { List } from '../../../components/page/List';
 import { Avatar, Button, Card, Chips, IconButton, Inline, Line, Tap } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useStudents } from '../../../hooks/useClasses';

@@ -1,7 +1,7 @@
 import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { byId, List } from '../../../components/List';
-import { TestCard } from '../../../components/TestCard';
+import { byId, List } from '../../../components/page/List';
+import { TestCard } from '../../../components/classes/TestCard';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';

@@ -1,7 +1,7 @@
 import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { byId, List } from '../../../components/List';
-import { UnitProgress } from '../../../components/UnitProgress';
+import { byId, List } from '../../../components/page/List';
+import { UnitProgress } from '../../../components/classes/UnitProgress';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';

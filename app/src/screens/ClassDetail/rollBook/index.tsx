@@ -1,8 +1,8 @@
 import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement, ReactNode } from 'react';
 import { call } from '../../../api/client';
-import { List } from '../../../components/List';
-import { usePeriodPicker } from '../../../components/PeriodPicker';
+import { List } from '../../../components/page/List';
+import { usePeriodPicker } from '../../../components/reports/PeriodPicker';
 import { Button, Inline, type EmptyProps } from '../../../components/UI';
 import { sharePdf } from '../../../device/files';
 import { useSchool } from '../../../hooks/useAccount';

@@ -1,6 +1,6 @@
 import type { Decision } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { byId, List } from '../../../components/List';
+import { byId, List } from '../../../components/page/List';
 import { ItemCard, Txt, type IconName, type Mood } from '../../../components/UI';
 import { usePages } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';

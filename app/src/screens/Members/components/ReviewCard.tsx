@@ -1,6 +1,6 @@
 import type { MemberRecord } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { PeopleChooser } from '../../../components/PeopleChooser';
+import { PeopleChooser } from '../../../components/people/PeopleChooser';
 import { Applicant } from '../../../components/requests/Applicant';
 import { ClassChoice } from '../../../components/requests/ClassChoice';
 import { LinkChoices } from '../../../components/requests/LinkChoices';

@@ -1,7 +1,7 @@
 import { hasCents, SHEET_FIGURES, type SheetFigure } from '@sunday-school/core';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { TIGHT_GAP } from '../../../components/Screen';
+import { TIGHT_GAP } from '../../../components/page/Screen';
 import { Inline, NumberTile } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useText } from '../../../hooks/useText';

@@ -18,8 +18,8 @@ import {
   type ViewToken,
 } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { List } from '../../../components/List';
-import { TIGHT_GAP } from '../../../components/Screen';
+import { List } from '../../../components/page/List';
+import { TIGHT_GAP } from '../../../components/page/Screen';
 import { Button, EmptyState, Inline } from '../../../components/UI';
 import { COLUMN, GUTTER } from '../../../constants/shape';
 import { readingOf } from '../../../hooks/useRead';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { TIGHT_GAP } from '../../../components/Screen';
+import { TIGHT_GAP } from '../../../components/page/Screen';
 import { Button, IconButton, Inline, Notice, Stack } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { TIGHT_GAP } from '../../../components/Screen';
+import { TIGHT_GAP } from '../../../components/page/Screen';
 import { Button, Inline, SearchField, Stack } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 
