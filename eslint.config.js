@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -21,6 +22,31 @@ function oneWay(root, layers, more = []) {
 }
 
 const not = (regex, message) => ({ regex, message });
+
+const NOT_THE_APP = not('/app/src', 'Share code through the core.');
+
+/** The server's features that others build on, from the top down. The rest lie above them. */
+const BUILT_ON = [
+  'account',
+  'schools',
+  'members',
+  'attendance',
+  'observations',
+  'people',
+  'enrollments',
+  'rolls',
+  'announcements',
+  'auth',
+  'history',
+  'regions',
+  'units',
+];
+const FEATURES = [
+  ...readdirSync(new URL('server/src/features', import.meta.url)).filter(
+    (name) => !name.endsWith('.ts') && !BUILT_ON.includes(name),
+  ),
+  ...BUILT_ON,
+];
 
 const message = 'Hermes, which runs the phone apps, lacks this on one system or both.';
 const lacking = (object, properties) =>
@@ -95,11 +121,11 @@ export default ts.config(
     ['contract', 'rules', 'text'],
     [not('^node:|/(server|app)/', 'The core does no I/O.')],
   ),
-  ...oneWay(
-    'server/src',
-    ['cli', 'http', 'features', 'access', 'db', 'support'],
-    [not('/app/src', 'Share code through the core.')],
-  ),
+  ...oneWay('server/src', ['cli', 'http', 'features', 'access', 'db', 'support'], [NOT_THE_APP]),
+  ...oneWay('server/src/features', FEATURES, [
+    NOT_THE_APP,
+    not('^(\\.\\./)+(cli|http)/', 'Imports run one way.'),
+  ]),
   ...oneWay(
     'app/src',
     [

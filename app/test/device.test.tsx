@@ -66,7 +66,7 @@ test('the docked button rises with the keyboard, and the tab bar makes way', asy
   const frame = () =>
     screen.UNSAFE_root.find(({ type, props }) => type === 'View' && props.role === 'main');
   const layout = { x: 0, y: 0, width: 360, height: 640 };
-  fireEvent(frame(), 'layout', { keepTrying() {}, nativeEvent: { layout } });
+  fireEvent(frame(), 'layout', { persist() {}, nativeEvent: { layout } });
   // iOS tells before the keyboard moves, and Android only after.
   const moment = Platform.OS === 'ios' ? 'Will' : 'Did';
   const keyboard = (change, screenY) =>

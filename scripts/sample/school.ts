@@ -5,7 +5,7 @@ import type { Connection } from '../../server/src/db/connection';
 import type { Db } from '../../server/src/db/schema';
 import { insertAll } from '../../server/src/db/sql';
 import { writeToSchool, type Write } from '../../server/src/db/write';
-import { ROLL_ENTRIES, takeRoll } from '../../server/src/features/attendance/roll';
+import { ROLL_ENTRIES, takeRoll } from '../../server/src/features/rolls/packed';
 import { startSession } from '../../server/src/features/auth/accounts';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { openMembership, ownMembership } from '../../server/src/features/members/records';

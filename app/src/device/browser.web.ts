@@ -10,7 +10,7 @@ export const browser: HostBrowser | undefined = {
   isWebKit: userAgent.includes('AppleWebKit') && !userAgent.includes('Chrome/'),
   isInstalled: matchMedia('(display-mode: standalone)').matches,
   isHandheld: matchMedia('(pointer: coarse), (max-width: 600px)').matches,
-  keepStorage: async () => (await navigator.storage?.keepTrying?.()) ?? false,
+  keepStorage: async () => (await navigator.storage?.persist?.()) ?? false,
   onInstallable(listener) {
     window.addEventListener('beforeinstallprompt', (event) => {
       event.preventDefault();

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../db/schema';
-import { permitted } from '../support/refusal';
+import { permitted, Refusal } from '../support/refusal';
 
 export type PersonRow = Selectable<Tables['people']>;
 
@@ -29,4 +29,8 @@ export async function findPeople(
 
 export async function ownPerson(db: Db, schoolKey: number, id: string): Promise<PersonRow> {
   return permitted((await findPeople(db, schoolKey, [id])).get(id));
+}
+
+export function requireUnerased(person: Pick<PersonRow, 'erased'>): void {
+  if (person.erased) throw new Refusal('person_erased');
 }

@@ -2,7 +2,7 @@ import { addDays, type Absentee, type Day, type Period } from '@sunday-school/co
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
-import { findMarks, joinedRolls } from '../attendance/roll';
+import { findMarks, joinedRolls } from '../rolls/packed';
 
 export type Run = Pick<Absentee, 'absences' | 'absentSince' | 'lastPresent'>;
 

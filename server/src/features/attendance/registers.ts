@@ -12,7 +12,7 @@ import type { Member } from '../../access/gate';
 import type { Db, Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import { loadNotices } from './notices';
-import { readRoll } from './roll';
+import { readRoll } from '../rolls/packed';
 import { loadStudents, movedTo, type Student } from './sheets';
 
 export type RegisterVersion = Pick<Register, 'classId' | 'version'> & { key: number };

@@ -6,11 +6,12 @@ import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
+import { addStudent } from './addStudent';
 import { takeMove, takeSave } from './arrivals';
 import { readHistory } from './history';
 import { mergeLookAlikes } from './lookAlikes';
 import { isFlagged } from './notices';
-import { readRegisters, registerVersions } from './registers';
+import { readRegister, readRegisters, registerVersions } from './registers';
 import { isMoved, readSheet, showSheet, type Place, type SheetRow } from './sheets';
 import { putBackSheet, setSheetDeleted } from './undo';
 
@@ -130,4 +131,13 @@ export const attendance: Feature = ({ serve, write, db }) => {
     permitted(versions.length === new Set(query.classIds).size);
     return wholeList(await readRegisters(db, caller, versions, query.date));
   });
+
+  serve(routes.addStudent, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      const klass = await ownClass(tx.db, caller, params.id);
+      await addStudent(tx, klass, body);
+      const version = { key: klass.key, classId: klass.id, version: tx.revision };
+      return { ...(await readRegister(tx.db, caller, version)), saveId: body.saveId };
+    }),
+  );
 };

@@ -14,7 +14,7 @@ import { membershipId } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { readParts, type Part } from '../enrollments/parts';
 import { loadNotices, NO_NOTICES } from './notices';
-import { readRoll } from './roll';
+import { readRoll } from '../rolls/packed';
 
 /** Where a sheet is, or could be. */
 export interface Place {

@@ -5,7 +5,7 @@ import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { CLEARED, type StoredChange } from './events';
-import { takeRoll } from './roll';
+import { takeRoll } from '../rolls/packed';
 import type { Place, SheetRow, Student } from './sheets';
 import type { HeldValues } from './ranks';
 

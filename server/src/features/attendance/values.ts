@@ -13,7 +13,7 @@ import {
 } from './disputes';
 import { addEvent, type Subject } from './events';
 import type { FirstTime } from './receipts';
-import { readRoll } from './roll';
+import { readRoll } from '../rolls/packed';
 import { studentsIn, type Place, type SheetRow, type Student } from './sheets';
 import { hasTakenRollSince, loadHeld, loadUnseen, type HeldValues, type Stamp } from './ranks';
 import { storeSheet } from './store';

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { inOwnClasses, ownClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
-import { splitRoll } from '../attendance/roll';
+import { splitRoll } from '../rolls/packed';
 
 type SheetRow = Omit<DaySheet, 'roll'> & { classKey: number; roll: string | null };
 

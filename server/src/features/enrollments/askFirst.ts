@@ -1,7 +1,7 @@
 import type { Language, Tally } from '@sunday-school/core';
 import type { ClassRef } from '../../access/classes';
 import { Refusal } from '../../support/refusal';
-import type { Recount } from '../attendance/recount';
+import type { Recount } from '../rolls/recount';
 
 const MOST_NAMED = 12;
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { readRoll } from '../attendance/roll';
+import { readRoll } from '../rolls/packed';
 import type { DefaultEnd } from './parts';
 
 /* Every enrolment that is begun or ended with default dates gets its time here. */

@@ -1,14 +1,11 @@
 import { addDays, isEmptySpan, type Day, type Span } from '@sunday-school/core';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { findPeople, ownPerson, type PersonRow } from '../../access/people';
+import { findPeople, requireUnerased, type PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
-import { firstTime, type Write } from '../../db/write';
+import type { Write } from '../../db/write';
 import { InvalidInput, permitted, Refusal } from '../../support/refusal';
-import type { Recount } from '../attendance/recount';
-import { addQueuedPerson, endAtErasure } from '../people/queued';
-import { requireUnerased } from '../people/records';
-import { unhide } from '../people/withdrawn';
+import type { Recount } from '../rolls/recount';
 import { beginByDefault, endByDefault } from './defaults';
 import { endPart, type DefaultEnd } from './parts';
 import { newEnrolment, reshapeClass, type Enrolment } from './reshape';
@@ -79,28 +76,6 @@ export async function enrol(
   if (since !== undefined) return enrolOver(write, klass, personKeys, { since, until });
   const start = (await hasSheet(write.db, klass.key)) ? today : null;
   return enrolOver(write, klass, personKeys, { since: start, until }, write.now);
-}
-
-/** Enrols one person from a sheet's date, once. It may come from a queue, so an archived class takes it. */
-export async function addStudent(
-  write: Write,
-  klass: Klass,
-  {
-    saveId,
-    personId,
-    fullName,
-    since,
-  }: { saveId: string; personId: string; fullName?: string; since: Day },
-  { madeAt = write.now, isReplay = false } = {},
-): Promise<void> {
-  if (!(await firstTime(write, saveId))) return;
-  await unhide(write, { ids: [personId] });
-  const created = await addQueuedPerson(write, { personId, fullName });
-  const person = await ownPerson(write.db, write.schoolKey, personId);
-  const isStandIn = person.erased && (created || isReplay);
-  if (!isStandIn) await enrollable(write, [personId]);
-  await enrolOver(write, klass, [person.key], { since, until: null }, madeAt);
-  if (isStandIn) await endAtErasure(write, person);
 }
 
 /** The enrolment, ended on `last` at the latest. */

@@ -4,7 +4,7 @@ import type { PersonRow } from '../../access/people';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import type { Recount } from '../attendance/recount';
+import type { Recount } from '../rolls/recount';
 import { endByDefault } from './defaults';
 import { endedBy, enrolOver } from './enrol';
 import { reshapeClass } from './reshape';

@@ -14,7 +14,7 @@ import type { Tables } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { recountSheets, type Recount } from '../attendance/recount';
+import { recountSheets, type Recount } from '../rolls/recount';
 import { canCount, packParts, prune, readParts, type Part } from './parts';
 
 type Row = Omit<Tables['enrollments'], 'key' | 'classKey'>;

@@ -8,11 +8,10 @@ import type { Db } from '../../db/schema';
 import { enrolledBetween, keyIn } from '../../db/sql';
 import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, permitted } from '../../support/refusal';
-import { readRegister } from '../attendance/registers';
 import type { Feature } from '../feature';
 import { requireNoRecount } from './askFirst';
 import { moveCandidates } from './candidates';
-import { addStudent, enrol, enrollable, openClass, requireUnarchived } from './enrol';
+import { enrol, enrollable, openClass, requireUnarchived } from './enrol';
 import { moveStudents } from './move';
 import { NO_DAYS, redate } from './parts';
 import { reshapeClass } from './reshape';
@@ -133,15 +132,6 @@ export const enrollments: Feature = ({ serve, write, db }) => {
         EVERY_ROW,
         people.map(({ key }) => key),
       );
-    }),
-  );
-
-  serve(routes.addStudent, ({ caller, params, body }) =>
-    write(caller, async (tx) => {
-      const klass = await ownClass(tx.db, caller, params.id);
-      await addStudent(tx, klass, body);
-      const version = { key: klass.key, classId: klass.id, version: tx.revision };
-      return { ...(await readRegister(tx.db, caller, version)), saveId: body.saveId };
     }),
   );
 };

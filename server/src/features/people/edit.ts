@@ -1,13 +1,13 @@
 import { fold, holds, LEADERS, type Day, type PersonDetails } from '@sunday-school/core';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { ownPerson, type PersonRow } from '../../access/people';
+import { ownPerson, requireUnerased, type PersonRow } from '../../access/people';
 import { bit } from '../../db/schema';
 import { enrolledBetween } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { classesOf, pauseEnrolments, resumeEnrolments } from '../enrollments/enrol';
-import { requireNoAccount, requirePastBirth, requireUnerased } from './records';
+import { requireNoAccount, requirePastBirth } from './records';
 
 type Edit = Partial<PersonDetails> & { archived?: boolean };
 

@@ -1,7 +1,7 @@
 import { DAY, dayIn, ERASURE_DAYS, fold, type Language, type Person } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
-import type { PersonRow } from '../../access/people';
+import { requireUnerased, type PersonRow } from '../../access/people';
 import { recordErasure } from '../../db/erasures';
 import { forgetRequests } from '../../db/repeats';
 import type { Db, Tables } from '../../db/schema';
@@ -12,7 +12,7 @@ import { speaker } from '../../support/words';
 import { recordDecision } from '../history/decisions';
 import { editPerson } from './edit';
 import { forgetFormerAccounts } from './formerAccounts';
-import { activeMembershipOf, HAS_ACCOUNT, requireUnerased, showPerson } from './records';
+import { activeMembershipOf, HAS_ACCOUNT, showPerson } from './records';
 
 type Region = Pick<Tables['schools'], 'timeZone' | 'currency'>;
 

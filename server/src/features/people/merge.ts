@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import type { ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { ownPerson, type PersonRow } from '../../access/people';
+import { ownPerson, requireUnerased, type PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { readRoll } from '../attendance/roll';
+import { readRoll } from '../rolls/packed';
 import { classesOf } from '../enrollments/enrol';
 import { reshapeClass } from '../enrollments/reshape';
 import { recordDecision } from '../history/decisions';
 import { requireLinkable } from './erasure';
-import { activeMembershipOf, requireUnerased } from './records';
+import { activeMembershipOf } from './records';
 
 export interface MergePlan {
   gone: PersonRow;

@@ -53,10 +53,6 @@ export async function requireNoAccount(db: Db, person: PersonRow): Promise<void>
   }
 }
 
-export function requireUnerased(person: Pick<PersonRow, 'erased'>): void {
-  if (person.erased) throw new Refusal('person_erased');
-}
-
 export function requirePastBirth(birthDate: Day | null | undefined, today: Day): void {
   if (birthDate && birthDate > today) throw new InvalidInput({ birthDate: { key: 'future' } });
 }

@@ -1,17 +1,17 @@
 import { routes } from '@sunday-school/core';
 import { ownClasses } from '../../access/classes';
-import { ownPerson } from '../../access/people';
+import { ownPerson, requireUnerased } from '../../access/people';
 import { wholeList } from '../../db/paging';
 import { createOnce } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
 import type { Feature } from '../feature';
 import { recordDecision } from '../history/decisions';
-import { attendanceOf, listMarks } from '../reports/person';
+import { attendanceOf, listMarks } from './attendance';
 import { editPersonAs } from './edit';
 import { callOffErasure, dueErasures, eraseIfDue, erasePerson, listErasures } from './erasure';
 import { accountsOf, findMatches } from './matches';
 import { countMoved, droppedBy, mergePeople, planMerge } from './merge';
-import { insertPerson, readPerson, requireUnerased, showPerson } from './records';
+import { insertPerson, readPerson, showPerson } from './records';
 import { listPeople } from './search';
 
 const HOURLY = '7 * * * *';

@@ -10,7 +10,7 @@ import {
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
-import { countSheets, noCounts, PACKED_SHEETS, tallyOf, type Counts } from '../attendance/roll';
+import { countSheets, noCounts, PACKED_SHEETS, tallyOf, type Counts } from '../rolls/packed';
 import type { Coverage } from './coverage';
 import { inNameOrder } from './names';
 import { stretches } from './stretches';

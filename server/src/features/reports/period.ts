@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn, keysInPieces } from '../../db/sql';
 import { giveTurn } from '../../support/turns';
-import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../attendance/roll';
+import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../rolls/packed';
 import type { Coverage } from './coverage';
 import { inNameOrder } from './names';
 import { stretches } from './stretches';

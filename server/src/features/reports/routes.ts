@@ -7,7 +7,7 @@ import { ownUnit, unitPeriod } from '../units/records';
 import { coverageOf } from './coverage';
 import { dashboardOf } from './dashboard';
 import { reportByClass, reportByStudent } from './period';
-import { attendanceOf } from './person';
+import { attendanceOf } from '../people/attendance';
 
 export const reports: Feature = ({ serve, db }) => {
   serve(routes.getAttendanceReport, async ({ caller, query }) => {

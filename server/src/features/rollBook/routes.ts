@@ -16,7 +16,7 @@ import { ownClass } from '../../access/classes';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import { giveTurn } from '../../support/turns';
-import { readRoll } from '../attendance/roll';
+import { readRoll } from '../rolls/packed';
 import { loadStudents } from '../attendance/sheets';
 import type { Feature } from '../feature';
 

@@ -1,6 +1,6 @@
 import { groupBy, type Day, type Tally } from '@sunday-school/core';
 import type { Db } from '../../db/schema';
-import { takeRoll, type Enrolled } from './roll';
+import { takeRoll, type Enrolled } from './packed';
 
 /** A saved sheet whose counts changed. */
 export interface Recount {

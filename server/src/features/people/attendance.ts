@@ -12,7 +12,7 @@ import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
 import type { Db } from '../../db/schema';
-import { rollHas } from '../attendance/roll';
+import { rollHas } from '../rolls/packed';
 import { classesOf } from '../enrollments/enrol';
 
 const RECENT_MARKS = 8;
