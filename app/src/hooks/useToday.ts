@@ -1,7 +1,7 @@
 import type { Day } from '@sunday-school/core';
 import { useSyncExternalStore } from 'react';
 import { onBetterChance, trueNow, useContact } from '../state/contact';
-import { schoolDayAt } from '../utils/dates';
+import { schoolDayAt } from '../utils/schoolRegion';
 
 function subscribe(onChange: () => void): () => void {
   const timer = setInterval(onChange, 30_000);

@@ -1,10 +1,8 @@
 import {
   cityOf,
-  isTimeZone,
   offsetIn,
   readWallTime,
   toInstant,
-  wallTimeIn,
   writeOffset,
   type ClockReading,
   type Day,
@@ -24,7 +22,7 @@ import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 import { currentLanguage, translate } from '../i18n';
-import { schoolRegion } from './schoolRegion';
+import { knownZone, schoolRegion, toWallTime } from './schoolRegion';
 
 const LOCALES = { en: enUS, pt: ptBR };
 
@@ -57,38 +55,17 @@ export const toTime = (date: Date): string => format(date, 'HH:mm');
 export const showDay = (day: Day, style: Style = 'full'): string =>
   showDate(toLocalDate(day), style);
 
-const isKnown = new Map<string, boolean>();
-
-/** The school's zone, unless this runtime lacks it, as Hermes does some. */
-function knownZone(): string | undefined {
-  const { timeZone } = schoolRegion();
-  if (!timeZone) return undefined;
-  if (!isKnown.has(timeZone)) isKnown.set(timeZone, isTimeZone(timeZone));
-  return isKnown.get(timeZone) ? timeZone : undefined;
-}
-
 /** Where the school's clock cannot be read, the phone's stands in and is named by its offset. */
 function onSchoolClock(instant: number): { wallTime: WallTime; zoneName?: string } {
   const phoneOffset = -new Date(instant).getTimezoneOffset();
-  const zone = knownZone();
-  if (!zone) {
-    return {
-      wallTime: format(instant, "yyyy-MM-dd'T'HH:mm"),
-      zoneName: schoolRegion().timeZone && writeOffset(phoneOffset),
-    };
-  }
+  const [wallTime, zone] = [toWallTime(instant), knownZone()];
+  if (!zone) return { wallTime, zoneName: schoolRegion().timeZone && writeOffset(phoneOffset) };
   const differs = offsetIn(zone, instant) !== phoneOffset;
   return {
-    wallTime: wallTimeIn(zone, instant),
+    wallTime,
     zoneName: differs ? translate('profile.clockOf', { city: cityOf(zone) }) : undefined,
   };
 }
-
-/** A date and a time of day on the school's clock, as `YYYY-MM-DDTHH:mm`. */
-export const toWallTime = (instant: string | number): WallTime =>
-  onSchoolClock(new Date(instant).getTime()).wallTime;
-
-export const schoolDayAt = (instant: string | number): Day => toWallTime(instant).slice(0, 10);
 
 const showTimeOf = (wallTime: WallTime): string =>
   showDate(new Date(`2000-01-01${wallTime.slice(10)}:00`), 'time');

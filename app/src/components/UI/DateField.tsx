@@ -6,8 +6,6 @@ import { IconButton } from './Button';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { Picker } from './Picker';
 
-export { Picker };
-
 interface Props extends FrameProps, Bound<string> {
   max?: string;
   /** Offers to empty it again. */

@@ -1,9 +1,9 @@
+// A first visit fetches all of these, so DateField and Table, which are large, are imported by path.
 export * from './Avatar';
 export * from './Button';
 export * from './Card';
 export * from './CheckRow';
 export * from './Chips';
-export * from './DateField';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './Field';
@@ -17,6 +17,5 @@ export * from './ProgressBar';
 export * from './Rows';
 export * from './SelectField';
 export * from './SummaryCard';
-export * from './Table';
 export * from './Tap';
 export * from './Txt';

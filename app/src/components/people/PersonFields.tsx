@@ -6,7 +6,8 @@ import { useRead } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
 import { useText } from '../../hooks/useText';
 import { describeMatch } from '../../utils/people';
-import { Avatar, DateField, Field, ItemCard, Notice } from '../UI';
+import { Avatar, Field, ItemCard, Notice } from '../UI';
+import { DateField } from '../UI/DateField';
 
 export type PersonValues = Record<'fullName' | 'birthDate' | 'phone', string>;
 

@@ -4,7 +4,8 @@ import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { wordProblem } from '../../i18n';
 import { PERIOD_KINDS, periodAround, showPeriod, type PeriodKind } from '../../utils/dates';
-import { Button, Chips, DateField, Dialog, IconButton, Inline, Stack } from '../UI';
+import { Button, Chips, Dialog, IconButton, Inline, Stack } from '../UI';
+import { DateField } from '../UI/DateField';
 
 interface DialogProps {
   kind: PeriodKind;

@@ -12,7 +12,8 @@ import {
   type ReportKind,
 } from '../../utils/periodTable';
 import { labelOf } from '../../utils/reportColumns';
-import { EmptyState, SearchField, Table, Txt, type TableColumn, type TableRow } from '../UI';
+import { EmptyState, SearchField, Txt } from '../UI';
+import { Table, type TableColumn, type TableRow } from '../UI/Table';
 
 interface Props {
   title: string;

@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { trueNow } from '../../state/contact';
-import { schoolDayAt, showDay, showWait } from '../../utils/dates';
+import { showDay, showWait } from '../../utils/dates';
+import { schoolDayAt } from '../../utils/schoolRegion';
 import { dotted, showAge, showAuthor } from '../../utils/wording';
 import { Avatar, Inline, Line, Notice, Pill, Txt } from '../UI';
 

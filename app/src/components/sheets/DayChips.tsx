@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { periodAround, showDay } from '../../utils/dates';
-import { Chips, DateField, Dialog, Inline, Picker, Stack, type Chip } from '../UI';
+import { Chips, Dialog, Inline, Stack, type Chip } from '../UI';
+import { Picker } from '../UI/Picker';
+import { DateField } from '../UI/DateField';
 
 interface Props {
   value: Day;

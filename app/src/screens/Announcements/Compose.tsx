@@ -10,7 +10,8 @@ import {
 import type { ReactElement } from 'react';
 import { failedWith, storedIn } from '../../api/failure';
 import { FormScreen } from '../../components/page/FormScreen';
-import { CheckRow, Field, MomentField, SelectField } from '../../components/UI';
+import { CheckRow, Field, SelectField } from '../../components/UI';
+import { MomentField } from '../../components/UI/DateField';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useClasses } from '../../hooks/useClasses';
@@ -20,7 +21,8 @@ import { useText } from '../../hooks/useText';
 import { translate } from '../../i18n';
 import { trueNow } from '../../state/contact';
 import { confirm } from '../../state/prompts';
-import { fromWallTime, showMoment, toWallTime } from '../../utils/dates';
+import { fromWallTime, showMoment } from '../../utils/dates';
+import { toWallTime } from '../../utils/schoolRegion';
 
 const later = chosenTime
   .refine((time) => !(Date.parse(time) < trueNow()), problem('past'))

@@ -3,16 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { Input } from '../../api/client';
 import { FormScreen } from '../../components/page/FormScreen';
 import { List } from '../../components/page/List';
-import {
-  Button,
-  CheckRow,
-  Chips,
-  DateField,
-  Icon,
-  Notice,
-  SelectField,
-  Txt,
-} from '../../components/UI';
+import { Button, CheckRow, Chips, Icon, Notice, SelectField, Txt } from '../../components/UI';
+import { DateField } from '../../components/UI/DateField';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useClass, useClasses, useRegister } from '../../hooks/useClasses';

@@ -10,7 +10,8 @@ import {
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/page/FormScreen';
-import { Button, Chips, DateField, Field } from '../../components/UI';
+import { Button, Chips, Field } from '../../components/UI';
+import { DateField } from '../../components/UI/DateField';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';

@@ -1,6 +1,7 @@
 import type { Day } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { Button, DateField } from '../../components/UI';
+import { Button } from '../../components/UI';
+import { DateField } from '../../components/UI/DateField';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';

@@ -4,7 +4,8 @@ import { Button, Card, Line, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
 import { flash } from '../../state/prompts';
-import { schoolDayAt, showDay } from '../../utils/dates';
+import { showDay } from '../../utils/dates';
+import { schoolDayAt } from '../../utils/schoolRegion';
 
 /** What a secretary sees on the page of a person whose erasure was asked for. */
 export function ErasureRequest({

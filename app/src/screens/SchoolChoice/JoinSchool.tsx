@@ -1,7 +1,8 @@
 import { joinForm, REQUESTABLE_ROLES } from '@sunday-school/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormScreen } from '../../components/page/FormScreen';
-import { Chips, DateField, Field } from '../../components/UI';
+import { Chips, Field } from '../../components/UI';
+import { DateField } from '../../components/UI/DateField';
 import { reportError } from '../../device/crashReports';
 import { useAccount } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';

@@ -2,12 +2,14 @@ import { problem, testForm, type Test } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../components/page/FormScreen';
-import { MomentField, Notice, Txt } from '../../components/UI';
+import { Notice, Txt } from '../../components/UI';
+import { MomentField } from '../../components/UI/DateField';
 import { useSend } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { trueNow } from '../../state/contact';
-import { fromWallTime, showMoment, toWallTime } from '../../utils/dates';
+import { fromWallTime, showMoment } from '../../utils/dates';
+import { toWallTime } from '../../utils/schoolRegion';
 
 const schema = z.object({
   closesAt: testForm.shape.closesAt.refine((at) => Date.parse(at) > trueNow(), problem('past')),

@@ -2,7 +2,8 @@ import { addDays, typedCount, unitForm, weekdayOf, type Unit } from '@sunday-sch
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/page/FormScreen';
 import { LoadedScreen } from '../../components/page/Loaded';
-import { DateField, Field } from '../../components/UI';
+import { Field } from '../../components/UI';
+import { DateField } from '../../components/UI/DateField';
 import { useSchool } from '../../hooks/useAccount';
 import { useSend } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';

@@ -1,7 +1,8 @@
 import { enrollmentDates, type Enrollment } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../../components/page/FormScreen';
-import { Button, DateField } from '../../../components/UI';
+import { Button } from '../../../components/UI';
+import { DateField } from '../../../components/UI/DateField';
 import { useAction, useSend } from '../../../hooks/useAction';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useText } from '../../../hooks/useText';

@@ -1,6 +1,7 @@
 import { LIMITS, observationForm, problem, type Day } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { DateField, Field, SelectField } from '../../../components/UI';
+import { Field, SelectField } from '../../../components/UI';
+import { DateField } from '../../../components/UI/DateField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useStudents, useStudentsOn } from '../../../hooks/useClasses';
 import type { Form } from '../../../hooks/useForm';

@@ -1,6 +1,7 @@
 import type { RollBook } from '@sunday-school/core';
 import { memo } from 'react';
-import { Icon, Inline, Stack, Table, Txt, type IconName, type Tone } from '../../../components/UI';
+import { Icon, Inline, Stack, Txt, type IconName, type Tone } from '../../../components/UI';
+import { Table } from '../../../components/UI/Table';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { showDay } from '../../../utils/dates';

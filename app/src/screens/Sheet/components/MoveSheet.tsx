@@ -1,6 +1,7 @@
 import { lastSheetDay, type Day, type SheetPlace } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { DateField, Dialog, Notice, SelectField, Txt } from '../../../components/UI';
+import { Dialog, Notice, SelectField, Txt } from '../../../components/UI';
+import { DateField } from '../../../components/UI/DateField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useClasses } from '../../../hooks/useClasses';
