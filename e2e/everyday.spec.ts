@@ -231,6 +231,9 @@ test("the name, language, theme and school's settings are changed, and hold afte
   await field(page, 'Search').fill('brl');
   await chip(page, /^BRL/).click();
   await button(page, 'Save').click();
+  await sees(page, /^Hello, Sara/);
+  await tab(page, 'More').click();
+  await card(page, 'Finance').click();
   await sees(page, 'R$0.00');
   await page.goto('/profile');
   await card(page, 'Sara Secretary').click();

@@ -20,11 +20,18 @@ const nameOf = (request) =>
  */
 export async function lineOf(page, routeName) {
   const line = { state: 'up', writes: [] };
+  /** One that is under way when the line breaks gets no answer either. */
+  async function read(route) {
+    const response = await route.fetch({ timeout: 0 });
+    return line.state === 'up' ? route.fulfill({ response }) : route.abort();
+  }
   await page.route('**/api/**', async (route) => {
     const name = nameOf(route.request());
     if (name && !/Device$/.test(name)) line.writes.push(name);
     const isRead = !name && !route.request().url().endsWith('/health');
     if (line.state === 'down' || (line.state !== 'up' && isRead)) return route.abort();
+    // The page may close while a poll waits.
+    if (isRead) return read(route).catch(() => {});
     if (name !== routeName) return route.fallback();
     if (line.state === 'losing') return route.fetch().then(() => route.abort());
     line.state = 'up';

@@ -41,8 +41,9 @@ async function seesFailure(page) {
 async function begin(row, { server, phone }) {
   const school = await server.school();
   const world = { ...school, server, ...(await row.arrange?.(school, server)) };
-  const page = await phone(world.user ?? school.secretary, row.path(world), SMALL_PHONE);
+  const page = await phone(world.user ?? school.secretary, 'about:blank', SMALL_PHONE);
   const line = await lineOf(page, row.isQueued ? 'sendQueue' : row.route);
+  await page.goto(row.path(world));
   await row.fill?.(page, world);
   const opener = () => row.control(page, world);
   const control = () => (row.asks ? button(dialog(page), row.asks) : opener());
