@@ -3,8 +3,10 @@ import {
   NO_MARKS,
   pool,
   rateOf,
+  SHEET_FIGURES,
   withRate,
   type PeriodReport,
+  type SheetFigure,
   type Tally,
 } from '@sunday-school/core';
 import { sql } from 'kysely';
@@ -16,8 +18,7 @@ import type { Coverage } from './coverage';
 import { inNameOrder } from './names';
 import { stretches } from './stretches';
 
-const FIGURES = ['visitors', 'bibles', 'offeringCents'] as const;
-type Figures = Record<(typeof FIGURES)[number], number>;
+type Figures = Record<SheetFigure, number>;
 
 interface ClassSums {
   figures: Figures;
@@ -52,7 +53,7 @@ async function countClasses(db: Db, coverage: Coverage): Promise<CountedClass[]>
     for (const row of rows) {
       const sums = byClass.get(row.classKey) ?? noSums();
       byClass.set(row.classKey, sums);
-      for (const figure of FIGURES) sums.figures[figure] += row[figure];
+      for (const figure of SHEET_FIGURES) sums.figures[figure] += row[figure];
       countSheets(row.packed, counts);
       for (const one of drainPeople(counts)) addTally(sums.people, one.key, one);
     }
@@ -79,7 +80,7 @@ export async function reportByClass(db: Db, coverage: Coverage): Promise<PeriodR
   for (const one of classes) {
     for (const key of one.enrolled) enrolled.add(key);
     for (const [key, { present }] of one.people) if (present > 0) came.add(key);
-    for (const figure of FIGURES) whole[figure] += one.figures[figure];
+    for (const figure of SHEET_FIGURES) whole[figure] += one.figures[figure];
   }
   const rows = classes.map(({ id, name, people, enrolled, figures }) => ({
     id,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Connection } from '../../db/connection';
 import { mergeLedger, type LedgerEntry } from '../../db/ledger';
-import { ERASED, writeToSchool, type Write } from '../../db/write';
+import { ERASED, within, writeToSchool, type Write } from '../../db/write';
 import { eraseUser } from '../account/erase';
 import { eraseSchool } from '../account/eraseSchool';
 import { clearErasedSchools } from '../account/remains';
@@ -95,16 +95,16 @@ export function afterRestore(
       .orderBy('key')
       .execute();
     const erasedSchools = erasedAmong(schools, since);
-    const within: Pick<Connection, 'transact'> = { transact: (work) => work(db, announce) };
+    const inside = within(db, announce);
     const turns = turnsAmong(later.values());
     const outcomes: SchoolOutcome[] = [];
     for (const school of schools) {
-      await writeToSchool(within, school.key, now, async (write) => {
+      await writeToSchool(inside, school.key, now, async (write) => {
         if (erasedSchools.includes(school)) await eraseSchool(db, school, now);
         else outcomes.push(await carryIntoSchool(write, school, since, erasedUsers, turns));
       });
     }
-    await clearErasedSchools({ db, ...within });
+    await clearErasedSchools({ db, ...inside });
     await carryPasswords(db, since);
     for (const key of erasedUsers) await eraseUser(db, key, now);
     await carryErasureNotes(db, [...later.values()]);

@@ -11,7 +11,7 @@ import {
 } from '@sunday-school/core';
 import type { Connection } from '../../db/connection';
 import type { Db } from '../../db/schema';
-import { writeToSchool, type Write } from '../../db/write';
+import { within, writeToSchool, type Write } from '../../db/write';
 import { permitted } from '../../support/refusal';
 import { readUser } from '../auth/accounts';
 import { openMembership } from '../members/records';
@@ -66,7 +66,7 @@ export function foundSchool(
       .returning('key')
       .executeTakeFirst();
     const { key } = permitted(founded);
-    await writeToSchool({ transact: (work) => work(db, announce) }, key, now, async (write) => {
+    await writeToSchool(within(db, announce), key, now, async (write) => {
       const { displayName } = await readUser(db, userKey);
       const person = await addPerson(write, { fullName: displayName }, dayIn(timeZone, now));
       await openMembership(write, userKey, {

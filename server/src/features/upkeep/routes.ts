@@ -2,9 +2,8 @@ import { API_LEVEL, routes } from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
 import { readInstallation } from '../../db/ledger';
 import type { Feature } from '../feature';
-import { watchBackups, watchDisk, watchLedger } from './storage';
+import { HOURLY, watchBackups, watchDisk, watchLedger } from './storage';
 
-const HOURLY = '17 * * * *';
 const OLDEST_LEVEL_SERVED = 1;
 
 export const upkeep: Feature = (host) => {

@@ -7,7 +7,7 @@ import { isLedgerBehind } from '../../db/ledgerFile';
 import { sweepUnfinished } from '../../db/unfinished';
 import type { Host } from '../feature';
 
-const HOURLY = '17 * * * *';
+export const HOURLY = '17 * * * *';
 const QUARTER_HOURLY = '2-59/15 * * * *';
 const OFTEN = '*/5 * * * * *';
 
