@@ -30,6 +30,7 @@ export * from './palette';
 export * from './rules/dates';
 export * from './rules/dayReport';
 export * from './rules/edits';
+export * from './rules/lessons';
 export * from './rules/limits';
 export * from './rules/matching';
 export * from './rules/merge';
