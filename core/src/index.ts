@@ -27,6 +27,7 @@ export * from './contract/tests';
 export * from './contract/typed';
 export * from './contract/units';
 export * from './palette';
+export * from './rules/cashFlow';
 export * from './rules/dates';
 export * from './rules/dayReport';
 export * from './rules/edits';

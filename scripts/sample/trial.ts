@@ -51,28 +51,19 @@ async function furnish(
     },
   });
   await call(routes.publishTest, { params: test });
-  for (const [week, date] of sundays.entries()) {
-    const note = 'Sample entry';
+  const { items: days } = await call(routes.listUnrecordedOfferings, { query: {} });
+  // The latest Sunday is left for whoever tries the app.
+  for (const day of days.slice(1)) await call(routes.recordOfferings, { body: day });
+  for (const date of sundays.filter((_, week) => week % 4 === 3)) {
     await call(routes.createFinanceEntry, {
       body: {
-        type: 'income',
-        category: 'offering',
-        amountCents: 6_000 + 275 * (week % 9),
-        date,
-        note,
+        type: 'expense',
+        category: 'material',
+        amountCents: 14_990,
+        date: addDays(date, 1),
+        note: 'Sample entry',
       },
     });
-    if (week % 4 === 3) {
-      await call(routes.createFinanceEntry, {
-        body: {
-          type: 'expense',
-          category: 'material',
-          amountCents: 14_990,
-          date: addDays(date, 1),
-          note,
-        },
-      });
-    }
   }
   await call(routes.createAnnouncement, {
     body: {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { ENTRY_CATEGORIES, ENTRY_TYPES } from '@sunday-school/core';
 import { expect, test } from 'vitest';
+import { seeded } from '../../scripts/sample/random';
 import { TODAY, useWorld } from './support/world';
 
 const world = useWorld();
@@ -23,12 +25,59 @@ test("a summary carries the balance from the first entry, and keeps sheets' offe
   await add('expense', 999, '2027-04-01');
   await (await school.addClass('A')).save(TODAY, { offeringCents: 1250 });
   expect(await summary()).toEqual({
+    openingBalanceCents: 5690,
     incomeCents: 15000,
     expenseCents: 4000,
     balanceCents: 11000,
     runningBalanceCents: 11000 + 5690,
+    byCategory: [
+      { type: 'income', category: 'other', amountCents: 15000 },
+      { type: 'expense', category: 'other', amountCents: 4000 },
+    ],
     sheetOfferingCents: 1250,
   });
+});
+
+test.each([1, 2, 3])('balances and totals match a recount, on pages of %i', async (limit) => {
+  const random = seeded(limit);
+  const { school, summary } = await setUp();
+  const added = [];
+  for (let n = 0; n < 30; n++) {
+    const body = {
+      type: random.pick(ENTRY_TYPES),
+      category: random.pick(ENTRY_CATEGORIES),
+      amountCents: 1 + random.below(10_000_000),
+      date: random.pick(['2027-02-28', '2027-03-01', '2027-03-07', '2027-03-31', '2027-04-01']),
+    };
+    added.push(await school.secretary.createFinanceEntry({ body }));
+  }
+  let balance = 0;
+  const expected = added
+    .toSorted((a, b) => a.date.localeCompare(b.date))
+    .map((entry) => {
+      balance += entry.type === 'income' ? entry.amountCents : -entry.amountCents;
+      return { ...entry, balanceAfterCents: balance };
+    })
+    .filter(({ date }) => date.startsWith('2027-03'));
+
+  const listed = [];
+  let cursor;
+  do {
+    const query = { ...MARCH, limit, ...(cursor && { cursor }) };
+    const page = await school.secretary.listFinance({ query });
+    listed.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(listed.toReversed()).toEqual(expected);
+
+  const totals = {};
+  for (const { type, category, amountCents } of expected)
+    totals[type + category] = (totals[type + category] ?? 0) + amountCents;
+  const { byCategory, runningBalanceCents } = await summary();
+  expect(
+    Object.fromEntries(byCategory.map((one) => [one.type + one.category, one.amountCents])),
+  ).toEqual(totals);
+  expect(runningBalanceCents).toBe(expected.at(-1).balanceAfterCents);
 });
 
 test('an entry is added once, corrected and deleted', async () => {

@@ -58,6 +58,7 @@ export const READS = {
   listTestResults: { on: ['tests', 'results', 'classes'] },
   listFinance: { on: ['finance'] },
   getFinanceSummary: { on: ['finance', 'attendance'] },
+  listUnrecordedOfferings: { on: ['finance', 'attendance'] },
   listAnnouncements: { on: ['announcements', 'scheduled', 'inbox', 'classes'], keep: 1 },
   listRegions: { on: [] },
   classes: { on: ['classes', 'people'], keep: ESSENTIAL },

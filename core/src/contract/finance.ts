@@ -38,20 +38,61 @@ const financeEntry = financeForm.extend({
   id,
   schoolId: id,
   note: z.string().nullable(),
+  /** The day whose sheets' offerings it records; null for an entry that was typed in. */
+  offeringDate: day.nullable(),
   /** The author's membership. */
   createdBy: id,
   authorName,
 });
 export type FinanceEntry = z.output<typeof financeEntry>;
 
+const statementLine = financeEntry.extend({
+  /** Counted from the school's first entry, whatever the period or the page. */
+  balanceAfterCents: z.int(),
+});
+export type StatementLine = z.output<typeof statementLine>;
+
+const financeSummary = z.object({
+  openingBalanceCents: z.int(),
+  incomeCents: z.int(),
+  expenseCents: z.int(),
+  balanceCents: z.int(),
+  runningBalanceCents: z.int(),
+  /** Those that have entries, income first. */
+  byCategory: z.array(
+    financeForm.pick({ type: true, category: true }).extend({ amountCents: z.int() }),
+  ),
+  /** Typed on attendance sheets, whether recorded or not. */
+  sheetOfferingCents: z.int(),
+});
+export type FinanceSummary = z.output<typeof financeSummary>;
+
+const offeringDay = z.object({
+  date: day,
+  sheetCents: z.int().min(0),
+  /** What its entries hold now, with what counts as recorded without one. */
+  recordedCents: z.int(),
+  /** Offering income of that date that was typed in, and may be the same money. */
+  byHandCents: z.int(),
+});
+export type OfferingDay = z.output<typeof offeringDay>;
+
+/** The amounts are those that the secretary saw. Where the day has changed since, the answer is 409. */
+const offeringRecording = offeringDay.omit({ byHandCents: true }).extend({
+  id: id.optional(),
+  /** Counts the difference as recorded, for money that is in the books already. */
+  withoutEntry: z.boolean().optional(),
+});
+export type OfferingRecording = z.output<typeof offeringRecording>;
+
 export const financeRoutes = {
   listFinance: {
     method: 'GET',
     path: '/finance',
-    summary: 'Entries, latest first',
+    summary: 'Entries, latest first, each with the balance after it',
     who: SECRETARY,
     query: z.object({ from: day.optional(), to: day.optional(), ...paging }),
-    answer: pageOf(financeEntry),
+    answer: pageOf(statementLine),
   },
   getFinanceSummary: {
     method: 'GET',
@@ -59,13 +100,25 @@ export const financeRoutes = {
     summary: "A period's totals, and the balance carried from the first entry to its end",
     who: SECRETARY,
     query: period,
+    answer: financeSummary,
+  },
+  listUnrecordedOfferings: {
+    method: 'GET',
+    path: '/finance/offerings',
+    summary: "Days whose sheets' offerings differ from what is recorded, latest first",
+    who: SECRETARY,
+    query: z.object(paging),
+    answer: pageOf(offeringDay),
+  },
+  recordOfferings: {
+    method: 'POST',
+    path: '/finance/offerings',
+    summary: "Records what is left of a day's offerings: as income or, if they fell, as an expense",
+    who: SECRETARY,
+    body: offeringRecording,
     answer: z.object({
-      incomeCents: z.int(),
-      expenseCents: z.int(),
-      balanceCents: z.int(),
-      runningBalanceCents: z.int(),
-      /** Typed on attendance sheets. It is no part of the other totals. */
-      sheetOfferingCents: z.int(),
+      /** What this request recorded. It is 0 for a repeat, and where a colleague came first. */
+      differenceCents: z.int(),
     }),
   },
   createFinanceEntry: {

@@ -110,6 +110,8 @@ export interface Tables {
     birthDate: Day | null;
     note: string | null;
     requestedAt: number;
+    /** The `sentIn` of the latest announcement that the member has seen. */
+    announcementsSeenIn: Generated<number>;
   };
   decisions: {
     key: Generated<number>;
@@ -258,9 +260,17 @@ export interface Tables {
     submittedAt: number;
   };
   financeEntries: OfSchool &
-    Pick<FinanceEntry, 'type' | 'category' | 'amountCents' | 'date' | 'note'> & {
+    Pick<FinanceEntry, 'type' | 'category' | 'amountCents' | 'date' | 'note' | 'offeringDate'> & {
       authorKey: number;
     };
+  offeringDays: {
+    schoolKey: number;
+    date: Day;
+    /** The offerings of the day's sheets, which triggers add up. */
+    sheetCents: number;
+    /** How much of that counts as recorded, though no entry names the day. */
+    withoutEntryCents: number;
+  };
   announcements: OfSchool & {
     classKey: number | null;
     title: string;
@@ -341,6 +351,7 @@ export const TABLE_ORDER = Object.keys({
   tests: 0,
   submissions: 0,
   financeEntries: 0,
+  offeringDays: 0,
   announcements: 0,
   recipients: 0,
   deviceTokens: 0,

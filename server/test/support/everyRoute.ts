@@ -268,6 +268,8 @@ export async function furnishedSchool(world) {
     voidSubmission: [CLASS_STAFF, on(made.submission)],
     listFinance: [own(SECRETARY), { query: period }],
     getFinanceSummary: [own(SECRETARY), { query: period }],
+    listUnrecordedOfferings: [own(SECRETARY)],
+    recordOfferings: [own(SECRETARY), { body: { date: TODAY, sheetCents: 0, recordedCents: 0 } }],
     createFinanceEntry: [own(SECRETARY), { body: { ...entry, note: 'Hi' } }],
     updateFinanceEntry: [SECRETARY, on(made.entry, { body: { amountCents: 5 } })],
     deleteFinanceEntry: [SECRETARY, on(made.entry)],

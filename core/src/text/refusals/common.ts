@@ -27,6 +27,11 @@ export const commonRefusals = {
     'Uma tentativa anterior foi salva, e esta correção não',
   ],
   deleted_meanwhile: [409, 'This has been deleted', 'Isto foi excluído'],
+  offerings_changed: [
+    409,
+    "This day's offerings have just changed, so nothing was recorded. Check the new amount.",
+    'As ofertas deste dia acabaram de mudar, por isso nada foi lançado. Confira o novo valor.',
+  ],
   too_large: [
     413,
     'This is larger than the limit of {{megabytes}} MB',

@@ -7,6 +7,7 @@ import { roll } from './003-roll';
 import { people } from './004-people';
 import { restores } from './005-restores';
 import { reports } from './006-reports';
+import { office } from './007-office';
 
 export type MigrationList = Record<string, (engine: Engine) => string[]>;
 
@@ -18,6 +19,7 @@ export const MIGRATIONS: MigrationList = {
   '004-people': people,
   '005-restores': restores,
   '006-reports': reports,
+  '007-office': office,
 };
 
 /** The names of the migrations that a database holds. Refuses one from a newer release. */

@@ -59,6 +59,7 @@ const OF_SCHOOL: Part[] = [
     parts: [owned('announcementKey')('recipients', 'membershipKey')],
   },
   ofSchool('financeEntries'),
+  ofSchool('offeringDays', 'date'),
   { ...ofSchool('classes'), atOnce: 10, parts: OF_CLASS },
   ofSchool('decisions'),
   ofSchool('receipts', 'saveId'),

@@ -1,71 +1,32 @@
-import { routes, type FinanceEntry, type Page, type Period } from '@sunday-school/core';
-import { sql, type Updateable } from 'kysely';
-import type { Member } from '../../access/gate';
-import { readPage, type PageRequest } from '../../db/paging';
-import { createOnce, noteDeleted } from '../../db/repeats';
-import type { Db, Tables } from '../../db/schema';
-import { memberName, membershipId } from '../../db/sql';
+import { routes } from '@sunday-school/core';
+import { createOnce, doOnce, noteDeleted } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
-import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
-
-function listEntries(
-  db: Db,
-  { schoolKey, schoolId }: Member,
-  { id, from, to, ...page }: PageRequest & Partial<Period> & { id?: string },
-): Promise<Page<FinanceEntry>> {
-  let rows = db
-    .selectFrom('financeEntries')
-    .select(['id', 'type', 'category', 'amountCents', 'date', 'note'])
-    .select([membershipId('authorKey').as('createdBy'), memberName('authorKey').as('authorName')])
-    .where('schoolKey', '=', schoolKey);
-  if (id) rows = rows.where('id', '=', id);
-  if (from) rows = rows.where('date', '>=', from);
-  if (to) rows = rows.where('date', '<=', to);
-  const order = { by: { date: 'text', key: 'number' }, descending: true } as const;
-  return readPage(rows, page, order, (found) => found.map((row) => ({ ...row, schoolId })));
-}
-
-async function readEntry(db: Db, member: Member, id: string): Promise<FinanceEntry> {
-  return permitted((await listEntries(db, member, { id, limit: 1 })).items[0]);
-}
-
-async function editEntry(
-  db: Db,
-  id: string,
-  changes: Updateable<Tables['financeEntries']>,
-): Promise<void> {
-  await db
-    .updateTable('financeEntries')
-    .set({ ...changes, id })
-    .where('id', '=', id)
-    .execute();
-}
+import { summarise, withBalances } from './balances';
+import { editEntry, listEntries, readEntry } from './entries';
+import { listUnrecorded, recordOfferings } from './offerings';
 
 export const finance: Feature = ({ serve, write, db }) => {
-  serve(routes.listFinance, ({ caller, query }) => listEntries(db, caller, query));
-
-  serve(routes.getFinanceSummary, async ({ caller: { schoolKey }, query: { from, to } }) => {
-    const total = (when: unknown): unknown =>
-      sql`coalesce(sum("amountCents") filter (where ${when}), 0)`;
-    const { rows } = await sql<Record<'income' | 'expense' | 'carried' | 'offering', number>>`
-      select ${total(sql`type = 'income'`)} as income, ${total(sql`type = 'expense'`)} as expense,
-        (select coalesce(sum(case type when 'income' then "amountCents" else -"amountCents" end), 0)
-          from "financeEntries" where "schoolKey" = ${schoolKey} and date < ${from}) as carried,
-        (select coalesce(sum("offeringCents"), 0) from sheets where "schoolKey" = ${schoolKey}
-          and date between ${from} and ${to} and "deletedIn" is null) as offering
-      from "financeEntries" where "schoolKey" = ${schoolKey} and date between ${from} and ${to}`.execute(
-      db,
-    );
-    const { income, expense, carried, offering } = permitted(rows[0]);
-    return {
-      incomeCents: income,
-      expenseCents: expense,
-      balanceCents: income - expense,
-      runningBalanceCents: carried + income - expense,
-      sheetOfferingCents: offering,
-    };
+  serve(routes.listFinance, async ({ caller, query }) => {
+    const page = await listEntries(db, caller, query);
+    return { ...page, items: await withBalances(db, caller.schoolKey, page.items) };
   });
+
+  serve(routes.getFinanceSummary, ({ caller, query }) => summarise(db, caller.schoolKey, query));
+
+  serve(routes.listUnrecordedOfferings, ({ caller, query }) =>
+    listUnrecorded(db, caller.schoolKey, query),
+  );
+
+  serve(routes.recordOfferings, ({ caller, body }) =>
+    write(caller, async (tx) => {
+      let differenceCents = 0;
+      await doOnce(tx, caller, body, async () => {
+        differenceCents = await recordOfferings(tx, caller, body);
+      });
+      return { differenceCents };
+    }),
+  );
 
   serve(routes.createFinanceEntry, ({ caller, body: { id, ...entry } }) =>
     write(caller, (tx) => {
