@@ -40,6 +40,7 @@ const BUILT_ON = [
   'history',
   'regions',
   'units',
+  'copies',
 ];
 const FEATURES = [
   ...readdirSync(new URL('server/src/features', import.meta.url)).filter(

@@ -31,6 +31,7 @@ export * from './rules/cashFlow';
 export * from './rules/dates';
 export * from './rules/dayReport';
 export * from './rules/edits';
+export * from './rules/lessonList';
 export * from './rules/lessons';
 export * from './rules/limits';
 export * from './rules/matching';

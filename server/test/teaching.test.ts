@@ -41,4 +41,43 @@ describe('a unit', () => {
     expect(await update({ lessonCount: 1 })).toEqual(refusal(409, 'drops_done_lessons'));
     expect((await update({ lessonCount: 1, dropDoneLessons: true })).body.lessons).toHaveLength(1);
   });
+
+  test("takes a list of titles, which leaves statuses alone and undoes no colleague's title", async () => {
+    const { finish, update } = await setUp();
+    await finish(0);
+    const lessonTitles = [
+      { index: 1, title: 'Eden' },
+      { index: 4, title: 'Ur' },
+    ];
+    expect((await update({ lessonTitles })).body.fields).toEqual({
+      lessonCount: 'The list of titles goes up to lesson 4',
+    });
+    const edit = { lessonTitles, lessonCount: 4, was: { lessonTitles: [] } };
+    await update(edit);
+    const { body } = await update(edit);
+    expect(body.lessons.map(({ title }) => title)).toEqual(['Eden', 'Lesson 2', 'Lesson 3', 'Ur']);
+    expect(body).toMatchObject({ doneCount: 1, lessonTitles });
+    expect((await update({ ...edit, lessonTitles: [] })).body.code).toBe('changed_meanwhile');
+  });
+});
+
+test("a class's current unit is the started one that ends last, or else the next", async () => {
+  const { secretary, addClass } = await world.school();
+  const { id: classId } = await addClass('A');
+  const current = async () => (await secretary.listClasses()).items[0].currentUnit;
+  expect(await current()).toBeUndefined();
+  for (const [title, startDate, lessonCount, expected] of [
+    ['Later', '2027-07-04', 13, 'Later'],
+    ['Next', '2027-04-04', 13, 'Next'],
+    ['Past', '2026-10-04', 12, 'Past'],
+    ['Now', '2027-01-03', 13, 'Now'],
+    ['Special', '2027-02-28', 1, 'Now'],
+  ]) {
+    const { lessons } = await secretary.createUnit({
+      body: { classId, title, startDate, lessonCount },
+    });
+    await secretary.updateLesson({ params: lessons[0], body: { status: 'done' } });
+    expect((await current()).title).toBe(expected);
+  }
+  expect(await current()).toEqual({ title: 'Now', lessonCount: 13, doneCount: 1 });
 });

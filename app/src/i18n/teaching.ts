@@ -3,9 +3,14 @@ import type { Phrases } from '@sunday-school/core';
 export const unitPhrases = {
   add: ['Add unit', 'Adicionar unidade'],
   all: ['All units', 'Todas as unidades'],
+  copiedDates: [
+    'The lessons keep their dates. Another start moves them all.',
+    'As lições mantêm as datas. Se você mudar o início, todas acompanham.',
+  ],
+  copy: ['Copy unit', 'Copiar unidade'],
   deleteTitle: ['Delete this unit and its lessons?', 'Excluir esta unidade e suas lições?'],
   done: ['Done', 'Dada'],
-  dropTitle: ['Delete lessons that are done?', 'Excluir lições já dadas?'],
+  dropTitle: ['Delete these lessons?', 'Excluir estas lições?'],
   edit: ['Edit unit', 'Editar unidade'],
   lessonCount: ['Number of lessons (1–52)', 'Número de lições (1–52)'],
   none: ['No units yet – add the first one', 'Nenhuma unidade ainda – adicione a primeira'],
@@ -13,9 +18,15 @@ export const unitPhrases = {
   planned: ['Planned', 'Planejada'],
   progress_one: ['{{done}} of {{count}} lesson done', '{{done}} de {{count}} lição dada'],
   progress_other: ['{{done}} of {{count}} lessons done', '{{done}} de {{count}} lições dadas'],
-  skipped: ['Skipped', 'Pulada'],
+  skipped: ['Skipped', 'Não dada'],
   startDate: ['Start date', 'Data de início'],
   status: ['Status', 'Situação'],
+  titles: ['Lesson titles (optional)', 'Títulos das lições (opcional)'],
+  titlesHint: [
+    'Paste or type the list, one lesson on each line.',
+    'Cole ou digite a lista, uma lição por linha.',
+  ],
+  titlesRead: ['They will show like this:', 'Vão aparecer assim:'],
   weekly: [
     'Lessons are dated a week apart. You can change each one.',
     'As lições ficam a uma semana uma da outra. Você pode alterar cada uma.',
@@ -25,6 +36,14 @@ export const unitPhrases = {
 export const testPhrases = {
   add: ['Add test', 'Adicionar prova'],
   addOption: ['Add option', 'Adicionar opção'],
+  awarded_one: [
+    "Teacher's mark: {{awarded}} of {{count}} point",
+    'Nota do professor: {{awarded}} de {{count}} ponto',
+  ],
+  awarded_other: [
+    "Teacher's mark: {{awarded}} of {{count}} points",
+    'Nota do professor: {{awarded}} de {{count}} pontos',
+  ],
   blanks_one: [
     '{{count}} question has no answer. You can submit only once.',
     '{{count}} pergunta está sem resposta. Você só pode enviar uma vez.',
@@ -46,14 +65,23 @@ export const testPhrases = {
   closeTitle: ['Close this test now?', 'Encerrar esta prova agora?'],
   closed: ['Closed', 'Encerrada'],
   closes: ['Closes', 'Encerra'],
+  copy: ['Copy test', 'Copiar prova'],
   correct: ['Correct option', 'Opção correta'],
   correctIs: ['Correct option: {{answer}}', 'Opção correta: {{answer}}'],
   deleteTitle: ['Delete this test?', 'Excluir esta prova?'],
   draft: ['Draft', 'Rascunho'],
   edit: ['Edit test', 'Editar prova'],
+  editsOneCopy: [
+    "This changes only this class's test. Its copies in other classes stay as they are.",
+    'Isto altera só a prova desta classe. As cópias das outras classes ficam como estão.',
+  ],
   frozen: [
     'A student has submitted this test. You can correct its wording, correct options and points; every submission is then scored again.',
     'Um aluno já enviou esta prova. Você pode corrigir o texto, as opções corretas e os pontos; as notas são então recalculadas.',
+  ],
+  keyLater: [
+    'You will see which answers were right when the test closes, on {{time}}.',
+    'O gabarito aparece aqui quando a prova encerrar, em {{time}}.',
   ],
   keyShown: [
     'Students have been shown the correct options since this test closed. Whoever submits after it reopens may know them.',
@@ -85,6 +113,16 @@ export const testPhrases = {
   previous: ['Previous', 'Anterior'],
   prompt: ['Question', 'Pergunta'],
   publish: ['Publish', 'Publicar'],
+  publishHere: ['Publish in this class only', 'Publicar só nesta classe'],
+  publishIn_one: ['Publish in {{count}} more class', 'Publicar em mais {{count}} classe'],
+  publishIn_other: ['Publish in {{count}} classes', 'Publicar em {{count}} classes'],
+  publishInTitle_one: ['Publish in this class?', 'Publicar nesta classe?'],
+  publishInTitle_other: [
+    'Publish in these {{count}} classes?',
+    'Publicar nestas {{count}} classes?',
+  ],
+  publishedIn_one: ['Published in {{count}} class', 'Publicada em {{count}} classe'],
+  publishedIn_other: ['Published in {{count}} classes', 'Publicada em {{count}} classes'],
   question: ['Question {{number}}', 'Pergunta {{number}}'],
   questionOf: ['Question {{number}} of {{total}}', 'Pergunta {{number}} de {{total}}'],
   questions: ['Questions', 'Perguntas'],

@@ -41,8 +41,8 @@ export type StackRoutes = {
   MoveStudents: OfClass;
   ObservationForm: OfClass;
   Unit: { unitId: string };
-  UnitForm: OfClass & { unitId?: string };
-  TestBuilder: OfClass & Partial<OfTest>;
+  UnitForm: OfClass & { unitId?: string; copyOf?: string };
+  TestBuilder: OfClass & Partial<OfTest> & { copyOf?: string };
   TestResults: OfTest;
   TakeTest: OfTest;
   AttendedClasses: undefined;

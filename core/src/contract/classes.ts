@@ -33,8 +33,16 @@ const schoolClass = z.object({
   /** In the order of the names. */
   teacherPhones: z.array(z.string().nullable()).optional(),
   studentCount: z.int().optional(),
+  /** For staff: the started unit that ends last or, before any has started, the first that will. */
+  currentUnit: z.object({ title: z.string(), lessonCount: z.int(), doneCount: z.int() }).optional(),
 });
 export type SchoolClass = z.output<typeof schoolClass>;
+
+/** In a create: each of these classes gets a copy of its own, and the answer has them in `copies`. */
+export const otherClassIds = z
+  .array(id)
+  .max(LIMITS.classesAtOnce - 1)
+  .optional();
 
 export const classForm = z.object({
   name: line(1, 80),

@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF } from '../rules/rights';
 import { TEST_PHASES } from '../rules/scoring';
 import { problem } from '../text/problems';
+import { otherClassIds } from './classes';
 import {
   byId,
   chosenTime,
@@ -58,7 +59,7 @@ const testFields = z.object({
 });
 
 export const testForm = testFields
-  .extend({ classId: id, id: id.optional() })
+  .extend({ id: id.optional() })
   .refine(
     ({ opensAt, closesAt }) => !(Date.parse(closesAt) <= Date.parse(opensAt)),
     problem('endBeforeStart', { field: 'closesAt' }),
@@ -100,7 +101,7 @@ const submission = outcome.extend({
 });
 export type Submission = z.output<typeof submission>;
 
-const testSummary = z.object({
+export const testSummary = z.object({
   id,
   classId: id,
   className: z.string(),
@@ -123,6 +124,8 @@ const test = testSummary.extend({
   questions: z.array(question),
   /** Changes when questions or options do. A submission that brings an older one is refused. */
   edition: z.string(),
+  /** When staff read one test: the drafts in their other classes with its title, times and questions. */
+  draftCopies: z.array(z.object({ id, className: z.string() })).optional(),
   submission: submission.nullable().optional(),
 });
 export type Test = z.output<typeof test>;
@@ -154,10 +157,10 @@ export const testRoutes = {
   createTest: {
     method: 'POST',
     path: '/tests',
-    summary: 'Adds a draft, once for each id',
+    summary: 'Adds a draft to all the named classes or to none, once for each id',
     who: STAFF,
-    body: testForm,
-    answer: test,
+    body: testForm.safeExtend({ classId: id, otherClassIds }),
+    answer: test.extend({ copies: z.array(test).optional() }),
   },
   updateTest: {
     method: 'PATCH',
@@ -181,6 +184,13 @@ export const testRoutes = {
     ...testAction,
     path: '/tests/:id/publish',
     summary: 'Shows a test to its students, or reopens a closed one',
+  },
+  publishTestCopies: {
+    ...testAction,
+    path: '/tests/:id/publish-copies',
+    summary:
+      'Publishes a test and these of its draftCopies, all or none. It reopens none that was closed.',
+    body: z.object({ copyIds: z.array(id).max(LIMITS.copiesPerPublication) }),
   },
   closeTest: { ...testAction, path: '/tests/:id/close', summary: 'Stops submissions now' },
   submitTest: {

@@ -27,6 +27,9 @@ export const LIMITS = {
   peopleFileSeconds: 60,
   /** The heap of a process that reads a file. */
   workerMegabytes: 384,
+  /** That one unit or test is made for. */
+  classesAtOnce: 100,
+  copiesPerPublication: 2_000,
   lessonsPerUnit: 52,
   questionsPerTest: 100,
   /** These two hold where anyone may create a school. */

@@ -34,6 +34,14 @@ export const problemPhrases = {
     'Informe o código de uma moeda existente, como BRL',
   ],
   joinCode: ['The code has 6 letters and digits', 'O código tem 6 letras e números'],
+  lessonTwice: [
+    'Two lines would be lesson {{limit}}. Keep one line for each lesson, and no heading.',
+    'Duas linhas ficariam como lição {{limit}}. Deixe uma linha por lição, sem cabeçalho.',
+  ],
+  titlesPastEnd: [
+    'The list of titles goes up to lesson {{limit}}',
+    'A lista de títulos vai até a lição {{limit}}',
+  ],
   oneCorrect: ['Pick the correct option', 'Escolha a opção correta'],
   time: ['Type a time such as 09:30', 'Digite um horário como 09:30'],
   amountZero: ['The amount must be more than zero', 'O valor deve ser maior que zero'],

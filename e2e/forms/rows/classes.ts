@@ -127,6 +127,42 @@ export const CLASS_ROWS = [
   },
   {
     ...units,
+    name: "Paste a unit's titles",
+    route: 'updateUnit',
+    arrange: withUnit,
+    path: ({ klass, unit }) => `/classes/${klass.id}/edit-unit?unitId=${unit.id}`,
+    fill: types(/Lesson titles/, '• Eden\n• Babel\n• Ur'),
+    leave: 'Back',
+    control: save,
+    stored: async ({ secretary, unit }) =>
+      (await secretary.getUnit({ params: unit })).lessons.map(({ title }) => title),
+    saved: ['Eden', 'Babel', 'Ur'],
+    retry: { correct: types(/Lesson titles/, 'Ur\nEden\nBabel'), saved: ['Ur', 'Eden', 'Babel'] },
+    ends: leaves('Edit unit'),
+    colleague: {
+      acts: ({ secretary, unit }) =>
+        secretary.updateLesson({ params: unit.lessons[1], body: { title: 'Noah' } }),
+      clash: /Saved: 2. Noah\s+Yours: • Eden/,
+    },
+  },
+  {
+    ...units,
+    name: 'Copy unit',
+    route: 'createUnit',
+    arrange: (school) => school.addClass('Teens').then(() => withUnit(school)),
+    path: ({ klass, unit }) => `/classes/${klass.id}/edit-unit?copyOf=${unit.id}`,
+    fill: (page) => button(page, 'Choose all the other classes').click(),
+    leave: 'Back',
+    control: save,
+    stored: async ({ secretary }) =>
+      (await secretary.listUnits()).items.map(({ className, title }) => `${className}: ${title}`),
+    saved: ['Teens: Acts', 'Juniors: Acts'],
+    retry: { correct: types('Title', 'Luke'), saved: ['Teens: Luke', 'Juniors: Acts'] },
+    ends: (page) => sees(page, '0 of 2 lessons done'),
+    colleague: NEW_RECORD,
+  },
+  {
+    ...units,
     name: 'Delete unit',
     file: 'screens/Unit/index.tsx',
     route: 'deleteUnit',

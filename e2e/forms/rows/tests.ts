@@ -111,6 +111,24 @@ export const TEST_ROWS = [
   },
   {
     ...status,
+    name: 'Publish a test with its copies',
+    file: 'screens/TestResults/PublishCopiesButton.tsx',
+    route: 'publishTestCopies',
+    async arrange(school) {
+      const { quiz } = await withTest()(school);
+      const { id: classId } = await school.addClass('Teens');
+      await school.secretary.createTest({ body: { ...quiz, id: undefined, classId } });
+      return { quiz };
+    },
+    control: named('Publish in 2 classes'),
+    asks: 'Publish',
+    warns: 'Juniors, Teens',
+    saved: ['open', 'open'],
+    ends: (page) => sees(page, 'Close test now'),
+    colleague: { acts: calls('publishTest') },
+  },
+  {
+    ...status,
     name: 'Close test',
     route: 'closeTest',
     arrange: published,

@@ -241,7 +241,17 @@ export async function furnishedSchool(world) {
     getUnit: [CLASS, on(unit)],
     createUnit: [
       CLASS_STAFF,
-      { body: { classId, title: 'New', startDate: TODAY, lessonCount: 1 } },
+      {
+        body: {
+          classId,
+          otherClassIds: [classId],
+          title: 'New',
+          startDate: TODAY,
+          lessonCount: 3,
+          lessonTitles: [{ index: 1, title: 'Eden' }],
+          datesFrom: unit.id,
+        },
+      },
     ],
     updateUnit: [CLASS_STAFF, on(unit, { body: { lessonCount: 3, startDate: TODAY } })],
     deleteUnit: [CLASS_STAFF, on(unit)],
@@ -255,6 +265,7 @@ export async function furnishedSchool(world) {
     ],
     deleteTest: [CLASS_STAFF, on(made.draft)],
     publishTest: [CLASS_STAFF, on(made.draft)],
+    publishTestCopies: [CLASS_STAFF, on(made.draft, { body: { copyIds: [test.id] } })],
     closeTest: [CLASS_STAFF, on(test)],
     submitTest: [
       ['student'],

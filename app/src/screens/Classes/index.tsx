@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { byId, List } from '../../components/page/List';
 import { Screen } from '../../components/page/Screen';
-import { Chips, IconButton, ItemCard, SearchField } from '../../components/UI';
+import { Chips, IconButton, SearchField } from '../../components/UI';
 import { UnassignedTeachers } from '../../components/classes/UnassignedTeachers';
 import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useClasses, useClassSearch } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
-import { dotted } from '../../utils/wording';
+import { ClassRow } from './ClassRow';
 
 export function ClassesScreen(): ReactElement {
   const t = useText();
@@ -52,19 +52,7 @@ export function ClassesScreen(): ReactElement {
             )}
           </>
         }
-        renderItem={({ item }) => (
-          <ItemCard
-            lead="school"
-            title={item.name}
-            detail={dotted(
-              t('class.studentCount', { count: item.studentCount }),
-              item.ageGroup,
-              item.room,
-              item.teacherNames.join(', '),
-            )}
-            onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
-          />
-        )}
+        renderItem={({ item }) => <ClassRow of={item} />}
       />
     </Screen>
   );

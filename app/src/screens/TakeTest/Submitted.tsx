@@ -1,18 +1,22 @@
-import type { Submission, Test } from '@sunday-school/core';
+import { hasKey, type Submission, type Test } from '@sunday-school/core';
 import { useEffect, type ReactElement } from 'react';
-import { GivenAnswer } from '../../components/GivenAnswer';
+import { GivenAnswer } from '../../components/classes/GivenAnswer';
 import { Screen } from '../../components/page/Screen';
 import { showOutcome } from '../../components/classes/TestCard';
-import { Button, Card, EmptyState, Notice } from '../../components/UI';
+import { Button, Card, EmptyState, Notice, Txt } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { useDrafts } from '../../state/drafts';
-import { replyTo, saysTheSame, type Reply } from './replies';
+import { showMoment } from '../../utils/dates';
+import { showNumber } from '../../utils/wording';
+import { replyTo, saysTheSame } from './replies';
+
+type StoredReply = NonNullable<Submission['answers']>[number];
 
 /** The score, and the answers that were stored. Those are a first try's, if its answer was lost. */
 export function Submitted({
-  test: { id, title, className, questions },
+  test: { id, title, className, questions, phase, closesAt },
   submission,
 }: {
   test: Test;
@@ -24,7 +28,7 @@ export function Submitted({
   const draftId = `test:${id}` as const;
   const draft = useDrafts((state) => state.drafts[draftId]);
   const { answers, score } = submission;
-  const stored = (questionId: string): Reply | undefined =>
+  const stored = (questionId: string): StoredReply | undefined =>
     answers?.find((reply) => reply.questionId === questionId);
   const differs =
     !!draft &&
@@ -53,12 +57,27 @@ export function Submitted({
         title={score === null ? outcome : t('test.score', { score: outcome })}
         text={answers && !differs ? t('test.thanks') : undefined}
       />
+      {answers && phase === 'open' && hasKey(questions) && (
+        <Notice icon="time" text={t('test.keyLater', { time: showMoment(closesAt) })} />
+      )}
       {answers &&
-        questions.map((question) => (
-          <Card key={question.id}>
-            <GivenAnswer question={question} reply={stored(question.id)} />
-          </Card>
-        ))}
+        questions.map((question) => {
+          const reply = stored(question.id);
+          return (
+            <Card key={question.id}>
+              <GivenAnswer question={question} reply={reply}>
+                {reply?.awarded !== undefined && (
+                  <Txt kind="small">
+                    {t('test.awarded', {
+                      awarded: showNumber(reply.awarded),
+                      count: question.points,
+                    })}
+                  </Txt>
+                )}
+              </GivenAnswer>
+            </Card>
+          );
+        })}
     </Screen>
   );
 }

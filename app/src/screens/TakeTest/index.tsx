@@ -1,8 +1,9 @@
 import type { Test } from '@sunday-school/core';
 import type { ReactElement } from 'react';
+import { GivenAnswer } from '../../components/classes/GivenAnswer';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { Screen } from '../../components/page/Screen';
-import { EmptyState, type EmptyProps } from '../../components/UI';
+import { Card, EmptyState, type EmptyProps } from '../../components/UI';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -34,12 +35,18 @@ export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): 
         if (test.submission) return <Submitted test={test} submission={test.submission} />;
         const obstacle = obstacleTo(test);
         if (!obstacle) return <QuestionPages test={test} />;
+        const keyed = test.questions.filter(({ correctIndex }) => correctIndex != null);
         return (
           <Screen title={test.title} subtitle={test.className}>
             <EmptyState
               {...obstacle}
               action={{ label: t('common.done'), onPress: navigation.goBack }}
             />
+            {keyed.map((question) => (
+              <Card key={question.id}>
+                <GivenAnswer question={question} />
+              </Card>
+            ))}
           </Screen>
         );
       }}

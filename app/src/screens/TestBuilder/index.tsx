@@ -1,11 +1,16 @@
 import { DAY, hasKey, LIMITS, testForm, type Test } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
+import {
+  chosenClasses,
+  ClassesField,
+  classIdsOf,
+  flashCopies,
+} from '../../components/classes/ClassesField';
 import { FormScreen } from '../../components/page/FormScreen';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { Button, Field, Inline, Notice } from '../../components/UI';
 import { MomentField } from '../../components/UI/DateField';
 import { useSend } from '../../hooks/useAction';
-import { useClass } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -19,32 +24,46 @@ import { blankQuestion, mergeQuestions, showQuestions, toValues } from './questi
 
 const WEEK = 7 * DAY;
 
-function Builder({ classId, existing }: { classId: string; existing?: Test }): ReactElement {
+const schema = testForm.safeExtend({ classes: chosenClasses });
+
+interface Props {
+  title: string;
+  classId: string;
+  existing?: Test;
+  /** The test that a new one is copied from. */
+  original?: Test;
+}
+
+function Builder({ title, classId, existing, original }: Props): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
   const send = useSend();
+  const stillAhead = original && Date.parse(original.closesAt) > trueNow() ? original : undefined;
   const form = useRecordForm({
-    schema: testForm,
+    schema,
     record: existing,
-    draft: `test:${classId}`,
+    draft: `test:${original?.id ?? classId}`,
     valuesOf: (stored?: Test) => ({
-      title: stored?.title ?? '',
-      opensAt: toWallTime(stored?.opensAt ?? trueNow()),
-      closesAt: toWallTime(stored?.closesAt ?? trueNow() + WEEK),
-      questions: stored?.questions.map(toValues) ?? [],
+      title: (stored ?? original)?.title ?? '',
+      classes: stored ? classIdsOf(stored) : original ? [] : [classId],
+      opensAt: toWallTime((stored ?? stillAhead)?.opensAt ?? trueNow()),
+      closesAt: toWallTime((stored ?? stillAhead)?.closesAt ?? trueNow() + WEEK),
+      questions: (stored ?? original)?.questions.map(toValues) ?? [],
     }),
     prepare: (values) => ({
       ...values,
-      classId,
       opensAt: fromWallTime(values.opensAt),
       closesAt: fromWallTime(values.closesAt),
       questions: values.questions.map((one) => ({ ...one, points: Number(one.points) })),
     }),
     merge: { questions: mergeQuestions },
-    create: (body) => send('createTest', { body }),
-    update: (id, body) => send('updateTest', { params: { id }, body }),
-    onSaved: ({ id }) =>
-      existing ? navigation.goBack() : navigation.replace('TestResults', { testId: id }),
+    create: ({ classes, ...body }) => send('createTest', { body: { ...body, ...classes } }),
+    update: existing && ((id, body) => send('updateTest', { params: { id }, body })),
+    onSaved(saved) {
+      if (existing) return navigation.goBack();
+      flashCopies(saved);
+      navigation.replace('TestResults', { testId: saved.id });
+    },
   });
   const questions = form.field('questions');
   questions.describe?.(t('test.questions'), showQuestions);
@@ -57,11 +76,13 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
   return (
     <FormScreen
       form={form}
-      title={t(existing ? 'test.edit' : 'test.add')}
-      subtitle={useClass(classId).data?.name}
+      title={title}
+      subtitle={existing?.className}
       action={existing ? undefined : t('test.saveDraft')}
     >
       <Field label={t('common.title')} icon="document-text-outline" {...form.field('title')} />
+      {!existing && <ClassesField from={classId} {...form.field('classes')} />}
+      {!!existing?.draftCopies?.length && <Notice text={t('test.editsOneCopy')} />}
       <MomentField label={t('test.opens')} {...form.field('opensAt')} />
       <MomentField label={t('test.closes')} {...form.field('closesAt')} />
       {reopens && hasKey(existing.questions) && <Notice mood="warning" text={t('test.keyShown')} />}
@@ -92,21 +113,21 @@ function Builder({ classId, existing }: { classId: string; existing?: Test }): R
   );
 }
 
-export function TestBuilderScreen({
-  route: {
-    params: { classId, testId: id = '' },
-  },
-}: ScreenProps<'TestBuilder'>): ReactElement {
-  const t = useText();
-  const existing = useRead(
-    'getTest',
-    { params: { id }, query: { as: 'staff' } },
-    { enabled: !!id },
-  );
-  if (!id) return <Builder classId={classId} />;
+export function TestBuilderScreen({ route: { params } }: ScreenProps<'TestBuilder'>): ReactElement {
+  const { classId, testId, copyOf } = params;
+  const id = testId ?? copyOf ?? '';
+  const title = useText()(testId ? 'test.edit' : copyOf ? 'test.copy' : 'test.add');
+  const reading = useRead('getTest', { params: { id }, query: { as: 'staff' } }, { enabled: !!id });
+  if (!id) return <Builder title={title} classId={classId} />;
   return (
-    <LoadedScreen title={t('test.edit')} reading={existing}>
-      {(data) => <Builder classId={classId} existing={data} />}
+    <LoadedScreen title={title} reading={reading}>
+      {(test) => (
+        <Builder
+          title={title}
+          classId={classId}
+          {...(testId ? { existing: test } : { original: test })}
+        />
+      )}
     </LoadedScreen>
   );
 }

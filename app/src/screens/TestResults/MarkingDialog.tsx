@@ -2,7 +2,7 @@ import { markOf, marksIn, type Submission, type TestQuestion } from '@sunday-sch
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FormDialog } from '../../components/page/FormScreen';
-import { GivenAnswer } from '../../components/GivenAnswer';
+import { GivenAnswer } from '../../components/classes/GivenAnswer';
 import { Button, Dialog, Field, Txt } from '../../components/UI';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';

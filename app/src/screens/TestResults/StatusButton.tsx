@@ -14,7 +14,8 @@ export function StatusButton({ test }: { test: Test }): ReactElement {
   const [late, setLate] = useState<{ label: string; warning?: string }>();
   const params = { id: test.id };
   const step = test.phase === 'draft' ? 'publish' : test.phase === 'closed' ? 'reopen' : 'close';
-  const label = t(`test.${step}`);
+  const isOneOfMany = step === 'publish' && !!test.draftCopies?.length;
+  const label = t(isOneOfMany ? 'test.publishHere' : `test.${step}`);
 
   function act(): void {
     if (step === 'close') {
@@ -31,7 +32,7 @@ export function StatusButton({ test }: { test: Test }): ReactElement {
   return (
     <>
       <Button
-        kind={step === 'publish' ? 'main' : 'plain'}
+        kind={step === 'publish' && !isOneOfMany ? 'main' : 'plain'}
         label={label}
         busy={action.busy}
         onPress={act}

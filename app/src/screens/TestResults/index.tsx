@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../types/routes';
 import { personTags } from '../../utils/namesakes';
 import { dotted } from '../../utils/wording';
 import { MarkingDialog, type Handed } from './MarkingDialog';
+import { PublishCopiesButton } from './PublishCopiesButton';
 import { StatusButton } from './StatusButton';
 
 function Results({ test }: { test: Test }): ReactElement {
@@ -50,13 +51,23 @@ function Results({ test }: { test: Test }): ReactElement {
             />
           )}
           <IconButton
+            icon="copy-outline"
+            label={t('test.copy')}
+            onPress={() => navigation.navigate('TestBuilder', { classId, copyOf: testId })}
+          />
+          <IconButton
             icon="create-outline"
             label={t('test.edit')}
             onPress={() => navigation.navigate('TestBuilder', { classId, testId })}
           />
         </>
       }
-      dock={<StatusButton test={test} />}
+      dock={
+        <>
+          <StatusButton test={test} />
+          <PublishCopiesButton test={test} />
+        </>
+      }
     >
       <List
         reading={results}

@@ -1,5 +1,23 @@
-import { addDays, typedCount, unitForm, weekdayOf, type Unit } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import {
+  addDays,
+  LIMITS,
+  readLessonList,
+  typedCount,
+  typedLessonTitles,
+  unitForm,
+  weekdayOf,
+  wordLesson,
+  writeLessonList,
+  type LessonTitle,
+  type Unit,
+} from '@sunday-school/core';
+import { useState, type ReactElement } from 'react';
+import {
+  chosenClasses,
+  ClassesField,
+  classIdsOf,
+  flashCopies,
+} from '../../components/classes/ClassesField';
 import { FormScreen } from '../../components/page/FormScreen';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { Field } from '../../components/UI';
@@ -13,57 +31,119 @@ import { useText } from '../../hooks/useText';
 import { withConsent } from '../../hooks/withConsent';
 import type { ScreenProps } from '../../types/routes';
 
-const schema = unitForm.extend({ lessonCount: typedCount(unitForm.shape.lessonCount) });
 const QUARTER = 13;
 
-function UnitForm({ classId, existing }: { classId: string; existing?: Unit }): ReactElement {
+interface Props {
+  title: string;
+  classId: string;
+  existing?: Unit;
+  /** The unit that a new one is copied from. */
+  original?: Unit;
+}
+
+function UnitForm({ title, classId, existing, original }: Props): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
   const send = useSend();
   const { today } = useSchool();
   const comingSunday = addDays(today, (7 - weekdayOf(today)) % 7);
+  // Until somebody gives a number of lessons, the list of titles says how many there are.
+  const [givenCount, setGivenCount] = useState((existing ?? original)?.lessonCount ?? 0);
+  const [firstCount] = useState(givenCount || QUARTER);
+  const readTitles = (text: string): LessonTitle[] => readLessonList(text, firstCount);
   const question = { title: t('unit.dropTitle'), action: t('common.delete'), danger: true };
   const form = useRecordForm({
-    schema,
-    record: existing,
-    valuesOf: (stored?: Unit) => ({
-      title: stored?.title ?? '',
-      startDate: stored?.startDate ?? comingSunday,
-      lessonCount: String(stored?.lessonCount ?? QUARTER),
+    schema: unitForm.extend({
+      classes: chosenClasses,
+      lessonTitles: typedLessonTitles(firstCount),
+      lessonCount: typedCount(unitForm.shape.lessonCount),
     }),
-    create: (body) => send('createUnit', { body: { ...body, classId } }),
-    update: (id, body) =>
-      withConsent('drops_done_lessons', question, (dropDoneLessons) =>
-        send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons } }),
-      ),
-    onSaved: ({ id }) =>
-      existing ? navigation.goBack() : navigation.replace('Unit', { unitId: id }),
+    record: existing,
+    valuesOf(stored?: Unit) {
+      const unit = stored ?? original;
+      return {
+        title: unit?.title ?? '',
+        classes: stored ? classIdsOf(stored) : original ? [] : [classId],
+        startDate: unit?.startDate ?? comingSunday,
+        lessonTitles: writeLessonList(unit?.lessonTitles ?? []),
+        lessonCount: String(unit?.lessonCount ?? QUARTER),
+      };
+    },
+    create: ({ classes, ...body }) =>
+      send('createUnit', { body: { ...body, ...classes, datesFrom: original?.id } }),
+    update:
+      existing &&
+      ((id, body) =>
+        withConsent('drops_done_lessons', question, (dropDoneLessons) =>
+          send('updateUnit', { params: { id }, body: { ...body, dropDoneLessons } }),
+        )),
+    onSaved(saved) {
+      if (existing) return navigation.goBack();
+      flashCopies(saved);
+      navigation.replace('Unit', { unitId: saved.id });
+    },
   });
+  const [titles, count] = [form.field('lessonTitles'), form.field('lessonCount')];
+  const preview = readTitles(titles.value)
+    .slice(0, LIMITS.lessonsPerUnit)
+    .map((lesson) => wordLesson(lesson, t));
+
+  function typeTitles(text: string): void {
+    titles.onChange(text);
+    const listed = Math.min(readTitles(text).at(-1)?.index ?? 0, LIMITS.lessonsPerUnit);
+    count.onChange(String(Math.max(givenCount, listed) || QUARTER));
+  }
+
+  function typeCount(text: string): void {
+    count.onChange(text);
+    setGivenCount(Number(text) || 0);
+  }
+
   return (
-    <FormScreen form={form} title={t(existing ? 'unit.edit' : 'unit.add')}>
+    <FormScreen form={form} title={title}>
       <Field label={t('common.title')} icon="book-outline" {...form.field('title')} />
-      <DateField label={t('unit.startDate')} hint={t('unit.weekly')} {...form.field('startDate')} />
+      {!existing && <ClassesField from={classId} {...form.field('classes')} />}
+      <DateField
+        label={t('unit.startDate')}
+        hint={t(original ? 'unit.copiedDates' : 'unit.weekly')}
+        {...form.field('startDate')}
+      />
       <Field
         label={t('unit.lessonCount')}
         icon="list-outline"
         inputMode="numeric"
-        {...form.field('lessonCount')}
+        {...count}
+        onChange={typeCount}
+      />
+      <Field
+        multiline
+        numberOfLines={6}
+        label={t('unit.titles')}
+        hint={
+          preview.length > 0 ? [t('unit.titlesRead'), ...preview].join('\n') : t('unit.titlesHint')
+        }
+        {...titles}
+        onChange={typeTitles}
       />
     </FormScreen>
   );
 }
 
-export function UnitFormScreen({
-  route: {
-    params: { classId, unitId: id = '' },
-  },
-}: ScreenProps<'UnitForm'>): ReactElement {
-  const t = useText();
-  const existing = useRead('getUnit', { params: { id } }, { enabled: !!id });
-  if (!id) return <UnitForm classId={classId} />;
+export function UnitFormScreen({ route: { params } }: ScreenProps<'UnitForm'>): ReactElement {
+  const { classId, unitId, copyOf } = params;
+  const id = unitId ?? copyOf ?? '';
+  const title = useText()(unitId ? 'unit.edit' : copyOf ? 'unit.copy' : 'unit.add');
+  const reading = useRead('getUnit', { params: { id } }, { enabled: !!id });
+  if (!id) return <UnitForm title={title} classId={classId} />;
   return (
-    <LoadedScreen title={t('unit.edit')} reading={existing}>
-      {(data) => <UnitForm classId={classId} existing={data} />}
+    <LoadedScreen title={title} reading={reading}>
+      {(unit) => (
+        <UnitForm
+          title={title}
+          classId={classId}
+          {...(unitId ? { existing: unit } : { original: unit })}
+        />
+      )}
     </LoadedScreen>
   );
 }

@@ -1,4 +1,11 @@
-import { LESSON_STATUSES, lessonForm, type Lesson, type Unit } from '@sunday-school/core';
+import {
+  LESSON_STATUSES,
+  lessonForm,
+  ownTitleOf,
+  wordLesson,
+  type Lesson,
+  type Unit,
+} from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { FormDialog } from '../../components/page/FormScreen';
 import { LoadedScreen } from '../../components/page/Loaded';
@@ -28,7 +35,11 @@ function LessonDialog({ lesson, onClose }: { lesson: Lesson; onClose(): void }):
   const form = useRecordForm({
     schema: lessonForm,
     record: lesson,
-    valuesOf: ({ title, date, status }: Lesson = lesson) => ({ title, date, status }),
+    valuesOf: (stored: Lesson = lesson) => ({
+      title: ownTitleOf(stored),
+      date: stored.date,
+      status: stored.status,
+    }),
     update: (id, body) => send('updateLesson', { params: { id }, body }),
     onSaved: onClose,
   });
@@ -75,6 +86,11 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
               }
             />
             <IconButton
+              icon="copy-outline"
+              label={t('unit.copy')}
+              onPress={() => navigation.navigate('UnitForm', { classId, copyOf: id })}
+            />
+            <IconButton
               icon="create-outline"
               label={t('unit.edit')}
               onPress={() => navigation.navigate('UnitForm', { classId, unitId: id })}
@@ -88,7 +104,7 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
         <ItemCard
           key={lesson.id}
           lead={<Badge {...LOOKS[lesson.status]} />}
-          title={lesson.title}
+          title={wordLesson(lesson, t)}
           detail={dotted(showDay(lesson.date, 'weekday'), t(`unit.${lesson.status}`))}
           onPress={edits ? () => setEditing(lesson) : undefined}
         />

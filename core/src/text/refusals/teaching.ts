@@ -6,6 +6,16 @@ export const teachingRefusals = {
     'This would delete lessons that were worked on: {{lessons}}',
     'Isto apagaria lições já trabalhadas: {{lessons}}',
   ],
+  copy_to_archived: [
+    409,
+    '{{name}} is archived. Restore it, or leave it out.',
+    'A classe {{name}} está arquivada. Restaure-a ou desmarque-a.',
+  ],
+  copies_changed: [
+    409,
+    'A copy was changed or deleted meanwhile, so none was published. Check the classes and try again.',
+    'Uma das cópias foi alterada ou excluída, por isso nenhuma foi publicada. Confira as classes e tente de novo.',
+  ],
   test_empty: [409, 'Add a question before publishing', 'Adicione uma pergunta antes de publicar'],
   test_draft: [409, 'This test is not published yet', 'Esta prova ainda não foi publicada'],
   test_frozen: [

@@ -17,18 +17,19 @@ import { enrolledBetween, insertAll, keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted, Refusal } from '../../support/refusal';
 import { dropUnsendable } from '../announcements/rights';
+import { currentUnits } from '../units/current';
 
 type ClassRow = Selectable<Tables['classes']>;
+type StaffDetails = Pick<
+  SchoolClass,
+  'teacherMembershipIds' | 'teacherNames' | 'teacherPhones' | 'studentCount' | 'currentUnit'
+>;
 
 async function staffDetails(
   db: Db,
   member: Member,
   classKeys: number[],
-): Promise<
-  (
-    key: number,
-  ) => Pick<SchoolClass, 'teacherMembershipIds' | 'teacherNames' | 'teacherPhones' | 'studentCount'>
-> {
+): Promise<(key: number) => StaffDetails> {
   const teachers = await db
     .selectFrom('classTeachers')
     .innerJoin('memberships', 'memberships.key', 'classTeachers.membershipKey')
@@ -45,6 +46,7 @@ async function staffDetails(
     .where(enrolledBetween(member.today, member.today))
     .groupBy('classKey')
     .execute();
+  const unitOf = await currentUnits(db, classKeys, member.today);
   const teachersOf = groupBy(teachers, (teacher) => teacher.classKey);
   const countOf = new Map(counts.map(({ classKey, count }) => [classKey, count]));
   return (key) => ({
@@ -52,6 +54,7 @@ async function staffDetails(
     teacherNames: teachersOf.get(key)?.map(({ displayName }) => displayName) ?? [],
     teacherPhones: teachersOf.get(key)?.map(({ phone }) => phone) ?? [],
     studentCount: countOf.get(key) ?? 0,
+    currentUnit: unitOf.get(key),
   });
 }
 

@@ -51,7 +51,7 @@ export function showSubmission(
 }
 
 /** By person, so that rejoining gives no second try; by membership, so that relinking gives none. */
-const madeBy = (member: Member): Expression<SqlBool> =>
+export const madeBy = (member: Member): Expression<SqlBool> =>
   sql`(submissions."personKey" = ${member.personKey} or submissions."membershipKey" = ${member.key})`;
 
 /** The tests of the classes that a member attends today, and any other that they took. */
@@ -165,6 +165,8 @@ export function withoutKeys<T>({
   return test;
 }
 
+export const isStaffView = (test: Test): boolean => test.submissionCount !== undefined;
+
 export async function showTest(
   db: Db,
   member: Member,
@@ -173,8 +175,7 @@ export async function showTest(
   as?: View,
 ): Promise<Test> {
   const test = withoutKeys<Test>(await testInView(db, member, id, now, as));
-  const isStaffView = test.submissionCount !== undefined;
-  if (isStaffView) return test;
+  if (isStaffView(test)) return test;
   const [opensAt, closesAt] = [Date.parse(test.opensAt), Date.parse(test.closesAt)];
   if (now < opensAt) return { ...test, questions: [] };
   // Archiving a class can be undone without a word about the key, so it does not show the key.

@@ -1,18 +1,33 @@
 import { keepsStructure, routes, type Test, type TestSummary } from '@sunday-school/core';
 import type { Updateable } from 'kysely';
-import { classInView, ownClass } from '../../access/classes';
+import { classInView } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import { createOnce, noteDeleted } from '../../db/repeats';
+import { noteDeleted } from '../../db/repeats';
 import type { Tables } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { requireNoClash } from '../../support/clashes';
 import { InvalidInput, Refusal } from '../../support/refusal';
+import { createForClasses } from '../copies/createForClasses';
 import { openClass } from '../enrollments/enrol';
 import type { Feature } from '../feature';
+import { draftCopiesOf, publishDrafts } from './copies';
 import { questionsFrom, storeQuestions } from './questions';
-import { listTests, ownTest, rescore, showTest, withoutKeys, type Keyed } from './records';
+import {
+  isStaffView,
+  listTests,
+  ownTest,
+  rescore,
+  showTest,
+  withoutKeys,
+  type Keyed,
+} from './records';
 
 type Change = Updateable<Tables['tests']>;
+
+async function requirePublishable({ db }: Write, member: Member, test: Test): Promise<void> {
+  await openClass(db, member, test.classId);
+  if (test.questions.length === 0) throw new Refusal('test_empty');
+}
 
 export const tests: Feature = ({ serve, write, db }) => {
   const edit = (
@@ -37,44 +52,35 @@ export const tests: Feature = ({ serve, write, db }) => {
     return { items: items.map(withoutKeys<TestSummary>), nextCursor };
   });
 
-  serve(routes.getTest, ({ caller, params, query, now }) =>
-    showTest(db, caller, params.id, now, query.as),
-  );
+  serve(routes.getTest, async ({ caller, params, query, now }) => {
+    const test = await showTest(db, caller, params.id, now, query.as);
+    if (!isStaffView(test)) return test;
+    return { ...test, draftCopies: await draftCopiesOf(db, caller, test) };
+  });
 
-  serve(routes.createTest, ({ caller, body: { id, ...test } }) =>
-    write(caller, async (tx) => {
-      const { key: classKey } = await ownClass(tx.db, caller, test.classId);
-      const { title } = test;
-      const times = { opensAt: Date.parse(test.opensAt), closesAt: Date.parse(test.closesAt) };
-      tx.changed('tests', test.classId);
-      return createOnce(tx, caller, {
-        id,
-        request: test,
+  serve(routes.createTest, ({ caller, body }) =>
+    write(caller, (tx) => {
+      const questions = questionsFrom('', body.questions);
+      return createForClasses(tx, caller, {
+        table: 'tests',
+        body,
         read: (id) => showTest(tx.db, caller, id, tx.now, 'staff'),
-        insert: (id) =>
+        insert: (id, classKey) =>
           tx.db
             .insertInto('tests')
             .values({
               id,
               schoolKey: tx.schoolKey,
               classKey,
-              title,
+              title: body.title,
               status: 'draft',
-              ...times,
-              ...storeQuestions(questionsFrom(id, test.questions)),
+              opensAt: Date.parse(body.opensAt),
+              closesAt: Date.parse(body.closesAt),
+              ...storeQuestions(questions.map((question) => ({ ...question, testId: id }))),
             })
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returning('key')
             .executeTakeFirst(),
-        replace({ id, classId, questions }) {
-          tx.changed('tests', classId);
-          const stored = storeQuestions(questionsFrom(id, test.questions, questions));
-          return tx.db
-            .updateTable('tests')
-            .set({ classKey, title, ...times, ...stored })
-            .where('id', '=', id)
-            .execute();
-        },
         isOut: ({ status }) => status !== 'draft',
       });
     }),
@@ -100,9 +106,17 @@ export const tests: Feature = ({ serve, write, db }) => {
 
   serve(routes.publishTest, ({ caller, params }) =>
     edit(caller, params.id, async (test, tx) => {
-      await openClass(tx.db, caller, test.classId);
-      if (test.questions.length === 0) throw new Refusal('test_empty');
+      await requirePublishable(tx, caller, test);
       return { status: 'published' };
+    }),
+  );
+
+  serve(routes.publishTestCopies, ({ caller, params, body }) =>
+    write(caller, async (tx) => {
+      const test = await ownTest(tx.db, caller, params.id, tx.now);
+      await requirePublishable(tx, caller, test);
+      await publishDrafts(tx, caller, test, body.copyIds);
+      return showTest(tx.db, caller, test.id, tx.now);
     }),
   );
 

@@ -59,6 +59,7 @@ export const submissions: Feature = ({ serve, write, db }) => {
         .returningAll()
         .executeTakeFirstOrThrow();
       tx.changed('results', test.classId);
+      tx.changed('inbox', caller.id);
       return showSubmission(row, test);
     }),
   );

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import {
   addDays,
   day,
+  titlesOf,
   type Day,
   type Lesson,
+  type LessonTitle,
   type Page,
   type Period,
   type Unit,
@@ -75,7 +77,11 @@ export async function withLessons(db: Db, { key, ...unit }: UnitRow): Promise<Un
     .where('unitKey', '=', key)
     .orderBy('index')
     .execute();
-  return { ...unit, lessons: lessons.map((lesson): Lesson => ({ ...lesson, unitId: unit.id })) };
+  return {
+    ...unit,
+    lessons: lessons.map((lesson): Lesson => ({ ...lesson, unitId: unit.id })),
+    lessonTitles: titlesOf(lessons),
+  };
 }
 
 /** The part of a period from a unit's first lesson to its last. It may end before it starts. */
@@ -95,20 +101,33 @@ export function lessonDay(date: Day, count: number): Day {
   return moved;
 }
 
-/** Adds weekly lessons, numbered from `first` to `last`. */
-export function addLessons(
-  db: Db,
-  unitKey: number,
+/** No title is dropped for want of a lesson. */
+export function requireLessonsFor(titles: LessonTitle[], lessonCount: number): void {
+  const limit = Math.max(...titles.map(({ index }) => index));
+  if (limit > lessonCount) throw new InvalidInput({ lessonCount: { key: 'titlesPastEnd', limit } });
+}
+
+/** A lesson that is not among the `titles` is stored with its number as its title. */
+export const titleToStore = (index: number, titles: LessonTitle[], say: Say): string =>
+  titles.find((one) => one.index === index)?.title || say('term.lesson', { number: index });
+
+export type NewLesson = Pick<Lesson, 'index' | 'title' | 'date'>;
+
+/** Lessons numbered from `first` to `last`, a week apart from `date` on. */
+export function weeklyLessons(
   { first, last, date }: { first: number; last: number; date: Day },
+  titles: LessonTitle[],
   say: Say,
-): Promise<void> {
-  const lessons = Array.from({ length: Math.max(0, last - first + 1) }, (_, week) => ({
-    id: randomUUID(),
-    unitKey,
+): NewLesson[] {
+  return Array.from({ length: Math.max(0, last - first + 1) }, (_, week) => ({
     index: first + week,
-    title: say('term.lesson', { number: first + week }),
+    title: titleToStore(first + week, titles, say),
     date: lessonDay(date, 7 * week),
-    status: 'planned' as const,
   }));
-  return insertAll(db, 'lessons', lessons);
+}
+
+export function addLessons(db: Db, unitKey: number, lessons: NewLesson[]): Promise<void> {
+  const status = 'planned' as const;
+  const rows = lessons.map((lesson) => ({ ...lesson, id: randomUUID(), unitKey, status }));
+  return insertAll(db, 'lessons', rows);
 }

@@ -1,11 +1,12 @@
-import { fold, routes } from '@sunday-school/core';
-import { classInView, inOwnClasses, ownClass } from '../../access/classes';
-import { createOnce, noteDeleted } from '../../db/repeats';
+import { routes } from '@sunday-school/core';
+import { classInView, inOwnClasses } from '../../access/classes';
+import { noteDeleted } from '../../db/repeats';
 import { requireNoClash } from '../../support/clashes';
 import { permitted } from '../../support/refusal';
 import type { Feature } from '../feature';
+import { createUnit } from './create';
 import { editUnit } from './edit';
-import { addLessons, listUnits, ownUnit, readUnit, withLessons } from './records';
+import { listUnits, ownUnit, readUnit, titleToStore, withLessons } from './records';
 
 export const units: Feature = ({ serve, write, db }) => {
   serve(routes.listUnits, async ({ caller, query }) => {
@@ -19,41 +20,8 @@ export const units: Feature = ({ serve, write, db }) => {
     return withLessons(db, permitted(items[0]));
   });
 
-  serve(routes.createUnit, ({ caller, body: { id, ...request }, say }) =>
-    write(caller, async (tx) => {
-      const { classId, title, startDate, lessonCount } = request;
-      const { key: classKey } = await ownClass(tx.db, caller, classId);
-      const columns = {
-        schoolKey: tx.schoolKey,
-        classKey,
-        title,
-        titleKey: fold(title),
-        startDate,
-      };
-      async function insert(id: string): Promise<unknown> {
-        const created = await tx.db
-          .insertInto('units')
-          .values({ id, ...columns })
-          .onConflict((conflict) => conflict.column('id').doNothing())
-          .returning('key')
-          .executeTakeFirst();
-        const lessons = { first: 1, last: lessonCount, date: startDate };
-        if (created) await addLessons(tx.db, created.key, lessons, say);
-        return created;
-      }
-      tx.changed('units', classId);
-      return createOnce(tx, caller, {
-        id,
-        request,
-        insert,
-        read: (id) => readUnit(tx.db, caller, id),
-        async replace(stored) {
-          await tx.db.deleteFrom('units').where('id', '=', stored.id).execute();
-          tx.changed('units', stored.classId);
-          await insert(stored.id);
-        },
-      });
-    }),
+  serve(routes.createUnit, ({ caller, body, say }) =>
+    write(caller, (tx) => createUnit(tx, caller, body, say)),
   );
 
   serve(routes.updateUnit, ({ caller, params, body, say }) =>
@@ -75,7 +43,7 @@ export const units: Feature = ({ serve, write, db }) => {
     }),
   );
 
-  serve(routes.updateLesson, ({ caller, params: { id }, body }) =>
+  serve(routes.updateLesson, ({ caller, params: { id }, body, say }) =>
     write(caller, async (tx) => {
       const { classId, ...stored } = permitted(
         await tx.db
@@ -88,7 +56,8 @@ export const units: Feature = ({ serve, write, db }) => {
           .where(inOwnClasses(caller, 'units'))
           .executeTakeFirst(),
       );
-      const changes = requireNoClash(stored, body);
+      const untitled = body.title === '' && { title: titleToStore(stored.index, [], say) };
+      const changes = requireNoClash(stored, { ...body, ...untitled });
       await tx.db
         .updateTable('lessons')
         .set({ ...changes, id })

@@ -1,7 +1,7 @@
 import type { TestQuestion } from '@sunday-school/core';
 import type { ReactElement, ReactNode } from 'react';
-import { useText } from '../hooks/useText';
-import { Notice, Stack, Txt } from './UI';
+import { useText } from '../../hooks/useText';
+import { Notice, Stack, Txt } from '../UI';
 
 /** A question with a submitted answer and, where its key is known, the correct option. */
 export function GivenAnswer({
@@ -24,7 +24,7 @@ export function GivenAnswer({
         <Notice
           mood={right ? 'success' : 'warning'}
           icon={right ? 'checkmark-circle' : 'close-circle'}
-          text={t(right ? 'test.right' : 'test.wrong', { answer })}
+          text={choice < 0 ? answer : t(right ? 'test.right' : 'test.wrong', { answer })}
         />
       ) : (
         <Txt selectable>{answer}</Txt>

@@ -1,0 +1,26 @@
+import type { SchoolClass } from '@sunday-school/core';
+import { memo, type ReactElement } from 'react';
+import { ItemCard, ProgressBar } from '../../components/UI';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useText } from '../../hooks/useText';
+import { dotted } from '../../utils/wording';
+
+/** A class, and how far it has come in its current unit. */
+export const ClassRow = memo(function ClassRow({ of }: { of: SchoolClass }): ReactElement {
+  const t = useText();
+  const navigation = useStackNavigation();
+  const { id, name, studentCount, ageGroup, room, teacherNames, currentUnit: unit } = of;
+  const students = t('class.studentCount', { count: studentCount });
+  const facts = dotted(students, ageGroup, room, teacherNames.join(', '));
+  const progress = unit && t('unit.progress', { done: unit.doneCount, count: unit.lessonCount });
+  return (
+    <ItemCard
+      lead="school"
+      title={name}
+      detail={unit ? `${facts}\n${dotted(unit.title, progress)}` : facts}
+      onPress={() => navigation.navigate('ClassDetail', { classId: id })}
+    >
+      {unit && <ProgressBar fill="secondaryFill" share={unit.doneCount / unit.lessonCount} />}
+    </ItemCard>
+  );
+});
