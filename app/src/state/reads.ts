@@ -61,7 +61,7 @@ export const READS = {
   listUnrecordedOfferings: { on: ['finance', 'attendance'] },
   listAnnouncements: { on: ['announcements', 'scheduled', 'inbox', 'classes'], keep: 1 },
   listRegions: { on: [] },
-  classes: { on: ['classes', 'people'], keep: ESSENTIAL },
+  classes: { on: ['classes', 'people', 'units'], keep: ESSENTIAL },
   register: { on: [], ofClass: true, keep: 3 },
   registerCheck: { on: [] },
   lastCheck: { on: [], keep: 3 },
