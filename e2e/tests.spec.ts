@@ -187,7 +187,8 @@ test("a teacher who sits in the adults' class reads its lessons and takes its te
   });
   const page = await phone(tom, '/more', SMALL);
   await card(page, /My classes/).click();
-  await card(page, /Acts/).click();
+  await card(page, /See the class/).click();
+  await card(page, /^Acts/).click();
   await sees(page, 'Lesson 2');
   await expect(button(page, 'Edit unit')).toBeHidden();
   await page.goto('/more');

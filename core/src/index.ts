@@ -23,6 +23,7 @@ export * from './contract/route';
 export * from './contract/routes';
 export * from './contract/schools';
 export * from './contract/server';
+export * from './contract/student';
 export * from './contract/tests';
 export * from './contract/typed';
 export * from './contract/units';

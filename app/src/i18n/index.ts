@@ -20,6 +20,7 @@ import { financePhrases, newsPhrases, troublePhrases } from './office';
 import { peoplePhrases } from './people';
 import { reportPhrases } from './reports';
 import { rollBookPhrases } from './rollBook';
+import { studentPhrases } from './student';
 import { syncPhrases } from './sync';
 import { testPhrases, unitPhrases } from './teaching';
 
@@ -44,6 +45,7 @@ const groups = {
   test: testPhrases,
   finance: financePhrases,
   news: newsPhrases,
+  student: studentPhrases,
   trouble: troublePhrases,
 };
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { DASHED, FLOATING_TABS_HEIGHT } from '../constants/shape';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { paletteStyles, usePalette } from '../hooks/usePalette';
-import { useText } from '../hooks/useText';
 import { Icon, Tap, Txt, type IconName } from '../components/UI';
 import { Slide } from '../components/UI/Motion';
 
@@ -13,8 +12,8 @@ export interface TabLook {
   label: string;
   /** The filled icon. Its outline is used while the tab is not active. */
   icon: IconName;
-  /** How many things wait behind it. */
-  badge?: number;
+  /** How many things wait behind it, and that number in words for a screen reader. */
+  badge?: { count: number; spoken: string };
 }
 
 function TabPill({
@@ -24,13 +23,12 @@ function TabPill({
   active,
   onPress,
 }: TabLook & { active: boolean; onPress(): void }): ReactElement {
-  const t = useText();
   const styles = useStyles();
   return (
     <Tap
       role="tab"
       aria-selected={active}
-      aria-label={badge ? t('common.withWaiting', { label, count: badge }) : label}
+      aria-label={badge?.count ? `${label}, ${badge.spoken}` : label}
       onPress={onPress}
       style={[styles.pill, active && styles.active]}
     >
@@ -51,9 +49,9 @@ function TabPill({
           {label}
         </Txt>
       </Slide>
-      {!!badge && (
+      {!!badge?.count && (
         <Txt aria-hidden allowFontScaling={false} style={styles.badge}>
-          {badge > 99 ? '99+' : badge}
+          {badge.count > 99 ? '99+' : badge.count}
         </Txt>
       )}
     </Tap>

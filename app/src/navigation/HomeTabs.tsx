@@ -3,9 +3,11 @@ import { STAFF } from '@sunday-school/core';
 import type { ComponentType, ReactElement } from 'react';
 import { FloatingTabs, type TabLook } from './FloatingTabs';
 import { useSchool } from '../hooks/useAccount';
+import { useAgenda } from '../hooks/useAgenda';
 import { useErasures } from '../hooks/useErasures';
 import { usePendingCount } from '../hooks/usePendingCount';
 import { useText } from '../hooks/useText';
+import type { TextKey } from '../i18n';
 import { AnnouncementsScreen } from '../screens/Announcements';
 import { AttendanceScreen } from '../screens/Attendance';
 import { ClassesScreen } from '../screens/Classes';
@@ -23,7 +25,13 @@ type TabSet = Record<string, TabLook & { component: ComponentType<never> }>;
 export function HomeTabs(): ReactElement {
   const t = useText();
   const { is, membership } = useSchool();
-  const pending = usePendingCount() + useErasures().length;
+  const { openTests, unseenAnnouncements } = useAgenda();
+  const behindMore =
+    usePendingCount() + useErasures().length + openTests.length + unseenAnnouncements;
+  const badge = (key: TextKey, count: number): TabLook['badge'] => ({
+    count,
+    spoken: t(key, { count }),
+  });
   const tabs: TabSet = is(STAFF)
     ? {
         Dashboard: {
@@ -37,14 +45,25 @@ export function HomeTabs(): ReactElement {
           icon: 'checkmark-done-circle',
           component: AttendanceScreen,
         },
-        More: { label: t('common.more'), icon: 'grid', badge: pending, component: MoreScreen },
+        More: {
+          label: t('common.more'),
+          icon: 'grid',
+          badge: badge('student.waiting', behindMore),
+          component: MoreScreen,
+        },
       }
     : {
         MyClasses: { label: t('class.mine'), icon: 'school', component: MyClassesScreen },
-        MyTests: { label: t('test.title'), icon: 'document-text', component: MyTestsScreen },
+        MyTests: {
+          label: t('test.title'),
+          icon: 'document-text',
+          badge: badge('student.toAnswer', openTests.length),
+          component: MyTestsScreen,
+        },
         MyAnnouncements: {
           label: t('news.title'),
           icon: 'megaphone',
+          badge: badge('student.unseen', unseenAnnouncements),
           component: AnnouncementsScreen,
         },
         MyProfile: { label: t('profile.title'), icon: 'person-circle', component: ProfileScreen },

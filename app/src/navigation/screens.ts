@@ -16,6 +16,7 @@ import { MemberScreen } from '../screens/Member';
 import { MembersScreen } from '../screens/Members';
 import { ReviewRequestsScreen } from '../screens/Members/ReviewRequests';
 import { MyClassesScreen } from '../screens/MyClasses';
+import { MyClassScreen } from '../screens/MyClasses/MyClass';
 import { MyTestsScreen } from '../screens/MyTests';
 import { PeopleScreen } from '../screens/People';
 import { PersonScreen } from '../screens/Person';
@@ -64,6 +65,7 @@ export const MEMBER_SCREENS: { [Name in ScreenName]?: MemberScreenEntry<Name> } 
   TestBuilder: { path: 'classes/:classId/edit-test', who: STAFF, component: TestBuilderScreen },
   TestResults: { path: 'tests/:testId/results', who: STAFF, component: TestResultsScreen },
   TakeTest: { path: 'tests/:testId', who: ROLES, component: TakeTestScreen },
+  MyClass: { path: 'my-classes/:classId', who: ROLES, component: MyClassScreen },
   AttendedClasses: { path: 'as-student/classes', who: STAFF, component: MyClassesScreen },
   AttendedTests: { path: 'as-student/tests', who: STAFF, component: MyTestsScreen },
   Reports: { path: 'reports', who: STAFF, component: ReportsScreen },

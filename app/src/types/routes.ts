@@ -45,6 +45,7 @@ export type StackRoutes = {
   TestBuilder: OfClass & Partial<OfTest> & { copyOf?: string };
   TestResults: OfTest;
   TakeTest: OfTest;
+  MyClass: OfClass;
   AttendedClasses: undefined;
   AttendedTests: undefined;
   Reports: undefined;

@@ -34,6 +34,8 @@ const announcement = z.object({
   body: z.string(),
   sendAt: instant,
   sent: z.boolean(),
+  /** Somebody else sent it to the caller, who has not marked it as seen. */
+  unseen: z.boolean(),
   /** It is still to be sent, and the caller is its author, a coordinator or a secretary. */
   mayCancel: z.boolean(),
   /** Of a reminder to a class's teachers: the date whose roll it asks for. */
@@ -81,6 +83,14 @@ export const announcementRoutes = {
     path: '/announcements/:id',
     summary: 'Cancels an announcement that is not yet sent. A teacher cancels only their own.',
     who: STAFF,
+    params: byId,
+    answer: done,
+  },
+  markAnnouncementSeen: {
+    method: 'POST',
+    path: '/announcements/:id/seen',
+    summary: 'Marks an announcement that the caller received as seen, with all sent before it',
+    who: ROLES,
     params: byId,
     answer: done,
   },

@@ -59,7 +59,7 @@ export const classAttendance = z.object({
 });
 export type ClassAttendance = z.output<typeof classAttendance>;
 
-const personMark = z.object({
+export const personMark = z.object({
   date: day,
   classId: id,
   className: z.string(),

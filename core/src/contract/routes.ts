@@ -18,6 +18,7 @@ import { reportRoutes } from './reports';
 import { rollBookRoutes } from './rollBook';
 import { schoolRoutes } from './schools';
 import { serverRoutes } from './server';
+import { studentRoutes } from './student';
 import { testRoutes } from './tests';
 import { unitRoutes } from './units';
 
@@ -45,6 +46,7 @@ export const routes = {
   ...testRoutes,
   ...financeRoutes,
   ...announcementRoutes,
+  ...studentRoutes,
 };
 
 export type Routes = typeof routes;

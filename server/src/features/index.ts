@@ -19,6 +19,7 @@ import { regions } from './regions/routes';
 import { reports } from './reports/routes';
 import { rollBook } from './rollBook/routes';
 import { schools } from './schools/routes';
+import { student } from './student/routes';
 import { tests } from './tests/routes';
 import { submissions } from './tests/submissions';
 import { units } from './units/routes';
@@ -48,5 +49,6 @@ export const features: Feature[] = [
   submissions,
   finance,
   announcements,
+  student,
   upkeep,
 ];

@@ -52,6 +52,7 @@ export async function furnishedSchool(world) {
     submission: await classmate.submitTest({ params: test, body: { answers: [] } }),
     entry: await secretary.createFinanceEntry({ body: entry }),
     observation: await callers.teacher.addObservation({ params: klass, body: note }),
+    sent: await secretary.createAnnouncement({ body: message }),
     scheduled: await callers.teacher.createAnnouncement({
       body: { ...message, sendAt: world.at(60_000) },
     }),
@@ -288,6 +289,9 @@ export async function furnishedSchool(world) {
     getInbox: [own(MEMBERS), { query: { after: 0 } }],
     createAnnouncement: [CLASS_STAFF, { body: { ...message, sendAt: world.at() } }],
     cancelAnnouncement: [CLASS_STAFF, on(made.scheduled)],
+    markAnnouncementSeen: [['teacher', 'student'], on(made.sent)],
+    getMyAgenda: [own(MEMBERS)],
+    listMyMarks: [['student'], on(klass)],
     registerDevice: [own(MEMBERS), { body: { token: 'device', platform: 'ios' } }],
     unregisterDevice: [ACCOUNTS],
   };

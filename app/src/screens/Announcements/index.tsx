@@ -2,7 +2,7 @@ import { STAFF, type Announcement } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { byId, List } from '../../components/page/List';
 import { Screen } from '../../components/page/Screen';
-import { Button, IconButton, ItemCard, Pill, Txt } from '../../components/UI';
+import { Button, IconButton, ItemCard, Pill } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -11,13 +11,15 @@ import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { showMoment } from '../../utils/dates';
 import { dotted, showAuthor } from '../../utils/wording';
+import { LinkedText } from './LinkedText';
+import { useSeeing } from './useSeeing';
 
 function AnnouncementCard({
   announcement,
-  opened,
+  isNew,
 }: {
   announcement: Announcement;
-  opened: boolean;
+  isNew: boolean;
 }): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
@@ -41,9 +43,9 @@ function AnnouncementCard({
         showAuthor(authorName),
         sent ? showMoment(sendAt) : t('news.scheduledFor', { time: showMoment(sendAt) }),
       )}
-      trail={opened && <Pill mood="success" text={t('news.new')} />}
+      trail={isNew && <Pill mood="success" text={t('news.new')} />}
     >
-      <Txt selectable>{body}</Txt>
+      <LinkedText>{body}</LinkedText>
       {classId && date && (
         <Button
           label={t('day.openSheet')}
@@ -70,6 +72,7 @@ export function AnnouncementsScreen({
   const navigation = useStackNavigation();
   const writes = useSchool().is(STAFF);
   const feed = usePages('listAnnouncements', { query: { limit: 30 } });
+  const newIds = useSeeing(feed.data);
   const scheduled =
     useRead('listAnnouncements', { query: { scheduled: 'true' } }, { enabled: writes }).data
       ?.items ?? [];
@@ -97,7 +100,12 @@ export function AnnouncementsScreen({
           text: writes ? undefined : t('news.noneText'),
           action: compose && { ...compose, icon: 'add' },
         }}
-        renderItem={({ item }) => <AnnouncementCard announcement={item} opened={isOpened(item)} />}
+        renderItem={({ item }) => (
+          <AnnouncementCard
+            announcement={item}
+            isNew={isOpened(item) || newIds.includes(item.id)}
+          />
+        )}
       />
     </Screen>
   );

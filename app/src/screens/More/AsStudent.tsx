@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Group, MenuRow } from '../../components/UI';
+import { Group, MenuRow, Pill } from '../../components/UI';
+import { useAgenda } from '../../hooks/useAgenda';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -9,6 +10,7 @@ export function AsStudent(): ReactElement | null {
   const t = useText();
   const navigation = useStackNavigation();
   const classes = useRead('getMyAttendance', undefined, { optional: true }).data?.items ?? [];
+  const count = useAgenda().openTests.length;
   if (classes.length === 0) return null;
   return (
     <Group title={t('common.asStudent')}>
@@ -21,6 +23,7 @@ export function AsStudent(): ReactElement | null {
       <MenuRow
         lead="document-text"
         title={t('test.title')}
+        trail={count > 0 && <Pill mood="warning" text={t('student.toAnswer', { count })} />}
         onPress={() => navigation.navigate('AttendedTests')}
       />
     </Group>

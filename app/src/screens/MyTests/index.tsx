@@ -1,7 +1,9 @@
+import type { TestSummary } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { byId, List } from '../../components/page/List';
 import { Screen } from '../../components/page/Screen';
 import { TestCard } from '../../components/classes/TestCard';
+import { useAgenda } from '../../hooks/useAgenda';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePages } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -9,6 +11,12 @@ import { useText } from '../../hooks/useText';
 export function MyTestsScreen(): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
+  const { openTests } = useAgenda();
+  // The tab's badge shows an opening at once, and the list must agree before its next fetch.
+  const asOfNow = (test: TestSummary): TestSummary =>
+    test.phase === 'upcoming' && openTests.some(({ id }) => id === test.id)
+      ? { ...test, phase: 'open' }
+      : test;
   return (
     <Screen list needsConnection title={t('test.title')}>
       <List
@@ -21,7 +29,7 @@ export function MyTestsScreen(): ReactElement {
         }}
         renderItem={({ item }) => (
           <TestCard
-            test={item}
+            test={asOfNow(item)}
             onPress={() => navigation.navigate('TakeTest', { testId: item.id })}
           />
         )}

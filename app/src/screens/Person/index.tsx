@@ -2,6 +2,7 @@ import { SECRETARY } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import type { Output } from '../../api/client';
 import { ClassAttendanceCard } from '../../components/reports/ClassAttendanceCard';
+import { DatedMarks, MARKS_PER_PAGE } from '../../components/reports/DatedMarks';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { PhoneLine } from '../../components/people/PhoneLine';
 import { Screen } from '../../components/page/Screen';
@@ -19,19 +20,24 @@ import {
 import { useSchool } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useRead } from '../../hooks/useRead';
+import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
 import { showDay } from '../../utils/dates';
 import { tagOf } from '../../utils/namesakes';
 import { showAge } from '../../utils/wording';
-import { DatedMarks } from './DatedMarks';
 import { ErasureRequest } from './ErasureRequest';
 import { Observations } from './Observations';
 
 function SchoolLife({ person: { id, classes } }: { person: Output<'getPerson'> }): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
+  const hasMarks = classes.some(({ expected }) => expected > 0);
+  const marks = usePages(
+    'listPersonMarks',
+    { params: { id }, query: { limit: MARKS_PER_PAGE } },
+    { enabled: hasMarks },
+  );
   return (
     <>
       <SectionTitle>{t('class.title')}</SectionTitle>
@@ -43,8 +49,12 @@ function SchoolLife({ person: { id, classes } }: { person: Output<'getPerson'> }
           onPress={() => navigation.navigate('ClassDetail', { classId: attendance.classId })}
         />
       ))}
-      {classes.some(({ expected }) => expected > 0) && (
-        <DatedMarks personId={id} namesClass={classes.length > 1} />
+      {hasMarks && (
+        <DatedMarks
+          marks={marks}
+          namesClass={classes.length > 1}
+          onOpen={(sheet) => navigation.navigate('Sheet', sheet)}
+        />
       )}
       <Observations personId={id} />
     </>

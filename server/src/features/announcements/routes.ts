@@ -19,6 +19,7 @@ import type { Feature } from '../feature';
 import { send, sendDue } from './delivery';
 import { relayDue } from './relay';
 import { authorMaySend, inFeed, sentTo } from './rights';
+import { markSeen, unseenBy } from './seen';
 
 const EVERY_SECOND = '* * * * * *';
 /** After a long time away, a phone is told of the latest few; the feed has the rest. */
@@ -38,6 +39,7 @@ function listAnnouncements(
       'classes.id as classId',
       'name as className',
       memberName('authorKey').as('authorName'),
+      unseenBy(member).as('unseen'),
     ])
     .where('announcements.schoolKey', '=', member.schoolKey)
     .where(which);
@@ -51,6 +53,7 @@ function listAnnouncements(
       schoolId: member.schoolId,
       sendAt: toInstant(sendAt),
       sent: sentIn !== null,
+      unseen: Boolean(row.unseen),
       mayCancel: sentIn === null && (authorKey === member.key || holds(member.role, LEADERS)),
     })),
   );
@@ -155,6 +158,11 @@ export const announcements: Feature = (host) => {
       return {};
     }),
   );
+
+  serve(routes.markAnnouncementSeen, async ({ caller, params }) => {
+    await write(caller, (tx) => markSeen(tx, caller, params.id));
+    return {};
+  });
 
   // A token follows whoever signed in on its phone last, and ends with that session.
   serve(routes.registerDevice, async ({ caller, body }) => {

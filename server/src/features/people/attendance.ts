@@ -7,7 +7,7 @@ import {
   type Page,
   type PersonMark,
 } from '@sunday-school/core';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { readPage, type PageRequest } from '../../db/paging';
@@ -54,11 +54,13 @@ export async function attendanceOf(
   return result;
 }
 
+/** A person's marks in some classes: unless said otherwise, in those that the member runs. */
 export function listMarks(
   db: Db,
   member: Member,
   personKey: number,
   page: PageRequest,
+  inClasses: Expression<SqlBool> = inOwnClasses(member, 'classes'),
 ): Promise<Page<PersonMark>> {
   const [came, missed] = [rollHas(personKey, true), rollHas(personKey, false)];
   const rolls = db
@@ -70,7 +72,7 @@ export function listMarks(
       'in',
       db.selectFrom('enrollments').select('classKey').where('personKey', '=', personKey),
     )
-    .where(inOwnClasses(member, 'classes'))
+    .where(inClasses)
     .where('deletedIn', 'is', null)
     .where(sql<boolean>`(${came} or ${missed})`);
   const order = { by: { date: 'text', 'classes.key': 'number' }, descending: true } as const;
