@@ -134,7 +134,7 @@ test('yen have no decimals, and a stored fraction is never rounded', async ({ se
   await expect(field(page, 'Offering (JPY)')).toHaveValue('71');
 
   await page.goto('/finance');
-  await text(page, '+¥12.50').click();
+  await card(page, '+¥12.50').click();
   await expect(field(page, 'Amount (JPY)')).toHaveValue('12.50');
   await field(page, 'Note (optional)').fill('From Ana');
   await confirm(page, 'Save');

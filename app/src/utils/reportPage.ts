@@ -41,6 +41,7 @@ const style = (line: number, landscape?: boolean): string => `
   h1 { font-size: 16pt; margin: 0 }
   h2 { font-size: 1.1em; margin: 1em 0 0; break-after: avoid }
   p { margin: 0.5em 0; overflow-wrap: anywhere }
+  section + section { break-inside: avoid }
   section.turned { break-before: page }
   table { width: 100%; border-collapse: collapse }
   tr { break-inside: avoid; height: ${line}pt }

@@ -1,4 +1,5 @@
-import { button, card, field, today } from '../../support/screen';
+import { expect } from '@playwright/test';
+import { button, card, field, text, today } from '../../support/screen';
 import { dialogCloses, named, NEW_RECORD, save, types } from './steps';
 
 const AMOUNT = 'Amount (USD)';
@@ -17,7 +18,51 @@ const arrange = async ({ secretary }) => ({
   }),
 });
 
+const give = (klass, offeringCents) =>
+  klass.save(today(), { offeringCents, updatedAt: new Date().toISOString() });
+
+const offerings = {
+  ...entries,
+  file: 'screens/Finance/Offerings.tsx',
+  route: 'recordOfferings',
+  async arrange(school) {
+    const klass = await school.addClass('Juniors');
+    await give(klass, 1250);
+    return { klass };
+  },
+  ends: (page) => expect(text(page, 'Sheet offerings to record')).toBeHidden(),
+};
+
 export const FINANCE_ROWS = [
+  {
+    ...offerings,
+    name: "Record a day's offerings",
+    control: named(/^Record, /),
+    saved: [[1250, null]],
+    colleague: {
+      acts: ({ klass }) => give(klass, 1300),
+      says: /^This day's offerings have just changed/,
+      saved: [],
+    },
+  },
+  {
+    ...offerings,
+    name: "Mark a day's offerings as recorded",
+    control: named(/^Mark as recorded, /),
+    asks: 'Mark as recorded',
+    warns: 'No entry is added',
+    stored: async (world) => [
+      ...(await world.secretary.listUnrecordedOfferings()).items,
+      ...(await entries.stored(world)),
+    ],
+    saved: [],
+    colleague: {
+      acts: ({ secretary }) =>
+        secretary.recordOfferings({ body: { date: today(), sheetCents: 1250, recordedCents: 0 } }),
+      says: /were already recorded$/,
+      saved: [[1250, null]],
+    },
+  },
   {
     ...entries,
     name: 'Add entry',

@@ -42,6 +42,7 @@ export const STORE_NOTHING = {
   'components/page/InstallOffer.tsx': "opens the browser's own question",
   'screens/ClassDetail/rollBook/index.tsx': 'prints',
   'screens/DayReport/ShareDock.tsx': 'shares and prints',
+  'screens/Finance/Exports.tsx': 'exports',
   'screens/Outbox/cards.tsx': 'edits the queue, which has a simulation of its own',
   'screens/Outbox/Remedy.tsx': 'edits the queue, which has a simulation of its own',
   'screens/People/index.tsx': 'exports',

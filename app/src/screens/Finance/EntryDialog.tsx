@@ -6,6 +6,7 @@ import {
   problem,
   typedAmount,
   writeAmount,
+  type Day,
   type FinanceEntry,
 } from '@sunday-school/core';
 import type { ReactElement } from 'react';
@@ -20,15 +21,15 @@ import { currentLanguage } from '../../i18n';
 
 interface Props {
   entry?: FinanceEntry;
+  defaultDate: Day;
   onSaved(entry: FinanceEntry): void;
   onClose(): void;
 }
 
-export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
+export function EntryDialog({ entry, defaultDate, onSaved, onClose }: Props): ReactElement {
   const t = useText();
   const send = useSend();
-  const { school, today } = useSchool();
-  const { currency } = school;
+  const { currency } = useSchool().school;
   const deleting = useAction();
   const form = useRecordForm({
     schema: financeForm.extend({
@@ -41,7 +42,7 @@ export function EntryDialog({ entry, onSaved, onClose }: Props): ReactElement {
     valuesOf: (stored?: FinanceEntry) => ({
       type: stored?.type ?? 'income',
       category: stored?.category ?? 'offering',
-      date: stored?.date ?? today,
+      date: stored?.date ?? defaultDate,
       note: stored?.note ?? '',
       amountCents: stored ? writeAmount(stored.amountCents, currentLanguage(), currency) : '',
     }),

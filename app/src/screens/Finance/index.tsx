@@ -1,9 +1,10 @@
-import type { FinanceEntry } from '@sunday-school/core';
+import { signedCents, type FinanceEntry } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { byId, List } from '../../components/page/List';
 import { usePeriodPicker } from '../../components/reports/PeriodPicker';
 import { Screen } from '../../components/page/Screen';
-import { IconButton, ItemCard, SummaryCard, Txt } from '../../components/UI';
+import { IconButton, ItemCard, Stack, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -11,15 +12,21 @@ import { flash } from '../../state/prompts';
 import { showDay } from '../../utils/dates';
 import { dotted, showAuthor, showMoney } from '../../utils/wording';
 import { EntryDialog } from './EntryDialog';
+import { Exports } from './Exports';
+import { Offerings } from './Offerings';
+import { Totals } from './Totals';
+import { describeEntry, showChange, TONE_OF } from './wording';
 
 export function FinanceScreen(): ReactElement {
   const t = useText();
-  const { currency } = useSchool().school;
+  const { school, today } = useSchool();
+  const { currency } = school;
   const [period, periodPicker] = usePeriodPicker('month');
   const summary = useRead('getFinanceSummary', { query: period }).data;
   const entries = usePages('listFinance', { query: period });
+  const unrecorded = usePages('listUnrecordedOfferings', { query: {} });
   const [editing, setEditing] = useState<FinanceEntry | 'new'>();
-  const money = (cents: number): string => showMoney(cents, currency);
+  const nearestDay = today < period.from ? period.from : today > period.to ? period.to : today;
   const add = {
     label: t('finance.add'),
     icon: 'add-circle',
@@ -36,56 +43,40 @@ export function FinanceScreen(): ReactElement {
       <List
         reading={entries}
         keyOf={byId}
+        initialNumToRender={4}
         empty={{ icon: 'wallet', title: t('finance.none'), action: { ...add, icon: 'add' } }}
         header={
           <>
             {periodPicker}
-            {summary && (
-              <SummaryCard
-                figure={money(summary.balanceCents)}
-                tone={summary.balanceCents < 0 ? 'error' : 'primary'}
-                caption={t('finance.balance')}
-                counts={[
-                  {
-                    label: t('finance.income'),
-                    value: money(summary.incomeCents),
-                    tone: 'success',
-                  },
-                  {
-                    label: t('finance.expense'),
-                    value: money(summary.expenseCents),
-                    tone: 'error',
-                  },
-                  { label: t('finance.running'), value: money(summary.runningBalanceCents) },
-                ]}
-              >
-                <Txt kind="small" centred>
-                  {t('finance.sheetOfferings', { amount: money(summary.sheetOfferingCents) })}
-                </Txt>
-              </SummaryCard>
-            )}
+            {summary && <Totals summary={summary} />}
+            <Offerings days={unrecorded} />
+            {summary && <Exports period={period} />}
           </>
         }
-        renderItem={({ item }) => {
-          const income = item.type === 'income';
-          return (
-            <ItemCard
-              title={t(`finance.${item.category}`)}
-              detail={dotted(showDay(item.date), item.note, showAuthor(item.authorName))}
-              trail={
-                <Txt
-                  kind="strong"
-                  tone={income ? 'success' : 'error'}
-                >{`${income ? '+' : '−'}${money(item.amountCents)}`}</Txt>
-              }
-              onPress={() => setEditing(item)}
-            />
-          );
-        }}
+        renderItem={({ item }) => (
+          <ItemCard
+            title={t(`finance.${item.category}`)}
+            detail={dotted(showDay(item.date), describeEntry(item), showAuthor(item.authorName))}
+            trail={
+              <Stack gap={2} style={styles.amounts}>
+                <Txt kind="strong" tone={TONE_OF[item.type]}>
+                  {showChange(signedCents(item), currency)}
+                </Txt>
+                <Txt kind="caption">
+                  {t('finance.balanceAfter', {
+                    amount: showMoney(item.balanceAfterCents, currency),
+                  })}
+                </Txt>
+              </Stack>
+            }
+            onPress={() => setEditing(item)}
+          />
+        )}
       />
       {editing && (
         <EntryDialog
           entry={editing === 'new' ? undefined : editing}
+          defaultDate={nearestDay}
           onSaved={onSaved}
           onClose={() => setEditing(undefined)}
         />
@@ -93,3 +84,5 @@ export function FinanceScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });

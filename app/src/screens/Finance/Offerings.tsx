@@ -1,0 +1,112 @@
+import type { OfferingDay } from '@sunday-school/core';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  IconButton,
+  Inline,
+  ItemCard,
+  SectionTitle,
+  Stack,
+  Txt,
+} from '../../components/UI';
+import { useSchool } from '../../hooks/useAccount';
+import { useAction, useSend } from '../../hooks/useAction';
+import type { PagedReading } from '../../hooks/useRead';
+import { useText } from '../../hooks/useText';
+import { flash } from '../../state/prompts';
+import { showDay } from '../../utils/dates';
+import { dotted, showMoney } from '../../utils/wording';
+import { showChange } from './wording';
+
+function DayCard({ day }: { day: OfferingDay }): ReactElement {
+  const t = useText();
+  const send = useSend();
+  const { currency } = useSchool().school;
+  const action = useAction();
+  const [id, setId] = useState(randomUUID);
+  const { byHandCents, ...seen } = day;
+  const facts = {
+    date: showDay(day.date),
+    amount: showChange(day.sheetCents - day.recordedCents, currency),
+    sheets: showMoney(day.sheetCents, currency),
+    recorded: showMoney(day.recordedCents, currency),
+    byHand: showMoney(byHandCents, currency),
+  };
+  const isPartlyRecorded = day.recordedCents !== 0;
+  const mayCountTwice = byHandCents > 0 && !isPartlyRecorded;
+  const explanation = dotted(
+    isPartlyRecorded && t('finance.soFar', facts),
+    mayCountTwice && t('finance.byHand', facts),
+  );
+
+  async function record(withoutEntry: boolean): Promise<void> {
+    const body = { ...seen, id, withoutEntry };
+    const { differenceCents } = await send('recordOfferings', { body });
+    setId(randomUUID());
+    if (differenceCents === 0) flash(t('finance.recordedBefore', facts), { tone: 'primary' });
+    else flash(t(withoutEntry ? 'finance.marked' : 'finance.recorded', facts));
+  }
+
+  const twiceQuestion = {
+    title: t('finance.twiceTitle', facts),
+    message: t('finance.twiceText', facts),
+    action: t('finance.record'),
+    alternative: { label: t('finance.sameMoney'), onPress: () => action.run(() => record(true)) },
+  };
+  const markQuestion = {
+    title: t('finance.markTitle'),
+    message: t('finance.markText', facts),
+    action: t('finance.mark'),
+  };
+
+  return (
+    <ItemCard
+      title={facts.amount}
+      detail={facts.date}
+      trail={
+        <Inline gap={0}>
+          <Button
+            label={t('finance.record')}
+            name={`${t('finance.record')}, ${facts.date}`}
+            busy={action.busy}
+            onPress={() =>
+              action.run(() => record(false), mayCountTwice ? twiceQuestion : undefined)
+            }
+          />
+          <IconButton
+            icon="close"
+            tone="quiet"
+            label={`${t('finance.mark')}, ${facts.date}`}
+            disabled={action.busy}
+            onPress={() => action.run(() => record(true), markQuestion)}
+          />
+        </Inline>
+      }
+    >
+      {!!explanation && <Txt kind="small">{explanation}</Txt>}
+    </ItemCard>
+  );
+}
+
+const SHOWN_AT_FIRST = 2;
+
+/** The days whose sheets differ from the books, in any period, so that none is overlooked. */
+export function Offerings({ days }: { days: PagedReading<OfferingDay> }): ReactElement | null {
+  const t = useText();
+  const [isOpen, setOpen] = useState(false);
+  const { data = [], more } = days;
+  if (data.length === 0) return null;
+  const shown = isOpen ? data : data.slice(0, SHOWN_AT_FIRST);
+  const showMore = shown.length < data.length ? () => setOpen(true) : more;
+  return (
+    <Stack gap={8}>
+      <SectionTitle>{t('finance.unrecorded')}</SectionTitle>
+      {shown.map((day) => (
+        // Other amounts make another request, which needs an id of its own.
+        <DayCard key={`${day.date} ${day.sheetCents} ${day.recordedCents}`} day={day} />
+      ))}
+      {showMore && <Button kind="bare" label={t('finance.earlierDays')} onPress={showMore} />}
+    </Stack>
+  );
+}
