@@ -48,14 +48,18 @@ nav { display: flex; gap: .5rem; margin: 1.5rem 0 }
 nav a { flex: 1; display: grid; place-items: center; border-radius: 16px;
   border: 1.5px solid transparent; background: var(--surface); color: var(--quiet);
   text-decoration: none; font-weight: 600 }
-nav a[aria-current] { border: 1.5px dashed var(--primary); background: none; color: var(--primary) }
+nav a[aria-current] { border: 1.5px dashed var(--primary); background: var(--primaryTint);
+  color: var(--primary) }
 label { display: block; margin: 1rem 0 .375rem; font-size: .875rem; font-weight: 600 }
 input { width: 100%; min-height: 50px; padding: 0 1rem; border: 1px solid var(--border);
   border-radius: 12px; background: var(--surface); color: inherit; font: inherit }
 input[aria-invalid=true] { border-color: var(--error) }
-button { width: 100%; min-height: 52px; margin-top: 1.5rem; border: 1.5px dashed var(--primary);
-  border-radius: 12px; background: var(--primaryTint); color: var(--primary); font: inherit;
+button { position: relative; width: 100%; min-height: 52px; margin-top: 1.5rem; padding: 6px 14px;
+  border: 0; border-radius: 12px; background: var(--primary); color: var(--surface); font: inherit;
   font-weight: 600; cursor: pointer }
+button::after { content: ""; position: absolute; inset: 3px; border: 1.5px dashed;
+  border-radius: 9px; opacity: .6 }
+button:focus-visible { outline-offset: 2px }
 button:active { opacity: .6 }
 .error { margin: .5rem 0 0; padding: .5rem .75rem; border-radius: 8px;
   background: var(--errorTint); color: var(--error); font-size: .875rem }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { DASHED, RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles, usePalette } from '../../hooks/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -37,7 +37,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const tone = danger ? 'error' : 'primary';
+  const tone = kind === 'main' ? 'surface' : danger ? 'error' : 'primary';
   return (
     <Tap
       onPress={onPress}
@@ -53,6 +53,7 @@ export function Button({
         low && styles.low,
       ]}
     >
+      {kind === 'main' && <View style={styles.stitch} />}
       {busy ? (
         <ActivityIndicator color={palette[tone]} aria-hidden />
       ) : (
@@ -83,6 +84,9 @@ export function IconButton({
   );
 }
 
+/** The main button is solid, with the dashed line sewn inside its edge. */
+const STITCH_INSET = 3;
+
 const useStyles = paletteStyles((palette) => ({
   button: {
     minHeight: TARGET,
@@ -95,13 +99,17 @@ const useStyles = paletteStyles((palette) => ({
     paddingVertical: 6,
     borderRadius: RADIUS.card,
   },
-  main: {
+  main: { minHeight: 52, paddingHorizontal: 14, backgroundColor: palette.primary },
+  danger: { backgroundColor: palette.error },
+  stitch: {
     ...DASHED,
-    minHeight: 52,
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryTint,
+    position: 'absolute',
+    inset: STITCH_INSET,
+    borderRadius: RADIUS.card - STITCH_INSET,
+    borderColor: palette.surface,
+    opacity: 0.6,
+    pointerEvents: 'none',
   },
-  danger: { borderColor: palette.error, backgroundColor: palette.errorTint },
   plain: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   bare: {},
   grow: { flexGrow: 1 },

@@ -12,6 +12,8 @@ const TONES = [
   'success',
   'warning',
   'error',
+  // On a solid ground of another tone.
+  'surface',
 ] as const;
 export type Tone = (typeof TONES)[number];
 /** The tones that have a tint to stand on. */
