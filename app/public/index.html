@@ -14,6 +14,8 @@
       body,
       #root {
         height: 100%;
+        /* The browser's own pull would reload the page. */
+        overscroll-behavior-y: none;
       }
       body {
         margin: 0;

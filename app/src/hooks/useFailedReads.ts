@@ -17,7 +17,7 @@ interface Report {
 
 const useReports = create<{ reports: Report[] }>(() => ({ reports: [] }));
 
-const useScreenKey = (): string | undefined => useContext(NavigationRouteContext)?.key;
+export const useScreenKey = (): string | undefined => useContext(NavigationRouteContext)?.key;
 
 export function useReportFailure(error: Error | null, retry?: () => unknown, since?: number): void {
   const screen = useScreenKey();

@@ -1,9 +1,9 @@
 import type { Page, RouteName } from '@sunday-school/core';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { call, type Input, type Output } from '../api/client';
 import type { ReadKey, ReadName } from '../state/reads';
-import { useReportFailure } from './useFailedReads';
+import { useReportFailure, useScreenKey } from './useFailedReads';
 
 type Readable = ReadName & RouteName;
 
@@ -12,6 +12,8 @@ export interface Reading<T> {
   data: T | undefined;
   error: Error | null;
   refetch(): Promise<unknown>;
+  /** Where the cache holds it, by which `Updated` tells its age. */
+  queryKey?: QueryKey;
 }
 
 /** For data that needs no request. */
@@ -43,15 +45,17 @@ export function useRead<Name extends Readable>(
   options: Options = {},
 ): Reading<Output<Name>> {
   const { enabled, steady } = options;
+  const queryKey: ReadKey = input ? [name, input] : [name];
   const read = useQuery({
-    queryKey: (input ? [name, input] : [name]) as ReadKey,
+    queryKey,
+    meta: { screen: useScreenKey() },
     queryFn: ({ signal }) => call(name, input, { signal }),
     enabled,
     placeholderData: steady ? keepPreviousData : undefined,
   });
   useWatch(read, options);
   const { data, error, refetch } = read;
-  return { data: data as Output<Name> | undefined, error, refetch };
+  return { data: data as Output<Name> | undefined, error, refetch, queryKey };
 }
 
 type ItemOf<Name extends RouteName> = Output<Name> extends Page<infer Item> ? Item : never;
@@ -67,8 +71,10 @@ export function usePages<Name extends Readable>(
   options: Options = {},
 ): PagedReading<ItemOf<Name>> {
   const { enabled, steady } = options;
+  const queryKey: ReadKey = [name, input, 'paged'];
   const read = useInfiniteQuery({
-    queryKey: [name, input, 'paged'] as ReadKey,
+    queryKey,
+    meta: { screen: useScreenKey() },
     async queryFn({ pageParam: cursor, signal }) {
       const query = { ...(input as { query?: object }).query, cursor };
       return (await call(name, { ...input, query }, { signal })) as Page<ItemOf<Name>>;
@@ -82,5 +88,5 @@ export function usePages<Name extends Readable>(
   const { data, error, refetch, hasNextPage, fetchNextPage } = read;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const more = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
-  return { data: items, error, refetch, more: hasNextPage ? more : undefined };
+  return { data: items, error, refetch, queryKey, more: hasNextPage ? more : undefined };
 }

@@ -93,8 +93,10 @@ export const commonPhrases = {
   timeOf: ['{{label}}, time', '{{label}}, horário'],
   title: ['Title', 'Título'],
   today: ['Today', 'Hoje'],
+  todayAt: ['today at {{time}}', 'hoje às {{time}}'],
   tryOtherSearch: ['Try fewer letters, or another filter.', 'Tente menos letras ou outro filtro.'],
   undo: ['Undo', 'Desfazer'],
   unexpected: ['Something went wrong. Try again.', 'Algo deu errado. Tente novamente.'],
+  updated: ['Updated {{time}}', 'Última atualização: {{time}}'],
   withWaiting: ['{{label}}, {{count}} waiting', '{{label}}, {{count}} aguardando'],
 } as const satisfies Phrases;

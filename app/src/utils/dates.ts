@@ -70,10 +70,11 @@ function onSchoolClock(instant: number): { wallTime: WallTime; zoneName?: string
 const showTimeOf = (wallTime: WallTime): string =>
   showDate(new Date(`2000-01-01${wallTime.slice(10)}:00`), 'time');
 
-/** An instant in the school's time, which is named where the phone's differs. */
-export function showMoment(instant: string | number): string {
+/** An instant in the school's time, which is named where the phone's differs. `today` is called so. */
+export function showMoment(instant: string | number, today?: Day): string {
   const { wallTime, zoneName } = onSchoolClock(new Date(instant).getTime());
-  const shown = `${showDay(wallTime.slice(0, 10))}, ${showTimeOf(wallTime)}`;
+  const [day, time] = [wallTime.slice(0, 10), showTimeOf(wallTime)];
+  const shown = day === today ? translate('common.todayAt', { time }) : `${showDay(day)}, ${time}`;
   return zoneName ? `${shown} (${zoneName})` : shown;
 }
 

@@ -23,6 +23,8 @@ export function Card({ children, onPress, style }: Props): ReactElement {
 
 const useStyles = paletteStyles((palette) => ({
   card: {
+    // Cards that stand side by side end level.
+    flexGrow: 1,
     gap: GAP,
     padding: 16,
     borderRadius: RADIUS.card,

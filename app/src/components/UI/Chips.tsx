@@ -22,7 +22,7 @@ interface Props<T> extends Pick<Bound<T>, 'describe'> {
   labelled?: boolean;
   /** Keeps to one line that scrolls, where the others wrap. */
   scrolls?: boolean;
-  /** Sets them close, so that five fit on a phone. */
+  /** Sets them close, so that more fit on a phone. */
   tight?: boolean;
   /** Gives each the same width on one line, so that none moves when a count changes. */
   even?: boolean;

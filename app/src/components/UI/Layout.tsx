@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { GAP } from '../../constants/shape';
+import { GAP, LEAST_CARD_WIDTH } from '../../constants/shape';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -22,8 +22,25 @@ export function Inline({
   return <Stack {...rest} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
+/** Its children share the width where each has a phone's, and are stacked otherwise. */
+export function Columns({
+  apart = GAP,
+  children,
+}: {
+  apart?: number;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={[styles.columns, { columnGap: apart }]}>
+      {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_CARD_WIDTH, gap: GAP },
 });

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { PULSE, SLIDE_MS } from '../../constants/shape';
+import { FILL_MS, PULSE, SLIDE_MS } from '../../constants/shape';
 
 const moves = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 
 export function Pulse({ style, ...view }: ViewProps): ReactElement {
   return <View {...view} style={[style, moves && styles.pulse]} />;
+}
+
+export function Fill({ share, style }: ViewProps & { share: number }): ReactElement {
+  const transform = `translateX(${(share - 1) * 100}%)`;
+  return <View style={[style, moves && styles.fill, { transform }]} />;
 }
 
 export function Slide({
@@ -23,6 +28,12 @@ const styles = StyleSheet.create({
     animationDuration: `${PULSE.ms}ms`,
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',
+  } as ViewStyle,
+  fill: {
+    animationKeyframes: [{ from: { transform: 'translateX(-100%)' } }],
+    animationDuration: `${FILL_MS}ms`,
+    transitionProperty: 'transform',
+    transitionDuration: `${FILL_MS}ms`,
   } as ViewStyle,
   slide: { transitionProperty: 'max-width', transitionDuration: `${SLIDE_MS}ms` } as ViewStyle,
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
+import { Fill } from './Motion';
 
 interface Props {
-  /** From 0 to 1. */
+  /** From 0 to 1. None of none is an empty bar. */
   share: number;
   /** Without one, it is decoration for a figure that stands beside it. */
   label?: string;
@@ -22,10 +23,13 @@ export function ProgressBar({ share, label, fill = 'primaryFill' }: Props): Reac
       } as const)
     : undefined;
   return (
-    <View {...named} style={[styles.track, { backgroundColor: palette.border }]}>
-      <View style={[styles.track, { width: `${share * 100}%`, backgroundColor: palette[fill] }]} />
+    <View {...named} style={[styles.bar, styles.track, { backgroundColor: palette.border }]}>
+      <Fill share={share || 0} style={[styles.bar, { backgroundColor: palette[fill] }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3 } });
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: 3 },
+  track: { overflow: 'hidden' },
+});

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/shape';
 import { Card } from './Card';
-import { Inline, Stack } from './Layout';
+import { Columns, Inline, Stack } from './Layout';
 import { Txt, type Tone } from './Txt';
 
 export interface Count {
@@ -41,27 +41,29 @@ export function SummaryCard({
   );
   return (
     <Card style={styles.card}>
-      {!!caption && (
-        <Stack gap={0}>
-          {large}
-          <Txt kind="small" centred>
-            {caption}
-          </Txt>
-        </Stack>
-      )}
-      <Inline wrap style={styles.counts}>
-        {!caption && <Stack style={styles.beside}>{large}</Stack>}
-        {counts.map((count) => (
-          <Stack key={count.label} gap={0} accessible>
-            <Txt kind="heading" tone={count.tone} centred>
-              {count.value}
-            </Txt>
+      <Columns>
+        {!!caption && (
+          <Stack gap={0}>
+            {large}
             <Txt kind="small" centred>
-              {count.label}
+              {caption}
             </Txt>
           </Stack>
-        ))}
-      </Inline>
+        )}
+        <Inline wrap style={styles.counts}>
+          {!caption && <Stack style={styles.beside}>{large}</Stack>}
+          {counts.map((count) => (
+            <Stack key={count.label} gap={0} accessible>
+              <Txt kind="heading" tone={count.tone} centred>
+                {count.value}
+              </Txt>
+              <Txt kind="small" centred>
+                {count.label}
+              </Txt>
+            </Stack>
+          ))}
+        </Inline>
+      </Columns>
       {children}
     </Card>
   );
@@ -69,7 +71,7 @@ export function SummaryCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.summary, paddingVertical: 12, gap: 10 },
-  counts: { justifyContent: 'space-around' },
+  counts: { flexGrow: 1, alignContent: 'center', justifyContent: 'space-around' },
   // As wide as "100%", so that the counts stay put while the figure changes.
   beside: { minWidth: 112 },
   long: { fontSize: 30 },

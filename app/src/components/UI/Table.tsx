@@ -1,8 +1,9 @@
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADIUS, TARGET } from '../../constants/shape';
+import { RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
+import { useWideRoom } from '../../hooks/useWideRoom';
 import { Icon, type IconName } from './Icon';
 import { Frozen, Panes } from './Panes';
 import { Tap } from './Tap';
@@ -56,8 +57,8 @@ function widthsOf(columns: Props['columns'], rows: Props['rows'], fontScale: num
 }
 
 /**
- * Figures in columns, for a screen's scrolling content. The first column stays while the rest
- * scroll sideways, and on a wide screen the table outgrows the column that other content keeps to.
+ * Figures in columns, for a wide screen's scrolling content. The first column stays while the rest
+ * scroll sideways.
  */
 export function Table({ label, columns, rows, totals }: Props): ReactElement {
   const styles = useStyles();
@@ -65,7 +66,7 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [drawn, setDrawn] = useState(ROWS_AT_ONCE);
   const [atRight, setAtRight] = useState(false);
-  const room = window.width - insets.left - insets.right - 2 * GUTTER;
+  const room = useWideRoom();
   const sizes = useMemo(
     () =>
       [
@@ -77,7 +78,7 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
   const width = sizes.reduce((sum, size) => sum + size.width, 0);
   const isLong = rows.length + (totals?.length ?? 0) > LONG.rows;
   return (
-    <View style={[styles.card, { width: Math.min(width + GUTTER, room) }]}>
+    <View style={styles.card}>
       <Panes
         role="table"
         aria-label={label}
@@ -198,8 +199,6 @@ const Row = memo(function Row({
 
 const useStyles = paletteStyles((palette) => ({
   card: {
-    alignSelf: 'center',
-    minWidth: '100%',
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     backgroundColor: palette.surface,

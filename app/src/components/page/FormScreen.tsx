@@ -22,6 +22,8 @@ export function FormScreen<Values>({
   useLeaveGuard(form);
   return (
     <Screen
+      wide={false}
+      refreshes={false}
       {...frame}
       failure={form.error}
       dock={

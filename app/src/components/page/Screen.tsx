@@ -1,15 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER, TARGET } from '../../constants/shape';
+import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER, TARGET, WIDE } from '../../constants/shape';
 import { useFailedReads } from '../../hooks/useFailedReads';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { useText } from '../../hooks/useText';
 import { showMoment } from '../../utils/dates';
-import { BottomRoom } from './bottomRoom';
+import { ContentFrame } from './contentFrame';
+import { PullToRefresh } from './PullToRefresh';
 import { useSyncLine } from './SyncBanner';
 import { IconButton, Inline, Notice, NoticeLine, Stack, Txt, type NoticeProps } from '../UI';
 
@@ -30,6 +31,10 @@ export interface ScreenFrame {
   needsConnection?: boolean;
   /** The content scrolls by itself, as a `List` does. */
   list?: boolean;
+  /** Uses a laptop's width, where a `List` sets its cards in columns. A `list` does, unless told. */
+  wide?: boolean;
+  /** Whether a pull fetches its data again. */
+  refreshes?: boolean;
   /**
    * Gives the content all the height that there is: the header is low, and these notices, most
    * pressing first, share one line with the app's own.
@@ -42,12 +47,18 @@ export const TIGHT_GAP = 4;
 
 /** A screen's scrolling content, kept to the column and clear of what lies below. */
 export function Scroller({ children }: { children: ReactNode }): ReactElement {
-  const paddingBottom = useContext(BottomRoom);
+  const { paddingBottom, wide, refreshes } = useContext(ContentFrame);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}
+      refreshControl={refreshes ? <PullToRefresh /> : undefined}
+      contentContainerStyle={[
+        styles.column,
+        wide && styles.wide,
+        styles.content,
+        { paddingBottom },
+      ]}
     >
       {children}
     </ScrollView>
@@ -64,6 +75,8 @@ export function Screen({
   failure,
   needsConnection,
   list,
+  wide = !!list,
+  refreshes = true,
   notices,
   children,
 }: ScreenFrame & { children: ReactNode }): ReactElement {
@@ -96,7 +109,11 @@ export function Screen({
     );
   const gap = line ? TIGHT_GAP : 8;
   // The content keeps the room of a line that is away, so its end stays put when the line goes.
-  const room = GUTTER + (docked ? 0 : below) + (line?.length === 0 ? TARGET + gap : 0);
+  const paddingBottom = GUTTER + (docked ? 0 : below) + (line?.length === 0 ? TARGET + gap : 0);
+  const frame = useMemo(
+    () => ({ paddingBottom, wide, refreshes }),
+    [paddingBottom, wide, refreshes],
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -106,7 +123,10 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Stack gap={gap} style={[styles.column, styles.top, line && styles.lowTop]}>
+      <Stack
+        gap={gap}
+        style={[styles.column, wide && styles.wide, styles.top, line && styles.lowTop]}
+      >
         <Inline gap={0} style={line ? styles.lowHeader : styles.header}>
           {!inTabs && navigation.canGoBack() && (
             <View style={styles.back}>
@@ -138,7 +158,7 @@ export function Screen({
         </Inline>
         {pinned}
       </Stack>
-      <BottomRoom value={room}>{list ? children : <Scroller>{children}</Scroller>}</BottomRoom>
+      <ContentFrame value={frame}>{list ? children : <Scroller>{children}</Scroller>}</ContentFrame>
       {docked && (
         <Stack gap={gap} style={[styles.column, { paddingTop: gap, paddingBottom: below }]}>
           {line ? <NoticeLine notices={line} /> : banner && <Notice {...banner} />}
@@ -157,6 +177,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { ...COLUMN, paddingHorizontal: GUTTER },
+  wide: WIDE,
   top: { paddingTop: 8, paddingBottom: 4 },
   header: { minHeight: 52 },
   lowTop: { paddingTop: TIGHT_GAP },

@@ -24,7 +24,8 @@ import { Unanswered } from '../page/Loaded';
 import { usePeriodPicker } from './PeriodPicker';
 import { ReportTable } from './ReportTable';
 import { Scroller } from '../page/Screen';
-import { Button, EmptyState, Inline, SummaryCard, type EmptyProps } from '../UI';
+import { Updated } from '../page/Updated';
+import { Button, Columns, EmptyState, Inline, SummaryCard, type EmptyProps } from '../UI';
 
 interface Props {
   by: ReportKind;
@@ -68,8 +69,10 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
 
   return (
     <Scroller>
-      {controls}
-      {periodPicker}
+      <Columns>
+        {controls}
+        {periodPicker}
+      </Columns>
       {!data || !table ? (
         <Unanswered reading={report} />
       ) : !hasFigures(data) ? (
@@ -87,7 +90,9 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
               label: labelOf(column),
               value: showCount(column, table.total.figures[column], currency),
             }))}
-          />
+          >
+            <Updated of={report} />
+          </SummaryCard>
           <Inline wrap>
             {(['pdf', 'csv'] as const).map((format) => (
               <Button

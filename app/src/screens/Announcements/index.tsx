@@ -90,7 +90,12 @@ export function AnnouncementsScreen({
   ];
   all.sort((a, b) => Number(isOpened(b)) - Number(isOpened(a)));
   return (
-    <Screen list title={t('news.title')} actions={compose && <IconButton {...compose} />}>
+    <Screen
+      list
+      wide={false}
+      title={t('news.title')}
+      actions={compose && <IconButton {...compose} />}
+    >
       <List
         reading={{ ...feed, data: feed.data && all }}
         keyOf={byId}

@@ -1,7 +1,14 @@
 import { LEADERS } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import type { Output } from '../../api/client';
-import { ItemCard, SectionTitle, Txt, type IconName, type LineProps } from '../../components/UI';
+import {
+  Columns,
+  ItemCard,
+  SectionTitle,
+  Txt,
+  type IconName,
+  type LineProps,
+} from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
@@ -30,31 +37,33 @@ export function FirstSteps({ steps }: { steps: Steps }): ReactElement {
   return (
     <>
       <SectionTitle>{t('common.firstSteps')}</SectionTitle>
-      <ItemCard
-        title={t('common.stepPeople')}
-        {...look(steps.people, 'people', t('common.stepPeopleText'))}
-        onPress={() => navigation.navigate('ImportPeople')}
-      />
-      <ItemCard
-        title={t('common.stepClasses')}
-        {...look(steps.classes, 'school', t('common.stepClassesText'))}
-        onPress={() => navigation.navigate('ClassForm')}
-      />
-      <ItemCard
-        title={t('common.stepInvite')}
-        {...look(steps.invitation, 'qr-code', t('member.joinCode'))}
-        trail={
-          <Txt
-            kind="heading"
-            tone="primary"
-            maxFontSizeMultiplier={1.2}
-            style={{ letterSpacing: 1.5 }}
-          >
-            {joinCode}
-          </Txt>
-        }
-        onPress={() => navigation.navigate('Invite')}
-      />
+      <Columns>
+        <ItemCard
+          title={t('common.stepPeople')}
+          {...look(steps.people, 'people', t('common.stepPeopleText'))}
+          onPress={() => navigation.navigate('ImportPeople')}
+        />
+        <ItemCard
+          title={t('common.stepClasses')}
+          {...look(steps.classes, 'school', t('common.stepClassesText'))}
+          onPress={() => navigation.navigate('ClassForm')}
+        />
+        <ItemCard
+          title={t('common.stepInvite')}
+          {...look(steps.invitation, 'qr-code', t('member.joinCode'))}
+          trail={
+            <Txt
+              kind="heading"
+              tone="primary"
+              maxFontSizeMultiplier={1.2}
+              style={{ letterSpacing: 1.5 }}
+            >
+              {joinCode}
+            </Txt>
+          }
+          onPress={() => navigation.navigate('Invite')}
+        />
+      </Columns>
     </>
   );
 }

@@ -1,13 +1,14 @@
-import { pool, type Dashboard, type Period, type Unit } from '@sunday-school/core';
+import { pool, type Dashboard, type Period, type ReportRow, type Unit } from '@sunday-school/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AbsenteeCount } from '../../components/reports/AbsenteeCount';
 import { RateBars } from '../../components/charts/RateBars';
 import { RateTrend } from '../../components/charts/RateTrend';
 import { Unanswered } from '../../components/page/Loaded';
+import { Updated } from '../../components/page/Updated';
 import { usePeriodPicker } from '../../components/reports/PeriodPicker';
 import { RateLine } from '../../components/charts/RateLine';
-import { Button, Card, EmptyState, Pill, SummaryCard, Txt } from '../../components/UI';
+import { Button, Card, Columns, EmptyState, Pill, SummaryCard, Txt } from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -18,8 +19,10 @@ import { showMoney, showNumber, showRateOf } from '../../utils/wording';
 
 function Figures({
   dashboard: { byClass, byDate, top, totals },
+  updated,
 }: {
   dashboard: Dashboard;
+  updated: ReactElement;
 }): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
@@ -28,48 +31,77 @@ function Figures({
   const total = pool(byDate);
   if (byClass.length === 0) return <EmptyState {...noClasses} />;
   const isTaken = byDate.length > 0;
-  return (
-    <>
-      <SummaryCard
-        figure={showRateOf(total)}
-        caption={isTaken ? t('report.presentOf', { ...total }) : t('report.noSheets')}
-        counts={[
-          { label: t('report.enrolled'), value: showNumber(totals.enrolled) },
-          { label: t('sheet.visitors'), value: showNumber(totals.visitors) },
-          { label: t('report.offerings'), value: showMoney(totals.offeringCents, currency) },
-        ]}
-      />
-      {isTaken ? (
-        <>
-          <AbsenteeCount />
-          <RateBars title={t('report.byClass')} rows={withTags(byClass)} />
-          <RateTrend
-            title={t('report.byDate')}
-            points={byDate.filter(({ expected }) => expected > 0)}
-          />
-          <Card>
-            <Txt kind="strong" role="heading" aria-level={2}>
-              {t('report.top')}
-            </Txt>
-            {withTags(top).map((row, index) => (
-              <RateLine key={row.id} row={row} lead={<Pill text={String(index + 1)} />} />
-            ))}
-          </Card>
-        </>
-      ) : (
-        <>
-          <Txt kind="small" centred>
-            {t('report.noSheetsText')}
-          </Txt>
+  const summary = (
+    <SummaryCard
+      figure={showRateOf(total)}
+      caption={isTaken ? t('report.presentOf', { ...total }) : t('report.noSheets')}
+      counts={[
+        { label: t('report.enrolled'), value: showNumber(totals.enrolled) },
+        { label: t('sheet.visitors'), value: showNumber(totals.visitors) },
+        { label: t('report.offerings'), value: showMoney(totals.offeringCents, currency) },
+      ]}
+    >
+      {updated}
+    </SummaryCard>
+  );
+  if (!isTaken) {
+    return (
+      <>
+        {summary}
+        <Txt kind="small" centred>
+          {t('report.noSheetsText')}
+        </Txt>
+        <Columns>
           <Button
+            grow
             kind="main"
             label={t('sheet.take')}
             onPress={() => navigation.navigate('Home', { screen: 'Attendance' })}
           />
           <AbsenteeCount />
+        </Columns>
+      </>
+    );
+  }
+  // The count of absentees follows the bars, and on a laptop fills the shorter column.
+  const hasFewBars = byClass.length <= 5;
+  return (
+    <>
+      {summary}
+      <Columns>
+        <>
+          <RateBars title={t('report.byClass')} rows={withTags(byClass)} />
+          {hasFewBars && <AbsenteeCount />}
         </>
-      )}
+        <>
+          {!hasFewBars && <AbsenteeCount />}
+          <RateTrend
+            title={t('report.byDate')}
+            points={byDate.filter(({ expected }) => expected > 0)}
+          />
+        </>
+      </Columns>
+      <Card>
+        <Txt kind="strong" role="heading" aria-level={2}>
+          {t('report.top')}
+        </Txt>
+        <Ranking rows={withTags(top)} />
+      </Card>
     </>
+  );
+}
+
+/** Where there is room, its second half stands beside the first. */
+function Ranking({ rows }: { rows: readonly ReportRow[] }): ReactElement {
+  const lines = rows.map((row, index) => (
+    <RateLine key={row.id} row={row} lead={<Pill text={String(index + 1)} />} />
+  ));
+  const half = Math.ceil(lines.length / 2);
+  return (
+    <Columns apart={44}>
+      <>{lines.slice(0, half)}</>
+      {half < lines.length && <>{lines.slice(half)}</>}
+    </Columns>
   );
 }
 
@@ -93,7 +125,7 @@ export function Overview({ unit }: { unit?: Unit }): ReactElement {
     <>
       {periodPicker}
       {dashboard.data ? (
-        <Figures dashboard={dashboard.data} />
+        <Figures dashboard={dashboard.data} updated={<Updated of={dashboard} />} />
       ) : (
         <>
           {dashboard.error && <AbsenteeCount />}

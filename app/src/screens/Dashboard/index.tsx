@@ -34,6 +34,7 @@ export function DashboardScreen(): ReactElement {
   const steps = useFirstSteps(enabled);
   return (
     <Screen
+      wide
       greeting
       title={t('report.greeting', { name: firstNameOf(membership.displayName ?? '') })}
       subtitle={school.name}

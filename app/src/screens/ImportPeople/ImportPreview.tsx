@@ -109,6 +109,7 @@ export function ImportPreview({
   return (
     <Screen
       list
+      wide={false}
       title={t('import.preview')}
       subtitle={unconfirmed ? undefined : t('import.nothingStored')}
       actions={

@@ -33,6 +33,7 @@ export function OutboxScreen(): ReactElement {
   return (
     <Screen
       list
+      wide={false}
       title={t('sync.title')}
       dock={
         waiting.length > 0 && (

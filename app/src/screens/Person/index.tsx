@@ -8,6 +8,7 @@ import { PhoneLine } from '../../components/people/PhoneLine';
 import { Screen } from '../../components/page/Screen';
 import {
   Card,
+  Columns,
   Group,
   IconButton,
   ItemCard,
@@ -15,6 +16,7 @@ import {
   MenuRow,
   Notice,
   SectionTitle,
+  Stack,
   Txt,
 } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
@@ -94,6 +96,7 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
 
   return (
     <Screen
+      wide
       title={name}
       subtitle={tagOf(id)}
       actions={
@@ -108,49 +111,58 @@ function PersonPage({ person }: { person: Output<'getPerson'> }): ReactElement {
         <ErasureRequest person={person} eraseAt={person.eraseAt} onErase={erase} />
       )}
       {archived && <Notice mood="warning" icon="archive" text={t('people.archivedText')} />}
-      {!!(birthDate || phone) && (
-        <Card>
-          {!!birthDate && (
-            <Line lead="gift" title={showDay(birthDate)} detail={showAge(birthDate, today)} />
+      <Columns>
+        <Stack>
+          {!!(birthDate || phone) && (
+            <Card>
+              {!!birthDate && (
+                <Line lead="gift" title={showDay(birthDate)} detail={showAge(birthDate, today)} />
+              )}
+              {!!phone && <PhoneLine name={name} phone={phone} />}
+            </Card>
           )}
-          {!!phone && <PhoneLine name={name} phone={phone} />}
-        </Card>
-      )}
-      <SchoolLife person={person} />
-      <SectionTitle>{t('profile.account')}</SectionTitle>
-      {account ? (
-        <ItemCard
-          lead="shield-checkmark"
-          mood="success"
-          title={account.email}
-          detail={t(`term.${account.role}`)}
-          onPress={() => navigation.navigate('Member', { membershipId: account.membershipId })}
-        />
-      ) : (
-        <ItemCard lead="person" title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')} />
-      )}
-      <Group title={t('people.record')}>
-        {is(SECRETARY) && (
-          <MenuRow
-            lead="git-merge"
-            title={t('people.merge')}
-            onPress={() => navigation.navigate('MergePeople', { personId: id })}
-          />
-        )}
-        <MenuRow
-          lead="archive"
-          title={t(archived ? 'common.restore' : 'common.archive')}
-          onPress={() =>
-            run(
-              () => send('updatePerson', { params, body: { archived: !archived } }),
-              archived ? undefined : archiveQuestion,
-            )
-          }
-        />
-        {is(SECRETARY) && (
-          <MenuRow lead="trash" mood="error" title={t('people.erase')} onPress={erase} />
-        )}
-      </Group>
+          <SchoolLife person={person} />
+        </Stack>
+        <Stack>
+          <SectionTitle>{t('profile.account')}</SectionTitle>
+          {account ? (
+            <ItemCard
+              lead="shield-checkmark"
+              mood="success"
+              title={account.email}
+              detail={t(`term.${account.role}`)}
+              onPress={() => navigation.navigate('Member', { membershipId: account.membershipId })}
+            />
+          ) : (
+            <ItemCard
+              lead="person"
+              title={t(hasAccount ? 'people.hasAccount' : 'people.noAccount')}
+            />
+          )}
+          <Group title={t('people.record')}>
+            {is(SECRETARY) && (
+              <MenuRow
+                lead="git-merge"
+                title={t('people.merge')}
+                onPress={() => navigation.navigate('MergePeople', { personId: id })}
+              />
+            )}
+            <MenuRow
+              lead="archive"
+              title={t(archived ? 'common.restore' : 'common.archive')}
+              onPress={() =>
+                run(
+                  () => send('updatePerson', { params, body: { archived: !archived } }),
+                  archived ? undefined : archiveQuestion,
+                )
+              }
+            />
+            {is(SECRETARY) && (
+              <MenuRow lead="trash" mood="error" title={t('people.erase')} onPress={erase} />
+            )}
+          </Group>
+        </Stack>
+      </Columns>
     </Screen>
   );
 }

@@ -85,6 +85,7 @@ export function SheetHistoryScreen({
   return (
     <Screen
       list
+      wide={false}
       title={t('sheet.history')}
       subtitle={dotted(className, showDay(date, 'weekday'))}
       dock={

@@ -107,6 +107,7 @@ export const OpenSheet = memo(function OpenSheet({
   return (
     <Screen
       list
+      wide={false}
       title={className}
       subtitle={showDay(date, 'long')}
       notices={notices}

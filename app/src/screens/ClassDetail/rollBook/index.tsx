@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { call } from '../../../api/client';
 import { List } from '../../../components/page/List';
 import { usePeriodPicker } from '../../../components/reports/PeriodPicker';
-import { Button, Inline, type EmptyProps } from '../../../components/UI';
+import { Button, Columns, Inline, type EmptyProps } from '../../../components/UI';
 import { sharePdf } from '../../../device/files';
 import { useSchool } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
@@ -42,6 +42,7 @@ export function RollBookView({ of, controls, action }: Props): ReactElement {
 
   return (
     <List
+      oneColumn
       reading={{ ...reading, data: books }}
       keyOf={() => period.from + period.to}
       renderItem={({ item }) => <Grid book={item} classId={of.id} currency={school.currency} />}
@@ -52,7 +53,7 @@ export function RollBookView({ of, controls, action }: Props): ReactElement {
         action,
       }}
       header={
-        <>
+        <Columns>
           {controls}
           {periodPicker}
           <Inline>
@@ -76,7 +77,7 @@ export function RollBookView({ of, controls, action }: Props): ReactElement {
               onPress={() => printingBlank.run(printBlank)}
             />
           </Inline>
-        </>
+        </Columns>
       }
     />
   );
