@@ -2,7 +2,7 @@ import type { SchoolClass } from '@sunday-school/core';
 import type { ReactElement } from 'react';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { Screen } from '../../components/page/Screen';
-import { Chips, IconButton } from '../../components/UI';
+import { IconButton } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useClass } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -11,6 +11,7 @@ import { CLASS_TABS, type ClassTab, type ScreenProps } from '../../types/routes'
 import { dotted } from '../../utils/wording';
 import { ObservationsTab } from './components/ObservationsTab';
 import { ReportTab } from './components/ReportTab';
+import { SectionTabs } from './components/SectionTabs';
 import { StudentsTab } from './components/StudentsTab';
 import { TestsTab } from './components/TestsTab';
 import { UnitsTab } from './components/UnitsTab';
@@ -57,13 +58,7 @@ export function ClassDetailScreen({ route: { params } }: ScreenProps<'ClassDetai
             </>
           }
           pinned={
-            <Chips
-              tight
-              label={t('class.sections')}
-              options={CLASS_TABS.map((value) => ({ value, label: t(`class.${value}`) }))}
-              value={tab}
-              onChange={(chosen) => navigation.setParams({ tab: chosen })}
-            />
+            <SectionTabs value={tab} onChange={(chosen) => navigation.setParams({ tab: chosen })} />
           }
         >
           <Tab of={shown} />
