@@ -60,7 +60,7 @@ export async function createApp({
     await jobs.stop();
   });
 
-  await guardTransit(app, settings);
+  guardTransit(app, settings);
   await serveWebApp(app, webRoot);
   await app.register(
     (api) =>

@@ -1,15 +1,16 @@
-import helmet from '@fastify/helmet';
 import { APP_SCHEME } from '@sunday-school/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { Refusal } from '../support/refusal';
 import { isLoopback, type Settings } from '../support/settings';
 
 /** Security headers, and no plain HTTP from another machine. */
-export async function guardTransit(
+export function guardTransit(
   app: FastifyInstance,
   { tls, trustedProxies, phoneTrial }: Settings,
-): Promise<void> {
-  await app.register(helmet, {
+): void {
+  // Fastify's plugin for Helmet would work the headers out again at every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,6 +27,9 @@ export async function guardTransit(
     },
     strictTransportSecurity: tls || trustedProxies ? { includeSubDomains: false } : false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 
   if (!trustedProxies) return;
   app.addHook('onRequest', async (request) => {
