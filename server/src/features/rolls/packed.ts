@@ -115,6 +115,11 @@ const enum Code {
   Semicolon = 59,
 }
 
+/** Keys fit 32 bits, and saying so spares a check at every digit. */
+function withDigit(key: number, code: number): number {
+  return (key * 10 + code - Code.Zero) | 0;
+}
+
 /**
  * Adds sheets, packed as "class:roll;class:roll;", to the counts and returns their total. A year's
  * rolls can hold a million entries, so this reads them in one loop that makes no object for each.
@@ -128,13 +133,13 @@ export function countSheets(packed: string, counts: Counts): Tally {
     let present = 0;
     let expected = 0;
     let code = codes[at]!;
-    for (; code < Code.Colon; code = codes[++at]!) classKey = classKey * 10 + code - Code.Zero;
+    for (; code < Code.Colon; code = codes[++at]!) classKey = withDigit(classKey, code);
     while (code !== Code.Semicolon) {
-      const came = Number(codes[at + 1] !== Code.Minus);
+      const came = +(codes[at + 1] !== Code.Minus);
       let key = 0;
       at += 2 - came;
       for (code = codes[at]!; code >= Code.Zero && code < Code.Colon; code = codes[++at]!)
-        key = key * 10 + code - Code.Zero;
+        key = withDigit(key, code);
       // Keys start at 1, so 0 is the end of an empty roll.
       if (key === 0) break;
       if (2 * key >= cells.length) {
@@ -165,19 +170,13 @@ export function findMarks(
 ): Record<'present' | 'absent', number[]> {
   const present: number[] = [];
   const absent: number[] = [];
-  let key = 0;
-  let list = present;
-  for (let at = 0; at < rolls.length; at++) {
-    const code = rolls.charCodeAt(at);
-    if (code >= Code.Zero) {
-      key = key * 10 + code - Code.Zero;
-    } else if (code === Code.Minus) {
-      list = absent;
-    } else {
-      if (wanted[key]) list.push(key);
-      key = 0;
-      list = present;
-    }
+  const codes = Buffer.from(rolls, 'latin1');
+  for (let at = 0; at < codes.length; at++) {
+    const missed = +(codes[at] === Code.Minus);
+    let key = 0;
+    at += missed;
+    for (let code = codes[at]!; code >= Code.Zero; code = codes[++at]!) key = withDigit(key, code);
+    if (key < wanted.length && wanted[key]) (missed ? absent : present).push(key);
   }
   return { present, absent };
 }
