@@ -11,7 +11,7 @@ export function rateOf({ present, expected }: Tally): number {
 }
 
 export function withRate<T extends Tally>(tally: T): T & { rate: number } {
-  return { ...tally, rate: rateOf(tally) };
+  return { rate: rateOf(tally), ...tally };
 }
 
 /** Counts are pooled. Rates are never averaged. */

@@ -77,7 +77,7 @@ async function authenticate(db: Db, header: string | undefined, now: number): Pr
       .catch(() => undefined);
   }
   const membership =
-    key === null ? null : { ...place, key, sessionHash, today: dayIn(timeZone, now) };
+    key === null ? null : { key, sessionHash, today: dayIn(timeZone, now), ...place };
   return { userKey, sessionHash, membership };
 }
 

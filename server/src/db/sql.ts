@@ -1,5 +1,13 @@
 import { chunks, wordsOf } from '@sunday-school/core';
-import { sql, type Expression, type InsertObject, type RawBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type InsertObject,
+  type OperationNodeSource,
+  type RawBuilder,
+  type SqlBool,
+  type ValuesNode,
+} from 'kysely';
 import type { Db, Tables } from './schema';
 
 /** Few enough that a statement is soon done, and that SQLite prepares it only once. */
@@ -13,6 +21,14 @@ export async function insertAll<T extends keyof Tables>(
   const size = Math.floor(MOST_PARAMETERS / Object.keys(rows[0] ?? { none: 0 }).length);
   for (const chunk of chunks(rows, size)) await db.insertInto(table).values(chunk).execute();
 }
+
+/** `values (…), (…)` for a statement. `sql.join` would build and visit a node for every value. */
+export const valuesOf = (rows: readonly unknown[][]): OperationNodeSource => ({
+  toOperationNode: (): ValuesNode => ({
+    kind: 'ValuesNode',
+    values: rows.map((values) => ({ kind: 'PrimitiveValueListNode', values })),
+  }),
+});
 
 /** `column in (…)` for integer keys, of which there may be none or very many. */
 export function keyIn(column: string, keys: Iterable<number>): Expression<SqlBool> {

@@ -128,11 +128,11 @@ export async function apiRoutes(
           };
           const answer = await attend(arrival, (caller) =>
             handler({
-              ...call,
               caller,
               say: speaker(language),
               origin: originOf(request),
               now: clock(),
+              ...call,
             } as unknown as Call<typeof route>).catch((error: unknown) =>
               answerForDeleted(connection.db, route, request, error),
             ),

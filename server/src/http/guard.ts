@@ -92,7 +92,7 @@ export function createGuard({
   const attend: Guard['attend'] = async (arrival, handle) => {
     const { route, caller } = arrival;
     if (!caller) return handle(null);
-    const visit = { ...arrival, hasWritten: false };
+    const visit = { hasWritten: false, ...arrival };
     visits.set(caller, visit).set(membershipOf(caller) ?? caller, visit);
     const look = async (): Promise<void> =>
       visit.hasWritten ? undefined : requireSameStanding(connection.db, caller);

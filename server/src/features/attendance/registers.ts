@@ -80,14 +80,19 @@ async function showSheets(
   const unticked = groupBy(rows, ({ sheetKey }) => sheetKey);
   const notices = await loadNotices(db, member, sheets);
   const positions = (has: (key: number) => unknown): number[] =>
-    students.flatMap(({ key }, index) => (has(key) ? [index] : []));
+    students.map((_, index) => index).filter((index) => has(students[index]!.key));
   const shown: Register['sheets'] = [];
   for (const sheet of sheets) {
     const { date, revision, takenAt, visitors, bibles, offeringCents } = sheet;
     const roll = readRoll(sheet.roll);
     const absent = new Set(unticked.get(sheet.key)?.map(({ personKey }) => personKey));
     shown.push({
-      ...{ date, revision, takenAt, visitors, bibles, offeringCents },
+      date,
+      revision,
+      takenAt,
+      visitors,
+      bibles,
+      offeringCents,
       deleted: sheet.deletedIn !== null,
       movedTo: await movedTo(db, sheet),
       present: positions((key) => roll.get(key)),
@@ -146,8 +151,10 @@ export async function readRegister(
   return {
     classId,
     version,
-    students: students.map(({ key: personKey, spans, ...student }) => ({
-      ...student,
+    students: students.map(({ key: personKey, personId, fullName, birthDate, spans }) => ({
+      personId,
+      fullName,
+      birthDate,
       spans: spans.map(({ sheetKey: _, ...span }) => span),
       absencesBefore: runs?.get(personKey),
     })),

@@ -48,7 +48,7 @@ export const attendance: Feature = ({ serve, write, db }) => {
         stored && saved.place === place
           ? await showSheet(tx.db, caller, place, stored.students, stored.sheet)
           : await readSheet(tx.db, caller, place);
-      return { ...sheet, saveId, skipped };
+      return { saveId, skipped, ...sheet };
     }),
   );
 

@@ -89,8 +89,11 @@ async function applySave(
   const { place, sheet, around, save } = destination;
   const rank = rankSave(madeAt, around);
   const first: FirstTime = {
-    ...{ rank, receivedAt: now, rollAt: null },
-    ...{ epoch: member.epoch, turn: around.turn },
+    rank,
+    receivedAt: now,
+    rollAt: null,
+    epoch: member.epoch,
+    turn: around.turn,
   };
   if (sheet && save.reviewed !== undefined) {
     sheet.revivedIn = await reviewNotices(write.db, member, sheet, save.reviewed);
@@ -106,11 +109,12 @@ async function applySave(
   if (takesRoll(save))
     first.rollAt = rollTime(now, madeAt, await studentsIn(write, place.klass.key));
   const isLatest = rank >= (around.peak ?? rank);
-  const landing = { ...first, place, before, afresh, stamp, isLatest, admitted };
+  const { rollAt, receivedAt, turn } = first;
+  const landing = { place, before, afresh, stamp, isLatest, admitted, rollAt, receivedAt, turn };
   const stored = await storeSave(write, member, { ...save, saveId }, landing);
   if (sheet && sheet.deletedIn !== null && !isMoved(sheet))
     first.turn = await noteTurn(write, member, [place], { kind: afresh ? 'clear' : 'restore' });
-  return { ...stored, first };
+  return { first, ...stored };
 }
 
 async function recallSave(db: Db, sheet: SheetRow, saveId: string): Promise<Applied> {
@@ -154,5 +158,5 @@ export async function saveSheet(
   first.begunAt = await whenEnrolled(write, destination);
   if (place !== sentTo) first.place = addressOf(place);
   const receipt = await receiptOf(write.db, [place], first.turn, { first });
-  return { ...applied, saveId, place, receipt };
+  return { saveId, place, receipt, ...applied };
 }

@@ -3,6 +3,7 @@ import { SHEET_FIGURES, type SheetFigure } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
+import { valuesOf } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { CLEARED, type StoredChange } from './events';
 import { takeRoll } from '../rolls/packed';
@@ -15,12 +16,14 @@ export async function addBlankSheet(
   member: Pick<Member, 'key' | 'id'>,
   { klass, date }: Place,
 ): Promise<SheetRow> {
-  const { rows } = await sql<SheetRow>`insert into sheets (id, "schoolKey", "classKey", date,
+  const { rows } = await sql<
+    Omit<SheetRow, 'takenBy'>
+  >`insert into sheets (id, "schoolKey", "classKey", date,
       present, expected, visitors, bibles, "offeringCents", roll, revision, "figureRevisions",
       "takenByKey", "updatedAt")
     values (${randomUUID()}, ${schoolKey}, ${klass.key}, ${date}, 0, 0, 0, 0, 0, '', 0, '{}',
       ${member.key}, ${now}) returning *`.execute(db);
-  return { ...rows[0]!, takenBy: member.id };
+  return { takenBy: member.id, ...rows[0]! };
 }
 
 /** Empties a deleted sheet, so that another can start in its place. Its history stays. */
@@ -59,13 +62,13 @@ export async function storeSheet(
     db,
   );
 
-  const marks = [...held].flatMap(([personKey, mark]) =>
-    typeof personKey === 'number' && mark.revision > since
-      ? [sql`(${sheet.key}, ${personKey}, ${mark.value}, ${mark.revision})`]
-      : [],
-  );
+  const marks = [];
+  for (const [subject, { value, revision }] of held) {
+    if (typeof subject === 'number' && revision > since)
+      marks.push([sheet.key, subject, value, revision]);
+  }
   if (marks.length > 0) {
-    await sql`insert into marks ("sheetKey", "personKey", present, revision) values ${sql.join(marks)}
+    await sql`insert into marks ("sheetKey", "personKey", present, revision) ${valuesOf(marks)}
       on conflict ("sheetKey", "personKey")
       do update set present = excluded.present, revision = excluded.revision`.execute(db);
   }

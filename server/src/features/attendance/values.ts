@@ -52,7 +52,7 @@ async function readSave(
   const arriving: HeldValues = new Map();
   const seen = new Map<Subject, number | undefined>();
   const take = (subject: Subject, item: string, value: number): void => {
-    arriving.set(subject, { ...stamp, value });
+    arriving.set(subject, { value, ...stamp });
     seen.set(subject, save.seen?.[item]);
   };
   for (const { personId, present } of marks) {
@@ -127,7 +127,7 @@ export async function storeSave(
   const reading = await readSave(write, students, save, stamp);
   const { arriving, skipped, sight } = reading;
   for (const key of admitted) {
-    if (!arriving.has(key) && !held.has(key)) arriving.set(key, { ...stamp, value: 0 });
+    if (!arriving.has(key) && !held.has(key)) arriving.set(key, { value: 0, ...stamp });
   }
   const { after, changes, disputes } = weighValues(held, arriving, sight, revision);
 
@@ -152,9 +152,13 @@ export async function storeSave(
   };
   const sheet = await storeSheet(write, next, students, after, before.revision);
   await addEvent(db, by, {
-    ...{ revision, rank, receivedAt, rollAt, turn },
     sheetKey: sheet.key,
     kind: 'save',
+    revision,
+    rank,
+    receivedAt,
+    rollAt,
+    turn,
     saveId: save.saveId,
     queueId: save.queueId,
     sequence: save.sequence,

@@ -26,8 +26,8 @@ async function readPeople(db: Db, keys: number[], today: Day): Promise<Exported[
     .execute();
   const classesOf = groupBy(enrolments, ({ personKey }) => personKey);
   return people.map((person) => ({
-    ...person,
     classNames: classesOf.get(person.key)?.map(({ name }) => name) ?? [],
+    ...person,
   }));
 }
 
