@@ -96,7 +96,7 @@ test('erasing a person leaves alone an account that is a member as somebody else
   );
 });
 
-test('copies that SQLite left when it moved rows are cleared, and nothing else changes', async () => {
+test('copies that SQLite left when it moved rows are cleared once, and nothing else changes', async () => {
   const file = join(scratchFolder(), 'school.sqlite');
   const own = await createWorld({}, file);
   const { db, connection, jobs } = own;
@@ -132,4 +132,11 @@ test('copies that SQLite left when it moved rows are cleared, and nothing else c
   expect([own.log, hasStrays()]).toEqual([[], false]);
   expect(await everything()).toEqual(before);
   await own.close();
+
+  const restarted = await createWorld({}, file);
+  const written = async () => (await sql`select total_changes()`.execute(restarted.db)).rows;
+  const atStart = await written();
+  await restarted.jobs.run('clearTraces');
+  expect(await written()).toEqual(atStart);
+  await restarted.close();
 });
