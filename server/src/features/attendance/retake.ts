@@ -6,6 +6,7 @@ import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
 import { NO_DAYS } from '../enrollments/parts';
 import { newEnrolment, reshapeClass } from '../enrollments/reshape';
+import { BY_NOBODY } from '../history/decisions';
 import { addEvent } from './events';
 import { mergeAgain } from './lookAlikes';
 import { relocate } from './move';
@@ -17,7 +18,6 @@ import {
   keepTurn,
   keyOfMember,
   markTurn,
-  NOBODY,
   turnsAt,
   type Address,
   type Author,
@@ -53,7 +53,7 @@ async function blankSheet(write: Write, by: Author, place: Place): Promise<Sheet
     .where('schoolKey', '=', write.schoolKey)
     .orderBy('key')
     .limit(1);
-  const taker = by.key === NOBODY ? await founder.executeTakeFirstOrThrow() : by;
+  const taker = by.key === BY_NOBODY ? await founder.executeTakeFirstOrThrow() : by;
   return addBlankSheet(write, taker, place);
 }
 

@@ -5,6 +5,7 @@ import { noteInLedger } from '../../db/ledger';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
+import { BY_NOBODY } from '../history/decisions';
 import type { Subject } from './events';
 import { findSheet, type Place } from './sheets';
 
@@ -149,9 +150,6 @@ export async function idsOf({ db, schoolKey }: Write, subjects: Subject[]): Prom
   return people.map((person) => person.id);
 }
 
-/** No membership has this key, so the history names nobody. */
-export const NOBODY = 0;
-
 export async function keyOfMember({ db, schoolKey }: Write, memberId: string): Promise<number> {
   const member = await db
     .selectFrom('memberships')
@@ -159,5 +157,5 @@ export async function keyOfMember({ db, schoolKey }: Write, memberId: string): P
     .where('id', '=', memberId)
     .where('schoolKey', '=', schoolKey)
     .executeTakeFirst();
-  return member?.key ?? NOBODY;
+  return member?.key ?? BY_NOBODY;
 }

@@ -12,6 +12,8 @@ type Details = Pick<
 
 /** In the place of a membership's key, for what a command did. */
 export const BY_OPERATOR = -1;
+/** No membership has this key, so a history names a removed user. */
+export const BY_NOBODY = 0;
 
 /** The history holds keys and no names, so erasing an account or a person erases them here too. */
 export async function recordDecision(

@@ -9,15 +9,12 @@ import { keyIn } from '../../db/sql';
 import { OF_LIVE_SCHOOL, type Write } from '../../db/write';
 import { Refusal } from '../../support/refusal';
 import { speaker } from '../../support/words';
-import { recordDecision } from '../history/decisions';
+import { BY_NOBODY, recordDecision } from '../history/decisions';
 import { editPerson } from './edit';
 import { forgetFormerAccounts } from './formerAccounts';
 import { activeMembershipOf, HAS_ACCOUNT, showPerson } from './records';
 
 type Region = Pick<Tables['schools'], 'timeZone' | 'currency'>;
-
-/** No membership has this key, so the history names a removed user. */
-const WHOEVER_ASKED = 0;
 
 const PORTUGUESE_CURRENCIES = ['AOA', 'BRL', 'CVE', 'MZN', 'STN'];
 const PORTUGUESE_ZONES = ['Atlantic/Azores', 'Atlantic/Madeira', 'Europe/Lisbon'];
@@ -79,7 +76,7 @@ export async function askForErasure(write: Write, userKey: number): Promise<void
     .returning('key')
     .execute();
   if (asked.length === 0) return;
-  await recordDecision(write, WHOEVER_ASKED, { kind: 'erasureAsked' });
+  await recordDecision(write, BY_NOBODY, { kind: 'erasureAsked' });
   changed('people');
 }
 
@@ -141,6 +138,6 @@ export async function eraseIfDue(write: Write, key: number): Promise<boolean> {
     .executeTakeFirst();
   if (!person || (await activeMembershipOf(write.db, key))) return false;
   await erasePerson(write, person);
-  await recordDecision(write, WHOEVER_ASKED, { kind: 'erased', personKey: key });
+  await recordDecision(write, BY_NOBODY, { kind: 'erased', personKey: key });
   return true;
 }
