@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { appliedMigrations, migrate, MIGRATIONS } from '../src/db/migrations';
-import { databaseFile } from '../src/db/open';
+import { databaseFile } from '../src/db/backupFolder';
 import { openPostgres } from '../src/db/postgres';
 import { openSqlite } from '../src/db/sqlite';
 import { scratchDatabase } from './support/database';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { ledgerFile } from '../src/db/ledgerFile';
-import { databaseFile } from '../src/db/open';
+import { databaseFile } from '../src/db/backupFolder';
 import { openSqlite } from '../src/db/sqlite';
 import { httpClient, signUpAt } from './support/client';
 import { cleanUp, command, scratchFolder, serve } from './support/process';

@@ -16,8 +16,6 @@ import {
   restoreCommand,
 } from './whereabouts';
 
-export { databaseFile };
-
 async function connect(settings: Settings): Promise<Connection> {
   if (settings.databaseUrl) return (await import('./postgres')).openPostgres(settings.databaseUrl);
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { databaseFile } from '../../src/db/open';
+import { databaseFile } from '../../src/db/backupFolder';
 import { signInAt, signUpAt } from './client';
 import { scratchDatabase } from './database';
 import { command, scratchFolder, serve } from './process';

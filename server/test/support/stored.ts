@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { databaseFile } from '../../src/db/open';
+import { databaseFile } from '../../src/db/backupFolder';
 import { openPostgres } from '../../src/db/postgres';
 import { TABLE_ORDER } from '../../src/db/schema';
 import { openSqlite } from '../../src/db/sqlite';
