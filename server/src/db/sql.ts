@@ -39,6 +39,13 @@ export function keyIn(column: string, keys: Iterable<number>): Expression<SqlBoo
   return sql`${sql.ref(column)} in (${values})`;
 }
 
+/** A group's keys as one text, for `splitKeys`. It is read much faster than a row for each. */
+export const joinedKeys = (column: string): RawBuilder<string | null> =>
+  sql`string_agg(cast(${sql.ref(column)} as text), ',')`;
+
+export const splitKeys = (joined: string | null): number[] =>
+  JSON.parse(`[${joined ?? ''}]`) as number[];
+
 const KEYS_IN_PIECE = 2_000;
 
 /**
@@ -50,6 +57,12 @@ export async function keysInPieces(query: {
 }): Promise<number[][]> {
   const keys = (await query.execute()).map(({ key }) => key);
   return chunks(keys, KEYS_IN_PIECE);
+}
+
+/** A piece's rows in the order of its keys, which saves sorting them again. */
+export function inOrderOf<Row extends { key: number }>(keys: number[], rows: Row[]): Row[] {
+  const byKey = new Map(rows.map((row) => [row.key, row]));
+  return keys.map((key) => byKey.get(key)).filter((row) => row !== undefined);
 }
 
 const MOST_SEARCH_WORDS = 8;
@@ -66,9 +79,9 @@ export function matchesWords(column: string, query: string | undefined): Express
 
 /** The enrolment in scope covers a day from `from` to `to`, or from `from` on. */
 export function enrolledBetween(from: string, to = '9999-12-31'): Expression<SqlBool> {
-  return sql`(coalesce(enrollments.since, '') <= ${to}
-    and coalesce(enrollments.until, '9999-12-31') >= ${from}
-    and coalesce(enrollments.since, '') <= coalesce(enrollments.until, '9999-12-31'))`;
+  return sql`((enrollments.since is null or enrollments.since <= ${to})
+    and (enrollments.until is null
+      or (enrollments.until >= ${from} and enrollments.until >= coalesce(enrollments.since, ''))))`;
 }
 
 /** The name of the member whose key is in `column`; null once their account is erased. */

@@ -4,7 +4,7 @@ import { inOwnClasses, ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { wholeList } from '../../db/paging';
 import type { Db } from '../../db/schema';
-import { enrolledBetween, keyIn, memberName } from '../../db/sql';
+import { enrolledBetween, joinedKeys, keyIn, memberName, splitKeys } from '../../db/sql';
 import type { Feature } from '../feature';
 import { runsOf, type ClassPeople, type Run } from './runs';
 
@@ -13,7 +13,7 @@ async function readClasses(
   db: Db,
   member: Member,
 ): Promise<(ClassRef & ClassPeople & { enrolled: number[] })[]> {
-  const keys = sql`string_agg(cast("personKey" as text), ',')`;
+  const keys = joinedKeys('personKey');
   const { rows } = await sql<
     ClassRef & { own: boolean | number; everyone: string; enrolled: string | null }
   >`
@@ -23,12 +23,11 @@ async function readClasses(
     from classes join enrollments on "classKey" = classes.key
     where "schoolKey" = ${member.schoolKey}
     group by "nameKey", classes.key order by "nameKey", classes.key`.execute(db);
-  const read = (list: string | null): number[] => JSON.parse(`[${list ?? ''}]`) as number[];
   return rows.map((row) => ({
     ...row,
     own: !!row.own,
-    everyone: read(row.everyone),
-    enrolled: read(row.enrolled),
+    everyone: splitKeys(row.everyone),
+    enrolled: splitKeys(row.enrolled),
   }));
 }
 

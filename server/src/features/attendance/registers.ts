@@ -1,25 +1,25 @@
 import {
   addDays,
   endedBefore,
-  groupBy,
   SHEETS_IN_REGISTER,
   type Day,
   type Register,
+  type SheetFigure,
 } from '@sunday-school/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { inOwnClasses } from '../../access/classes';
 import type { Member } from '../../access/gate';
-import type { Db, Tables } from '../../db/schema';
-import { keyIn } from '../../db/sql';
+import type { Db } from '../../db/schema';
+import { joinedKeys, splitKeys } from '../../db/sql';
 import { loadNotices } from './notices';
 import { readRoll } from '../rolls/packed';
-import { loadStudents, movedTo, type Student } from './sheets';
+import { loadStudents, movedTo, type SheetRow, type Student } from './sheets';
 
 export type RegisterVersion = Pick<Register, 'classId' | 'version'> & { key: number };
-type StoredSheet = Selectable<Tables['sheets']>;
 
 const LESSON_REACH_DAYS = 13 * 7;
-const ROLLS_AT_ONCE = 26;
+/** Few runs of absences go further back. */
+const FIRST_ROLLS = 8;
 
 /** A register's version is the revision at which its class's attendance or lessons last changed. */
 export async function registerVersions(
@@ -49,7 +49,7 @@ async function absencesBefore(
   const runs = new Map<number, number>();
   let open = students.filter(({ spans }) => spans.some((span) => !endedBefore(span, date)));
   let before = date;
-  for (let limit = ROLLS_AT_ONCE; open.length > 0; limit *= 4) {
+  for (let limit = FIRST_ROLLS; open.length > 0; limit *= 4) {
     const { rows } = await sql<{ date: Day; roll: string }>`select date, roll from sheets
       where "classKey" = ${classKey} and date < ${before} and "deletedIn" is null
       order by date desc limit ${limit}`.execute(db);
@@ -66,18 +66,31 @@ async function absencesBefore(
   return runs;
 }
 
+type StoredSheet = Pick<SheetRow, 'key' | 'date' | 'revision' | 'takenAt' | 'roll' | SheetFigure> &
+  Pick<SheetRow, 'deletedIn' | 'movedIn' | 'movedToKey' | 'revivedIn'> & {
+    /** Those whom somebody marked absent. */
+    unticked: string | null;
+  };
+
+async function readSheets(
+  db: Db,
+  classKey: number,
+  which: RawBuilder<unknown>,
+): Promise<StoredSheet[]> {
+  const { rows } = await sql<StoredSheet>`select key, date, revision, "takenAt", roll,
+      visitors, bibles, "offeringCents", "deletedIn", "movedIn", "movedToKey", "revivedIn",
+      (select ${joinedKeys('personKey')} from marks
+        where "sheetKey" = sheets.key and marks.present = 0) as unticked
+    from sheets where "classKey" = ${classKey} ${which}`.execute(db);
+  return rows;
+}
+
 async function showSheets(
   db: Db,
   member: Member,
   students: readonly Student[],
   sheets: readonly StoredSheet[],
 ): Promise<Register['sheets']> {
-  const { rows } = await sql<{ sheetKey: number; personKey: number }>`
-    select "sheetKey", "personKey" from marks where present = 0 and ${keyIn(
-      'sheetKey',
-      sheets.map(({ key }) => key),
-    )}`.execute(db);
-  const unticked = groupBy(rows, ({ sheetKey }) => sheetKey);
   const notices = await loadNotices(db, member, sheets);
   const positions = (has: (key: number) => unknown): number[] =>
     students.map((_, index) => index).filter((index) => has(students[index]!.key));
@@ -85,7 +98,7 @@ async function showSheets(
   for (const sheet of sheets) {
     const { date, revision, takenAt, visitors, bibles, offeringCents } = sheet;
     const roll = readRoll(sheet.roll);
-    const absent = new Set(unticked.get(sheet.key)?.map(({ personKey }) => personKey));
+    const absent = new Set(splitKeys(sheet.unticked));
     shown.push({
       date,
       revision,
@@ -138,15 +151,11 @@ export async function readRegister(
   date?: Day,
 ): Promise<Register> {
   const students = await loadStudents(db, key);
-  const ofClass = db.selectFrom('sheets').selectAll().where('classKey', '=', key);
-  const latest = await ofClass
-    .orderBy('date', 'desc')
-    .limit(SHEETS_IN_REGISTER + 1)
-    .execute();
+  const latest = await readSheets(db, key, sql`order by date desc limit ${SHEETS_IN_REGISTER + 1}`);
   const sheets = latest.slice(0, SHEETS_IN_REGISTER);
   const completeFrom = latest.length > sheets.length ? (sheets.at(-1)?.date ?? null) : null;
   if (date && completeFrom && date < completeFrom)
-    sheets.push(...(await ofClass.where('date', '=', date).execute()));
+    sheets.push(...(await readSheets(db, key, sql`and date = ${date}`)));
   const runs = completeFrom ? await absencesBefore(db, key, students, completeFrom) : undefined;
   return {
     classId,

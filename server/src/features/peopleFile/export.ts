@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
 import type { Db } from '../../db/schema';
-import { enrolledBetween, keyIn, keysInPieces } from '../../db/sql';
+import { enrolledBetween, inOrderOf, keyIn, keysInPieces } from '../../db/sql';
 import { speaker } from '../../support/words';
 import { joinClasses } from './classNames';
 
@@ -12,8 +12,6 @@ async function readPeople(db: Db, keys: number[], today: Day): Promise<Exported[
     .selectFrom('people')
     .select(['key', 'id', 'fullName', 'birthDate', 'phone', 'archived'])
     .where(keyIn('key', keys))
-    .orderBy('nameKey')
-    .orderBy('key')
     .execute();
   const enrolments = await db
     .selectFrom('enrollments')
@@ -25,7 +23,7 @@ async function readPeople(db: Db, keys: number[], today: Day): Promise<Exported[
     .orderBy('nameKey')
     .execute();
   const classesOf = groupBy(enrolments, ({ personKey }) => personKey);
-  return people.map((person) => ({
+  return inOrderOf(keys, people).map((person) => ({
     classNames: classesOf.get(person.key)?.map(({ name }) => name) ?? [],
     ...person,
   }));

@@ -10,10 +10,24 @@ import {
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
+import { keyIn } from '../../db/sql';
 import { countSheets, noCounts, PACKED_SHEETS, tallyOf, type Counts } from '../rolls/packed';
 import type { Coverage } from './coverage';
-import { inNameOrder } from './names';
 import { stretches } from './stretches';
+
+interface Named {
+  key: number;
+  id: string;
+  name: string;
+}
+
+/** These people in order of name, or the first few of them. */
+async function inNameOrder(db: Db, keys: number[], limit = keys.length): Promise<Named[]> {
+  if (keys.length === 0) return [];
+  const { rows } = await sql<Named>`select key, id, "fullName" as name from people
+    where ${keyIn('key', keys)} order by "nameKey", key limit ${limit}`.execute(db);
+  return rows;
+}
 
 /** Names are read only for those above the last place, and for those who tie for it. */
 async function ranking(db: Db, counts: Counts): Promise<ReportRow[]> {

@@ -2,7 +2,6 @@ import {
   groupBy,
   NO_MARKS,
   pool,
-  rateOf,
   SHEET_FIGURES,
   withRate,
   type PeriodReport,
@@ -11,11 +10,10 @@ import {
 } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
-import { keyIn, keysInPieces } from '../../db/sql';
+import { inOrderOf, keyIn, keysInPieces } from '../../db/sql';
 import { giveTurn } from '../../support/turns';
 import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../rolls/packed';
 import type { Coverage } from './coverage';
-import { inNameOrder } from './names';
 import { stretches } from './stretches';
 
 type Figures = Record<SheetFigure, number>;
@@ -117,17 +115,14 @@ export async function reportByStudent(db: Db, coverage: Coverage): Promise<Perio
   );
   const rows: PeriodReport['rows'] = [];
   for (const keys of pieces) {
-    for (const { key, id, name } of await inNameOrder(db, keys)) {
-      const tally = marks.get(key) ?? NO_MARKS;
-      const { present, expected } = tally;
-      rows.push({
-        id,
-        name,
-        classNames: classNames.get(key),
-        present,
-        expected,
-        rate: rateOf(tally),
-      });
+    const people = await db
+      .selectFrom('people')
+      .select(['key', 'id', 'fullName as name'])
+      .where(keyIn('key', keys))
+      .execute();
+    for (const { key, id, name } of inOrderOf(keys, people)) {
+      const { present, expected } = marks.get(key) ?? NO_MARKS;
+      rows.push(withRate({ id, name, classNames: classNames.get(key), present, expected }));
     }
   }
   return { rows, ...withRate(pool(rows)) };
