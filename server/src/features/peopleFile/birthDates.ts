@@ -29,6 +29,8 @@ type Parts = { year: string; month: number; day: number };
 type Shape = 'noYear' | 'yearOnly' | 'badDate' | Parts | { year: string; either: [number, number] };
 
 function shapeOf(cell: string): Shape {
+  const iso = /^(\d{4})-(\d\d)-(\d\d)$/.exec(cell);
+  if (iso) return { year: iso[1]!, month: Number(iso[2]), day: Number(iso[3]) };
   if (/^(19|20)\d\d(\.0+)?$/.test(cell)) return 'yearOnly';
   if (/^\d{5}([.,]\d+)?$/.test(cell)) return shapeOf(addDays(EXCEL_EPOCH, parseInt(cell)));
   const dateOnly = cell

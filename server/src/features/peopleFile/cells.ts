@@ -2,6 +2,7 @@ import {
   check,
   classForm,
   fold,
+  fullName,
   LIMITS,
   phoneNumber,
   unguardCell,
@@ -82,6 +83,12 @@ export function birthOf(cells: Cells): string {
   ];
   if (!whole) return shown(joinDate(year, month, dayOfMonth));
   return shown(year && !isDate(shown(whole)) && /\D/.test(whole) ? `${whole} ${year}` : whole);
+}
+
+export function sourceIdOf(cells: Cells): string {
+  const [text] = cells.of('id');
+  const id = text && check(fullName, text).value;
+  return id ? id.toLowerCase().replace(/^(\d+)\.0+$/, '$1') : '';
 }
 
 /** The first usable phone, with a note for each cell that was passed over. */

@@ -9,6 +9,7 @@ import {
   nameOf,
   phoneOf,
   phoneRank,
+  sourceIdOf,
   type Cells,
 } from './cells';
 import { splitClasses, type KnownClasses } from './classNames';
@@ -107,10 +108,7 @@ export function readEntries(
       birthDate: date,
       phone: phoneOf(cells, notes, say),
       classNames: classesOf(listed, notes, say),
-      sourceId:
-        check(fullName, cells.of('id')[0])
-          .value?.toLowerCase()
-          .replace(/^(\d+)\.0+$/, '$1') ?? '',
+      sourceId: sourceIdOf(cells),
       archived: !!goneUnder || isArchived(cells, notes, say),
       isProblem,
       notes,

@@ -70,12 +70,12 @@ export function linesOf(entries: Entry[]): Line[] {
     const earlier = seen.get(facts) ?? 0;
     if (!entry.isProblem) seen.set(facts, earlier + 1);
     return {
-      ...entry,
       key: `${tab}:${line}`,
       nameKey: fold(fullName),
       spelling,
       digest: digestOf(['row', facts, earlier]),
       idDigest: sourceId ? digestOf(['id', spelling, sourceId]) : undefined,
+      ...entry,
     };
   });
   const limit = LIMITS.peopleFileRowsOfOneName;

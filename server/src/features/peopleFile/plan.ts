@@ -132,8 +132,8 @@ export function planImport(
     const [first = line] = who.lines;
     const isNew = who.id === key;
     return {
-      ...row,
       status: isNew ? 'new' : 'existing',
+      ...row,
       notes: [
         ...notes,
         ...(first === line ? [] : [say('import.sameAsRow', { place: placeOf(say, tabs, first) })]),
