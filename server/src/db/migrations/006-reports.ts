@@ -7,10 +7,11 @@ export function reports(engine: Engine): string[] {
     'alter table announcements add column "reminderFor" text',
     `create unique index one_reminder on announcements ("schoolKey", "reminderFor", "classKey")
       where "reminderFor" is not null`,
-    // Years of rolls are read from this alone. PostgreSQL's indexes cannot hold a long one.
+    // Reports read years of sheets from this alone. PostgreSQL's indexes cannot hold a long roll.
     ...(engine === 'sqlite'
       ? [
-          `create index sheets_rolls on sheets ("schoolKey", date, "classKey", roll)
+          `create index sheets_rolls on sheets ("schoolKey", date, "classKey", roll,
+            visitors, bibles, "offeringCents", "takenAt", "deletedIn")
             where "deletedIn" is null`,
         ]
       : []),
