@@ -60,9 +60,12 @@ test('the list that the form shows reads back as the stored titles', () => {
   );
 });
 
-test("a lesson keeps its number, in the reader's language", () => {
-  const say = (_, { number }) => `Lição ${number}`;
-  expect(
-    ['Lesson 3', 'Lição 3', 'Pentecostes'].map((title) => wordLesson({ index: 3, title }, say)),
-  ).toEqual(['Lição 3', 'Lição 3', 'Lição 3: Pentecostes']);
+test.each([
+  ['Lesson 3', 'Lição 3'],
+  ['Lição 3', 'Lição 3'],
+  ['Babel', 'Lição 3: Babel'],
+  ['Lesson 3 – Babel', 'Lição 3: Babel'],
+  ['Lesson 30', 'Lição 3: Lesson 30'],
+])('a third lesson stored as %j reads %j in Portuguese', (title, worded) => {
+  expect(wordLesson({ index: 3, title }, (_, { number }) => `Lição ${number}`)).toBe(worded);
 });

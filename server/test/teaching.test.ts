@@ -69,6 +69,7 @@ test("a class's current unit is the started one that ends last, or else the next
   for (const [title, startDate, lessonCount, expected] of [
     ['Later', '2027-07-04', 13, 'Later'],
     ['Next', '2027-04-04', 13, 'Next'],
+    ['Long ago', '2025-01-05', 13, 'Next'],
     ['Past', '2026-10-04', 12, 'Past'],
     ['Now', '2027-01-03', 13, 'Now'],
     ['Special', '2027-02-28', 1, 'Now'],

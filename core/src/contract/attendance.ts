@@ -7,7 +7,7 @@ import { authorName, byId, day, id, instant, line, pageOf, paging } from './fiel
 import { fullName } from './people';
 import type { RouteTable } from './route';
 import { epoch } from './server';
-import { lessonForm } from './units';
+import { lesson } from './units';
 
 export const headCount = z.int().min(0).max(LIMITS.headCount);
 const counter = z.int().min(0).max(2_000_000_000);
@@ -258,7 +258,7 @@ export const register = z.object({
   /** Sheets before this date are left out, but for the `date` asked for. Null where none is. */
   completeFrom: day.nullable(),
   /** The lessons within 13 weeks of today, and those of the `date` asked for, by date. */
-  lessons: z.array(lessonForm.extend({ id })),
+  lessons: z.array(lesson.omit({ unitId: true })),
 });
 export type Register = z.output<typeof register>;
 

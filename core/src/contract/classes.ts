@@ -33,7 +33,7 @@ const schoolClass = z.object({
   /** In the order of the names. */
   teacherPhones: z.array(z.string().nullable()).optional(),
   studentCount: z.int().optional(),
-  /** For staff: the started unit that ends last or, before any has started, the first that will. */
+  /** For staff: of the units started in the past 60 weeks, the one that ends last, or else the next. */
   currentUnit: z.object({ title: z.string(), lessonCount: z.int(), doneCount: z.int() }).optional(),
 });
 export type SchoolClass = z.output<typeof schoolClass>;

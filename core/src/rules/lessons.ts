@@ -5,15 +5,19 @@ export interface LessonTitle {
   title: string;
 }
 
-/** Empty where the stored title is only the lesson's number, in its author's language. */
+const AFTER_NUMBER = /^( ?[-–—.:] |$)/;
+
+/** A stored title without the "Lesson 3" that it may start with, in its author's language. */
 export function ownTitleOf({ index, title }: LessonTitle): string {
-  const defaults = termPhrases.lesson.map((text) => text.replace('{{number}}', String(index)));
-  return defaults.includes(title) ? '' : title;
+  const numbers = termPhrases.lesson.map((text) => text.replace('{{number}}', String(index)));
+  const number = numbers.find((one) => title.startsWith(one));
+  const rest = title.slice(number?.length);
+  return number && AFTER_NUMBER.test(rest) ? rest.replace(AFTER_NUMBER, '') : title;
 }
 
 /** The lessons that have a title of their own. */
 export const titlesOf = (lessons: readonly LessonTitle[]): LessonTitle[] =>
-  lessons.filter(ownTitleOf).map(({ index, title }) => ({ index, title }));
+  lessons.filter(ownTitleOf).map((lesson) => ({ index: lesson.index, title: ownTitleOf(lesson) }));
 
 /** "Lesson 3" or "Lesson 3: Pentecost", in the reader's language. */
 export function wordLesson(

@@ -1,6 +1,6 @@
 import type { SchoolClass } from '@sunday-school/core';
 import { memo, type ReactElement } from 'react';
-import { ItemCard, ProgressBar } from '../../components/UI';
+import { ItemCard, ProgressBar, Txt } from '../../components/UI';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { dotted } from '../../utils/wording';
@@ -11,15 +11,15 @@ export const ClassRow = memo(function ClassRow({ of }: { of: SchoolClass }): Rea
   const navigation = useStackNavigation();
   const { id, name, studentCount, ageGroup, room, teacherNames, currentUnit: unit } = of;
   const students = t('class.studentCount', { count: studentCount });
-  const facts = dotted(students, ageGroup, room, teacherNames.join(', '));
   const progress = unit && t('unit.progress', { done: unit.doneCount, count: unit.lessonCount });
   return (
     <ItemCard
       lead="school"
       title={name}
-      detail={unit ? `${facts}\n${dotted(unit.title, progress)}` : facts}
+      detail={dotted(students, ageGroup, room, teacherNames.join(', '))}
       onPress={() => navigation.navigate('ClassDetail', { classId: id })}
     >
+      {unit && <Txt kind="small">{dotted(unit.title, progress)}</Txt>}
       {unit && <ProgressBar fill="secondaryFill" share={unit.doneCount / unit.lessonCount} />}
     </ItemCard>
   );

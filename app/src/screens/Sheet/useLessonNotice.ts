@@ -1,3 +1,4 @@
+import { wordLesson } from '@sunday-school/core';
 import type { NoticeProps } from '../../components/UI';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction, useSend } from '../../hooks/useAction';
@@ -15,7 +16,7 @@ export function useLessonNotice({
   const { session } = useAccount();
   const { run } = useAction();
   if (!lesson) return undefined;
-  const { id, title, status } = lesson;
+  const { id, status } = lesson;
   const isDone = status === 'done';
 
   async function toggle(): Promise<void> {
@@ -25,7 +26,7 @@ export function useLessonNotice({
 
   return {
     icon: isDone ? 'book' : 'book-outline',
-    text: dotted(title, status !== 'planned' && t(`unit.${status}`)),
+    text: dotted(wordLesson(lesson, t), status !== 'planned' && t(`unit.${status}`)),
     action: t(isDone ? 'sheet.reopenLesson' : 'sheet.markDone'),
     onPress: () => run(toggle),
   };

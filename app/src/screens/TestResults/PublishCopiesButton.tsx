@@ -17,7 +17,10 @@ export function PublishCopiesButton({ test }: { test: Test }): ReactElement | nu
   const count = drafts.length;
   const question = {
     title: t('test.publishInTitle', { count }),
-    message: drafts.map(({ className }) => className).join(', '),
+    message: drafts
+      .map(({ className }) => className)
+      .sort()
+      .join(', '),
     action: t('test.publish'),
   };
 

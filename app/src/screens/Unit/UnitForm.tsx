@@ -89,9 +89,9 @@ function UnitForm({ title, classId, existing, original }: Props): ReactElement {
     .map((lesson) => wordLesson(lesson, t));
 
   function typeTitles(text: string): void {
-    titles.onChange(text);
     const listed = Math.min(readTitles(text).at(-1)?.index ?? 0, LIMITS.lessonsPerUnit);
     count.onChange(String(Math.max(givenCount, listed) || QUARTER));
+    titles.onChange(text);
   }
 
   function typeCount(text: string): void {

@@ -124,7 +124,8 @@ async function lessonsAround(
 ): Promise<Register['lessons']> {
   const [from, to] = [addDays(today, -LESSON_REACH_DAYS), addDays(today, LESSON_REACH_DAYS)];
   const { rows } = await sql<Register['lessons'][number]>`
-    select l.id, l.title, l.date, l.status from units u join lessons l on l."unitKey" = u.key
+    select l.id, l."index", l.title, l.date, l.status
+    from units u join lessons l on l."unitKey" = u.key
     where u."classKey" = ${classKey} and (l.date between ${from} and ${to} or l.date = ${date})
     order by l.date, l.key`.execute(db);
   return rows;

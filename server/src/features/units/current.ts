@@ -1,13 +1,16 @@
-import type { Day, SchoolClass } from '@sunday-school/core';
+import { addDays, type Day, type SchoolClass } from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 
 type CurrentUnit = NonNullable<SchoolClass['currentUnit']>;
 
+/** The longest unit, with some Sundays off. One that started earlier is over. */
+const LONGEST_UNIT_DAYS = 60 * 7;
+
 /**
- * By class key. Of the units that have started, the one whose last lesson is the latest, so that a
- * special Sunday does not hide its quarter. Before any has started, the first that will.
+ * By class key. Of the units that started lately, the one that ends last, so that a special Sunday
+ * does not hide its quarter. Without one, the next to start.
  */
 export async function currentUnits(
   db: Db,
@@ -21,9 +24,9 @@ export async function currentUnits(
       (select count(*) ${lessons} and status = 'done') as "doneCount"
     from units where key in (
       select coalesce(
-        (${units} and "startDate" <= ${today}
+        (${units} and "startDate" between ${addDays(today, -LONGEST_UNIT_DAYS)} and ${today}
           order by (select date ${lessons} order by "index" desc limit 1) desc, key desc limit 1),
-        (${units} order by "startDate", key limit 1))
+        (${units} and "startDate" > ${today} order by "startDate", key limit 1))
       from classes where ${keyIn('classes.key', classKeys)})`.execute(db);
   return new Map(rows.map(({ classKey, ...unit }) => [classKey, unit]));
 }
