@@ -39,9 +39,9 @@ export const classPhrases = {
   figuresOnly: ['Figures only, roll not taken', 'Só os números, sem chamada'],
   firstDay: ['First day', 'Primeiro dia'],
   firstDayHint: ['Empty means from the very beginning.', 'Em branco significa desde o início.'],
-  former: ['Former', 'Antigos'],
+  former: ['Former', 'Ex-alunos'],
   formerClass: ['No longer enrolled', 'Matrícula encerrada'],
-  inUse: ['In use', 'Em uso'],
+  inUse: ['In use', 'Ativas'],
   justMovedIn: ['Just moved in', 'Acabou de vir de outra classe'],
   lastDay: ['Last day', 'Último dia'],
   lastDayHint: [
@@ -76,7 +76,7 @@ export const classPhrases = {
   noneAssigned: ['You have no class yet', 'Você ainda não tem classe'],
   noneAssignedText: [
     'Ask the secretary to give you your class. It then appears here.',
-    'Peça à secretaria que atribua a sua classe. Ela aparecerá aqui.',
+    'Peça à secretaria para incluir você na sua classe. Ela vai aparecer aqui.',
   ],
   unassigned_one: [
     '{{count}} teacher has no class: {{names}}. Edit a class to choose its teachers.',

@@ -35,7 +35,7 @@ export const unitPhrases = {
 
 export const testPhrases = {
   add: ['Add test', 'Adicionar prova'],
-  addOption: ['Add option', 'Adicionar opção'],
+  addOption: ['Add option', 'Adicionar alternativa'],
   awarded_one: [
     "Teacher's mark: {{awarded}} of {{count}} point",
     'Nota do professor: {{awarded}} de {{count}} ponto',
@@ -60,14 +60,14 @@ export const testPhrases = {
   close: ['Close test now', 'Encerrar prova agora'],
   closeText: [
     'Students can no longer submit, and they are shown the correct options.',
-    'Os alunos não poderão mais enviar, e verão as opções corretas.',
+    'Os alunos não poderão mais enviar, e verão as alternativas corretas.',
   ],
   closeTitle: ['Close this test now?', 'Encerrar esta prova agora?'],
   closed: ['Closed', 'Encerrada'],
   closes: ['Closes', 'Encerra'],
   copy: ['Copy test', 'Copiar prova'],
-  correct: ['Correct option', 'Opção correta'],
-  correctIs: ['Correct option: {{answer}}', 'Opção correta: {{answer}}'],
+  correct: ['Correct option', 'Alternativa correta'],
+  correctIs: ['Correct option: {{answer}}', 'Alternativa correta: {{answer}}'],
   deleteTitle: ['Delete this test?', 'Excluir esta prova?'],
   draft: ['Draft', 'Rascunho'],
   edit: ['Edit test', 'Editar prova'],
@@ -77,7 +77,7 @@ export const testPhrases = {
   ],
   frozen: [
     'A student has submitted this test. You can correct its wording, correct options and points; every submission is then scored again.',
-    'Um aluno já enviou esta prova. Você pode corrigir o texto, as opções corretas e os pontos; as notas são então recalculadas.',
+    'Um aluno já enviou esta prova. Você pode corrigir o texto, as alternativas corretas e os pontos; as notas são então recalculadas.',
   ],
   keyLater: [
     'You will see which answers were right when the test closes, on {{time}}.',
@@ -85,7 +85,7 @@ export const testPhrases = {
   ],
   keyShown: [
     'Students have been shown the correct options since this test closed. Whoever submits after it reopens may know them.',
-    'Os alunos podem ver as opções corretas desde que a prova encerrou. Quem enviar depois de reaberta pode já conhecê-las.',
+    'Os alunos podem ver as alternativas corretas desde que a prova encerrou. Quem enviar depois de reaberta pode já conhecê-las.',
   ],
   markByKey: ['Left empty, it earns {{points}}', 'Se ficar vazio, vale {{points}}'],
   newClosing: ['Choose a new closing time', 'Escolha um novo horário de encerramento'],
@@ -106,7 +106,7 @@ export const testPhrases = {
   open: ['Open', 'Aberta'],
   opens: ['Opens', 'Abre'],
   opensOn: ['opens {{time}}', 'abre em {{time}}'],
-  option: ['Option {{letter}}', 'Opção {{letter}}'],
+  option: ['Option {{letter}}', 'Alternativa {{letter}}'],
   pendingMarking: ['Pending marking', 'Aguardando correção'],
   points: ['Points', 'Pontos'],
   pointsOutOf: ['Points, out of {{points}}', 'Pontos, de {{points}}'],
@@ -126,7 +126,7 @@ export const testPhrases = {
   question: ['Question {{number}}', 'Pergunta {{number}}'],
   questionOf: ['Question {{number}} of {{total}}', 'Pergunta {{number}} de {{total}}'],
   questions: ['Questions', 'Perguntas'],
-  removeOption: ['Remove option {{letter}}', 'Remover opção {{letter}}'],
+  removeOption: ['Remove option {{letter}}', 'Remover alternativa {{letter}}'],
   removeQuestion: ['Remove question {{number}}', 'Remover pergunta {{number}}'],
   removeTitle: ['Remove question {{number}}?', 'Remover a pergunta {{number}}?'],
   remove: ['Remove', 'Remover'],
@@ -142,7 +142,7 @@ export const testPhrases = {
   submitText: ['You can submit only once.', 'Você só pode enviar uma vez.'],
   submitTitle: ['Submit your answers?', 'Enviar suas respostas?'],
   taken: ['Taken; answers erased', 'Feita; respostas apagadas'],
-  text: ['Short text', 'Texto curto'],
+  text: ['Short text', 'Resposta escrita'],
   thanks: ['Thank you! Your answers were submitted.', 'Obrigado! Suas respostas foram enviadas.'],
   title: ['Tests', 'Provas'],
   until: ['until {{time}}', 'até {{time}}'],

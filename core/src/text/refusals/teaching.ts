@@ -21,7 +21,7 @@ export const teachingRefusals = {
   test_frozen: [
     409,
     'A student has submitted this test, so questions and options cannot be added, removed or reordered',
-    'Um aluno já enviou esta prova, por isso não é possível adicionar, remover ou reordenar perguntas e opções',
+    'Um aluno já enviou esta prova, por isso não é possível adicionar, remover ou reordenar perguntas e alternativas',
   ],
   test_not_open: [409, 'This test is not open yet', 'Esta prova ainda não abriu'],
   test_closed: [409, 'This test is closed', 'Esta prova está encerrada'],
