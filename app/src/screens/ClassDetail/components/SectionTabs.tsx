@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Tap, Txt } from '../../../components/UI';
 import { DASHED, RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';
@@ -21,6 +21,8 @@ export function SectionTabs({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const line = useRef<ScrollView>(null);
   const fontSize = fontSizeFor(useWideRoom());
+  // A line that fits shares out its spare room, and one that scrolls has none.
+  const paddingHorizontal = useWindowDimensions().fontScale > 1 ? 8 : 1;
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     line.current?.scrollTo({ x: Math.max(0, layout.x - TARGET), animated: false });
   return (
@@ -41,7 +43,7 @@ export function SectionTabs({ value, onChange }: Props): ReactElement {
           aria-checked={tab === value}
           onPress={() => onChange(tab)}
           onLayout={tab === value ? reveal : undefined}
-          style={[styles.tab, tab === value && styles.chosen]}
+          style={[styles.tab, { paddingHorizontal }, tab === value && styles.chosen]}
         >
           <Txt
             kind="label"
@@ -65,7 +67,6 @@ const useStyles = paletteStyles((palette) => ({
     minWidth: TARGET,
     minHeight: TARGET,
     justifyContent: 'center',
-    paddingHorizontal: 1,
     borderRadius: RADIUS.group,
     borderWidth: DASHED.borderWidth,
     borderColor: palette.surface,
