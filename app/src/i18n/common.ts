@@ -98,5 +98,4 @@ export const commonPhrases = {
   undo: ['Undo', 'Desfazer'],
   unexpected: ['Something went wrong. Try again.', 'Algo deu errado. Tente novamente.'],
   updated: ['Updated {{time}}', 'Última atualização: {{time}}'],
-  withWaiting: ['{{label}}, {{count}} waiting', '{{label}}, {{count}} aguardando'],
 } as const satisfies Phrases;

@@ -4,6 +4,7 @@ import { ErasureNotices } from '../../components/people/ErasureNotices';
 import { Screen } from '../../components/page/Screen';
 import { Columns, Group, MenuRow, Pill } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
+import { useAgenda } from '../../hooks/useAgenda';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePendingCount } from '../../hooks/usePendingCount';
 import { useText } from '../../hooks/useText';
@@ -14,6 +15,7 @@ export function MoreScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { school, membership, is } = useSchool();
   const count = usePendingCount();
+  const unseen = useAgenda().unseenAnnouncements;
   return (
     <Screen wide title={t('common.more')} subtitle={school.name}>
       <ErasureNotices />
@@ -44,6 +46,9 @@ export function MoreScreen(): ReactElement {
             <MenuRow
               lead="megaphone"
               title={t('news.title')}
+              trail={
+                unseen > 0 && <Pill mood="warning" text={t('student.unseen', { count: unseen })} />
+              }
               onPress={() => navigation.navigate('Announcements')}
             />
           </Group>
