@@ -1,3 +1,6 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { LinkedText } from '../src/screens/Announcements/LinkedText';
 import { splitAtLinks } from '../src/screens/Announcements/splitAtLinks';
 
 test.each([
@@ -23,4 +26,11 @@ test.each([
   const pieces = splitAtLinks(written);
   expect(pieces.flatMap(({ address }) => address ?? [])).toEqual(addresses);
   expect(pieces.map(({ text }) => text).join('')).toBe(written);
+});
+
+test('a tap hands a link to the system', () => {
+  Linking.openURL.mockResolvedValueOnce(true);
+  render(<LinkedText>Sign up at www.example.org/retreat.</LinkedText>);
+  fireEvent.press(screen.getByRole('link'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://www.example.org/retreat');
 });
