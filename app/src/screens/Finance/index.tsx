@@ -48,9 +48,13 @@ export function FinanceScreen(): ReactElement {
         header={
           <>
             {periodPicker}
-            {summary && <Totals summary={summary} />}
-            <Offerings days={unrecorded} />
-            {summary && <Exports period={period} />}
+            {summary && (
+              <>
+                <Totals summary={summary} />
+                <Offerings days={unrecorded} />
+                <Exports period={period} />
+              </>
+            )}
           </>
         }
         renderItem={({ item }) => (
