@@ -119,7 +119,7 @@ export default ts.config(
   },
   ...oneWay(
     'core/src',
-    ['contract', 'rules', 'text'],
+    ['contract', 'rules', 'text', 'languages'],
     [not('^node:|/(server|app)/', 'The core does no I/O.')],
   ),
   ...oneWay('server/src', ['cli', 'http', 'features', 'access', 'db', 'support'], [NOT_THE_APP]),

@@ -1,4 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { version } from '../package.json';
 import firebase from './firebase-files';
 
@@ -16,6 +18,10 @@ function presetServer(): string | undefined {
     'SERVER_URL must be https:// and a host with nothing after it, such as https://school.example.org',
   );
 }
+
+const supportedLocales = readdirSync(join(__dirname, '../core/src/languages')).flatMap(
+  (file) => /(.+)\.json$/.exec(file)?.[1] ?? [],
+);
 
 const splash = { image: './assets/splash.png', imageWidth: 160 };
 
@@ -64,7 +70,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: '#5d8bf4', defaultChannel: 'announcements' },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'pt'] }],
+    ['expo-localization', { supportedLocales }],
     'expo-background-task',
     'expo-font',
     'expo-web-browser',

@@ -50,7 +50,6 @@ export * from './rules/spans';
 export * from './rules/zones';
 export * from './text/csv';
 export * from './text/escape';
-export * from './text/phrases';
 export * from './text/problems';
-export * from './text/refusals';
+export * from './text/translations';
 export * from './time';

@@ -1,5 +1,5 @@
 import { sheetDraftId } from '../../app/src/state/drafts';
-import { addedBy, withAdded } from '../../app/src/state/roll';
+import { addedBy, withAdded } from '../../app/src/state/sheetView';
 import {
   afterSaving,
   moveOf,

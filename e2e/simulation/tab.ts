@@ -5,7 +5,7 @@ import { openCopy } from '../../app/src/state/copy';
 import { EMPTY_OUTBOX } from '../../app/src/state/outbox';
 import { layOver } from '../../app/src/state/overlay';
 import { heldRegister } from '../../app/src/state/registers';
-import { viewSheet } from '../../app/src/state/roll';
+import { viewSheet } from '../../app/src/state/sheetView';
 import { requestOf } from '../../server/test/support/client';
 
 /** The app's storage over a map. `step` runs each access, and `changed` hears of each key. */

@@ -2,7 +2,7 @@ import type { Day } from '@sunday-school/core';
 import { useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { sheetDraftId, useDrafts } from '../state/drafts';
-import { addedBy, sharingWith, viewSheet, withAdded, type SheetView } from '../state/roll';
+import { addedBy, sharingWith, viewSheet, withAdded, type SheetView } from '../state/sheetView';
 import { useOverlay, useRegister } from './useRegisters';
 import type { Reading } from './useRead';
 import { useStableParts } from './useStableParts';

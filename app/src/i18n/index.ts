@@ -1,59 +1,15 @@
 import {
-  problemPhrases,
-  refusalPhrases,
-  termPhrases,
+  LANGUAGES,
   translationOptions,
+  TRANSLATIONS,
   type Language,
   type Problem,
+  type TextKey,
 } from '@sunday-school/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { absenteePhrases } from './absentees';
-import { accessPhrases, profilePhrases } from './account';
-import { sheetPhrases } from './attendance';
-import { classPhrases } from './classes';
-import { commonPhrases } from './common';
-import { dayReportPhrases } from './dayReport';
-import { importPhrases } from './import';
-import { memberPhrases } from './members';
-import { financePhrases, newsPhrases, troublePhrases } from './office';
-import { peoplePhrases } from './people';
-import { reportPhrases } from './reports';
-import { rollBookPhrases } from './rollBook';
-import { studentPhrases } from './student';
-import { syncPhrases } from './sync';
-import { testPhrases, unitPhrases } from './teaching';
 
-const groups = {
-  term: termPhrases,
-  problem: problemPhrases,
-  refusal: refusalPhrases,
-  common: commonPhrases,
-  access: accessPhrases,
-  profile: profilePhrases,
-  sheet: sheetPhrases,
-  sync: syncPhrases,
-  class: classPhrases,
-  report: reportPhrases,
-  absent: absenteePhrases,
-  day: dayReportPhrases,
-  rollBook: rollBookPhrases,
-  member: memberPhrases,
-  people: peoplePhrases,
-  import: importPhrases,
-  unit: unitPhrases,
-  test: testPhrases,
-  finance: financePhrases,
-  news: newsPhrases,
-  student: studentPhrases,
-  trouble: troublePhrases,
-};
-
-type Groups = typeof groups;
-type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
-export type TextKey = {
-  [G in keyof Groups]: `${G}.${Singular<keyof Groups[G]> & string}`;
-}[keyof Groups];
+export type { TextKey };
 
 export type Translate = (
   key: TextKey,
@@ -61,13 +17,13 @@ export type Translate = (
 ) => string;
 
 /** Each in its own language, so that anyone can find theirs. */
-export const LANGUAGE_NAMES: { value: Language; label: string }[] = [
-  { value: 'en', label: 'English' },
-  { value: 'pt', label: 'Português' },
-];
+export const LANGUAGE_NAMES = LANGUAGES.map((value) => ({
+  value,
+  label: TRANSLATIONS[value].locale.name,
+}));
 
 export const i18n = createInstance().use(initReactI18next);
-void i18n.init({ ...translationOptions(groups), lng: 'en' });
+void i18n.init({ ...translationOptions(), lng: 'en' });
 
 /** Texts without values, by language and key. A sheet asks for several at each tap and each key. */
 const plainTexts = new Map<string, string>();

@@ -7,7 +7,7 @@ import {
 } from '@sunday-school/core';
 import type { Overlay } from './overlay';
 import { isRecent, knowsDate, type HeldRegister } from './registers';
-import { countedSheet } from './roll';
+import { countedSheet } from './sheetView';
 
 export interface HeldReport {
   report: DayReport;

@@ -1,6 +1,6 @@
 import { SHEET_FIGURES, type Day, type SheetFigure, type SheetPlace } from '@sunday-school/core';
 import type { ChangeOf } from './outbox/entries';
-import { addedBy, withAdded, type SheetView } from './roll';
+import { addedBy, withAdded, type SheetView } from './sheetView';
 
 /*
  * What a user does to a sheet before saving, and the entries that come of it. Each edit takes the

@@ -7,6 +7,7 @@ import {
   type ClockReading,
   type Day,
   type Period,
+  type Translation,
   type WallTime,
 } from '@sunday-school/core';
 import { endOfMonth } from 'date-fns/endOfMonth';
@@ -15,33 +16,18 @@ import { endOfWeek } from 'date-fns/endOfWeek';
 import { endOfYear } from 'date-fns/endOfYear';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { enUS } from 'date-fns/locale/en-US';
-import { ptBR } from 'date-fns/locale/pt-BR';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
-import { currentLanguage, translate } from '../i18n';
+import { translate } from '../i18n';
+import { locale } from '../i18n/dateLocale';
 import { knownZone, schoolRegion, toWallTime } from './schoolRegion';
 
-const LOCALES = { en: enUS, pt: ptBR };
+type Style = keyof Translation['datePattern'];
 
-const PATTERNS = {
-  short: { en: 'MMM d', pt: 'd MMM' },
-  weekday: { en: 'EEE, MMM d', pt: 'EEEEEE, d MMM' },
-  full: { en: 'MMM d, yyyy', pt: 'd MMM yyyy' },
-  long: { en: 'EEEE, MMM d, yyyy', pt: 'EEEE, d MMM yyyy' },
-  month: { en: 'MMMM yyyy', pt: "MMMM 'de' yyyy" },
-  shortMonth: { en: 'MMM', pt: 'MMM' },
-  time: { en: 'p', pt: 'p' },
-};
-
-type Style = keyof typeof PATTERNS;
-
-export function showDate(date: Date, style: Style): string {
-  const language = currentLanguage();
-  return format(date, PATTERNS[style][language], { locale: LOCALES[language] });
-}
+export const showDate = (date: Date, style: Style): string =>
+  format(date, translate(`datePattern.${style}`), { locale });
 
 /** Noon on the phone's own calendar, which is that day in every zone and on every clock change. */
 export function toLocalDate(day: Day): Date {
@@ -101,7 +87,7 @@ export function explainWallTime(wallTime: string): string | undefined {
 
 export function showWait(since: string, now: number): string {
   const start = Math.min(Date.parse(since), now - 60_000);
-  return formatDistanceStrict(start, now, { locale: LOCALES[currentLanguage()] });
+  return formatDistanceStrict(start, now, { locale });
 }
 
 export const PERIOD_KINDS = ['week', 'month', 'quarter', 'year', 'custom'] as const;

@@ -1,4 +1,4 @@
-import { guardCell, LIST_SEPARATOR, type Day } from '@sunday-school/core';
+import { guardCell, listSeparatorOf, type Day } from '@sunday-school/core';
 import { currentLanguage } from '../i18n';
 
 type Cell = string | number | { day: Day };
@@ -14,5 +14,5 @@ export function reportCsv(rows: readonly (readonly Cell[])[]): string {
   // Quoted throughout, so that a spreadsheet that splits at the other separator starts no new cell.
   const cell = (value: Cell): string => `"${write(value)}"`;
   // Without the mark, Excel reads UTF-8 as the system's code page.
-  return `\ufeff${rows.map((row) => `${row.map(cell).join(LIST_SEPARATOR[language])}\r\n`).join('')}`;
+  return `\ufeff${rows.map((row) => `${row.map(cell).join(listSeparatorOf(language))}\r\n`).join('')}`;
 }

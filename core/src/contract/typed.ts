@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hasCents, readAmount } from '../rules/money';
-import type { Language } from '../text/phrases';
+import type { Language } from '../text/translations';
 import { problem, type Problem } from '../text/problems';
 
 interface AmountField {

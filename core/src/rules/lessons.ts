@@ -1,4 +1,4 @@
-import { termPhrases } from '../text/phrases';
+import { TRANSLATIONS } from '../text/translations';
 
 export interface LessonTitle {
   index: number;
@@ -9,7 +9,9 @@ const AFTER_NUMBER = /^( ?[-–—.:] |$)/;
 
 /** A stored title without the "Lesson 3" that it may start with, in its author's language. */
 export function ownTitleOf({ index, title }: LessonTitle): string {
-  const numbers = termPhrases.lesson.map((text) => text.replace('{{number}}', String(index)));
+  const numbers = Object.values(TRANSLATIONS).map(({ term }) =>
+    term.lesson.replace('{{number}}', String(index)),
+  );
   const number = numbers.find((one) => title.startsWith(one));
   const rest = title.slice(number?.length);
   return number && AFTER_NUMBER.test(rest) ? rest.replace(AFTER_NUMBER, '') : title;

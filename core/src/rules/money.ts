@@ -1,10 +1,10 @@
-import type { Language } from '../text/phrases';
+import { TRANSLATIONS, type Language } from '../text/translations';
 import { LIMITS } from './limits';
 
 export type AmountProblem = 'amountUnreadable' | 'amountAmbiguous' | 'amountTooLarge';
 export type AmountReading = { cents: number } | { problem: AmountProblem };
 
-const DECIMAL_MARK: Record<Language, string> = { en: '.', pt: ',' };
+const decimalMarkOf = (language: Language): string => TRANSLATIONS[language].locale.decimalMark;
 
 /** The currencies that have no minor unit in ISO 4217. They are stored in hundredths like any other. */
 const WHOLE_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(
@@ -32,7 +32,7 @@ export function readAmount(typed: string, language: Language): AmountReading {
     return { problem: 'amountUnreadable' };
   }
   // In English "1.234" is either three decimals or a foreign thousand.
-  if (groupMark === DECIMAL_MARK[language] && !decimalMark) return { problem: 'amountAmbiguous' };
+  if (groupMark === decimalMarkOf(language) && !decimalMark) return { problem: 'amountAmbiguous' };
   const cents = Number(whole.replace(/\D/g, '')) * 100 + Number(decimals.padEnd(2, '0'));
   return cents > LIMITS.amountCents ? { problem: 'amountTooLarge' } : { cents };
 }
@@ -41,5 +41,5 @@ export function readAmount(typed: string, language: Language): AmountReading {
 export function writeAmount(cents: number, language: Language, currency = 'USD'): string {
   const whole = String(Math.floor(cents / 100));
   if (decimalsOf(cents, currency) === 0) return whole;
-  return `${whole}${DECIMAL_MARK[language]}${String(cents % 100).padStart(2, '0')}`;
+  return `${whole}${decimalMarkOf(language)}${String(cents % 100).padStart(2, '0')}`;
 }

@@ -1,4 +1,4 @@
-import type { Language } from './phrases';
+import { TRANSLATIONS, type Language } from './translations';
 
 // A spreadsheet would run the first kind as a formula, and round the second or turn it into a date.
 const NEEDS_GUARD = /^(?:'*[=+\-@\t\r＝＋－＠]|'*[\d./E-]+$)/;
@@ -10,4 +10,5 @@ export const unguardCell = (cell: string): string =>
   cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
 
 /** Excel splits a CSV at its language's list separator. */
-export const LIST_SEPARATOR: Record<Language, string> = { en: ',', pt: ';' };
+export const listSeparatorOf = (language: Language): string =>
+  TRANSLATIONS[language].locale.listSeparator;

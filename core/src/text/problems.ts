@@ -1,61 +1,9 @@
 import type { z } from 'zod';
-import type { Phrases } from './phrases';
+import type { Translation } from './translations';
 
-/** What can be wrong with one field. Forms and the server both word it from here. */
-export const problemPhrases = {
-  required: ['This is required', 'Este campo é obrigatório'],
-  invalid: ['This value is not valid', 'Este valor não é válido'],
-  tooShort: ['Use at least {{limit}} characters', 'Use pelo menos {{limit}} caracteres'],
-  tooLong: ['Use at most {{limit}} characters', 'Use no máximo {{limit}} caracteres'],
-  tooSmall: ['Must be at least {{limit}}', 'Deve ser no mínimo {{limit}}'],
-  tooLarge: ['Must be at most {{limit}}', 'Deve ser no máximo {{limit}}'],
-  tooFew: ['Give at least {{limit}}', 'Informe pelo menos {{limit}}'],
-  tooMany: ['Give at most {{limit}}', 'Informe no máximo {{limit}}'],
-  wholeNumber: ['Type a whole number', 'Digite um número inteiro'],
-  hiddenCharacters: ['Remove the control characters', 'Remova os caracteres de controle'],
-  email: ['Type an e-mail address', 'Digite um endereço de e-mail'],
-  phone: ['Type a phone number', 'Digite um número de telefone'],
-  date: [
-    'Give a real date from 1900 to 2199, as YYYY-MM-DD',
-    'Informe uma data real de 1900 a 2199, como AAAA-MM-DD',
-  ],
-  instant: ['Give a date and time with an offset', 'Informe data e hora com o fuso'],
-  future: ['This date is in the future', 'Esta data está no futuro'],
-  past: ['This time has already passed', 'Este horário já passou'],
-  endBeforeStart: ['The end is before the start', 'O fim é anterior ao início'],
-  periodTooLong: ['Choose {{limit}} years or fewer', 'Escolha no máximo {{limit}} anos'],
-  repeated: ['The same one is given twice', 'O mesmo item aparece duas vezes'],
-  timeZone: [
-    'Give a time zone such as America/Sao_Paulo',
-    'Informe um fuso como America/Sao_Paulo',
-  ],
-  currency: [
-    'Give the code of a real currency, such as USD',
-    'Informe o código de uma moeda existente, como BRL',
-  ],
-  joinCode: ['The code has 6 letters and digits', 'O código tem 6 letras e números'],
-  lessonTwice: [
-    'Two lines would be lesson {{limit}}. Keep one line for each lesson, and no heading.',
-    'Duas linhas ficariam como lição {{limit}}. Deixe uma linha por lição, sem cabeçalho.',
-  ],
-  titlesPastEnd: [
-    'The list of titles goes up to lesson {{limit}}',
-    'A lista de títulos vai até a lição {{limit}}',
-  ],
-  oneCorrect: ['Pick the correct option', 'Escolha a opção correta'],
-  time: ['Type a time such as 09:30', 'Digite um horário como 09:30'],
-  amountZero: ['The amount must be more than zero', 'O valor deve ser maior que zero'],
-  amountUnreadable: ['Type an amount such as 12.50', 'Digite um valor como 12,50'],
-  amountAmbiguous: [
-    'This could be thousands or cents. Type it as 1234.00 or 1.23',
-    'Isto pode ser milhares ou centavos. Digite 1234,00 ou 1,23',
-  ],
-  amountWhole: ['Type a whole amount, such as 1200', 'Digite um valor inteiro, como 1200'],
-  amountTooLarge: ['The most for one entry is 100,000', 'O máximo por lançamento é 100.000'],
-} as const satisfies Phrases;
-
+/** What is wrong with one field. Forms and the server word it alike. */
 export interface Problem {
-  key: keyof typeof problemPhrases;
+  key: keyof Translation['problem'];
   limit?: number;
 }
 

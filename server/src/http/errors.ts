@@ -1,12 +1,8 @@
-import {
-  pickLanguage,
-  refusalStatus,
-  type ErrorAnswer,
-  type RefusalCode,
-} from '@sunday-school/core';
+import { pickLanguage, type ErrorAnswer, type RefusalCode } from '@sunday-school/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isRefusedWrite } from '../db/faults';
 import { Conflict, InvalidInput, Refusal } from '../support/refusal';
+import { STATUS_OF } from '../support/statuses';
 import { speaker, wordRefusal } from '../support/words';
 import { failurePage } from './failurePage';
 
@@ -56,7 +52,7 @@ export function answerError(error: Error, request: FastifyRequest, reply: Fastif
   const refusal = asRefusal(error as FastifyError, request);
   const { code, values } = refusal;
   if (code === 'too_many_tries') reply.header('retry-after', Number(values.minutes) * 60);
-  send(refusalStatus(code), {
+  send(STATUS_OF[code], {
     ...wordRefusal(say, refusal),
     ...(error instanceof Conflict && { stored: error.stored }),
   });

@@ -1,5 +1,5 @@
 import { translate as t } from '../../i18n';
-import type { SheetSummary, SheetStatus } from '../../state/roll';
+import type { SheetSummary, SheetStatus } from '../../state/sheetView';
 import { dotted } from '../../utils/wording';
 import type { IconName, Mood } from '../UI';
 

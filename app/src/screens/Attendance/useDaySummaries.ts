@@ -3,7 +3,7 @@ import type { Output } from '../../api/client';
 import { useSheetDrafts } from '../../hooks/useSheetDrafts';
 import { useRead } from '../../hooks/useRead';
 import { useHeldRegisters, useOverlay } from '../../hooks/useRegisters';
-import { summariseSheet, type SheetSummary } from '../../state/roll';
+import { summariseSheet, type SheetSummary } from '../../state/sheetView';
 
 export interface ClassSummary extends SchoolClass, SheetSummary {
   unsaved: boolean;

@@ -14,7 +14,7 @@ import { sheetDraftId, useDrafts } from '../../state/drafts';
 import { useOutbox } from '../../state/outbox';
 import type { TakeBack } from '../../state/outbox/recovery';
 import { sheetInput } from '../../state/registers';
-import { hasWaitingSave } from '../../state/roll';
+import { hasWaitingSave } from '../../state/sheetView';
 import type { ScreenProps } from '../../types/routes';
 import { showDay, showMoment } from '../../utils/dates';
 import { showPlace } from '../../utils/sheetValues';

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/UI';
 import { tick } from '../../device/haptics';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
-import type { RosterRow, SheetView } from '../../state/roll';
+import type { RosterRow, SheetView } from '../../state/sheetView';
 import type { MarkChanges, Newcomer } from '../../state/sheetDraft';
 import { showDay } from '../../utils/dates';
 import { afterPaint } from './afterPaint';

@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import { currentLanguage, translate, wordProblem } from '../../i18n';
 import type { SheetDraft } from '../../state/drafts';
-import type { SheetView } from '../../state/roll';
+import type { SheetView } from '../../state/sheetView';
 import { schoolRegion } from '../../utils/schoolRegion';
 
 const currency = (): string => schoolRegion().currency ?? 'USD';

@@ -1,4 +1,4 @@
-import type { SheetView } from '../../state/roll';
+import type { SheetView } from '../../state/sheetView';
 import { namesakeTags } from '../../utils/namesakes';
 import type { Tagger } from '../../utils/sheetValues';
 

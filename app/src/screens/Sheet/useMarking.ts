@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { sheetDraftId, useDrafts, type SheetDraft, type SheetDraftId } from '../../state/drafts';
-import type { RosterRow, SheetView } from '../../state/roll';
+import type { RosterRow, SheetView } from '../../state/sheetView';
 import {
   afterSaving,
   undoOf,

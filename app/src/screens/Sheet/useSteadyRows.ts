@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { RosterRow } from '../../state/roll';
+import type { RosterRow } from '../../state/sheetView';
 
 /**
  * The rows in the order in which they first came on screen. Whoever joins or is renamed while the

@@ -2,13 +2,13 @@ import {
   APP_SCHEME,
   check,
   pickLanguage,
-  refusalStatus,
   routes,
   SIGNED_IN_PATH,
   signInForm,
   signUpForm,
 } from '@sunday-school/core';
 import { Refusal } from '../../support/refusal';
+import { STATUS_OF } from '../../support/statuses';
 import { speaker, wordProblems } from '../../support/words';
 import type { Feature } from '../feature';
 import { checkPassword, createAccount } from './accounts';
@@ -63,7 +63,7 @@ export const auth: Feature = ({ serve, db, connection, connectionOf, settings })
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const place = error.code === 'email_taken' ? 'email' : 'form';
-      return again(refusalStatus(error.code), {
+      return again(STATUS_OF[error.code], {
         [place]: say(`refusal.${error.code}`, error.values),
       });
     }

@@ -1,4 +1,4 @@
-import { groupBy, guardCell, LIST_SEPARATOR, type Day, type Language } from '@sunday-school/core';
+import { groupBy, guardCell, listSeparatorOf, type Day, type Language } from '@sunday-school/core';
 import { stringify } from 'csv-stringify/sync';
 import type { Member } from '../../access/gate';
 import type { PersonRow } from '../../access/people';
@@ -70,7 +70,7 @@ export function peopleCsv(people: Exported[], language: Language, { isStart = tr
   ]);
   // Quoted throughout, so that a spreadsheet that splits at the other separator starts no new cell.
   return stringify(isStart ? [[...header, 'ID'], ...rows] : rows, {
-    delimiter: LIST_SEPARATOR[language],
+    delimiter: listSeparatorOf(language),
     record_delimiter: 'windows',
     quoted: true,
     quoted_empty: true,

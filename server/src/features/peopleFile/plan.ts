@@ -34,7 +34,10 @@ export function placeOf(
   tabs: TabReading[],
   { tab, line }: Pick<Line, 'tab' | 'line'>,
 ): string {
-  return say(tabs.length > 1 ? 'import.lineOfTab' : 'import.line', { tab: tabs[tab]?.name, line });
+  return say(tabs.length > 1 ? 'importRow.lineOfTab' : 'importRow.line', {
+    tab: tabs[tab]?.name,
+    line,
+  });
 }
 
 function showCandidate(who: Someone): ImportCandidate {
@@ -52,10 +55,10 @@ function showCandidate(who: Someone): ImportCandidate {
 }
 
 function archiveNote({ who, archived }: Outcome, line: Line, say: Say): string[] {
-  if (!archived) return line.archived && who.stored ? [say('import.staysActive')] : [];
-  const notes = line.classNames.length > 0 ? [say('import.notEnrolled')] : [];
-  if (!who.stored) return [say('import.comesArchived'), ...notes];
-  return line.archived || notes.length > 0 ? notes : [say('import.staysArchived')];
+  if (!archived) return line.archived && who.stored ? [say('importRow.staysActive')] : [];
+  const notes = line.classNames.length > 0 ? [say('importRow.notEnrolled')] : [];
+  if (!who.stored) return [say('importRow.comesArchived'), ...notes];
+  return line.archived || notes.length > 0 ? notes : [say('importRow.staysArchived')];
 }
 
 function intakesOf(outcomes: Outcome[], { classes, places }: Known): Intake[] {
@@ -122,7 +125,7 @@ export function planImport(
     const row = { key, tab, line: line.line, fullName, birthDate, phone, classNames };
     if (!identity) return { ...row, status: 'problem', notes };
     const { who, doubt } = identity;
-    if (who.stored?.erased) return { ...row, status: 'problem', notes: [say('import.erased')] };
+    if (who.stored?.erased) return { ...row, status: 'problem', notes: [say('importRow.erased')] };
     const outcome = outcomes.get(who) ?? outcomeOf(who);
     outcomes.set(who, outcome);
     const changes = [
@@ -136,7 +139,9 @@ export function planImport(
       ...row,
       notes: [
         ...notes,
-        ...(first === line ? [] : [say('import.sameAsRow', { place: placeOf(say, tabs, first) })]),
+        ...(first === line
+          ? []
+          : [say('importRow.sameAsRow', { place: placeOf(say, tabs, first) })]),
         ...archiveNote(outcome, line, say),
       ],
       ...(doubt && { doubt: { ...doubt, candidates: doubt.candidates.map(showCandidate) } }),

@@ -1,13 +1,19 @@
-import { DAY, ERASURE_DAYS, JOURNAL_DAYS, type Language } from '@sunday-school/core';
+import {
+  DAY,
+  ERASURE_DAYS,
+  JOURNAL_DAYS,
+  LANGUAGES,
+  type Language,
+  type Translation,
+} from '@sunday-school/core';
 import { SESSION_IDLE_LIMIT } from '../../access/gate';
 import { FAMILIAR_FOR } from '../../access/throttle';
 import { BACKUPS_KEPT_FOR } from '../../db/backups';
 import { html, page, type Markup } from '../../support/page';
-import type { privacyPhrases } from '../../support/privacyPhrases';
 import type { Settings } from '../../support/settings';
 import { speaker } from '../../support/words';
 
-type Topic = keyof typeof privacyPhrases;
+type Topic = keyof Translation['privacy'];
 
 /** Says only what holds for this server: its database, its relay and its operator. */
 export function privacyView(
@@ -29,15 +35,18 @@ export function privacyView(
       <ul>
         ${topics.map((topic) => html`<li>${word(topic)}</li>`)}
       </ul>`;
-  const other = language === 'en' ? 'pt' : 'en';
+  const links = LANGUAGES.filter((other) => other !== language).map(
+    (other) =>
+      html`<a href="?lang=${other}" lang="${other}" hreflang="${other}"
+        >${speaker(other)('locale.name')}</a
+      >`,
+  );
   return page(
     language,
     say('page.privacy'),
     html`<header>
         <h2>${say('page.privacy')}</h2>
-        <a href="?lang=${other}" lang="${other}" hreflang="${other}"
-          >${speaker(other)('privacy.language')}</a
-        >
+        ${links}
       </header>
       ${[
         section('onServer', 'account', 'membership', 'people', 'records', 'technical'),

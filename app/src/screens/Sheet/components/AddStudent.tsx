@@ -9,7 +9,7 @@ import { useSettled } from '../../../hooks/useSettled';
 import { useText } from '../../../hooks/useText';
 import { wordProblem } from '../../../i18n';
 import { directoryQuery } from '../../../state/registers';
-import type { SheetView } from '../../../state/roll';
+import type { SheetView } from '../../../state/sheetView';
 import type { Newcomer } from '../../../state/sheetDraft';
 import { personTags } from '../../../utils/namesakes';
 import { capitalised, dotted, showAge } from '../../../utils/wording';

@@ -6,7 +6,7 @@ import { Inline, NumberTile } from '../../../components/UI';
 import { useSchool } from '../../../hooks/useAccount';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
-import type { SheetView } from '../../../state/roll';
+import type { SheetView } from '../../../state/sheetView';
 import { readFigures, writeFigure } from '../figures';
 import type { Marking } from '../useMarking';
 

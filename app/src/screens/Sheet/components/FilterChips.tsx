@@ -2,7 +2,7 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { Chips } from '../../../components/UI';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
-import type { RosterRow } from '../../../state/roll';
+import type { RosterRow } from '../../../state/sheetView';
 import { usePresentCount, type Marking } from '../useMarking';
 
 const KINDS = ['all', 'present', 'absent'] as const;

@@ -9,7 +9,7 @@ import { useSheet } from '../../../hooks/useSheet';
 import { useText } from '../../../hooks/useText';
 import { sheetDraftId, useDrafts } from '../../../state/drafts';
 import { confirm } from '../../../state/prompts';
-import type { RosterRow, SheetView } from '../../../state/roll';
+import type { RosterRow, SheetView } from '../../../state/sheetView';
 import { carriedOver, moveOf, type SheetDraft } from '../../../state/sheetDraft';
 import { showDay } from '../../../utils/dates';
 import { showSubject } from '../../../utils/sheetValues';

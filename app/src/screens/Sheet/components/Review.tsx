@@ -5,7 +5,7 @@ import { useAccount, useSchool } from '../../../hooks/useAccount';
 import { useAction, useSend } from '../../../hooks/useAction';
 import { useText } from '../../../hooks/useText';
 import { sheetInput } from '../../../state/registers';
-import type { SheetView } from '../../../state/roll';
+import type { SheetView } from '../../../state/sheetView';
 import { saveOf } from '../../../state/sheetDraft';
 import { showSubject, showValue } from '../../../utils/sheetValues';
 import { dotted, showAuthor } from '../../../utils/wording';

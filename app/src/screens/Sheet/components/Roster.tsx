@@ -24,7 +24,7 @@ import { Button, EmptyState, Inline } from '../../../components/UI';
 import { COLUMN, GUTTER } from '../../../constants/shape';
 import { readingOf } from '../../../hooks/useRead';
 import { useText } from '../../../hooks/useText';
-import type { RosterRow } from '../../../state/roll';
+import type { RosterRow } from '../../../state/sheetView';
 import { useAfterPaint } from '../afterPaint';
 import type { Marking } from '../useMarking';
 import { FilterChips, useMarkFilter } from './FilterChips';

@@ -8,7 +8,7 @@ import { paletteStyles } from '../../../hooks/usePalette';
 import { useText } from '../../../hooks/useText';
 import { translate } from '../../../i18n';
 import type { SheetDraftId } from '../../../state/drafts';
-import type { RosterRow } from '../../../state/roll';
+import type { RosterRow } from '../../../state/sheetView';
 import { showDay } from '../../../utils/dates';
 import { tagOf } from '../../../utils/namesakes';
 import { dotted } from '../../../utils/wording';

@@ -5,7 +5,7 @@ import { accountOf, noteSignOut, unsentByAccount } from '../src/state/accounts';
 import { openCache } from '../src/state/cache';
 import { layOver } from '../src/state/overlay';
 import { heldRegister, registerKey } from '../src/state/registers';
-import { addedBy, sharingWith, summariseSheet, viewSheet, withAdded } from '../src/state/roll';
+import { addedBy, sharingWith, summariseSheet, viewSheet, withAdded } from '../src/state/sheetView';
 import {
   afterSaving,
   moveOf,
