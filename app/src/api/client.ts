@@ -1,9 +1,9 @@
 import {
+  addresses,
   API_LEVEL,
   pathOf,
-  routes,
+  type Address,
   type Answer,
-  type Route,
   type RouteName,
   type Routes,
   type Sent,
@@ -49,8 +49,8 @@ export function wire(given: Partial<Wiring>): void {
   wiring = { ...wiring, ...given };
 }
 
-export const addressOf = (server: string, route: Route, params?: unknown): string =>
-  `${server}/api${pathOf(route, params)}`;
+export const urlOf = (server: string, address: Address, params?: unknown): string =>
+  `${server}/api${pathOf(address, params)}`;
 
 const http = axios.create({ timeout: SILENCE_MS, validateStatus: null });
 
@@ -58,7 +58,7 @@ const http = axios.create({ timeout: SILENCE_MS, validateStatus: null });
 const fits = new Map<string, boolean>();
 
 async function request(
-  route: Route,
+  address: Address,
   input: unknown,
   { server, token }: Caller,
   signal?: AbortSignal,
@@ -67,29 +67,29 @@ async function request(
   function report(reached: boolean, serverTime?: number): void {
     if (!reached) fits.delete(server);
     // A check that works while the request behind it fails would have that retried without a rest.
-    if (server === wiring.caller()?.server && !(reached && route === routes.health))
+    if (server === wiring.caller()?.server && !(reached && address === addresses.health))
       wiring.onContact(reached, serverTime);
   }
   try {
     const { status, headers, data } = await http
       .request({
-        method: route.method,
-        url: addressOf(server, route, params),
+        method: address.method,
+        url: urlOf(server, address, params),
         params: query,
         data: body,
         signal,
         headers: {
           'accept-language': currentLanguage(),
-          'content-type': route.consumes ?? 'application/json',
+          'content-type': address.consumes ?? 'application/json',
           ...(token && { authorization: `Bearer ${token}` }),
         },
         // The queue meets a slow line with smaller requests, so that a dead one is noticed soon.
-        ...(route.bodyBytes && route !== routes.sendQueue && { timeout: FILE_UPLOAD_MS }),
+        ...(address.carriesFile && { timeout: FILE_UPLOAD_MS }),
       })
       .catch(() => Promise.reject(new Failure('offline')));
     const answer = readReply(
       { status, contentType: String(headers['content-type']), data },
-      route.produces,
+      address.produces,
     );
     report(true, Date.parse(String(headers.date)) || undefined);
     return answer;
@@ -104,7 +104,7 @@ async function request(
 
 /** Throws a `Failure` unless the server answers, and serves this release of the app. */
 export async function checkServer(server: string, signal?: AbortSignal): Promise<void> {
-  const health = (await request(routes.health, {}, { server }, signal)) as Partial<
+  const health = (await request(addresses.health, {}, { server }, signal)) as Partial<
     Output<'health'>
   >;
   if (health.status !== 'ok') throw new Failure('offline');
@@ -131,10 +131,10 @@ export async function call<Name extends RouteName>(
   input?: Input<Name>,
   { signal, caller = wiring.caller() }: CallOptions = {},
 ): Promise<Output<Name>> {
-  const route: Route = routes[name];
+  const address: Address = addresses[name];
   if (!caller) throw new Failure('signedOut');
   // A server of another release could take a change wrongly, so a change waits for the check.
-  const mayGo = fits.get(caller.server) ?? route.method === 'GET';
+  const mayGo = fits.get(caller.server) ?? address.method === 'GET';
   if (!mayGo) await checkServer(caller.server, signal);
-  return (await request(route, input, caller, signal)) as Output<Name>;
+  return (await request(address, input, caller, signal)) as Output<Name>;
 }

@@ -1,7 +1,7 @@
-import { routes } from '@sunday-school/core';
+import { addresses } from '@sunday-school/core';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 import { currentLanguage, translate } from '../i18n';
-import { addressOf, call, type Output } from './client';
+import { call, urlOf, type Output } from './client';
 import { Failure } from './failure';
 
 /* The authorization-code flow with PKCE. */
@@ -35,7 +35,7 @@ export async function signInPageFor(
     state,
     lang: currentLanguage(),
   });
-  return `${addressOf(server, routes.showSignInPage)}?${query.toString()}`;
+  return `${urlOf(server, addresses.showSignInPage)}?${query.toString()}`;
 }
 
 /** Trades the code that the page returned for a token. Another server's code is sent nowhere. */

@@ -1,6 +1,6 @@
-import { routes } from '@sunday-school/core';
+import { addresses } from '@sunday-school/core';
 import { Linking } from 'react-native';
-import { addressOf } from '../api/client';
+import { urlOf } from '../api/client';
 import { currentLanguage } from '../i18n';
 import { useServer } from '../state/server';
 import { useAction } from './useAction';
@@ -11,6 +11,6 @@ export function usePrivacyPage(): () => void {
   const server = useServer((choice) => choice.server) ?? '';
   return () =>
     run(() =>
-      Linking.openURL(`${addressOf(server, routes.showPrivacyPage)}?lang=${currentLanguage()}`),
+      Linking.openURL(`${urlOf(server, addresses.showPrivacyPage)}?lang=${currentLanguage()}`),
     );
 }

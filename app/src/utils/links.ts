@@ -28,7 +28,8 @@ export const queryOf = (url: string): URLSearchParams =>
 export function codeIn(url: string): string | undefined {
   const token = new RegExp(`/${NEW_SCHOOL_PATH}/([\\w-]+)`).exec(url)?.[1];
   if (createsSchool(token)) return token;
-  return joinForm.shape.code.safeParse(/\/join\/(\w+)/i.exec(url)?.[1]).data;
+  const code = /\/join\/(\w+)/i.exec(url)?.[1];
+  return code && joinForm.shape.code.safeParse(code).data;
 }
 
 /** Letters of other scripts could make a stranger's host look like the church's. */

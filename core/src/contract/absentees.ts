@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ABSENCES_TO_FLAG } from '../rules/rate';
 import { STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { authorName, day, id, pageOf } from './fields';
 import type { RouteTable } from './route';
 
@@ -23,8 +24,7 @@ export type Absentee = z.output<typeof absentee>;
 
 export const absenteeRoutes = {
   listAbsentees: {
-    method: 'GET',
-    path: '/reports/absentees',
+    ...addresses.listAbsentees,
     summary:
       "The students of the caller's classes who have stopped coming, longest run first. A date counts once, and coming to any class ends the run.",
     who: STAFF,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ROLES, STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import {
   authorName,
   byId,
@@ -49,16 +50,14 @@ export type DevicePlatform = z.output<typeof deviceToken>['platform'];
 
 export const announcementRoutes = {
   listAnnouncements: {
-    method: 'GET',
-    path: '/announcements',
+    ...addresses.listAnnouncements,
     summary: "The caller's feed, newest first; or, for staff, those still to be sent",
     who: ROLES,
     query: z.object({ scheduled: flag.default('false'), ...paging }),
     answer: pageOf(announcement),
   },
   getInbox: {
-    method: 'GET',
-    path: '/announcements/inbox',
+    ...addresses.getInbox,
     summary: 'What was sent to the caller after a position. Without one, only the latest position.',
     who: ROLES,
     query: z.object({ after: z.coerce.number<number>().int().min(0).optional() }),
@@ -71,40 +70,35 @@ export const announcementRoutes = {
     }),
   },
   createAnnouncement: {
-    method: 'POST',
-    path: '/announcements',
+    ...addresses.createAnnouncement,
     summary: 'Sends or schedules an announcement, once for each id. A teacher needs a class.',
     who: STAFF,
     body: announcementForm.extend({ id: id.optional() }),
     answer: announcement,
   },
   cancelAnnouncement: {
-    method: 'DELETE',
-    path: '/announcements/:id',
+    ...addresses.cancelAnnouncement,
     summary: 'Cancels an announcement that is not yet sent. A teacher cancels only their own.',
     who: STAFF,
     params: byId,
     answer: done,
   },
   markAnnouncementSeen: {
-    method: 'POST',
-    path: '/announcements/:id/seen',
+    ...addresses.markAnnouncementSeen,
     summary: 'Marks an announcement that the caller received as seen, with all sent before it',
     who: ROLES,
     params: byId,
     answer: done,
   },
   registerDevice: {
-    method: 'POST',
-    path: '/device-tokens',
+    ...addresses.registerDevice,
     summary: "Ties a phone's push token to the calling session",
     who: ROLES,
     body: deviceToken,
     answer: deviceToken,
   },
   unregisterDevice: {
-    method: 'DELETE',
-    path: '/device-tokens',
+    ...addresses.unregisterDevice,
     summary: "Drops the calling session's push token",
     who: 'account',
     answer: done,

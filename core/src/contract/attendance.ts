@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { SHEET_FIGURES } from '../rules/merge';
 import { STAFF } from '../rules/rights';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import { authorName, byId, day, id, instant, line, pageOf, paging } from './fields';
 import { fullName } from './people';
 import type { RouteTable } from './route';
@@ -206,9 +207,6 @@ const sheetEvent = z.object({
 });
 export type SheetEvent = z.output<typeof sheetEvent>;
 
-/** Enough for a row's dots and for correcting the last two months offline. */
-export const SHEETS_IN_REGISTER = 8;
-
 /** Everything that a phone needs to take a class's roll without a network. */
 export const register = z.object({
   classId: id,
@@ -287,16 +285,14 @@ export const studentAddition = z.object({
 
 export const attendanceRoutes = {
   getSheet: {
-    method: 'GET',
-    path: '/classes/:id/attendance/:date',
+    ...addresses.getSheet,
     summary: "A class's sheet for a date, saved or not",
     who: STAFF,
     params: sheetAddress,
     answer: sheet,
   },
   saveSheet: {
-    method: 'PUT',
-    path: '/classes/:id/attendance/:date',
+    ...addresses.saveSheet,
     summary: 'Saves what is sent and leaves the rest. The latest save wins, mark by mark.',
     who: STAFF,
     params: sheetAddress,
@@ -305,8 +301,7 @@ export const attendanceRoutes = {
     answer: sheet.extend({ saveId, skipped }),
   },
   moveSheet: {
-    method: 'POST',
-    path: '/classes/:id/attendance/:date/move',
+    ...addresses.moveSheet,
     summary: 'Moves a sheet to another date or class, and answers with it there',
     who: STAFF,
     params: sheetAddress,
@@ -314,8 +309,7 @@ export const attendanceRoutes = {
     answer: sheet.extend({ saveId, skipped }),
   },
   putBackSheet: {
-    method: 'POST',
-    path: '/classes/:id/attendance/:date/put-back',
+    ...addresses.putBackSheet,
     summary: 'Makes a sheet what it was after an earlier revision, as a new revision',
     who: STAFF,
     params: sheetAddress,
@@ -324,8 +318,7 @@ export const attendanceRoutes = {
     answer: changedSheet,
   },
   mergeNewcomers: {
-    method: 'POST',
-    path: '/classes/:id/attendance/:date/merge',
+    ...addresses.mergeNewcomers,
     summary: "Merges a pair of a sheet's lookAlikes into one person",
     who: STAFF,
     params: sheetAddress,
@@ -333,24 +326,21 @@ export const attendanceRoutes = {
     answer: changedSheet,
   },
   deleteSheet: {
-    method: 'DELETE',
-    path: '/classes/:id/attendance/:date',
+    ...addresses.deleteSheet,
     summary: 'Takes a sheet out of every count. It can be restored.',
     who: STAFF,
     params: sheetAddress,
     answer: changedSheet,
   },
   restoreSheet: {
-    method: 'POST',
-    path: '/classes/:id/attendance/:date/restore',
+    ...addresses.restoreSheet,
     summary: 'Brings a deleted sheet back',
     who: STAFF,
     params: sheetAddress,
     answer: changedSheet,
   },
   listSheetHistory: {
-    method: 'GET',
-    path: '/classes/:id/attendance/:date/history',
+    ...addresses.listSheetHistory,
     summary: 'Who changed what on a sheet, newest first',
     who: STAFF,
     params: sheetAddress,
@@ -358,8 +348,7 @@ export const attendanceRoutes = {
     answer: pageOf(sheetEvent),
   },
   listSheets: {
-    method: 'GET',
-    path: '/classes/:id/attendance',
+    ...addresses.listSheets,
     summary: "A class's saved sheets, deleted ones included, newest first",
     who: STAFF,
     params: byId,
@@ -367,8 +356,7 @@ export const attendanceRoutes = {
     answer: pageOf(z.object({ date: day, ...sheetSummary, moved: z.boolean() })),
   },
   getDaySheets: {
-    method: 'GET',
-    path: '/attendance/:date',
+    ...addresses.getDaySheets,
     summary: "The sheets of the caller's classes on one date",
     who: STAFF,
     params: z.object({ date: day }),
@@ -383,15 +371,13 @@ export const attendanceRoutes = {
     ),
   },
   listRegisterVersions: {
-    method: 'GET',
-    path: '/registers/versions',
+    ...addresses.listRegisterVersions,
     summary: "The current version of each of the caller's registers",
     who: STAFF,
     answer: pageOf(register.pick({ classId: true, version: true })),
   },
   listRegisters: {
-    method: 'GET',
-    path: '/registers',
+    ...addresses.listRegisters,
     summary: 'Rosters and recent sheets, for use offline. classIds is separated by commas.',
     who: STAFF,
     query: z.object({
@@ -405,8 +391,7 @@ export const attendanceRoutes = {
     answer: pageOf(register),
   },
   addStudent: {
-    method: 'POST',
-    path: '/classes/:id/students',
+    ...addresses.addStudent,
     summary: 'Enrols one person from a sheet. With fullName, it creates them under personId.',
     who: STAFF,
     params: byId,

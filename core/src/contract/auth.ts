@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { addresses } from './addresses';
 import { done, id, line } from './fields';
 import type { RouteTable } from './route';
-
-export const APP_SCHEME = 'sundayschool';
-/** Where the sign-in page returns to: under the app's scheme, or on the server's own origin. */
-export const SIGNED_IN_PATH = 'signed-in';
 
 export const user = z.object({
   id,
@@ -36,17 +33,14 @@ const passwordLink = z.object({ token: z.string().max(200).default('') });
 
 export const authRoutes = {
   showSignInPage: {
-    method: 'GET',
-    path: '/auth/authorize',
+    ...addresses.showSignInPage,
     summary: 'The page on which a user signs in or creates an account',
     who: 'anyone',
     query: authorization,
     answer: z.string(),
-    produces: 'text/html',
   },
   submitSignInPage: {
-    method: 'POST',
-    path: '/auth/authorize',
+    ...addresses.submitSignInPage,
     summary:
       'Redirects (303) to redirect_uri with code, state and iss, or shows the page with the error',
     who: 'anyone',
@@ -56,48 +50,38 @@ export const authRoutes = {
       password: z.string().default(''),
       displayName: z.string().default(''),
     }),
-    consumes: 'application/x-www-form-urlencoded',
     answer: z.string(),
-    produces: 'text/html',
   },
   showPasswordPage: {
-    method: 'GET',
-    path: '/auth/password',
+    ...addresses.showPasswordPage,
     summary: 'The page behind a one-time password link',
     who: 'anyone',
     query: passwordLink,
     answer: z.string(),
-    produces: 'text/html',
   },
   submitPasswordPage: {
-    method: 'POST',
-    path: '/auth/password',
+    ...addresses.submitPasswordPage,
     summary: 'Sets a new password, and signs the account out everywhere',
     who: 'anyone',
     body: passwordLink.extend({ password: z.string().default('') }),
-    consumes: 'application/x-www-form-urlencoded',
     answer: z.string(),
-    produces: 'text/html',
   },
   signIn: {
-    method: 'POST',
-    path: '/auth/signin',
+    ...addresses.signIn,
     summary: 'Trades a single-use code and its PKCE verifier for a session token',
     who: 'anyone',
     body: z.object({ code: z.string().max(200), codeVerifier: z.string().max(128) }),
     answer: z.object({ token: z.string(), user }),
   },
   changePassword: {
-    method: 'POST',
-    path: '/me/password',
+    ...addresses.changePassword,
     summary: "Changes the caller's password, and ends the account's other sign-ins and its links",
     who: 'account',
     body: passwordForm,
     answer: done,
   },
   signOut: {
-    method: 'POST',
-    path: '/auth/signout',
+    ...addresses.signOut,
     summary: 'Revokes the token that calls it',
     who: 'account',
     answer: done,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LEADERS, ROLES, SECRETARY, STAFF, type Role } from '../rules/rights';
+import { addresses } from './addresses';
 import { id } from './fields';
 import type { RouteTable } from './route';
 
@@ -38,8 +39,7 @@ const POLL_SECONDS = 12;
 
 export const changeRoutes = {
   pollChanges: {
-    method: 'GET',
-    path: '/changes',
+    ...addresses.pollChanges,
     summary: 'Waits for changes after a cursor. Without one, it answers at once with every topic.',
     who: 'account',
     query: z.object({

@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { LEADERS, ROLES, STAFF } from '../rules/rights';
 import { isEmptySpan } from '../rules/spans';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import {
   byId,
   day,
@@ -84,8 +85,7 @@ const askFirst = z.boolean().optional();
 
 export const classRoutes = {
   listClasses: {
-    method: 'GET',
-    path: '/classes',
+    ...addresses.listClasses,
     summary: 'The classes that the caller may see, by name',
     who: ROLES,
     query: z.object({
@@ -96,8 +96,7 @@ export const classRoutes = {
     answer: pageOf(schoolClass),
   },
   getClass: {
-    method: 'GET',
-    path: '/classes/:id',
+    ...addresses.getClass,
     summary: 'One class that the caller runs or attends',
     who: ROLES,
     params: byId,
@@ -105,16 +104,14 @@ export const classRoutes = {
     answer: schoolClass,
   },
   createClass: {
-    method: 'POST',
-    path: '/classes',
+    ...addresses.createClass,
     summary: 'Adds a class, once for each id. A teacher who adds one becomes its teacher.',
     who: STAFF,
     body: classForm.extend({ id: id.optional() }),
     answer: schoolClass,
   },
   updateClass: {
-    method: 'PATCH',
-    path: '/classes/:id',
+    ...addresses.updateClass,
     summary: 'Edits, archives or restores a class. A teacher cannot change its teachers.',
     who: STAFF,
     params: byId,
@@ -122,16 +119,14 @@ export const classRoutes = {
     answer: schoolClass,
   },
   listStaff: {
-    method: 'GET',
-    path: '/staff',
+    ...addresses.listStaff,
     summary: 'The members who can be assigned to a class',
     who: LEADERS,
     query: z.object(paging),
     answer: pageOf(z.object({ id, name: z.string(), role: z.enum(ROLES) })),
   },
   listEnrollments: {
-    method: 'GET',
-    path: '/classes/:id/enrollments',
+    ...addresses.listEnrollments,
     summary: "A class's past, present and future enrolments, by name",
     who: STAFF,
     params: byId,
@@ -139,8 +134,7 @@ export const classRoutes = {
     answer: pageOf(enrollment),
   },
   enroll: {
-    method: 'POST',
-    path: '/classes/:id/enrollments',
+    ...addresses.enroll,
     summary:
       'Enrols people. Without since: from today or, until the class has a sheet, from any date, and on no roll that was taken already.',
     who: STAFF,
@@ -149,8 +143,7 @@ export const classRoutes = {
     answer: pageOf(enrollment),
   },
   updateEnrollment: {
-    method: 'PATCH',
-    path: '/enrollments/:id',
+    ...addresses.updateEnrollment,
     summary: "Changes an enrolment's dates, and recounts the sheets that they cover",
     who: STAFF,
     params: byId,
@@ -158,8 +151,7 @@ export const classRoutes = {
     answer: enrollment,
   },
   deleteEnrollment: {
-    method: 'DELETE',
-    path: '/enrollments/:id',
+    ...addresses.deleteEnrollment,
     summary: 'Takes back an enrolment made by mistake, and recounts',
     who: STAFF,
     params: byId,
@@ -167,8 +159,7 @@ export const classRoutes = {
     answer: done,
   },
   moveStudents: {
-    method: 'POST',
-    path: '/classes/:id/moves',
+    ...addresses.moveStudents,
     summary: 'Moves students to another class from a date on or, without one, from the next roll',
     who: STAFF,
     params: byId,

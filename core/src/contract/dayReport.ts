@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CONTESTS, DAY_STATUSES } from '../rules/dayReport';
 import { LIMITS } from '../rules/limits';
 import { LEADERS, STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { authorName, day, id, instant } from './fields';
 import type { RouteTable } from './route';
 
@@ -50,8 +51,7 @@ const onDate = z.object({ date: day });
 
 export const dayReportRoutes = {
   getDayReport: {
-    method: 'GET',
-    path: '/reports/day/:date',
+    ...addresses.getDayReport,
     summary:
       "One date's figures for the caller's classes, beside those of the previous roll's date",
     who: STAFF,
@@ -69,8 +69,7 @@ export const dayReportRoutes = {
     }),
   },
   remindTeachers: {
-    method: 'POST',
-    path: '/reports/day/:date/reminders',
+    ...addresses.remindTeachers,
     summary: 'Asks the teachers of these classes for the roll, once for each class and date',
     who: LEADERS,
     params: onDate,

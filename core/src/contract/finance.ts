@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { SECRETARY } from '../rules/rights';
+import { addresses } from './addresses';
 import {
   authorName,
   byId,
@@ -87,32 +88,28 @@ export type OfferingRecording = z.output<typeof offeringRecording>;
 
 export const financeRoutes = {
   listFinance: {
-    method: 'GET',
-    path: '/finance',
+    ...addresses.listFinance,
     summary: 'Entries, latest first, each with the balance after it',
     who: SECRETARY,
     query: z.object({ from: day.optional(), to: day.optional(), ...paging }),
     answer: pageOf(statementLine),
   },
   getFinanceSummary: {
-    method: 'GET',
-    path: '/finance/summary',
+    ...addresses.getFinanceSummary,
     summary: "A period's totals, and the balance carried from the first entry to its end",
     who: SECRETARY,
     query: period,
     answer: financeSummary,
   },
   listUnrecordedOfferings: {
-    method: 'GET',
-    path: '/finance/offerings',
+    ...addresses.listUnrecordedOfferings,
     summary: "Days whose sheets' offerings differ from what is recorded, latest first",
     who: SECRETARY,
     query: z.object(paging),
     answer: pageOf(offeringDay),
   },
   recordOfferings: {
-    method: 'POST',
-    path: '/finance/offerings',
+    ...addresses.recordOfferings,
     summary: "Records what is left of a day's offerings: as income or, if they fell, as an expense",
     who: SECRETARY,
     body: offeringRecording,
@@ -122,16 +119,14 @@ export const financeRoutes = {
     }),
   },
   createFinanceEntry: {
-    method: 'POST',
-    path: '/finance',
+    ...addresses.createFinanceEntry,
     summary: 'Adds an income or an expense, once for each id',
     who: SECRETARY,
     body: financeForm.extend({ id: id.optional() }),
     answer: financeEntry,
   },
   updateFinanceEntry: {
-    method: 'PATCH',
-    path: '/finance/:id',
+    ...addresses.updateFinanceEntry,
     summary: 'Corrects an entry',
     who: SECRETARY,
     params: byId,
@@ -139,8 +134,7 @@ export const financeRoutes = {
     answer: financeEntry,
   },
   deleteFinanceEntry: {
-    method: 'DELETE',
-    path: '/finance/:id',
+    ...addresses.deleteFinanceEntry,
     summary: 'Deletes an entry',
     who: SECRETARY,
     params: byId,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MATCH_REASONS } from '../rules/matching';
 import { REQUESTABLE_ROLES, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import { newPassword } from './auth';
 import {
   authorName,
@@ -153,16 +154,14 @@ export type RelinkPreview = z.output<typeof relinkPreview>;
 
 export const memberRoutes = {
   joinSchool: {
-    method: 'POST',
-    path: '/schools/join',
+    ...addresses.joinSchool,
     summary: 'Asks to join a school; a repeat answers with the same membership',
     who: 'account',
     body: joinForm,
     answer: membership,
   },
   listMemberships: {
-    method: 'GET',
-    path: '/memberships',
+    ...addresses.listMemberships,
     summary: 'Requests, oldest first, or members by name. q searches names and e-mails.',
     who: SECRETARY,
     query: z.object({
@@ -174,39 +173,34 @@ export const memberRoutes = {
     answer: pageOf(member),
   },
   countMemberships: {
-    method: 'GET',
-    path: '/memberships/counts',
+    ...addresses.countMemberships,
     summary: 'How many requests and members there are of each role',
     who: SECRETARY,
     answer: z.object({ pending: z.record(role, z.int()), active: z.record(role, z.int()) }),
   },
   listDecisions: {
-    method: 'GET',
-    path: '/memberships/history',
+    ...addresses.listDecisions,
     summary: 'Who decided what about members, newest first',
     who: SECRETARY,
     query: z.object(paging),
     answer: pageOf(decision),
   },
   getMembership: {
-    method: 'GET',
-    path: '/memberships/:id',
+    ...addresses.getMembership,
     summary: 'One request or member',
     who: SECRETARY,
     params: byId,
     answer: member,
   },
   listSuggestions: {
-    method: 'GET',
-    path: '/memberships/:id/suggestions',
+    ...addresses.listSuggestions,
     summary: 'The people whom an applicant may be, likeliest first',
     who: SECRETARY,
     params: byId,
     answer: suggestions,
   },
   approveMembership: {
-    method: 'POST',
-    path: '/memberships/:id/approve',
+    ...addresses.approveMembership,
     summary: 'Admits an applicant with a role, linked to an existing or a new person',
     who: SECRETARY,
     params: byId,
@@ -230,8 +224,7 @@ export const memberRoutes = {
     answer: member,
   },
   rejectMembership: {
-    method: 'POST',
-    path: '/memberships/:id/reject',
+    ...addresses.rejectMembership,
     summary: 'Turns an applicant down, with a reason that they will see',
     who: SECRETARY,
     params: byId,
@@ -239,8 +232,7 @@ export const memberRoutes = {
     answer: member,
   },
   previewRelink: {
-    method: 'GET',
-    path: '/memberships/:id/relink',
+    ...addresses.previewRelink,
     summary: 'What linking an active member to another person would change',
     who: SECRETARY,
     params: byId,
@@ -248,8 +240,7 @@ export const memberRoutes = {
     answer: relinkPreview,
   },
   updateMembership: {
-    method: 'PATCH',
-    path: '/memberships/:id',
+    ...addresses.updateMembership,
     summary: "Changes an active member's role, or links them and their tests to another person",
     who: SECRETARY,
     params: byId,
@@ -257,16 +248,14 @@ export const memberRoutes = {
     answer: member,
   },
   endMembership: {
-    method: 'DELETE',
-    path: '/memberships/:id',
+    ...addresses.endMembership,
     summary: "A secretary removes a member. On one's own: leaves, or cancels the request.",
     who: 'account',
     params: byId,
     answer: membership,
   },
   issuePasswordLink: {
-    method: 'POST',
-    path: '/memberships/:id/password-link',
+    ...addresses.issuePasswordLink,
     summary: 'A link with which an active member sets a new password, once, within a day',
     who: SECRETARY,
     params: byId,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { byId, day, id, pageOf } from './fields';
 import type { RouteTable } from './route';
 
@@ -18,8 +19,7 @@ export type MoveCandidate = z.output<typeof moveCandidate>;
 
 export const moveRoutes = {
   listMoveCandidates: {
-    method: 'GET',
-    path: '/classes/:id/move-candidates',
+    ...addresses.listMoveCandidates,
     summary: `Today's students by name, saying who moved in within ${JUST_MOVED_DAYS} days and who is due to move on`,
     who: STAFF,
     params: byId,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { receipt, saveId } from './attendance';
 import { authorName, byId, day, editOf, id, optional, pageOf, paging, prose } from './fields';
 import type { RouteTable } from './route';
@@ -31,8 +32,7 @@ export const newObservation = observationForm.extend({ contact: z.boolean().opti
 
 export const observationRoutes = {
   listObservations: {
-    method: 'GET',
-    path: '/classes/:id/observations',
+    ...addresses.listObservations,
     summary: "A class's observations, newest first",
     who: STAFF,
     params: byId,
@@ -40,8 +40,7 @@ export const observationRoutes = {
     answer: pageOf(observation),
   },
   listPersonObservations: {
-    method: 'GET',
-    path: '/people/:id/observations',
+    ...addresses.listPersonObservations,
     summary: "The observations about a person in the caller's classes, newest first",
     who: STAFF,
     params: byId,
@@ -49,8 +48,7 @@ export const observationRoutes = {
     answer: pageOf(observation),
   },
   addObservation: {
-    method: 'POST',
-    path: '/classes/:id/observations',
+    ...addresses.addObservation,
     summary: 'Records an observation of today or earlier, once for each saveId',
     who: STAFF,
     params: byId,
@@ -59,8 +57,7 @@ export const observationRoutes = {
     answer: observation.partial().extend({ saveId }),
   },
   updateObservation: {
-    method: 'PATCH',
-    path: '/observations/:id',
+    ...addresses.updateObservation,
     summary: 'Edits an observation. A teacher may edit only their own.',
     who: STAFF,
     params: byId,
@@ -68,8 +65,7 @@ export const observationRoutes = {
     answer: observation.extend({ receipt: receipt.optional() }),
   },
   deleteObservation: {
-    method: 'DELETE',
-    path: '/observations/:id',
+    ...addresses.deleteObservation,
     summary: 'Deletes an observation. A teacher may delete only their own.',
     who: STAFF,
     params: byId,

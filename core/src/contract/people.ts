@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MATCH_REASONS } from '../rules/matching';
 import { ROLES, SECRETARY, STAFF } from '../rules/rights';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import {
   byId,
   counts,
@@ -81,8 +82,7 @@ const mergeTarget = z.object({ intoPersonId: id });
 
 export const peopleRoutes = {
   listPeople: {
-    method: 'GET',
-    path: '/people',
+    ...addresses.listPeople,
     summary:
       'People by name, without the erased. With q, the closest first: names whose words start with those of q, then other spellings, familiar names, parts of words and typos.',
     who: STAFF,
@@ -97,23 +97,20 @@ export const peopleRoutes = {
     answer: pageOf(listedPerson),
   },
   listErasures: {
-    method: 'GET',
-    path: '/people/erasures',
+    ...addresses.listErasures,
     summary: 'The people whose deleted account asked for their details to be erased, soonest first',
     who: SECRETARY,
     answer: pageOf(person),
   },
   listSimilarPeople: {
-    method: 'GET',
-    path: '/people/similar',
+    ...addresses.listSimilarPeople,
     summary: 'The people whom a name may mean, likeliest first',
     who: STAFF,
     query: z.object({ name: fullName, birthDate: day.optional() }),
     answer: pageOf(personMatch),
   },
   getPerson: {
-    method: 'GET',
-    path: '/people/:id',
+    ...addresses.getPerson,
     summary: "A person with their classes and attendance. A merged person's id gives the survivor.",
     who: STAFF,
     params: byId,
@@ -123,8 +120,7 @@ export const peopleRoutes = {
     }),
   },
   listPersonMarks: {
-    method: 'GET',
-    path: '/people/:id/attendance',
+    ...addresses.listPersonMarks,
     summary: "A person's mark on each roll of the caller's classes, newest first",
     who: STAFF,
     params: byId,
@@ -132,16 +128,14 @@ export const peopleRoutes = {
     answer: pageOf(personMark),
   },
   createPerson: {
-    method: 'POST',
-    path: '/people',
+    ...addresses.createPerson,
     summary: 'Adds a person, once for each id',
     who: STAFF,
     body: personForm.extend({ id: id.optional(), archived: z.boolean().optional() }),
     answer: person,
   },
   updatePerson: {
-    method: 'PATCH',
-    path: '/people/:id',
+    ...addresses.updatePerson,
     summary: 'Edits, archives or restores a person',
     who: STAFF,
     params: byId,
@@ -149,8 +143,7 @@ export const peopleRoutes = {
     answer: person,
   },
   previewMerge: {
-    method: 'GET',
-    path: '/people/:id/merge',
+    ...addresses.previewMerge,
     summary: 'What merging this person into another would move',
     who: SECRETARY,
     params: byId,
@@ -168,8 +161,7 @@ export const peopleRoutes = {
     }),
   },
   mergePeople: {
-    method: 'POST',
-    path: '/people/:id/merge',
+    ...addresses.mergePeople,
     summary: 'Moves all that is recorded of this person to another, and answers with that one',
     who: SECRETARY,
     params: byId,
@@ -183,16 +175,14 @@ export const peopleRoutes = {
     answer: person,
   },
   erasePerson: {
-    method: 'POST',
-    path: '/people/:id/erase',
+    ...addresses.erasePerson,
     summary: "Erases a person's name, birth date and phone, and archives them. Their marks count.",
     who: SECRETARY,
     params: byId,
     answer: person,
   },
   callOffErasure: {
-    method: 'DELETE',
-    path: '/people/:id/erase',
+    ...addresses.callOffErasure,
     summary: "Keeps a person's details: the account that asked to erase them was somebody else's",
     who: SECRETARY,
     params: byId,

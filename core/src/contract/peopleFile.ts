@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { LEADERS } from '../rules/rights';
+import { addresses } from './addresses';
 import { day, flag } from './fields';
 import { tabChoice, tabReading } from './fileReading';
 import type { RouteTable } from './route';
@@ -100,8 +101,7 @@ const BASE64_GROWTH = 1.4;
 
 export const peopleFileRoutes = {
   importPeople: {
-    method: 'POST',
-    path: '/people/import',
+    ...addresses.importPeople,
     summary:
       'Previews a CSV or XLSX file of people. With commit=true, stores all of it or nothing. A file that raises a question is stored through /people/import/review.',
     who: LEADERS,
@@ -111,13 +111,11 @@ export const peopleFileRoutes = {
       /** Stores the other rows of a file that has problem rows. */
       skipProblems: flag.default('false'),
     }),
-    consumes: 'application/octet-stream',
     bodyBytes: LIMITS.peopleFileBytes,
     answer: importResult,
   },
   reviewImport: {
-    method: 'POST',
-    path: '/people/import/review',
+    ...addresses.reviewImport,
     summary:
       "Previews a file of people with the user's choices. With commit, stores exactly that preview, but for its problem rows, or nothing.",
     who: LEADERS,
@@ -132,11 +130,9 @@ export const peopleFileRoutes = {
     answer: importResult,
   },
   exportPeople: {
-    method: 'GET',
-    path: '/people/export',
+    ...addresses.exportPeople,
     summary: 'Everyone, as a CSV that Excel opens in the language of the request',
     who: LEADERS,
     answer: z.string(),
-    produces: 'text/csv',
   },
 } as const satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import {
   mark,
   placeInQueue,
@@ -15,9 +16,6 @@ import {
 import { day, editOf, id, instant } from './fields';
 import { newObservation, observationForm } from './observations';
 import { errorAnswer, type RouteTable } from './route';
-
-/** A phone keeps what the server acknowledged for this long, to send it again after a restore. */
-export const JOURNAL_DAYS = 30;
 
 const common = {
   saveId,
@@ -62,8 +60,7 @@ export type QueueResult = z.output<typeof queueResult>;
 
 export const queueRoutes = {
   sendQueue: {
-    method: 'POST',
-    path: '/queue',
+    ...addresses.sendQueue,
     summary: "Applies a phone's waiting changes in order, each once, and each with its own result",
     who: STAFF,
     body: z.object({

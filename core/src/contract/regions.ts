@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SECRETARY } from '../rules/rights';
+import { addresses } from './addresses';
 import type { RouteTable } from './route';
 
 const regions = z.object({
@@ -11,8 +12,7 @@ export type Regions = z.output<typeof regions>;
 
 export const regionRoutes = {
   listRegions: {
-    method: 'GET',
-    path: '/regions',
+    ...addresses.listRegions,
     summary:
       "The time zones and currencies that a school can choose, named in the caller's language",
     who: SECRETARY,

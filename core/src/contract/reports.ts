@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ROLES, STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { counts, day, id, pageOf, period } from './fields';
 import { classAttendance } from './people';
 import type { RouteTable } from './route';
@@ -29,8 +30,7 @@ export type Dashboard = z.output<typeof dashboard>;
 
 export const reportRoutes = {
   getAttendanceReport: {
-    method: 'GET',
-    path: '/reports/attendance',
+    ...addresses.getAttendanceReport,
     summary:
       "Attendance over a period, in order of name. By student, a row has classNames. By class, a row and the whole have enrolled, visitors, bibles and offeringCents; the whole's enrolled and peoplePresent count each person once.",
     who: STAFF,
@@ -38,16 +38,14 @@ export const reportRoutes = {
     answer: periodReport,
   },
   getDashboard: {
-    method: 'GET',
-    path: '/dashboard',
+    ...addresses.getDashboard,
     summary: "The charts, the ranking and the totals of the caller's classes over a period",
     who: STAFF,
     query: period.safeExtend({ unitId: id.optional() }),
     answer: dashboard,
   },
   getMyAttendance: {
-    method: 'GET',
-    path: '/me/attendance',
+    ...addresses.getMyAttendance,
     summary: "The caller's own attendance in each class that they attend, past ones included",
     who: ROLES,
     answer: pageOf(classAttendance),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STAFF } from '../rules/rights';
+import { addresses } from './addresses';
 import { byId, counts, day, id, period } from './fields';
 import type { RouteTable } from './route';
 
@@ -28,8 +29,7 @@ export type RollBook = z.output<typeof rollBook>;
 
 export const rollBookRoutes = {
   getRollBook: {
-    method: 'GET',
-    path: '/classes/:id/roll-book',
+    ...addresses.getRollBook,
     summary: "Each student's mark on each of a class's sheets over a period, with totals",
     who: STAFF,
     params: byId,

@@ -1,23 +1,17 @@
 import { z } from 'zod';
 import type { Callers } from '../rules/rights';
+import type { Address } from './addresses';
 
 /** One route of the API. The server, the app's client and the OpenAPI document all read it. */
-export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  /** Relative to `/api`. */
-  path: string;
+export interface Route extends Address {
   summary: string;
   who: Callers;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** The body's media type, where it is not JSON. Bytes arrive as they are, without a schema. */
-  consumes?: 'application/x-www-form-urlencoded' | 'application/octet-stream';
   /** In place of the general limit on a body's size. */
   bodyBytes?: number;
   answer: z.ZodType;
-  /** The answer's media type, where it is text and not JSON. */
-  produces?: 'text/html' | 'text/csv';
 }
 
 export type RouteTable = Record<string, Route>;
@@ -41,10 +35,3 @@ export const errorAnswer = z.object({
   stored: z.unknown().optional(),
 });
 export type ErrorAnswer = z.output<typeof errorAnswer>;
-
-/** A route's path with its parameters filled in. */
-export function pathOf(route: Route, params?: unknown): string {
-  return route.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent((params as Record<string, string>)[name] ?? ''),
-  );
-}

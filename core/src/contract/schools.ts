@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../rules/dates';
 import { LEADERS, ROLES, SECRETARY } from '../rules/rights';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import { newPassword, user } from './auth';
 import { byId, editOf, id, instant, line, pageOf, paging } from './fields';
 import { membership } from './members';
@@ -32,9 +33,6 @@ export const schoolForm = z.object({
     .optional(),
 });
 
-/** The operator's link is this path, followed by its token. */
-export const NEW_SCHOOL_PATH = 'create-school';
-
 export const newSchoolForm = schoolForm.extend({
   /** Where `needsNewPassword`. */
   newPassword: newPassword.optional(),
@@ -55,23 +53,20 @@ export type Me = z.output<typeof me>;
 
 export const schoolRoutes = {
   getMe: {
-    method: 'GET',
-    path: '/me',
+    ...addresses.getMe,
     summary: "The caller's account, latest membership and school",
     who: 'account',
     answer: me,
   },
   listSchools: {
-    method: 'GET',
-    path: '/schools',
+    ...addresses.listSchools,
     summary: "The caller's school, as a list of one",
     who: ROLES,
     query: z.object(paging),
     answer: pageOf(school),
   },
   getFirstSteps: {
-    method: 'GET',
-    path: '/first-steps',
+    ...addresses.getFirstSteps,
     summary: 'Which of the steps that set a school up have been taken',
     who: LEADERS,
     answer: z.object({
@@ -84,16 +79,14 @@ export const schoolRoutes = {
     }),
   },
   createSchool: {
-    method: 'POST',
-    path: '/schools',
+    ...addresses.createSchool,
     summary: 'Creates a school, with the caller as its secretary, once for each id',
     who: 'account',
     body: newSchoolForm.extend({ id: id.optional(), link: line(1, 200).optional() }),
     answer: school,
   },
   updateSchool: {
-    method: 'PATCH',
-    path: '/schools/:id',
+    ...addresses.updateSchool,
     summary: "Changes the school's name, city, time zone or currency",
     who: SECRETARY,
     params: byId,
@@ -101,8 +94,7 @@ export const schoolRoutes = {
     answer: school,
   },
   replaceJoinCode: {
-    method: 'POST',
-    path: '/schools/:id/join-code',
+    ...addresses.replaceJoinCode,
     summary: 'Replaces the join code. The old one stops working; waiting requests stay.',
     who: SECRETARY,
     params: byId,

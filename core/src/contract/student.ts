@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../rules/rights';
+import { addresses } from './addresses';
 import { byId, day, id, pageOf, paging } from './fields';
 import { personMark } from './people';
 import type { RouteTable } from './route';
@@ -22,15 +23,13 @@ export type Agenda = z.output<typeof agenda>;
 
 export const studentRoutes = {
   getMyAgenda: {
-    method: 'GET',
-    path: '/me/agenda',
+    ...addresses.getMyAgenda,
     summary: "The caller's next lessons, unanswered tests and count of unseen announcements",
     who: ROLES,
     answer: agenda,
   },
   listMyMarks: {
-    method: 'GET',
-    path: '/me/attendance/:id',
+    ...addresses.listMyMarks,
     summary:
       "The caller's own mark on each roll of a class that they attend or attended, newest first",
     who: ROLES,

@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF } from '../rules/rights';
 import { TEST_PHASES } from '../rules/scoring';
 import { problem } from '../text/problems';
+import { addresses } from './addresses';
 import { otherClassIds } from './classes';
 import {
   byId,
@@ -133,12 +134,11 @@ export type Test = z.output<typeof test>;
 /** Null takes a mark back: text waits for marking again, and a choice follows the key. */
 const awardedPoints = z.number().min(0).nullable();
 
-const testAction = { method: 'POST', who: STAFF, params: byId, answer: test } as const;
+const testAction = { who: STAFF, params: byId, answer: test } as const;
 
 export const testRoutes = {
   listTests: {
-    method: 'GET',
-    path: '/tests',
+    ...addresses.listTests,
     summary:
       "The tests of the caller's classes, latest first. Students get no drafts, and keep those that they took.",
     who: ROLES,
@@ -146,8 +146,7 @@ export const testRoutes = {
     answer: pageOf(testSummary),
   },
   getTest: {
-    method: 'GET',
-    path: '/tests/:id',
+    ...addresses.getTest,
     summary: 'A test with its questions',
     who: ROLES,
     params: byId,
@@ -155,16 +154,14 @@ export const testRoutes = {
     answer: test,
   },
   createTest: {
-    method: 'POST',
-    path: '/tests',
+    ...addresses.createTest,
     summary: 'Adds a draft to all the named classes or to none, once for each id',
     who: STAFF,
     body: testForm.safeExtend({ classId: id, otherClassIds }),
     answer: test.extend({ copies: z.array(test).optional() }),
   },
   updateTest: {
-    method: 'PATCH',
-    path: '/tests/:id',
+    ...addresses.updateTest,
     summary:
       'Edits a test. After the first submission, only the wording, key and points of its questions can change, which scores every submission again.',
     who: STAFF,
@@ -173,29 +170,31 @@ export const testRoutes = {
     answer: test,
   },
   deleteTest: {
-    method: 'DELETE',
-    path: '/tests/:id',
+    ...addresses.deleteTest,
     summary: 'Deletes a test that nobody has submitted',
     who: STAFF,
     params: byId,
     answer: done,
   },
   publishTest: {
+    ...addresses.publishTest,
     ...testAction,
-    path: '/tests/:id/publish',
     summary: 'Shows a test to its students, or reopens a closed one',
   },
   publishTestCopies: {
+    ...addresses.publishTestCopies,
     ...testAction,
-    path: '/tests/:id/publish-copies',
     summary:
       'Publishes a test and these of its draftCopies, all or none. It reopens none that was closed.',
     body: z.object({ copyIds: z.array(id).max(LIMITS.copiesPerPublication) }),
   },
-  closeTest: { ...testAction, path: '/tests/:id/close', summary: 'Stops submissions now' },
+  closeTest: {
+    ...addresses.closeTest,
+    ...testAction,
+    summary: 'Stops submissions now',
+  },
   submitTest: {
-    method: 'POST',
-    path: '/tests/:id/submissions',
+    ...addresses.submitTest,
     summary:
       'The one submission of a member who attends the class; 409 when repeated or when the test is not open',
     who: ROLES,
@@ -213,8 +212,7 @@ export const testRoutes = {
     answer: submission,
   },
   listTestResults: {
-    method: 'GET',
-    path: '/tests/:id/submissions',
+    ...addresses.listTestResults,
     summary: 'Each student of the class by name, with their submission if they made one',
     who: STAFF,
     params: byId,
@@ -224,8 +222,7 @@ export const testRoutes = {
     ),
   },
   markSubmission: {
-    method: 'PATCH',
-    path: '/submissions/:id',
+    ...addresses.markSubmission,
     summary:
       'Gives points to answers, by question id. On a choice they override the key. `was`, and `stored` in a clash, are marks by question id too.',
     who: STAFF,
@@ -234,8 +231,7 @@ export const testRoutes = {
     answer: submission,
   },
   voidSubmission: {
-    method: 'DELETE',
-    path: '/submissions/:id',
+    ...addresses.voidSubmission,
     summary: 'Erases a submission, so that its student may submit again while the test is open',
     who: STAFF,
     params: byId,

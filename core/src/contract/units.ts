@@ -4,6 +4,7 @@ import type { LessonTitle } from '../rules/lessons';
 import { LIMITS } from '../rules/limits';
 import { ROLES, STAFF } from '../rules/rights';
 import { check, problem } from '../text/problems';
+import { addresses } from './addresses';
 import { otherClassIds } from './classes';
 import { byId, day, done, editOf, id, line, pageOf, paging, view } from './fields';
 import type { RouteTable } from './route';
@@ -60,24 +61,21 @@ export type Unit = z.output<typeof unit>;
 
 export const unitRoutes = {
   listUnits: {
-    method: 'GET',
-    path: '/units',
+    ...addresses.listUnits,
     summary: "The units of the caller's classes, latest first",
     who: ROLES,
     query: z.object({ classId: id.optional(), q: line(0, 120).optional(), ...view, ...paging }),
     answer: pageOf(unitSummary),
   },
   getUnit: {
-    method: 'GET',
-    path: '/units/:id',
+    ...addresses.getUnit,
     summary: 'A unit with its lessons',
     who: ROLES,
     params: byId,
     answer: unit,
   },
   createUnit: {
-    method: 'POST',
-    path: '/units',
+    ...addresses.createUnit,
     summary:
       'Adds a unit to all the named classes or to none, once for each id. Its lessons are weekly, or spaced like those of the unit datesFrom.',
     who: STAFF,
@@ -91,8 +89,7 @@ export const unitRoutes = {
     answer: unit.extend({ copies: z.array(unit).optional() }),
   },
   updateUnit: {
-    method: 'PATCH',
-    path: '/units/:id',
+    ...addresses.updateUnit,
     summary:
       'Edits a unit. A new start moves its planned lessons by as many days. Deleting a lesson that was worked on takes dropDoneLessons.',
     who: STAFF,
@@ -101,16 +98,14 @@ export const unitRoutes = {
     answer: unit,
   },
   deleteUnit: {
-    method: 'DELETE',
-    path: '/units/:id',
+    ...addresses.deleteUnit,
     summary: 'Deletes a unit and its lessons',
     who: STAFF,
     params: byId,
     answer: done,
   },
   updateLesson: {
-    method: 'PATCH',
-    path: '/lessons/:id',
+    ...addresses.updateLesson,
     summary: "Changes a lesson's title, date or status",
     who: STAFF,
     params: byId,
