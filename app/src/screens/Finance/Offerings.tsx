@@ -92,11 +92,10 @@ function DayCard({ day }: { day: OfferingDay }): ReactElement {
 const SHOWN_AT_FIRST = 2;
 
 /** The days whose sheets differ from the books, in any period, so that none is overlooked. */
-export function Offerings({ days }: { days: PagedReading<OfferingDay> }): ReactElement | null {
+export function Offerings({ days }: { days: PagedReading<OfferingDay> }): ReactElement {
   const t = useText();
   const [isOpen, setOpen] = useState(false);
   const { data = [], more } = days;
-  if (data.length === 0) return null;
   const shown = isOpen ? data : data.slice(0, SHOWN_AT_FIRST);
   const showMore = shown.length < data.length ? () => setOpen(true) : more;
   return (

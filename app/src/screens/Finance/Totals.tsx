@@ -1,13 +1,18 @@
 import { signedCents, type FinanceSummary } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Inline, Stack, SummaryCard, Txt, type Count } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { useText } from '../../hooks/useText';
 import { showMoney } from '../../utils/wording';
 import { showChange, TONE_OF } from './wording';
 
+interface Props {
+  summary: FinanceSummary;
+  children: ReactNode;
+}
+
 /** A period's balance, and the way from its opening balance to its running one, by category. */
-export function Totals({ summary }: { summary: FinanceSummary }): ReactElement {
+export function Totals({ summary, children }: Props): ReactElement {
   const t = useText();
   const { currency } = useSchool().school;
   const money = (cents: number): string => showMoney(cents, currency);
@@ -42,6 +47,7 @@ export function Totals({ summary }: { summary: FinanceSummary }): ReactElement {
           </Inline>
         ))}
       </Stack>
+      {children}
     </SummaryCard>
   );
 }

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { byId, List } from '../../components/page/List';
 import { usePeriodPicker } from '../../components/reports/PeriodPicker';
 import { Screen } from '../../components/page/Screen';
-import { IconButton, ItemCard, Stack, Txt } from '../../components/UI';
+import { Updated } from '../../components/page/Updated';
+import { Columns, IconButton, ItemCard, Stack, Txt } from '../../components/UI';
 import { useSchool } from '../../hooks/useAccount';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
@@ -22,7 +23,7 @@ export function FinanceScreen(): ReactElement {
   const { school, today } = useSchool();
   const { currency } = school;
   const [period, periodPicker] = usePeriodPicker('month');
-  const summary = useRead('getFinanceSummary', { query: period }).data;
+  const summary = useRead('getFinanceSummary', { query: period });
   const entries = usePages('listFinance', { query: period });
   const unrecorded = usePages('listUnrecordedOfferings', { query: {} });
   const [editing, setEditing] = useState<FinanceEntry | 'new'>();
@@ -41,6 +42,7 @@ export function FinanceScreen(): ReactElement {
   return (
     <Screen list needsConnection title={t('finance.title')} actions={<IconButton {...add} />}>
       <List
+        oneColumn
         reading={entries}
         keyOf={byId}
         initialNumToRender={4}
@@ -48,10 +50,14 @@ export function FinanceScreen(): ReactElement {
         header={
           <>
             {periodPicker}
-            {summary && (
+            {summary.data && (
               <>
-                <Totals summary={summary} />
-                <Offerings days={unrecorded} />
+                <Columns>
+                  <Totals summary={summary.data}>
+                    <Updated of={summary} />
+                  </Totals>
+                  {!!unrecorded.data?.length && <Offerings days={unrecorded} />}
+                </Columns>
                 <Exports period={period} />
               </>
             )}
