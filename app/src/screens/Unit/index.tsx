@@ -8,6 +8,7 @@ import {
 } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { FormDialog } from '../../components/page/FormScreen';
+import { byId, List } from '../../components/page/List';
 import { LoadedScreen } from '../../components/page/Loaded';
 import { Screen } from '../../components/page/Screen';
 import { Badge, Chips, Field, IconButton, ItemCard } from '../../components/UI';
@@ -16,7 +17,7 @@ import { UnitProgress } from '../../components/classes/UnitProgress';
 import { useAction, useSend } from '../../hooks/useAction';
 import { useRuns } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useRead } from '../../hooks/useRead';
+import { readingOf, useRead } from '../../hooks/useRead';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import type { ScreenProps } from '../../types/routes';
@@ -72,6 +73,7 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
   };
   return (
     <Screen
+      list
       title={t('unit.one')}
       subtitle={unit.className}
       actions={
@@ -99,16 +101,19 @@ function UnitPage({ unit }: { unit: Unit }): ReactElement {
         )
       }
     >
-      <UnitProgress unit={unit} />
-      {unit.lessons.map((lesson) => (
-        <ItemCard
-          key={lesson.id}
-          lead={<Badge {...LOOKS[lesson.status]} />}
-          title={wordLesson(lesson, t)}
-          detail={dotted(showDay(lesson.date, 'weekday'), t(`unit.${lesson.status}`))}
-          onPress={edits ? () => setEditing(lesson) : undefined}
-        />
-      ))}
+      <List
+        reading={readingOf(unit.lessons)}
+        keyOf={byId}
+        header={<UnitProgress unit={unit} />}
+        renderItem={({ item: lesson }) => (
+          <ItemCard
+            lead={<Badge {...LOOKS[lesson.status]} />}
+            title={wordLesson(lesson, t)}
+            detail={dotted(showDay(lesson.date, 'weekday'), t(`unit.${lesson.status}`))}
+            onPress={edits ? () => setEditing(lesson) : undefined}
+          />
+        )}
+      />
       {editing && <LessonDialog lesson={editing} onClose={() => setEditing(undefined)} />}
     </Screen>
   );
