@@ -43,5 +43,7 @@ export function office(engine: Engine): string[] {
     // What was sent before the upgrade is not news.
     `update memberships set "announcementsSeenIn" =
       (select revision from schools where schools.key = "schoolKey")`,
+    `create index announcements_feed on announcements ("schoolKey", "sendAt", key)
+      where "sentIn" is not null`,
   ];
 }
