@@ -58,7 +58,7 @@ test('a new user creates a school, takes the roll, sees 75%, corrects it, and fi
   await button(page, 'Take attendance').click();
   for (const name of NAMES.slice(0, 3)) await row(page, name).click();
   await field(page, 'Visitors').fill('2');
-  await field(page, 'Offering (USD)').fill('12.50');
+  await field(page, 'Offering ($)').fill('12.50');
   await button(page, 'Save').click();
   await sees(page, 'Saved and synced');
   await button(page, 'Back').click();
@@ -159,7 +159,7 @@ test('150.00 of income and 40.00 of expense in March give a balance of 110.00', 
     await button(page, 'Add entry').first().click();
     await chip(page, type).click();
     await chip(page, category).click();
-    await field(page, 'Amount (USD)').fill(amount);
+    await field(page, 'Amount ($)').fill(amount);
     await field(page, 'Date').fill('2026-03-08');
     await button(page, 'Save').click();
     await expect(dialog(page)).toBeHidden();

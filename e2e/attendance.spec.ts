@@ -91,10 +91,10 @@ test.describe('the sheet', () => {
       { details: { currency: 'BRL' }, options: { locale: 'pt-BR' } },
     );
     await row(page, 'Ana Souza').click();
-    await field(page, 'Oferta (BRL)').fill('1,234');
+    await field(page, 'Oferta (R$)').fill('1,234');
     await button(page, 'Salvar').click();
-    await sees(page, /Oferta: Isto pode ser milhares ou centavos/);
-    await field(page, 'Oferta (BRL)').fill('1.234,56');
+    await sees(page, /Oferta: Não ficou claro se são milhares ou centavos/);
+    await field(page, 'Oferta (R$)').fill('1.234,56');
     await button(page, 'Salvar').click();
     await sees(page, 'Salva e enviada');
     expect((await klass.sheet(today())).session.offeringCents).toBe(123456);

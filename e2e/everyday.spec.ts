@@ -193,7 +193,7 @@ test('an entry is corrected and deleted, and Finance needs a connection', async 
   });
   const page = await phone(secretary, '/finance');
   await card(page, 'Donation').click();
-  await field(page, 'Amount (USD)').fill('19.99');
+  await field(page, 'Amount ($)').fill('19.99');
   await button(page, 'Save').click();
   await card(page, '+$19.99').click();
   await button(page, 'Delete').click();

@@ -38,7 +38,7 @@ test("a year's statement is exported whole, and never with figures that disagree
     .trim()
     .split('\r\n');
   expect([...rows.slice(0, 3), ...rows.slice(502)]).toEqual([
-    '"Date","Category","Description","Income (USD)","Expense (USD)","Balance (USD)"',
+    '"Date","Category","Description","Income ($)","Expense ($)","Balance ($)"',
     '"","","Opening balance","","","10"',
     `"${LAST_YEAR}-01-01","Material","'=1+1 <b>""glue""","","40.5","-30.5"`,
     `"${LAST_YEAR}-06-01","Offering","","1","","469.5"`,

@@ -131,19 +131,19 @@ test('yen have no decimals, and a stored fraction is never rounded', async ({ se
   await page.goto(`${sheetPath(klass)}/history`);
   await sees(page, /¥71(?![.\d])/);
   await page.goto(sheetPath(klass));
-  await expect(field(page, 'Offering (JPY)')).toHaveValue('71');
+  await expect(field(page, 'Offering (¥)')).toHaveValue('71');
 
   await page.goto('/finance');
   await card(page, '+¥12.50').click();
-  await expect(field(page, 'Amount (JPY)')).toHaveValue('12.50');
+  await expect(field(page, 'Amount (¥)')).toHaveValue('12.50');
   await field(page, 'Note (optional)').fill('From Ana');
   await confirm(page, 'Save');
   await expect(dialog(page)).toBeHidden();
   await button(page, 'Add entry').first().click();
-  await field(page, 'Amount (JPY)').fill('3.5');
+  await field(page, 'Amount (¥)').fill('3.5');
   await confirm(page, 'Save');
   await sees(page, /Type a whole amount/);
-  await field(page, 'Amount (JPY)').fill('300');
+  await field(page, 'Amount (¥)').fill('300');
   await confirm(page, 'Save');
   await sees(page, '+¥300');
   const { items } = await secretary.listFinance({ query: { from: date, to: date } });

@@ -67,7 +67,7 @@ for (const [locale, colorScheme] of Object.entries(LOOKS)) {
       for (const by of [teacher, school.secretary])
         await klass.save(today(), { baseRevision: 0, bibles: by === teacher ? 3 : 4 }, by);
       await open();
-      await sees(page, /disagreed|divergiram/);
+      await sees(page, /disagreed|divergência/);
       await fits(6, 'online');
 
       await offline(page);
@@ -82,10 +82,10 @@ for (const [locale, colorScheme] of Object.entries(LOOKS)) {
       await sees(page, /Undo|Desfazer/);
       await fits(6, 'notices');
       expect(await row(page, CROWD[3]).boundingBox()).toEqual(place);
-      await button(page, /notices$|avisos$/).click();
+      await button(page, /notices$|alertas$/).click();
       for (const notice of [
         /erase what waits|apagar o que/,
-        /disagreed|divergiram/,
+        /disagreed|divergência/,
         /Lesson 1/,
         /not saved yet|não salva/,
       ])

@@ -172,7 +172,7 @@ test('a newcomer whom two offline phones added is flagged, and merged in a tap',
 test("a later tap does not make a colleague's values seen", async ({ server, phone }) => {
   const { page, klass } = await setUp({ server, phone });
   await button(page, 'All present').click();
-  await field(page, 'Offering (USD)').fill('10.00');
+  await field(page, 'Offering ($)').fill('10.00');
   await klass.save(today(), {
     baseRevision: 0,
     visitors: 7,
@@ -237,7 +237,7 @@ test('an offering with a fraction can be chosen in a currency without cents', as
   await klass.save(today(), { baseRevision: 0, offeringCents: 1050 }, teacher);
   await klass.save(today(), { baseRevision: 0, offeringCents: 2500 });
   await school.secretary.updateSchool({ params: school, body: { currency: 'JPY' } });
-  await expect(field(page, 'Offering (JPY)')).toHaveValue('25');
+  await expect(field(page, 'Offering (¥)')).toHaveValue('25');
   await card(page, /^Two people disagreed/).click();
   await chip(page, /10\.50/).click();
   await confirm(page, 'Confirm');
@@ -285,7 +285,7 @@ test('the offering is saved without taking the roll', async ({ server, phone }) 
   await expect(card(page, /^Juniors.*Not taken/)).toBeVisible();
   await expect(text(page, '0%')).toBeHidden();
   await card(page, /^Juniors/).click();
-  await field(page, 'Offering (USD)').fill('12.50');
+  await field(page, 'Offering ($)').fill('12.50');
   await markAndSave(page);
   await sees(page, 'Figures synced · roll not taken');
   await photograph(page, 'figures-only');

@@ -45,7 +45,7 @@ test('Delete then Cancel keeps an edit, and a clash can go to the colleague', as
   });
   const page = await phone(secretary, '/finance', SMALL_PHONE);
   await card(page, 'Donation').click();
-  await field(page, 'Amount (USD)').fill('15');
+  await field(page, 'Amount ($)').fill('15');
   await field(page, /^Note/).fill('Cash');
   await button(page, 'Delete').click();
   await confirm(page, 'Cancel');

@@ -45,7 +45,7 @@ async function openEntryDialog() {
 
 test('a picker and a question open over a form in the one modal, and the typing stays', async () => {
   const secretary = await openEntryDialog();
-  await type('Amount (USD)', '12');
+  await type('Amount ($)', '12');
   await press(/^Date, /);
   await pickDate(new Date(2020, 2, 1, 12));
   await press('Cancel');

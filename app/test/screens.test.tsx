@@ -29,7 +29,7 @@ test('a teacher lands on their sheet, finds a student despite a typo, and saves'
   await press('João da Conceição', 'checkbox');
   await sees('Present 2');
   expect(screen.getByLabelText('Find a student').props.value).toBe('');
-  expect(screen.getByLabelText('Offering (USD)').props.inputMode).toBe('decimal');
+  expect(screen.getByLabelText('Offering ($)').props.inputMode).toBe('decimal');
   await press('Save');
   await sees('Saved and synced');
   expect(presentIn(await klass.sheet(today()))).toEqual(['Ana Souza', 'João da Conceição']);

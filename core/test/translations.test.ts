@@ -20,8 +20,8 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s.json', (lan
     expect(placeholdersIn(language)).toEqual(placeholdersIn('en'));
   });
 
-  it('names twelve months and seven weekdays', () => {
+  it('names twelve months, four quarters and seven weekdays', () => {
     const lists = Object.values(TRANSLATIONS[language].date);
-    expect(lists.map((list) => list.split(', ').length)).toEqual([12, 12, 7, 7]);
+    expect(lists.map((list) => list.split(', ').length)).toEqual([12, 12, 4, 7, 7]);
   });
 });

@@ -203,13 +203,13 @@ export async function tourOf(server) {
             tap(button, /mary clarke/),
           ),
         ],
-        ['sheet-disagreement', '/', tap(button, /disagreed|divergiram/)],
-        ['sheet-notices', '/', tap(button, /notices$|avisos$/)],
+        ['sheet-disagreement', '/', tap(button, /disagreed|divergência/)],
+        ['sheet-notices', '/', tap(button, /notices$|alertas$/)],
         ['sheet-date', '/', tap(button, /Another date|Outra data/)],
         [
           'sheet-review',
           sheetPath(klass, daysAgo(1)),
-          tap(button, /late save|atrasado|twice|duplicidade|disagreed|divergiram/),
+          tap(button, /late save|atrasado|twice|duas vezes|disagreed|divergência/),
         ],
         ['no-access', '/finance'],
       ],
@@ -288,7 +288,7 @@ export async function tourOf(server) {
         ['import-names', '/import-people', preview(/^(Names|Nomes)/)],
         ['import-result', '/import-people', preview(/^Result/)],
         ['requests', '/members', tap(chip, /Ana Souza/)],
-        ['members', '/members', tap(chip, /^(Members|Membros) \d/)],
+        ['members', '/members', tap(chip, /^(Members|Usuários) \d/)],
         ['member-history', '/members', tap(chip, /^Hist/)],
         ['reject', '/members', tap(button, /^(Reject|Recusar)/)],
         ['request', `/requests/${pending.membership.id}`],
@@ -300,7 +300,7 @@ export async function tourOf(server) {
           `/members/${classmate.membership.id}`,
           async (page) => {
             await tap(card, /another person|outra pessoa/)(page);
-            await field(page, /Search everyone|Buscar entre todos/).fill('peter');
+            await field(page, /Search everyone|Buscar em toda a escola/).fill('peter');
             await tap(chip, /^Peter/)(page);
           },
         ],

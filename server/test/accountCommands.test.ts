@@ -29,7 +29,7 @@ test('make-secretary shows whom it would promote and asks, and History names the
   expect(answering('y\n', args, env).status).toBe(0);
   expect((await ana.getMe()).membership).toMatchObject({ role: 'secretary', status: 'active' });
   expect((await command(args, env)).text).toContain('is a secretary already');
-  const byOperator = { by: 'O operador do servidor', byOperator: true };
+  const byOperator = { by: 'O administrador do servidor', byOperator: true };
   expect(
     (await school.secretary.listDecisions({}, { 'accept-language': 'pt' })).items,
   ).toMatchObject([

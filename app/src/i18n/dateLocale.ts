@@ -12,6 +12,7 @@ export const locale: Locale = {
   localize: {
     ...enUS.localize,
     month: (index, how) => nameIn(how?.width === 'wide' ? 'months' : 'shortMonths', index),
+    quarter: (number) => nameIn('quarters', number - 1),
     day: (index, how) => nameIn(how?.width === 'wide' ? 'weekdays' : 'shortWeekdays', index),
   },
   formatDistance: (unit, count) => translate(`wait.${unit}` as TextKey, { count }),

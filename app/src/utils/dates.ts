@@ -60,7 +60,10 @@ const showTimeOf = (wallTime: WallTime): string =>
 export function showMoment(instant: string | number, today?: Day): string {
   const { wallTime, zoneName } = onSchoolClock(new Date(instant).getTime());
   const [day, time] = [wallTime.slice(0, 10), showTimeOf(wallTime)];
-  const shown = day === today ? translate('common.todayAt', { time }) : `${showDay(day)}, ${time}`;
+  const shown = translate(day === today ? 'common.todayAt' : 'common.dayAt', {
+    day: showDay(day),
+    time,
+  });
   return zoneName ? `${shown} (${zoneName})` : shown;
 }
 
@@ -116,8 +119,7 @@ export function showPeriod({ from, to }: Period): string {
   }
   if (from === to) return showDay(to);
   if (isWhole('month')) return showDay(from, 'month');
-  if (isWhole('quarter'))
-    return `${showDay(from, 'shortMonth')} – ${showDay(to, 'shortMonth')} ${year}`;
+  if (isWhole('quarter')) return showDay(from, 'quarter');
   if (isWhole('year')) return year;
   return `${showDay(from, to.startsWith(year) ? 'short' : 'full')} – ${showDay(to)}`;
 }

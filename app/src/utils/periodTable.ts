@@ -3,6 +3,7 @@ import { translate as t } from '../i18n';
 import { withTags } from './namesakes';
 import { labelOf, showCount } from './reportColumns';
 import type { PrintedTable } from './reportPage';
+import { showCurrency } from './wording';
 
 export type ReportKind = 'class' | 'student';
 
@@ -130,7 +131,7 @@ export function forSpreadsheet(
 ): (string | number)[][] {
   const { headings, columns, lines, total } = table;
   const units: Partial<Record<DayColumn, string>> = {
-    offeringCents: ` (${currency})`,
+    offeringCents: ` (${showCurrency(currency)})`,
     rate: ' (%)',
   };
   function cell(column: DayColumn, value: number | null): string | number {

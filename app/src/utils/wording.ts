@@ -28,6 +28,10 @@ export function showMoney(cents: number, currency: string): string {
   return format.format(cents / 100);
 }
 
+/** What stands beside an amount, such as R$. Hermes on iOS has no `formatToParts` for numbers. */
+export const showCurrency = (currency: string): string =>
+  showMoney(0, currency).replace(/\s*0([.,]00)?\s*/, '');
+
 /** A table has thousands of small counts, for which `toLocaleString` is slow and changes nothing. */
 export const showNumber = (value: number): string =>
   Number.isInteger(value) && Math.abs(value) < 1000

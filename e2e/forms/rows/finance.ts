@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { button, card, field, text, today } from '../../support/screen';
 import { dialogCloses, named, NEW_RECORD, save, types } from './steps';
 
-const AMOUNT = 'Amount (USD)';
+const AMOUNT = 'Amount ($)';
 
 const entries = {
   file: 'screens/Finance/EntryDialog.tsx',
@@ -94,7 +94,7 @@ export const FINANCE_ROWS = [
     colleague: {
       acts: ({ secretary, entry }) =>
         secretary.updateFinanceEntry({ params: entry, body: { amountCents: 900, note: 'Cash' } }),
-      clash: /Amount \(USD\)\s+Saved: 9.00\s+Yours: 15.00/,
+      clash: /Amount \(\$\)\s+Saved: 9.00\s+Yours: 15.00/,
       saved: [[1500, 'Cash']],
     },
   },

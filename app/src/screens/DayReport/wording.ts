@@ -15,7 +15,7 @@ export const hasSheet = ({ status }: DayRow): boolean =>
 export function showCoverage({ classes, totals: { rolls } }: DayReport): string {
   return classes.length === 1
     ? namesOf(classes)
-    : t('day.reported', { rolls, total: classes.length });
+    : t('day.reported', { rolls, count: classes.length });
 }
 
 /** A class that is alone leads nobody. */

@@ -18,6 +18,7 @@ import { useAction, useSend } from '../../hooks/useAction';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useText } from '../../hooks/useText';
 import { currentLanguage } from '../../i18n';
+import { showCurrency } from '../../utils/wording';
 
 interface Props {
   entry?: FinanceEntry;
@@ -68,7 +69,7 @@ export function EntryDialog({ entry, defaultDate, onSaved, onClose }: Props): Re
         {...form.field('type')}
       />
       <Field
-        label={t('finance.amountIn', { currency })}
+        label={t('finance.amountIn', { currency: showCurrency(currency) })}
         icon="cash-outline"
         inputMode={hasCents(currency) ? 'decimal' : 'numeric'}
         {...form.field('amountCents')}

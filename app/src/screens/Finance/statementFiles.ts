@@ -4,7 +4,7 @@ import type { PrintedPage } from '../../types/files';
 import { showDay } from '../../utils/dates';
 import { reportCsv } from '../../utils/reportCsv';
 import { reportPage } from '../../utils/reportPage';
-import { dotted, showMoney } from '../../utils/wording';
+import { dotted, showCurrency, showMoney } from '../../utils/wording';
 import type { Statement } from './statement';
 import { describeEntry } from './wording';
 
@@ -62,7 +62,7 @@ export function statementPage(
 export function statementCsv(statement: Statement, currency: string): string {
   const { lines, byCategory, incomeCents, expenseCents, runningBalanceCents } = statement;
   const units = (cents: number): number => cents / 100;
-  const headings = moneyColumns().map((name) => `${name} (${currency})`);
+  const headings = moneyColumns().map((name) => `${name} (${showCurrency(currency)})`);
   return reportCsv([
     [t('common.date'), t('finance.category'), t('finance.description'), ...headings],
     ['', '', t('finance.opening'), '', '', units(statement.openingBalanceCents)],

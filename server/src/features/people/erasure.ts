@@ -1,4 +1,14 @@
-import { DAY, dayIn, ERASURE_DAYS, fold, type Language, type Person } from '@sunday-school/core';
+import {
+  DAY,
+  dayIn,
+  ERASURE_DAYS,
+  fold,
+  LANGUAGES,
+  pickLanguage,
+  TRANSLATIONS,
+  type Language,
+  type Person,
+} from '@sunday-school/core';
 import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import { requireUnerased, type PersonRow } from '../../access/people';
@@ -16,12 +26,14 @@ import { activeMembershipOf, HAS_ACCOUNT, showPerson } from './records';
 
 type Region = Pick<Tables['schools'], 'timeZone' | 'currency'>;
 
-const PORTUGUESE_CURRENCIES = ['AOA', 'BRL', 'CVE', 'MZN', 'STN'];
-const PORTUGUESE_ZONES = ['Atlantic/Azores', 'Atlantic/Madeira', 'Europe/Lisbon'];
-
 /** A school has no language of its own, so where no caller has one, its region decides. */
-const languageOf = ({ timeZone, currency }: Region): Language =>
-  PORTUGUESE_CURRENCIES.includes(currency) || PORTUGUESE_ZONES.includes(timeZone) ? 'pt' : 'en';
+function languageOf({ timeZone, currency }: Region): Language {
+  const isSpoken = (language: Language): boolean =>
+    TRANSLATIONS[language].locale.regions
+      .split(', ')
+      .some((one) => [currency, timeZone].includes(one));
+  return pickLanguage(LANGUAGES.find(isSpoken));
+}
 
 const regionOf = ({ db, schoolKey }: Write): Promise<Region> =>
   db

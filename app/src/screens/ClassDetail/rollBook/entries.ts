@@ -2,7 +2,7 @@ import { BOOK_MARKS, decimalsOf, rateOf, type RollBook, type Tally } from '@sund
 import { currentLanguage, translate as t } from '../../../i18n';
 import { showDay } from '../../../utils/dates';
 import { personTags } from '../../../utils/namesakes';
-import { dotted, showNumber, showRate } from '../../../utils/wording';
+import { dotted, showCurrency, showNumber, showRate } from '../../../utils/wording';
 
 /* What the screen and the paper both say. */
 
@@ -60,7 +60,7 @@ export function totalLines(currency: string): TotalLine[] {
     { title: t('sheet.bibles'), show: ({ bibles }) => showNumber(bibles) },
     {
       // The currency is named once, since its sign would widen every date's column.
-      title: t('sheet.offeringIn', { currency }),
+      title: t('sheet.offeringIn', { currency: showCurrency(currency) }),
       show: ({ offeringCents }) =>
         (offeringCents / 100).toLocaleString(currentLanguage(), {
           minimumFractionDigits: decimalsOf(offeringCents, currency),

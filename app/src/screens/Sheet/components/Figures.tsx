@@ -7,6 +7,7 @@ import { useSchool } from '../../../hooks/useAccount';
 import { useText } from '../../../hooks/useText';
 import { useDrafts } from '../../../state/drafts';
 import type { SheetView } from '../../../state/sheetView';
+import { showCurrency } from '../../../utils/wording';
 import { readFigures, writeFigure } from '../figures';
 import type { Marking } from '../useMarking';
 
@@ -32,7 +33,11 @@ export const Figures = memo(function Figures({
           <NumberTile
             key={figure}
             share={SHARES[figure]}
-            label={isMoney ? t('sheet.offeringIn', { currency }) : t(`sheet.${figure}`)}
+            label={
+              isMoney
+                ? t('sheet.offeringIn', { currency: showCurrency(currency) })
+                : t(`sheet.${figure}`)
+            }
             inputMode={isMoney && hasCents(currency) ? 'decimal' : 'numeric'}
             placeholder={writeFigure(figure, 0)}
             value={typed[figure] ?? (view[figure] ? writeFigure(figure, view[figure]) : '')}

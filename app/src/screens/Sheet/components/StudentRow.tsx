@@ -72,7 +72,7 @@ export const StudentRow = memo(function StudentRow(props: Props) {
   const flag = absences >= ABSENCES_TO_FLAG && t('sheet.absencesInARow', { count: absences });
   const lately =
     dots.length > 0 &&
-    t('sheet.lately', { present: dots.filter(Boolean).length, total: dots.length });
+    t('sheet.lately', { present: dots.filter(Boolean).length, count: dots.length });
   return (
     <MarkToggle {...props} label={[fullName, hint, flag || lately].filter(Boolean).join(', ')}>
       <View style={styles.text}>
