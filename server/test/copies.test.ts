@@ -134,4 +134,33 @@ describe('the copies of a test', () => {
     expect(await publish()).toEqual(refusal(409, 'copies_changed'));
     expect(await stored('phase')).toEqual(['A draft', 'B draft']);
   });
+
+  test('show a student no key while they can still answer another', async () => {
+    const { school, secretary, ids, copies, publish } = await withCopies();
+    const [params, later] = copies;
+    await publish();
+    const closesAt = world.at(5000);
+    const edit = (body) => secretary.updateTest({ params: later, body });
+    await edit({ opensAt: world.at(2000), closesAt });
+    const inBoth = await school.admit('Ana', 'student', { classIds: [ids.B, ids.C] });
+    const inOne = await school.admit('Ben', 'student', { classIds: [ids.A, ids.B] });
+    async function keyFor(student) {
+      const { questions, keyHeldUntil } = await student.getTest({ params });
+      return questions[0].correctIndex ?? keyHeldUntil;
+    }
+    expect([await keyFor(inBoth), await keyFor(inOne)]).toEqual([closesAt, undefined]);
+    world.now += 1001;
+    expect([await keyFor(inBoth), await keyFor(inOne)]).toEqual([closesAt, 0]);
+    world.now = Date.parse(closesAt);
+    await secretary.closeTest({ params: later });
+    expect(await keyFor(inBoth)).toBe(0);
+    await secretary.publishTest({ params: later });
+    expect(await keyFor(inBoth)).toBe(closesAt);
+    await edit({ questions: [{ ...later.questions[0], prompt: 'Whence?' }] });
+    expect(await keyFor(inBoth)).toBe(0);
+    await edit({ questions: [choice] });
+    expect(await keyFor(inBoth)).toBe(closesAt);
+    world.now += 1;
+    expect(await keyFor(inBoth)).toBe(0);
+  });
 });

@@ -73,7 +73,7 @@ const question = z.object({
   kind: z.enum(['choice', 'text']),
   prompt: z.string(),
   options: z.array(z.string()),
-  /** Sent to students only once the test has closed. */
+  /** Sent to students only once the test has closed, and not before its `keyHeldUntil`. */
   correctIndex: z.int().nullable().optional(),
   points: z.int(),
 });
@@ -128,6 +128,8 @@ const test = testSummary.extend({
   /** When staff read one test: the drafts in their other classes with its title, times and questions. */
   draftCopies: z.array(z.object({ id, className: z.string() })).optional(),
   submission: submission.nullable().optional(),
+  /** For a student: another of their tests asks one of these questions, so the key waits until then. */
+  keyHeldUntil: instant.optional(),
 });
 export type Test = z.output<typeof test>;
 

@@ -1,4 +1,4 @@
-import { hasKey, type Submission, type Test } from '@sunday-school/core';
+import type { Submission, Test } from '@sunday-school/core';
 import { useEffect, type ReactElement } from 'react';
 import { GivenAnswer } from '../../components/classes/GivenAnswer';
 import { Screen } from '../../components/page/Screen';
@@ -8,15 +8,15 @@ import { useAccount } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
 import { useDrafts } from '../../state/drafts';
-import { showMoment } from '../../utils/dates';
 import { showNumber } from '../../utils/wording';
+import { KeyNotice } from './KeyNotice';
 import { replyTo, saysTheSame } from './replies';
 
 type StoredReply = NonNullable<Submission['answers']>[number];
 
 /** The score, and the answers that were stored. Those are a first try's, if its answer was lost. */
 export function Submitted({
-  test: { id, title, className, questions, phase, closesAt },
+  test,
   submission,
 }: {
   test: Test;
@@ -25,6 +25,7 @@ export function Submitted({
   const t = useText();
   const navigation = useStackNavigation();
   const { drafts } = useAccount().session;
+  const { id, title, className, questions } = test;
   const draftId = `test:${id}` as const;
   const draft = useDrafts((state) => state.drafts[draftId]);
   const { answers, score } = submission;
@@ -57,9 +58,7 @@ export function Submitted({
         title={score === null ? outcome : t('test.score', { score: outcome })}
         text={answers && !differs ? t('test.thanks') : undefined}
       />
-      {answers && phase === 'open' && hasKey(questions) && (
-        <Notice icon="time" text={t('test.keyLater', { time: showMoment(closesAt) })} />
-      )}
+      {answers && <KeyNotice test={test} />}
       {answers &&
         questions.map((question) => {
           const reply = stored(question.id);

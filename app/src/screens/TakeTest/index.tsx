@@ -10,6 +10,7 @@ import { useText } from '../../hooks/useText';
 import { translate } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { showMoment } from '../../utils/dates';
+import { KeyNotice } from './KeyNotice';
 import { QuestionPages } from './QuestionPages';
 import { Submitted } from './Submitted';
 
@@ -42,6 +43,7 @@ export function TakeTestScreen({ route: { params } }: ScreenProps<'TakeTest'>): 
               {...obstacle}
               action={{ label: t('common.done'), onPress: navigation.goBack }}
             />
+            <KeyNotice test={test} />
             {keyed.map((question) => (
               <Card key={question.id}>
                 <GivenAnswer question={question} />

@@ -18,6 +18,7 @@ import { readPage, type PageRequest } from '../../db/paging';
 import type { Db, Tables } from '../../db/schema';
 import { keyIn } from '../../db/sql';
 import { permitted } from '../../support/refusal';
+import { keyHeldUntil } from './heldKey';
 import { editionOf } from './questions';
 
 export type SubmissionRow = Selectable<Tables['submissions']>;
@@ -179,6 +180,9 @@ export async function showTest(
   const [opensAt, closesAt] = [Date.parse(test.opensAt), Date.parse(test.closesAt)];
   if (now < opensAt) return { ...test, questions: [] };
   // Archiving a class can be undone without a word about the key, so it does not show the key.
-  if (phaseOf({ ...test, opensAt, closesAt }, now) === 'closed') return test;
-  return { ...test, questions: test.questions.map(({ correctIndex: _, ...question }) => question) };
+  const isClosed = phaseOf({ ...test, opensAt, closesAt }, now) === 'closed';
+  const held = await keyHeldUntil(db, member, test, isClosed ? now : closesAt + 1);
+  if (isClosed && !held) return test;
+  const questions = test.questions.map(({ correctIndex: _, ...question }) => question);
+  return held ? { ...test, questions, keyHeldUntil: toInstant(held) } : { ...test, questions };
 }
