@@ -62,6 +62,17 @@ describe.each(['Unit', 'Test'])('a %s for several classes', (kind) => {
     }
   });
 
+  test('is made in none if some have it already, and they are named', async () => {
+    const { create, stored } = await setUp(kind);
+    await create('AB');
+    const again = await create('CBA', { id: randomUUID() });
+    expect(again).toEqual(refusal(409, 'copy_exists'));
+    expect(again.body.message).toContain('B, A.');
+    expect(await stored()).toEqual(['A Acts', 'B Acts']);
+    const later = { startDate: '2027-06-06', opensAt: world.at(1000), closesAt: world.at(2000) };
+    expect((await create('CBA', { id: randomUUID(), ...later })).status).toBe(200);
+  });
+
   test("is made in none if one is archived, or is not the teacher's", async () => {
     const { school, secretary, ids, create, stored } = await setUp(kind);
     const teacher = await school.admit('Tom', 'teacher', { classIds: [ids.A, ids.B] });
@@ -94,6 +105,15 @@ test("a copied unit keeps the original's gaps, and none of its statuses", async 
     ['Lesson 3', '2027-03-29', 'planned'],
     ['Lesson 4', '2027-04-05', 'planned'],
   ]);
+});
+
+test('a copy whose answer was lost is found again, though its original is gone', async () => {
+  const { secretary, create } = await setUp('Unit');
+  const original = (await create('A')).body;
+  const copy = { id: randomUUID(), datesFrom: original.id };
+  const { body } = await create('BC', copy);
+  await secretary.deleteUnit({ params: original });
+  expect(await create('BC', copy)).toMatchObject({ status: 200, body });
 });
 
 describe('the copies of a test', () => {

@@ -41,6 +41,7 @@ export const STATUS_OF: Record<RefusalCode, number> = {
   class_archived: 409,
   confirm_school_erasure: 409,
   copies_changed: 409,
+  copy_exists: 409,
   copy_to_archived: 409,
   deleted_meanwhile: 409,
   drops_done_lessons: 409,

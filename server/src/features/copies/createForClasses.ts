@@ -1,14 +1,18 @@
 import { hash } from 'node:crypto';
 import { LIMITS } from '@sunday-school/core';
+import type { Expression, SqlBool } from 'kysely';
 import { ownClass, type ClassRef } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { createOnce } from '../../db/repeats';
+import { keyIn } from '../../db/sql';
 import type { Write } from '../../db/write';
 import { permitted, Refusal } from '../../support/refusal';
 
 interface Creation<Stored> {
   table: 'units' | 'tests';
   body: { id?: string; classId: string; otherClassIds?: string[] };
+  /** Holds for a stored record that this one would double. */
+  isDouble: Expression<SqlBool>;
   /** Makes one class's record. Gives nothing where the id is taken already. */
   insert(id: string, classKey: number): Promise<unknown>;
   read(id: string): Promise<Stored>;
@@ -30,7 +34,14 @@ const copyId = (id: string, place: number): string =>
 export async function createForClasses<Stored extends { id: string; classId: string }>(
   write: Write,
   caller: Member,
-  { table, body: { id, ...request }, insert, read, isOut = () => false }: Creation<Stored>,
+  {
+    table,
+    body: { id, ...request },
+    isDouble,
+    insert,
+    read,
+    isOut = () => false,
+  }: Creation<Stored>,
 ): Promise<WithCopies<Stored>> {
   const { db } = write;
   const first = await ownClass(db, caller, request.classId);
@@ -41,8 +52,25 @@ export async function createForClasses<Stored extends { id: string; classId: str
   if (archived) throw new Refusal('copy_to_archived', { name: archived.name });
   for (const one of [first, ...others]) write.changed(table, one.id);
 
+  /** Doubles in many classes would have to be deleted one by one. */
+  async function requireNoDouble(id: string): Promise<void> {
+    const classes = [first, ...others];
+    const keys = classes.map(({ key }) => key);
+    const doubles = await db
+      .selectFrom(table)
+      .select('classKey')
+      .where(keyIn('classKey', keys))
+      .where('id', '<>', id)
+      .where(isDouble)
+      .execute();
+    const holders = classes.filter(({ key }) => doubles.some(({ classKey }) => classKey === key));
+    if (holders.length > 0)
+      throw new Refusal('copy_exists', { names: holders.map(({ name }) => name).join(', ') });
+  }
+
   async function insertEach(id: string): Promise<boolean> {
     if (!(await insert(id, first.key))) return false;
+    if (others.length > 0) await requireNoDouble(id);
     for (const [place, { key }] of others.entries())
       permitted(await insert(copyId(id, place), key));
     return true;

@@ -1,5 +1,5 @@
 import { keepsStructure, routes, type Test, type TestSummary } from '@sunday-school/core';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { classInView } from '../../access/classes';
 import type { Member } from '../../access/gate';
 import { noteDeleted } from '../../db/repeats';
@@ -61,9 +61,12 @@ export const tests: Feature = ({ serve, write, db }) => {
   serve(routes.createTest, ({ caller, body }) =>
     write(caller, (tx) => {
       const questions = questionsFrom('', body.questions);
+      const [opensAt, closesAt] = [Date.parse(body.opensAt), Date.parse(body.closesAt)];
       return createForClasses(tx, caller, {
         table: 'tests',
         body,
+        isDouble: sql`title = ${body.title} and status <> 'closed'
+          and "opensAt" < ${closesAt} and "closesAt" > ${opensAt}`,
         read: (id) => showTest(tx.db, caller, id, tx.now, 'staff'),
         insert: (id, classKey) =>
           tx.db
@@ -74,8 +77,8 @@ export const tests: Feature = ({ serve, write, db }) => {
               classKey,
               title: body.title,
               status: 'draft',
-              opensAt: Date.parse(body.opensAt),
-              closesAt: Date.parse(body.closesAt),
+              opensAt,
+              closesAt,
               ...storeQuestions(questions.map((question) => ({ ...question, testId: id }))),
             })
             .onConflict((conflict) => conflict.column('id').doNothing())

@@ -6,6 +6,7 @@ import {
   type Received,
   type routes,
 } from '@sunday-school/core';
+import { sql } from 'kysely';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import type { Write } from '../../db/write';
@@ -52,12 +53,15 @@ export async function createUnit(
 ): Promise<Answer<typeof routes.createUnit>> {
   const { db, schoolKey } = write;
   const { title, startDate } = body;
-  const lessons = await planLessons(db, caller, body, say);
+  let lessons: NewLesson[] | undefined;
   return createForClasses(write, caller, {
     table: 'units',
     body,
+    isDouble: sql`"titleKey" = ${fold(title)} and "startDate" = ${startDate}`,
     read: (id) => readUnit(db, caller, id),
     async insert(id, classKey) {
+      // A repeat does not come here, so it needs no original, which may have been deleted since.
+      lessons ??= await planLessons(db, caller, body, say);
       const created = await db
         .insertInto('units')
         .values({ id, schoolKey, classKey, title, titleKey: fold(title), startDate })
