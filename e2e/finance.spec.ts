@@ -84,4 +84,13 @@ test('offerings of another period are recorded at a tap, unless they may count t
   await expect(page.getByRole('main')).toContainText('Opening balance$21.50');
   await showLastYear(page);
   await expect(card(page, 'Sheets of Mar 8')).toContainText('+$12.50Balance $21.50');
+
+  await add(secretary, 'income', 'offering', 400, `${LAST_YEAR}-03-15`);
+  await klass.save(`${LAST_YEAR}-03-15`, { offeringCents: 1000 });
+  await button(page, `Record, Mar 15, ${LAST_YEAR}`).click();
+  await confirm(page, 'It is the same money');
+  await sees(page, `$6.00 of Mar 15, ${LAST_YEAR} is still to record`);
+  await sees(page, '+$6.00');
+  await button(page, `Record, Mar 15, ${LAST_YEAR}`).click();
+  await expect(card(page, 'Sheets of Mar 15')).toContainText('+$6.00Balance $31.50');
 });

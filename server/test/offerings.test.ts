@@ -43,7 +43,7 @@ async function setUp() {
 test("a day's total is recorded once, and later any difference", async () => {
   const { a, give, addClass, days, left, entries, amounts, recordAll } = await setUp();
   expect(await days()).toEqual([
-    { date: TODAY, sheetCents: 3250, recordedCents: 0, byHandCents: 0 },
+    { date: TODAY, sheetCents: 3250, recordedCents: 0, byHandCents: 0, overlapCents: 0 },
   ]);
   await recordAll();
   expect(await entries()).toMatchObject([
@@ -133,10 +133,33 @@ test('a day that was entered by hand is marked as recorded, without a second ent
   await secretary.createFinanceEntry({
     body: { type: 'income', category: 'offering', amountCents: 3250, date: TODAY },
   });
-  expect(await days()).toMatchObject([{ recordedCents: 0, byHandCents: 3250 }]);
-  await recordAll({ withoutEntry: true });
+  expect(await days()).toMatchObject([{ recordedCents: 0, overlapCents: 3250 }]);
+  await recordAll({ withoutEntryCents: 3250 });
   await give(a, 1300);
   expect([await amounts(), await left()]).toEqual([['income 3250'], [[TODAY, 50]]]);
+  expect(await days()).toMatchObject([{ byHandCents: 3250, overlapCents: 0 }]);
+});
+
+test("one class's offering that was entered by hand neither hides the rest nor counts twice", async () => {
+  const { secretary, give, addClass, days, amounts, left, recordAll } = await setUp();
+  const enter = (amountCents) =>
+    secretary.createFinanceEntry({
+      body: { type: 'income', category: 'offering', amountCents, date: TODAY },
+    });
+  await enter(1250);
+  expect(await days()).toMatchObject([{ overlapCents: 1250 }]);
+  for (const withoutEntryCents of [-1, 0, 3251])
+    await expect(recordAll({ withoutEntryCents })).rejects.toThrow('withoutEntryCents');
+  await recordAll({ withoutEntryCents: 1250 });
+  expect(await days()).toMatchObject([{ recordedCents: 1250, overlapCents: 0 }]);
+  await recordAll();
+
+  await enter(500);
+  await give(await addClass('Late'), 500);
+  expect(await days()).toMatchObject([{ recordedCents: 3250, overlapCents: 500 }]);
+  await recordAll({ withoutEntryCents: 500 });
+  expect(await amounts()).toEqual(['income 1250', 'income 2000', 'income 500']);
+  expect(await left()).toEqual([]);
 });
 
 test('a total over the limit of an entry becomes several', async () => {

@@ -73,16 +73,18 @@ const offeringDay = z.object({
   sheetCents: z.int().min(0),
   /** What its entries hold now, with what counts as recorded without one. */
   recordedCents: z.int(),
-  /** Offering income of that date that was typed in, and may be the same money. */
+  /** Offering income of that date that was typed in. */
   byHandCents: z.int(),
+  /** How much of what is left to record may be that same money. */
+  overlapCents: z.int(),
 });
 export type OfferingDay = z.output<typeof offeringDay>;
 
 /** The amounts are those that the secretary saw. Where the day has changed since, the answer is 409. */
-const offeringRecording = offeringDay.omit({ byHandCents: true }).extend({
+const offeringRecording = offeringDay.omit({ byHandCents: true, overlapCents: true }).extend({
   id: id.optional(),
-  /** Counts the difference as recorded, for money that is in the books already. */
-  withoutEntry: z.boolean().optional(),
+  /** Adds no entry, and counts this much of the difference as recorded: it is in the books already. */
+  withoutEntryCents: z.int().optional(),
 });
 export type OfferingRecording = z.output<typeof offeringRecording>;
 

@@ -25,34 +25,42 @@ function DayCard({ day }: { day: OfferingDay }): ReactElement {
   const { currency } = useSchool().school;
   const action = useAction();
   const [id, setId] = useState(randomUUID);
-  const { byHandCents, ...seen } = day;
+  const { byHandCents, overlapCents, ...seen } = day;
+  const leftCents = day.sheetCents - day.recordedCents;
   const facts = {
     date: showDay(day.date),
-    amount: showChange(day.sheetCents - day.recordedCents, currency),
+    amount: showChange(leftCents, currency),
+    left: showMoney(leftCents, currency),
     sheets: showMoney(day.sheetCents, currency),
     recorded: showMoney(day.recordedCents, currency),
     byHand: showMoney(byHandCents, currency),
   };
   const isPartlyRecorded = day.recordedCents !== 0;
-  const mayCountTwice = byHandCents > 0 && !isPartlyRecorded;
+  const mayCountTwice = overlapCents > 0;
   const explanation = dotted(
     isPartlyRecorded && t('finance.soFar', facts),
     mayCountTwice && t('finance.byHand', facts),
   );
 
-  async function record(withoutEntry: boolean): Promise<void> {
-    const body = { ...seen, id, withoutEntry };
+  async function record(withoutEntryCents?: number): Promise<void> {
+    const body = { ...seen, id, withoutEntryCents };
     const { differenceCents } = await send('recordOfferings', { body });
     setId(randomUUID());
-    if (differenceCents === 0) flash(t('finance.recordedBefore', facts), { tone: 'primary' });
-    else flash(t(withoutEntry ? 'finance.marked' : 'finance.recorded', facts));
+    const restCents = leftCents - (withoutEntryCents ?? leftCents);
+    const rest = showMoney(restCents, currency);
+    if (restCents > 0) flash(t('finance.restToRecord', { ...facts, rest }), { tone: 'primary' });
+    else if (differenceCents === 0) flash(t('finance.recordedBefore', facts), { tone: 'primary' });
+    else flash(t(withoutEntryCents ? 'finance.marked' : 'finance.recorded', facts));
   }
 
   const twiceQuestion = {
     title: t('finance.twiceTitle', facts),
     message: t('finance.twiceText', facts),
     action: t('finance.record'),
-    alternative: { label: t('finance.sameMoney'), onPress: () => action.run(() => record(true)) },
+    alternative: {
+      label: t('finance.sameMoney'),
+      onPress: () => action.run(() => record(overlapCents)),
+    },
   };
   const markQuestion = {
     title: t('finance.markTitle'),
@@ -70,16 +78,14 @@ function DayCard({ day }: { day: OfferingDay }): ReactElement {
             label={t('finance.record')}
             name={`${t('finance.record')}, ${facts.date}`}
             busy={action.busy}
-            onPress={() =>
-              action.run(() => record(false), mayCountTwice ? twiceQuestion : undefined)
-            }
+            onPress={() => action.run(() => record(), mayCountTwice ? twiceQuestion : undefined)}
           />
           <IconButton
             icon="close"
             tone="quiet"
             label={`${t('finance.mark')}, ${facts.date}`}
             disabled={action.busy}
-            onPress={() => action.run(() => record(true), markQuestion)}
+            onPress={() => action.run(() => record(leftCents), markQuestion)}
           />
         </Inline>
       }

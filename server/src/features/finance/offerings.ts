@@ -13,7 +13,7 @@ import { readPage, type PageRequest } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { insertAll } from '../../db/sql';
 import type { Write } from '../../db/write';
-import { Refusal } from '../../support/refusal';
+import { InvalidInput, Refusal } from '../../support/refusal';
 import { NET_CENTS } from './entries';
 
 /*
@@ -49,11 +49,17 @@ export function listUnrecorded(
 ): Promise<Page<OfferingDay>> {
   const days = db
     .selectFrom('offeringDays as days')
-    .select(['date', 'sheetCents'])
+    .select(['date', 'sheetCents', 'withoutEntryCents'])
     .select([RECORDED_CENTS.as('recordedCents'), BY_HAND_CENTS.as('byHandCents')])
     .where('schoolKey', '=', schoolKey)
     .where('sheetCents', '<>', RECORDED_CENTS);
-  return readPage(days, page, { by: { date: 'text' }, descending: true }, (rows) => rows);
+  return readPage(days, page, { by: { date: 'text' }, descending: true }, (rows) =>
+    rows.map(({ withoutEntryCents, ...day }) => {
+      const unclaimed = day.byHandCents - Math.max(0, withoutEntryCents);
+      const left = day.sheetCents - day.recordedCents;
+      return { ...day, overlapCents: Math.max(0, Math.min(left, unclaimed)) };
+    }),
+  );
 }
 
 /** A day's sheets together can pass the limit of one entry. */
@@ -89,7 +95,7 @@ function addEntries(
 export async function recordOfferings(
   write: Write,
   author: Member,
-  { date, withoutEntry, ...seen }: OfferingRecording,
+  { date, withoutEntryCents, ...seen }: OfferingRecording,
 ): Promise<number> {
   const { db, schoolKey } = write;
   const day = await db
@@ -103,15 +109,18 @@ export async function recordOfferings(
   const difference = sheetCents - recordedCents;
   if (difference === 0) return 0;
   if (recordedCents !== seen.recordedCents) throw new Refusal('offerings_changed');
+  const cents = withoutEntryCents ?? difference;
+  const share = cents / difference;
+  if (share <= 0 || share > 1) throw new InvalidInput({ withoutEntryCents: { key: 'invalid' } });
 
-  if (withoutEntry) {
+  if (withoutEntryCents) {
     await db
       .updateTable('offeringDays')
-      .set((eb) => ({ withoutEntryCents: eb('withoutEntryCents', '+', difference) }))
+      .set((eb) => ({ withoutEntryCents: eb('withoutEntryCents', '+', cents) }))
       .where('schoolKey', '=', schoolKey)
       .where('date', '=', date)
       .execute();
-  } else await addEntries(write, author, date, difference);
+  } else await addEntries(write, author, date, cents);
   write.changed('finance');
-  return difference;
+  return cents;
 }
