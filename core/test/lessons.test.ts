@@ -22,6 +22,11 @@ test.each([
   '14. Eden\n15. Babel\n16. Ur',
   '0. Eden\n1. Babel\n2. Ur',
   'Eden\n---\nBabel\n•\nUr',
+  '03/01 – Lição 1 – Eden\n10/01/2027: Babel\n(17/01) Ur',
+  'Lição 1 – 03/01/2027 – Eden\nLição 2 (10/01): Babel\nLição 3 - 17/01\nUr',
+  'Lição 1 – Eden ........ 3\n2. Babel……… 10\nUr . . . . . 17',
+  'Lição 1 – *Eden*\n_Lição 2_ – Babel\n📖 **Lição 3** – Ur',
+  'Chapter 1: Eden\n✅ Capítulo 2 - Babel\n➡️ Ur',
 ])('%j is three lessons', (text) => {
   expect(read(text)).toEqual(['1=Eden', '2=Babel', '3=Ur']);
 });
@@ -33,6 +38,7 @@ test.each([
   ['1 João', '2 João', '3 João'],
   ['1ª Coríntios', '3:16 – Deus amou', '5.000 alimentados', '40-day fast', '1-2 Kings', '666'],
   ['1–2 Samuel', 'Lições da cruz', 'Semana Santa', 'o bom pastor'],
+  ['24/7 prayer', 'Wait... 40', 'snake_case_name', '7 * 70 * 1'],
 ])('%j and the titles after it stay whole', (...titles) => {
   const whole = titles.map((title, at) => `${at + 1}=${title}`);
   expect(read(titles.join('\n'))).toEqual(whole);

@@ -3,12 +3,21 @@ import type { LessonTitle } from './lessons';
 /* A list of lesson titles, as it is pasted from a magazine, a message or a spreadsheet. */
 
 const INVISIBLE = /[\u200b\u200e\u200f\u2060]/g;
-const BOLD = /^\*(\S.*?)\*/;
+const EMPHASIS = /(^|\s)(\*\*|[*_])([^\s*_].*?)\2/g;
+const EMOJI = /^(?:[\u2600-\u27bf\ud800-\udfff][\ufe0f\u200d]*)+\s+/;
+/** As in a table of contents. */
+const PAGE_NUMBER = /\s*(?:(?:\. ?){4,}|…{2,}\.*)\s*\d+$/;
 const BULLET = /^(?:[-–—*+>•·◦▪■●○‣►➢✓\uf0a7\uf0b7]+\ufe0f?|o\t)\s*/;
-const DATE = /^(\d\d?\/\d\d?(\/\d{2,4})?|\d{4}-\d\d-\d\d)$/;
+/** The form writes stored titles so, and must read them back whole. */
+const AS_WRITTEN = /^\d\d?\. /;
 
-const WORD = '(?:lesson|week|session|li[çc][ãa]o|aula|semana|estudo)';
-const AFTER_WORD = String.raw`(?:\s*[-–—.:)|]+\s*|\s+|$)`;
+const DATE = String.raw`\(?(?:\d\d?/\d\d?(?:/\d{2,4})?|\d{4}-\d\d-\d\d)\)?`;
+const DATE_CELL = new RegExp(`^${DATE}$`);
+const LEADING_DATE = new RegExp(String.raw`^${DATE}(?:\s*[-–—:|]\s*|\s+)`);
+
+const WORD = '(?:lesson|week|session|chapter|li[çc][ãa]o|aula|semana|estudo|cap[íi]tulo)';
+const BREAK = String.raw`\s*[-–—.:)|]+\s*`;
+const AFTER_WORD = String.raw`(?:${BREAK}|\s+|$)(?:${DATE}(?:${BREAK}|$))?`;
 /** "Lição 1 –", "1ª lição:", and a number that punctuation or a tab sets apart: not "3:16" or "5.000". */
 const NUMBERINGS = [
   new RegExp(String.raw`^${WORD}\s*(?:n[º°.]+\s*|#)?(\d\d?)${AFTER_WORD}`, 'i'),
@@ -20,8 +29,9 @@ const BARE_NUMBER = /^(\d\d?)[ªº°]?[ -]+/;
 
 function tidy(line: string): string {
   const cells = line.split('\t').map((cell) => cell.trim());
-  const kept = cells.filter((cell) => cell && !DATE.test(cell)).join('\t');
-  return kept.replace(BOLD, '$1').replace(BULLET, '');
+  const kept = cells.filter((cell) => cell && !DATE_CELL.test(cell)).join('\t');
+  const plain = AS_WRITTEN.test(kept) ? kept : kept.replace(EMPHASIS, '$1$3');
+  return plain.replace(BULLET, '').replace(EMOJI, '').replace(PAGE_NUMBER, '');
 }
 
 function linesOf(text: string): string[] {
@@ -31,7 +41,10 @@ function linesOf(text: string): string[] {
     .map(tidy)
     .filter(Boolean);
   // One row of a spreadsheet holds a title in each cell.
-  return lines.length === 1 ? lines.flatMap((line) => line.split('\t')) : lines;
+  if (lines.length === 1) return lines.flatMap((line) => line.split('\t'));
+  // On one line alone it belongs to the title, as in "24/7 prayer".
+  const isDated = lines.every((line) => LEADING_DATE.test(line));
+  return isDated ? lines.map((line) => line.replace(LEADING_DATE, '')) : lines;
 }
 
 /** Whether the lines start with 1, 2, 3 and so on, and are not John's three letters. */
