@@ -75,9 +75,15 @@ test('a repeat neither records a later sheet nor revives a deleted entry', async
   const body = { ...(await days())[0], id: randomUUID() };
   await secretary.recordOfferings({ body });
   await secretary.deleteFinanceEntry({ params: (await entries())[0] });
-  expect(await secretary.recordOfferings({ body })).toEqual({ differenceCents: 0 });
+  expect(await secretary.recordOfferings({ body })).toEqual({
+    differenceCents: 0,
+    restCents: 3250,
+  });
   await give(a, 1300);
-  expect(await secretary.recordOfferings({ body })).toEqual({ differenceCents: 0 });
+  expect(await secretary.recordOfferings({ body })).toEqual({
+    differenceCents: 0,
+    restCents: 3300,
+  });
   expect([await entries(), await left()]).toEqual([[], [[TODAY, 3300]]]);
 });
 
@@ -126,6 +132,18 @@ test('a moved or deleted sheet takes its offering from a recorded day', async ()
   expect(await left()).toEqual([[TODAY, -2000]]);
   await secretary.restoreSheet({ params: { id: b.id, date: TODAY }, body: {} });
   expect(await left()).toEqual([]);
+});
+
+test('a save that waited on a phone is offered only where it wins, or revives its sheet', async () => {
+  const { secretary, a, b, left, recordAll } = await setUp();
+  await secretary.deleteSheet({ params: { id: b.id, date: TODAY } });
+  await recordAll();
+  const late = () => ({ saveId: randomUUID(), updatedAt: world.at(-60_000) });
+  await a.save(TODAY, { ...late(), offeringCents: 9900 });
+  expect(await left()).toEqual([]);
+  const twice = { ...late(), visitors: 1 };
+  for (const body of [twice, twice]) await b.save(TODAY, body);
+  expect(await left()).toEqual([[TODAY, 2000]]);
 });
 
 test('a day that was entered by hand is marked as recorded, without a second entry', async () => {

@@ -118,6 +118,8 @@ export const financeRoutes = {
     answer: z.object({
       /** What this request recorded. It is 0 for a repeat, and where a colleague came first. */
       differenceCents: z.int(),
+      /** What is still to record of that day. */
+      restCents: z.int(),
     }),
   },
   createFinanceEntry: {

@@ -44,9 +44,8 @@ function DayCard({ day }: { day: OfferingDay }): ReactElement {
 
   async function record(withoutEntryCents?: number): Promise<void> {
     const body = { ...seen, id, withoutEntryCents };
-    const { differenceCents } = await send('recordOfferings', { body });
+    const { differenceCents, restCents } = await send('recordOfferings', { body });
     setId(randomUUID());
-    const restCents = leftCents - (withoutEntryCents ?? leftCents);
     const rest = showMoney(restCents, currency);
     if (restCents > 0) flash(t('finance.restToRecord', { ...facts, rest }), { tone: 'primary' });
     else if (differenceCents === 0) flash(t('finance.recordedBefore', facts), { tone: 'primary' });

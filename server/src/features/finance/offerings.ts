@@ -62,6 +62,19 @@ export function listUnrecorded(
   );
 }
 
+export async function readDay(
+  { db, schoolKey }: Write,
+  date: Day,
+): Promise<Pick<OfferingDay, 'sheetCents' | 'recordedCents'>> {
+  const day = await db
+    .selectFrom('offeringDays as days')
+    .select(['sheetCents', RECORDED_CENTS.as('recordedCents')])
+    .where('schoolKey', '=', schoolKey)
+    .where('date', '=', date)
+    .executeTakeFirst();
+  return day ?? { sheetCents: 0, recordedCents: 0 };
+}
+
 /** A day's sheets together can pass the limit of one entry. */
 function withinLimit(cents: number): number[] {
   const most = LIMITS.amountCents;
@@ -98,13 +111,7 @@ export async function recordOfferings(
   { date, withoutEntryCents, ...seen }: OfferingRecording,
 ): Promise<number> {
   const { db, schoolKey } = write;
-  const day = await db
-    .selectFrom('offeringDays as days')
-    .select(['sheetCents', RECORDED_CENTS.as('recordedCents')])
-    .where('schoolKey', '=', schoolKey)
-    .where('date', '=', date)
-    .executeTakeFirst();
-  const { sheetCents = 0, recordedCents = 0 } = day ?? {};
+  const { sheetCents, recordedCents } = await readDay(write, date);
   if (sheetCents !== seen.sheetCents) throw new Refusal('offerings_changed');
   const difference = sheetCents - recordedCents;
   if (difference === 0) return 0;

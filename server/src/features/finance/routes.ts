@@ -4,7 +4,7 @@ import { requireNoClash } from '../../support/clashes';
 import type { Feature } from '../feature';
 import { summarise, withBalances } from './balances';
 import { editEntry, listEntries, readEntry } from './entries';
-import { listUnrecorded, recordOfferings } from './offerings';
+import { listUnrecorded, readDay, recordOfferings } from './offerings';
 
 export const finance: Feature = ({ serve, write, db }) => {
   serve(routes.listFinance, async ({ caller, query }) => {
@@ -24,7 +24,8 @@ export const finance: Feature = ({ serve, write, db }) => {
       await doOnce(tx, caller, body, async () => {
         differenceCents = await recordOfferings(tx, caller, body);
       });
-      return { differenceCents };
+      const { sheetCents, recordedCents } = await readDay(tx, body.date);
+      return { differenceCents, restCents: sheetCents - recordedCents };
     }),
   );
 
