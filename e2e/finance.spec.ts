@@ -46,6 +46,7 @@ test("a year's statement is exported whole, and never with figures that disagree
     '',
     '"","Offering","Total","500","",""',
     '"","Material","Total","","40.5",""',
+    '"","","Balance of the period","","","459.5"',
   ]);
 
   await button(page, 'Export as PDF').click();

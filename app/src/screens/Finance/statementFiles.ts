@@ -82,5 +82,6 @@ export function statementCsv(statement: Statement, currency: string): string {
       ...sides(total, units),
       '',
     ]),
+    ['', '', t('finance.balance'), '', '', units(statement.balanceCents)],
   ]);
 }
