@@ -26,7 +26,7 @@ async function setUp(server) {
   ];
   async function publish(title, opens, closes) {
     const body = { classId, title, opensAt: inHours(opens), closesAt: inHours(closes), questions };
-    await secretary.publishTest({ params: await secretary.createTest({ body }) });
+    return secretary.publishTest({ params: await secretary.createTest({ body }) });
   }
   const announce = (title, body = 'Come') =>
     secretary.createAnnouncement({ body: { title, body } });
@@ -72,6 +72,27 @@ test("a student's first screen says what is next, and follows the clock without 
   await page.clock.fastForward(24 * HOUR);
   await expect(tab(page, 'Tests')).toBeVisible();
   await expect(card(page, /Lesson 3/)).toBeVisible();
+});
+
+test('the right answers wait for the last test that asks the question', async ({
+  server,
+  phone,
+}) => {
+  const { secretary, ana, publish } = await setUp(server);
+  const [quiz, review] = [await publish('Quiz', -1, 1), await publish('Review', -1, 2)];
+  const answers = [{ questionId: quiz.questions[0].id, choice: 1 }];
+  await ana.submitTest({ params: quiz, body: { answers } });
+  await secretary.closeTest({ params: quiz });
+  const page = await phone(ana, '/', SMALL);
+  await tab(page, 'Tests, 1 to answer').click();
+  await expect(card(page, /Quiz.*Closed/)).not.toContainText('until');
+  await card(page, /Quiz/).click();
+  await sees(page, /^Another of your tests asks the same questions/);
+  await secretary.closeTest({ params: review });
+  await sees(page, 'Wrong: Tyre');
+  await sees(page, 'Correct option: Rome');
+  await secretary.publishTest({ params: quiz });
+  await expect(text(page, 'Correct option: Rome')).toBeHidden();
 });
 
 test('announcements are new until seen, for each user of a shared phone', async ({
