@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, card, chip, field, sees } from './support/screen';
+import { button, card, chip, daysAgo, field, sees, today } from './support/screen';
 
 test('a pasted curriculum reaches every class, and the list follows their progress', async ({
   server,
@@ -29,4 +29,31 @@ test('a pasted curriculum reaches every class, and the list follows their progre
   const { lessons } = await secretary.getUnit({ params });
   await secretary.updateLesson({ params: lessons[1], body: { status: 'done' } });
   await expect(card(page, 'Teens')).toContainText('Kings · 1 of 2 lessons done');
+});
+
+test('a unit behind 500 later ones is still found by staff, and shown to its student', async ({
+  server,
+  phone,
+}) => {
+  const { secretary, addClass, admit } = await server.school();
+  const ids = [];
+  for (let n = 0; n <= 20; n++) ids.push((await addClass(`Class ${n}`)).id);
+  const [own, classId, ...otherClassIds] = ids;
+  await secretary.createUnit({
+    body: { classId: own, title: 'Acts', startDate: daysAgo(7), lessonCount: 2 },
+  });
+  const later = { classId, otherClassIds, startDate: today(), lessonCount: 1 };
+  for (let n = 0; n < 25; n++)
+    await secretary.createUnit({ body: { ...later, title: `No. ${n}` } });
+
+  const page = await phone(secretary);
+  await button(page, 'Unit').click();
+  await field(page, 'Unit or class').fill('acts');
+  await chip(page, /^Acts/).click();
+  await expect(button(page, 'All units')).toBeVisible();
+
+  const student = await phone(await admit('Ana', 'student', { classIds: ids }));
+  await expect(card(student, /Lesson 2.*Acts/)).toBeVisible();
+  await card(student, /^Class 0/).click();
+  await expect(card(student, /^Acts/)).toContainText('0 of 2 lessons done');
 });
