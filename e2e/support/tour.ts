@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, card, chip, daysAgo, field, sheetPath, today } from './screen';
+import { button, card, chip, daysAgo, field, sees, sheetPath, today } from './screen';
 
 /** A small made-up school with something on every screen, and the stops of a tour through them. */
 export async function tourOf(server) {
@@ -77,6 +77,7 @@ export async function tourOf(server) {
   const unit = await secretary.createUnit({
     body: { classId, title: 'The parables', startDate: daysAgo(14), lessonCount: 4 },
   });
+  await secretary.updateLesson({ params: unit.lessons[2], body: { title: 'The sower' } });
   await secretary.updateLesson({ params: unit.lessons[0], body: { status: 'done' } });
   const questions = [
     {
@@ -97,19 +98,25 @@ export async function tourOf(server) {
     },
   });
   await secretary.publishTest({ params: test });
-  const draft = await secretary.createTest({
-    body: { ...test, id: undefined, title: 'The lost sheep', questions },
-  });
+  const anotherTest = (title, more) =>
+    secretary.createTest({ body: { ...test, id: undefined, title, questions, ...more } });
+  const draft = await anotherTest('The lost sheep', { otherClassIds: others.map(({ id }) => id) });
   const classmate = await school.admit('Grace Adeyemi', 'student', { personId: students[3] });
-  await classmate.submitTest({
-    params: test,
-    body: {
-      answers: [
-        { questionId: test.questions[0].id, choice: 0 },
-        { questionId: test.questions[1].id, text: 'Anyone who needs me.' },
-      ],
-    },
-  });
+  const submit = (params, choice) =>
+    classmate.submitTest({
+      params,
+      body: {
+        answers: [
+          { questionId: params.questions[0].id, choice },
+          { questionId: params.questions[1].id, text: 'Anyone who needs me.' },
+        ],
+      },
+    });
+  await submit(test, 0);
+  const closed = await anotherTest('The road to Jericho');
+  await secretary.publishTest({ params: closed });
+  await submit(closed, 1);
+  await secretary.closeTest({ params: closed });
   await teacher.addObservation({
     params: klass,
     body: { date: today(), text: 'Knew the whole verse by heart.', personId: students[3] },
@@ -127,7 +134,7 @@ export async function tourOf(server) {
     },
   });
   await secretary.createAnnouncement({
-    body: { title: 'Picnic on Saturday', body: 'We meet at ten. Bring a hat.' },
+    body: { title: 'Picnic on Saturday', body: 'We meet at ten. Map: https://example.org/picnic' },
   });
   await secretary.createAnnouncement({
     body: {
@@ -147,6 +154,7 @@ export async function tourOf(server) {
     async (page) => {
       for (const step of steps) await step(page);
     };
+  const choosePeriod = tap(button, /^Per[ií]odo?, /);
   const preview = (step) => async (page) => {
     await page
       .getByRole('textbox')
@@ -227,6 +235,8 @@ export async function tourOf(server) {
       student,
       [
         ['my-classes', '/'],
+        ['my-class', `/my-classes/${classId}`],
+        ['my-unit', `/units/${unit.id}`],
         ['my-tests', '/tests'],
         ['take-test', `/tests/${test.id}`],
         ['my-announcements', '/news'],
@@ -234,10 +244,17 @@ export async function tourOf(server) {
       ],
     ],
     [
+      classmate,
+      [
+        ['test-submitted', `/tests/${test.id}`],
+        ['test-answers', `/tests/${closed.id}`],
+      ],
+    ],
+    [
       secretary,
       [
         ['dashboard', '/'],
-        ['dashboard-custom', '/', inTurn(tap(button, /^Per[ií]odo?, /), tap(chip, /Custom|Outro/))],
+        ['dashboard-custom', '/', inTurn(choosePeriod, tap(chip, /Custom|Outro/))],
         ['dashboard-unit', '/', tap(button, /^Uni/)],
         ['day-report', `/day-report/${today()}`],
         ['absentees', '/absentees'],
@@ -267,9 +284,20 @@ export async function tourOf(server) {
         ['move', `${inClass}/move`],
         ['observe', `${inClass}/observe`],
         ['unit', `/units/${unit.id}`],
-        ['lesson', `/units/${unit.id}`, tap(card, 'Lesson 2')],
-        ['unit-form', `${inClass}/edit-unit`],
+        ['lesson', `/units/${unit.id}`, tap(card, /(Lesson|Lição) 2/)],
+        [
+          'unit-form',
+          `${inClass}/edit-unit`,
+          inTurn(tap(button, /other classes|outras classes/), (page) =>
+            field(page, /Lesson titles|Títulos das/).fill('The sower\nThe lost coin'),
+          ),
+        ],
+        ['unit-copy', `${inClass}/edit-unit?copyOf=${unit.id}`],
+        ['unit-classes', `${inClass}/edit-unit`, tap(button, /^Classes/)],
         ['test-builder', `${inClass}/edit-test?testId=${draft.id}`],
+        ['test-copy', `${inClass}/edit-test?copyOf=${test.id}`],
+        ['test-draft', `/tests/${draft.id}/results`],
+        ['test-publish', `/tests/${draft.id}/results`, tap(button, /^Publi.* 3 /)],
         ['test-results', `/tests/${test.id}/results`],
         ['marking', `/tests/${test.id}/results`, tap(card, 'Grace')],
         ['reports', '/reports'],
@@ -279,7 +307,10 @@ export async function tourOf(server) {
         [
           'person-form',
           '/edit-person',
-          (page) => field(page, /Full name|Nome completo/).fill('Ana Sousa'),
+          async (page) => {
+            await field(page, /Full name|Nome completo/).fill('Ana Sousa');
+            await sees(page, /Ana Souza/);
+          },
         ],
         ['merge', `/people/${students[0]}/merge`, tap(chip, /Ana Souza/)],
         ['erasure-asked', `/people/${others[0].students[1]}`],
@@ -307,6 +338,9 @@ export async function tourOf(server) {
         ['invite', '/invite'],
         ['finance', '/finance'],
         ['finance-entry', '/finance', tap(card, 'Crayons')],
+        ['finance-year', '/finance', inTurn(choosePeriod, tap(chip, /^(Year|Ano)$/))],
+        ['finance-record', '/finance', tap(button, /^(Record|Lançar), /)],
+        ['finance-mark', '/finance', tap(button, /^(Mark as|Marcar como) /)],
         ['announcements', '/announcements'],
         ['compose', '/announce', (page) => page.getByRole('checkbox').click()],
         ['profile', '/profile'],
