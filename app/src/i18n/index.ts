@@ -25,19 +25,11 @@ export const LANGUAGE_NAMES = LANGUAGES.map((value) => ({
 export const i18n = createInstance().use(initReactI18next);
 void i18n.init({ ...translationOptions(), lng: 'en' });
 
-/** Texts without values, by language and key. A sheet asks for several at each tap and each key. */
-const plainTexts = new Map<string, string>();
-
-function plainText(key: TextKey): string {
-  const name = i18n.language + key;
-  const text = plainTexts.get(name) ?? i18n.t(key);
-  plainTexts.set(name, text);
-  return text;
-}
-
 /** For code outside React. A component takes `useText`, which also follows a change of language. */
 export const translate: Translate = (key, values) =>
-  values ? i18n.t(key, { count: values.count, replace: values }) : plainText(key);
+  // A screen asks for dozens of texts without values, and `t` takes many times as long to find one.
+  (!values && (i18n.getResource(i18n.language, 'translation', key) as string | undefined)) ||
+  i18n.t(key, { count: values?.count, replace: values });
 
 export const currentLanguage = (): Language => i18n.language as Language;
 

@@ -2,17 +2,15 @@ import { toInstant, type Mark, type QueueResult } from '@sunday-school/core';
 import { parseJson } from '../../kv/json';
 import type { Parts } from '../parts';
 import {
-  ENTRY_FORMAT,
   SKIPPED_MARKS,
   sortable,
-  storedEntry,
-  storedHead,
   type Contents,
   type Entry,
   type NewEntry,
   type QueuedChange,
   type StoredEntry,
 } from './entries';
+import { ENTRY_FORMAT, storedEntry, storedHead } from './format';
 
 /** The queue in storage, which tabs share. Each step starts from what storage holds. */
 export interface Queue {

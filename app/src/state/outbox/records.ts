@@ -1,6 +1,7 @@
 import { parseJson } from '../../kv/json';
 import type { Parts } from '../parts';
-import { sortable, storedEntry, type StoredEntry } from './entries';
+import { sortable, type StoredEntry } from './entries';
+import { storedEntry } from './format';
 
 /* The stored form of the journal. A key says all that upkeep needs, so a start reads no record. */
 
