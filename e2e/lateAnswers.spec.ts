@@ -118,5 +118,7 @@ test('an answer that was on its way to a teacher is not kept once they are a stu
   await expect(tab(page, 'My classes')).toBeVisible();
   await save.release();
   await expect.poll(() => queued(page)).toEqual([]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Okafor');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Okafor');
 });

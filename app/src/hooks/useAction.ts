@@ -1,12 +1,14 @@
 import type { RouteName } from '@sunday-school/core';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { call, type Input, type Output } from '../api/client';
 import { Failure } from '../api/failure';
 import { reportError } from '../device/crashReports';
 import { translate } from '../i18n';
 import { StorageFull } from '../state/cache';
+import { fetchAgain } from '../state/liveUpdates';
 import { confirm, type Confirmation } from '../state/prompts';
+import { directoryQuery } from '../state/registers';
 
 /** Thrown by work that the user called off. The screen stays as it is, and shows no error. */
 export class CalledOff extends Error {}
@@ -23,11 +25,17 @@ export type Send = <Name extends RouteName>(
   input?: Input<Name>,
 ) => Promise<Output<Name>>;
 
-/** Calls a route that changes something. What is on screen is then fetched again, also after a refusal. */
+/** The directory is long and never on screen, so it waits for the feed to say that people changed. */
+const mayBeShown = ({ queryKey }: Query): boolean => queryKey[0] !== directoryQuery.queryKey[0];
+
+/**
+ * Calls a route that changes something. The screen in sight then fetches its data again, also after
+ * a refusal. The others do when they are next shown.
+ */
 export function useSend(): Send {
   const client = useQueryClient();
   return useCallback(
-    (name, input) => call(name, input).finally(() => void client.invalidateQueries()),
+    (name, input) => call(name, input).finally(() => void fetchAgain(client, mayBeShown)),
     [client],
   );
 }

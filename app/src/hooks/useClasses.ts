@@ -22,6 +22,7 @@ export function useClasses({ archived } = { archived: false }): Reading<SchoolCl
     data: useMemo(() => data?.filter((one) => one.archived === archived), [data, archived]),
     error,
     refetch,
+    queryKey: classesQuery.queryKey,
   };
 }
 
@@ -54,20 +55,16 @@ export { useRegister };
 
 /** Everyone who was ever a student of a class, with the newcomers of saves that wait to be sent. */
 export function useStudents(classId: string): Reading<Register['students']> {
-  const { data: register, error, refetch } = useRegister(classId);
+  const { data: register, ...reading } = useRegister(classId);
   const overlay = useOverlay(register);
   const data = useMemo(() => register && overlay.studentsOf(classId), [register, overlay, classId]);
-  return { data, error, refetch };
+  return { ...reading, data };
 }
 
 /** Those who are enrolled in a class on a day. */
 export function useStudentsOn(classId: string, day: Day): Reading<Register['students']> {
-  const { data, error, refetch } = useStudents(classId);
-  return {
-    data: data?.filter(({ spans }) => spans.some((span) => covers(span, day))),
-    error,
-    refetch,
-  };
+  const { data, ...reading } = useStudents(classId);
+  return { ...reading, data: data?.filter(({ spans }) => spans.some((span) => covers(span, day))) };
 }
 
 /** Searches classes by name, age group, room and teacher. */

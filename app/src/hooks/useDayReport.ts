@@ -1,12 +1,12 @@
 import type { Day, DayReport, Reminder } from '@sunday-school/core';
-import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
+import { hashKey, useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useContact } from '../state/contact';
 import { heldReport } from '../state/dayReport';
 import { useOutbox } from '../state/outbox';
 import { isWaiting } from '../state/outbox/entries';
 import type { ReadKey } from '../state/reads';
-import { classesQuery, heldRegister, LAST_CHECK, registerKey } from '../state/registers';
+import { classesQuery, LAST_CHECK, registerKey } from '../state/registers';
 import { useRead, type Reading } from './useRead';
 import { useHeldRegisters, useOverlay } from './useRegisters';
 import { useSettled } from './useSettled';
@@ -29,7 +29,8 @@ export function useDayReport(date: Day): Reading<ShownReport> {
   const { data: served, error, refetch } = useRead('getDayReport', input, { optional: true });
   const classes = useQuery(classesQuery).data;
   const ids = classes?.map(({ id }) => id) ?? [];
-  const overlay = useOverlay(useHeldRegisters(ids));
+  const registers = useHeldRegisters();
+  const overlay = useOverlay(registers);
   const waits = useOutbox(({ entries }) =>
     entries
       .filter(isWaiting)
@@ -43,7 +44,8 @@ export function useDayReport(date: Day): Reading<ShownReport> {
   const isSlow = useSettled(isAsking, SLOW_MS) && isAsking;
   const isLive = reachable && !error && !isSlow;
 
-  const timeOf = (key: ReadKey): number => client.getQueryState(key)?.dataUpdatedAt ?? 0;
+  const timeOf = (key: ReadKey): number =>
+    client.getQueryCache().get(hashKey(key))?.state.dataUpdatedAt ?? 0;
   const servedAt = timeOf(queryKey);
   const fetchedAt = ids.map(registerKey).map(timeOf).filter(Boolean);
   const checkedAt = timeOf(LAST_CHECK) || Math.min(...fetchedAt);
@@ -57,13 +59,12 @@ export function useDayReport(date: Day): Reading<ShownReport> {
   const isLater = Math.max(timeOf(LAST_CHECK), ...fetchedAt) > servedAt;
   const hasNews = fetchedAt.length > 0 && (waits || isLater);
   const held = useMemo(
-    () =>
-      hasNews && classes && heldReport(overlay, classes, (id) => heldRegister(client, id), date),
-    [hasNews, overlay, classes, client, date],
+    () => hasNews && classes && heldReport(overlay, classes, (id) => registers.get(id), date),
+    [hasNews, overlay, classes, registers, date],
   );
   // A report with gaps is shown only where the server's cannot stand in for it.
   if (!held || (!held.isWhole && isLive && !waits))
-    return { data: served && show(served, servedAt), error, refetch };
+    return { data: served && show(served, servedAt), error, refetch, queryKey };
   const waiting = ids.filter((id) => overlay.sheetAt(id, date).waiting).length;
-  return { data: show(held.report, checkedAt, waiting), error, refetch };
+  return { data: show(held.report, checkedAt, waiting), error, refetch, queryKey: LAST_CHECK };
 }

@@ -1,9 +1,17 @@
 import type { Page, RouteName } from '@sunday-school/core';
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
 import { call, type Input, type Output } from '../api/client';
 import type { ReadKey, ReadName } from '../state/reads';
 import { useReportFailure, useScreenKey } from './useFailedReads';
+import { useSight } from './useSight';
 
 type Readable = ReadName & RouteName;
 
@@ -33,6 +41,36 @@ interface Options {
 
 type Watched = Reading<unknown> & { dataUpdatedAt: number };
 
+/** A screen that is out of sight fetches nothing. What went stale meanwhile is fetched on its return. */
+function useOnScreen(
+  queryKey: ReadKey,
+  { enabled = true, steady }: Options,
+): {
+  queryKey: ReadKey;
+  meta: { screen?: string };
+  enabled(): boolean;
+  placeholderData?: typeof keepPreviousData;
+} {
+  const client = useQueryClient();
+  const { isInSight, onReturn } = useSight();
+  const hash = hashKey(queryKey);
+  useEffect(
+    () =>
+      onReturn(() => {
+        const query = client.getQueryCache().get(hash);
+        if (query?.isActive())
+          void client.prefetchQuery({ ...query.options, queryKey: query.queryKey });
+      }),
+    [client, onReturn, hash],
+  );
+  return {
+    queryKey,
+    meta: { screen: useScreenKey() },
+    enabled: useCallback(() => enabled && isInSight(), [enabled, isInSight]),
+    placeholderData: steady ? keepPreviousData : undefined,
+  };
+}
+
 function useWatch(query: Watched, { enabled = true, optional }: Options): void {
   const error = enabled && !optional ? query.error : null;
   // Reading the time makes every fetch render the screen, so it is read only after a failure.
@@ -44,14 +82,10 @@ export function useRead<Name extends Readable>(
   input?: Input<Name>,
   options: Options = {},
 ): Reading<Output<Name>> {
-  const { enabled, steady } = options;
   const queryKey: ReadKey = input ? [name, input] : [name];
   const read = useQuery({
-    queryKey,
-    meta: { screen: useScreenKey() },
+    ...useOnScreen(queryKey, options),
     queryFn: ({ signal }) => call(name, input, { signal }),
-    enabled,
-    placeholderData: steady ? keepPreviousData : undefined,
   });
   useWatch(read, options);
   const { data, error, refetch } = read;
@@ -70,19 +104,15 @@ export function usePages<Name extends Readable>(
   input: Input<Name>,
   options: Options = {},
 ): PagedReading<ItemOf<Name>> {
-  const { enabled, steady } = options;
   const queryKey: ReadKey = [name, input, 'paged'];
   const read = useInfiniteQuery({
-    queryKey,
-    meta: { screen: useScreenKey() },
+    ...useOnScreen(queryKey, options),
     async queryFn({ pageParam: cursor, signal }) {
       const query = { ...(input as { query?: object }).query, cursor };
       return (await call(name, { ...input, query }, { signal })) as Page<ItemOf<Name>>;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
-    enabled,
-    placeholderData: steady ? keepPreviousData : undefined,
   });
   useWatch(read, options);
   const { data, error, refetch, hasNextPage, fetchNextPage } = read;

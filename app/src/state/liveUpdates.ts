@@ -14,7 +14,10 @@ const OF_REGISTERS: Topic[] = ['me', 'school', 'classes', 'attendance', 'units']
  * Invalidating restarts a request only where a screen shows earlier data. Any other that is under way
  * goes on, with an answer that may be from before the change, so it is followed by another.
  */
-function fetchAgain(client: QueryClient, predicate: (query: Query) => boolean): Promise<unknown> {
+export function fetchAgain(
+  client: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<unknown> {
   const followUps = client
     .getQueryCache()
     .findAll({ predicate, fetchStatus: 'fetching' })

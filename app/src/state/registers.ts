@@ -9,8 +9,10 @@ import {
   type SchoolClass,
 } from '@sunday-school/core';
 import {
+  hashKey,
   queryOptions,
   skipToken,
+  type Query,
   type QueryClient,
   type UseQueryOptions,
 } from '@tanstack/react-query';
@@ -99,7 +101,16 @@ export const registerQuery = (classId: string): UseQueryOptions<HeldRegister> =>
 });
 
 export const heldRegister = (client: QueryClient, classId: string): HeldRegister | undefined =>
-  client.getQueryData(registerKey(classId));
+  client.getQueryCache().get<HeldRegister>(hashKey(registerKey(classId)))?.state.data;
+
+export const isRegister = ({ queryKey }: Pick<Query, 'queryKey'>): boolean =>
+  queryKey[0] === 'register';
+
+export const heldRegisters = (client: QueryClient): HeldRegister[] =>
+  client
+    .getQueryCache()
+    .getAll()
+    .flatMap((query) => (isRegister(query) && (query.state.data as HeldRegister)) || []);
 
 /** Whether the register holds every sheet from this date on. */
 export const isRecent = ({ completeFrom }: Register, date: Day): boolean =>

@@ -221,7 +221,13 @@ function refetchObservations({ client }: ServerCache, sent: Entry[]): Promise<un
     { params: { id } },
   ]);
   if (observed.some(({ change }) => 'contact' in change)) keys.push(['listAbsentees']);
+  // Invalidating alone would skip those of a screen that is out of sight.
   return Promise.all(
-    keys.map((queryKey) => client.invalidateQueries({ queryKey, refetchType: 'all' })),
+    keys
+      .flatMap((queryKey) => client.getQueryCache().findAll({ queryKey }))
+      .map((query) => {
+        query.invalidate();
+        return query.fetch(undefined, { cancelRefetch: true }).catch(() => undefined);
+      }),
   );
 }

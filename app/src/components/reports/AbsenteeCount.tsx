@@ -1,5 +1,4 @@
 import { ABSENCES_TO_FLAG } from '@sunday-school/core';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useRead } from '../../hooks/useRead';
@@ -11,7 +10,7 @@ export function AbsenteeCount(): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
   const atLeast = ABSENCES_TO_FLAG;
-  const options = { optional: true, enabled: useIsFocused() };
+  const options = { optional: true };
   const count = useRead('listAbsentees', { query: { atLeast } }, options).data?.items.length;
   return (
     <ItemCard

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ABSENCES_TO_FLAG, type Day } from '@sunday-school/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useSchool } from '../../hooks/useAccount';
@@ -25,7 +24,7 @@ export function AttendanceScreen(): ReactElement {
   useRead(
     'listAbsentees',
     { query: { atLeast: ABSENCES_TO_FLAG } },
-    { optional: true, enabled: useIsFocused() && membership.role === 'teacher' },
+    { optional: true, enabled: membership.role === 'teacher' },
   );
   const [only, second] = classes.data ?? [];
   return membership.role === 'teacher' && only && !second ? (

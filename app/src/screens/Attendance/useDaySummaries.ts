@@ -27,12 +27,14 @@ export function useDaySummaries(
   date: Day,
 ): { summaries?: ClassSummary[]; recent: Day[] } {
   const ids = classes?.map(({ id }) => id) ?? [];
-  const registers = useHeldRegisters(ids);
+  const registers = useHeldRegisters();
   const overlay = useOverlay(registers);
   const unsaved = new Set(
     useSheetDrafts().flatMap((sheet) => (sheet.date === date ? [sheet.classId] : [])),
   );
-  const held = registers.map((register) => register && summariseSheet(overlay, register, date));
+  const held = ids
+    .map((id) => registers.get(id))
+    .map((register) => register && summariseSheet(overlay, register, date));
   const known = held.map((summary) => (summary?.status === 'unknown' ? undefined : summary));
   const listed = useRead(
     'getDaySheets',

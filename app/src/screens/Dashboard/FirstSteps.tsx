@@ -17,12 +17,9 @@ import { useText } from '../../hooks/useText';
 type Steps = Output<'getFirstSteps'>;
 
 /** A leader's steps, while the school is new: until all three are taken, or its first roll is. */
-export function useFirstSteps(enabled: boolean): Steps | undefined {
+export function useFirstSteps(): Steps | undefined {
   const leads = useSchool().is(LEADERS);
-  const { data } = useRead('getFirstSteps', undefined, {
-    enabled: enabled && leads,
-    optional: true,
-  });
+  const { data } = useRead('getFirstSteps', undefined, { enabled: leads, optional: true });
   return data && !data.roll && !(data.people && data.classes && data.invitation) ? data : undefined;
 }
 

@@ -6,9 +6,9 @@ import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 
 /** Tells a secretary the worst that is wrong with the server, whose log may have no reader. */
-export function ServerTrouble({ inSight }: { inSight: boolean }): ReactElement | null {
+export function ServerTrouble(): ReactElement | null {
   const t = useText();
-  const enabled = useSchool().is(SECRETARY) && inSight;
+  const enabled = useSchool().is(SECRETARY);
   const { data } = useRead('health', undefined, { enabled, optional: true });
   const worst = TROUBLES.find((trouble) => data?.troubles?.includes(trouble));
   if (!worst) return null;

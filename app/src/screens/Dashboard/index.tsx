@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { failedWith } from '../../api/failure';
 import { ErasureNotices } from '../../components/people/ErasureNotices';
@@ -20,18 +19,13 @@ export function DashboardScreen(): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
   const { school, membership } = useSchool();
-  const enabled = useIsFocused();
   const [isChoosing, setChoosing] = useState(false);
   const [unitId, setUnitId] = useState<string>();
-  const unit = useRead(
-    'getUnit',
-    { params: { id: unitId ?? '' } },
-    { enabled: enabled && !!unitId },
-  );
+  const unit = useRead('getUnit', { params: { id: unitId ?? '' } }, { enabled: !!unitId });
   // The unit has been deleted, or its class is no longer the user's.
   if (unitId && failedWith(unit.error, 'forbidden')) setUnitId(undefined);
   const count = usePendingCount();
-  const steps = useFirstSteps(enabled);
+  const steps = useFirstSteps();
   return (
     <Screen
       wide
@@ -42,7 +36,7 @@ export function DashboardScreen(): ReactElement {
         <Button icon="book-outline" label={t('unit.one')} onPress={() => setChoosing(true)} />
       }
     >
-      <ServerTrouble inSight={enabled} />
+      <ServerTrouble />
       {count > 0 && (
         <Notice
           mood="warning"

@@ -22,7 +22,7 @@ export function RehomeDialog({ entry, onSave, onClose }: Props): ReactElement {
   const klass =
     classes.find(({ id }) => id === classId) ??
     classes.find(({ name }) => fold(name) === fold(entry.className));
-  const [register] = useHeldRegisters(klass ? [klass.id] : []);
+  const register = useHeldRegisters().get(klass?.id ?? '');
   const { change, missing = [] } = register ? rehome(entry, register.students) : {};
   const names = missing.map(nameOf).join(', ');
 
