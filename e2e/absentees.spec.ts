@@ -56,7 +56,8 @@ test('a contact noted offline shows at once, and then to a colleague', async ({
   await page.context().setOffline(true);
   await page.reload();
   await chip(page, '5+').click();
-  await sees(page, /^1 person · as of/);
+  await sees(page, /^1 person$/);
+  await sees(page, /^Updated today/);
   await button(page, 'Note a contact: Ana').click();
   await button(page, 'Save').click();
   await sees(page, /^Contacted by Tom.*·/);

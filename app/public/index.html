@@ -25,6 +25,18 @@
       #root {
         display: flex;
       }
+      /* A tab that lies under another stays in the page, where a keyboard would reach it. */
+      [aria-hidden='true'] main {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'] main {
+          visibility: hidden;
+        }
+      }
+      button:enabled:active {
+        opacity: 0.65;
+      }
       input[data-blank]::-webkit-datetime-edit {
         opacity: 0;
       }

@@ -4,6 +4,8 @@ export function keepAppOffline(_onNewRelease: (reload: () => void) => void): voi
 
 export function describePage(_language: string, _isDark: boolean): void {}
 
+export function namePage(_name: string): void {}
+
 export function askBeforeClosing(): () => void {
   return () => undefined;
 }

@@ -26,6 +26,10 @@ export function describePage(language: string, isDark: boolean): void {
   document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
 }
 
+export function namePage(name: string): void {
+  document.title = name;
+}
+
 /** Has the browser ask before the page is closed or reloaded. Returns how to stop. */
 export function askBeforeClosing(): () => void {
   const ask = (event: Event): void => event.preventDefault();

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DASHED, FLOATING_TABS_HEIGHT } from '../constants/shape';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { paletteStyles, usePalette } from '../hooks/usePalette';
-import { Icon, Tap, Txt, type IconName } from '../components/UI';
+import { Icon, Tap, Txt, View, type IconName } from '../components/UI';
 import { Slide } from '../components/UI/Motion';
 
 export interface TabLook {

@@ -8,7 +8,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Role } from '@sunday-school/core';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { usePalette } from '../hooks/usePalette';
-import { useText } from '../hooks/useText';
 import { SignInScreen } from '../screens/SignIn';
 import type { ScreenName, StackRoutes } from '../types/routes';
 import type { SignedInStage, Stage } from './linking';
@@ -32,7 +31,6 @@ interface ScreensProps extends Omit<Props, 'role'> {
 }
 
 function Screens({ stage, fromStart, screens, linking }: ScreensProps): ReactElement {
-  const t = useText();
   const { background, surface: card, text, border, primary, accent: notification } = usePalette();
   return (
     <NavigationContainer
@@ -40,9 +38,7 @@ function Screens({ stage, fromStart, screens, linking }: ScreensProps): ReactEle
       linking={linking}
       initialState={fromStart ? { routes: [{ name: stage }] } : undefined}
       theme={{ ...DefaultTheme, colors: { background, card, text, border, primary, notification } }}
-      documentTitle={{
-        formatter: (options) => [options?.title, t('term.appName')].filter(Boolean).join(' – '),
-      }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
         {Object.entries(screens).map(([name, component]) => (

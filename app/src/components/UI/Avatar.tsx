@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { initialsOf } from '../../utils/wording';
 import { Icon, type IconName } from './Icon';
+import { View } from './Primitives';
 import { Txt, type Mood } from './Txt';
 
 /** A person's initials. */

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { DASHED, RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles, usePalette } from '../../hooks/usePalette';
 import { Icon, type IconName } from './Icon';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt, type Tone } from './Txt';
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { GAP, RADIUS } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 
 interface Props {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { DASHED, RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import type { Bound } from '../../types/forms';
 import { Stack } from './Layout';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 

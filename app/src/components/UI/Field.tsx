@@ -7,12 +7,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import type { Bound } from '../../types/forms';
 import { IconButton } from './Button';
 import { FieldFrame, useFieldStyles, type FrameProps } from './FieldFrame';
+import { View } from './Primitives';
 
 interface Props extends FrameProps, Bound<string>, Omit<TextInputProps, 'onChange' | 'value'> {
   trail?: ReactNode;

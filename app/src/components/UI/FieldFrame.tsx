@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
+import { View } from './Primitives';
 import { Txt } from './Txt';
 
 export interface FrameProps {

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { Text } from './Primitives';
 import { useTones, type Tone } from './Txt';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -23,7 +24,6 @@ export const Icon = memo(function Icon({
   return (
     <Text
       aria-hidden
-      selectable={false}
       allowFontScaling={false}
       style={[styles.glyph, useTones()[tone], { fontSize: size }, style]}
     >
@@ -32,4 +32,6 @@ export const Icon = memo(function Icon({
   );
 });
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Object.keys(Ionicons.font)[0] } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Object.keys(Ionicons.font)[0], userSelect: 'none' },
+});

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import { GAP, LEAST_CARD_WIDTH } from '../../constants/shape';
+import { View } from './Primitives';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -8,8 +9,12 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+/** On the web, a style that is made once becomes a class, and an inline one is compiled at each use. */
+const gaps: Record<number, ViewStyle> = {};
+
 export function Stack({ gap = GAP, grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;
+  gaps[gap] ??= StyleSheet.create({ apart: { gap } }).apart;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Side by side. With `wrap`, what does not fit goes on the next line. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import { FILL_MS, PULSE, SLIDE_MS } from '../../constants/shape';
+import { View } from './Primitives';
 
 const moves = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TARGET } from '../../constants/shape';
 import { usePalette } from '../../hooks/usePalette';
 import { IconButton, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt, type Mood } from './Txt';
 

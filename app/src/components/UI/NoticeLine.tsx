@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TARGET } from '../../constants/shape';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
@@ -7,6 +7,7 @@ import { dotted } from '../../utils/wording';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { Notice, type NoticeProps } from './Notice';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { TARGET } from '../../constants/shape';
 import { usePalette } from '../../hooks/usePalette';
 import { useFieldStyles } from './FieldFrame';
+import { View } from './Primitives';
 import { Txt } from './Txt';
 
 interface Props extends Pick<TextInputProps, 'inputMode' | 'placeholder'> {

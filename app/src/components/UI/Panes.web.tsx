@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import type { PanesProps } from '../../types/panes';
+import { View } from './Primitives';
 
 export function Panes({
   heading,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { GAP, RADIUS } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { Pulse } from './Motion';
+import { View } from './Primitives';
 
 /** Pulsing cards that stand where an answer will be. */
 export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {

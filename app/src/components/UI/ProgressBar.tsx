@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { Fill } from './Motion';
+import { View } from './Primitives';
 
 interface Props {
   /** From 0 to 1. None of none is an empty bar. */

@@ -1,11 +1,11 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { RADIUS } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import { Badge } from './Avatar';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt, type Mood } from './Txt';
 

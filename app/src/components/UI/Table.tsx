@@ -1,11 +1,13 @@
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, TARGET } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
 import { useWideRoom } from '../../hooks/useWideRoom';
 import { Icon, type IconName } from './Icon';
+import { useIsPainted } from './Later';
 import { Frozen, Panes } from './Panes';
+import { View } from './Primitives';
 import { Tap } from './Tap';
 import { Txt, type Tone } from './Txt';
 
@@ -77,6 +79,9 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
   );
   const width = sizes.reduce((sum, size) => sum + size.width, 0);
   const isLong = rows.length + (totals?.length ?? 0) > LONG.rows;
+  const screenful = window.height / TARGET;
+  // It starts halfway down. Then it needs more rows than the window holds, or nothing would scroll.
+  const count = useIsPainted() ? Math.max(drawn, screenful) : screenful / 2;
   return (
     <View style={styles.card}>
       <Panes
@@ -97,8 +102,7 @@ export function Table({ label, columns, rows, totals }: Props): ReactElement {
           </View>
         }
       >
-        {/* More rows than the window holds, or there would be nothing to scroll. */}
-        {rows.slice(0, Math.max(drawn, window.height / TARGET)).map((row) => (
+        {rows.slice(0, count).map((row) => (
           <Row key={row.key} row={row} sizes={sizes} />
         ))}
         {totals?.map((row) => (

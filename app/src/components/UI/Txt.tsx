@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { TITLE_FONT } from '../../constants/shape';
 import { paletteStyles } from '../../hooks/usePalette';
+import { Text } from './Primitives';
 
 const TONES = [
   'text',

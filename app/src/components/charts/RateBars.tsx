@@ -1,11 +1,11 @@
 import type { ReportRow } from '@sunday-school/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { showRate } from '../../utils/wording';
-import { Button, Inline, Txt } from '../UI';
+import { Button, Inline, Txt, View } from '../UI';
 import { ChartCard } from './ChartCard';
 
 const BARS = { atFirst: 12, more: 40 };

@@ -1,12 +1,12 @@
 import type { Day, Tally } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { showRate } from '../../utils/wording';
-import { Txt } from '../UI';
+import { Txt, View } from '../UI';
 import { ChartCard } from './ChartCard';
 
 type Point = Tally & { date: Day; rate: number };

@@ -1,11 +1,11 @@
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   StyleSheet,
   useWindowDimensions,
-  View,
   type FlatListProps,
   type ListRenderItem,
+  type ListRenderItemInfo,
 } from 'react-native';
 import { COLUMN, GUTTER, LEAST_CARD_WIDTH, WIDE } from '../../constants/shape';
 import type { PagedReading } from '../../hooks/useRead';
@@ -15,12 +15,9 @@ import { ContentFrame } from './contentFrame';
 import { Unanswered } from './Loaded';
 import { PullToRefresh } from './PullToRefresh';
 import { Updated } from './Updated';
-import { Button, EmptyState, Stack, type EmptyProps } from '../UI';
+import { Button, EmptyState, Stack, View, type EmptyProps } from '../UI';
 
-interface Props<T> extends Pick<
-  FlatListProps<T>,
-  'windowSize' | 'initialNumToRender' | 'onViewableItemsChanged'
-> {
+interface Props<T> extends Pick<FlatListProps<T>, 'windowSize' | 'onViewableItemsChanged'> {
   ref?: Ref<FlatList<T>>;
   reading: PagedReading<T>;
   renderItem: ListRenderItem<NoInfer<T>>;
@@ -37,9 +34,14 @@ interface Props<T> extends Pick<
   flush?: boolean;
   /** Each item takes the whole width, on a wide screen too. */
   oneColumn?: boolean;
+  /** About what a row takes, with its share of the header. The first paint only fills the window. */
+  rowHeight?: number;
 }
 
 const CARD_GAP = 8;
+const ITEM_CARD_HEIGHT = 80;
+/** What a screen's title and tools take at least. */
+const ABOVE = 120;
 
 export const byId = ({ id }: { id: string }): string => id;
 
@@ -55,15 +57,14 @@ export function List<T>({
   footer,
   flush,
   oneColumn,
+  rowHeight = ITEM_CARD_HEIGHT,
   ...list
 }: Props<T>): ReactElement {
   const t = useText();
   const { paddingBottom, wide, refreshes } = useContext(ContentFrame);
-  const fitting = Math.floor(useWideRoom() / (LEAST_CARD_WIDTH * useWindowDimensions().fontScale));
+  const { height, fontScale } = useWindowDimensions();
+  const fitting = Math.floor(useWideRoom() / (LEAST_CARD_WIDTH * fontScale));
   const columns = wide && !oneColumn ? Math.max(1, fitting) : 1;
-  const renderCell: ListRenderItem<T> = (info) => (
-    <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(info)}</View>
-  );
   const { data, more } = reading;
   const header =
     repeatsAction && data?.length && empty?.action ? <Button {...empty.action} /> : given;
@@ -77,12 +78,9 @@ export function List<T>({
       windowSize={5}
       {...list}
       data={data}
-      renderItem={renderItem}
-      {...(columns > 1 && {
-        numColumns: columns,
-        columnWrapperStyle: styles.cells,
-        renderItem: renderCell,
-      })}
+      initialNumToRender={Math.max(1, Math.ceil((height - ABOVE) / rowHeight))}
+      renderItem={(info) => <Cell {...info} {...{ renderItem, columns }} />}
+      {...(columns > 1 && { numColumns: columns, columnWrapperStyle: styles.cells })}
       keyExtractor={keyOf}
       onEndReached={more}
       tabIndex={0}
@@ -111,7 +109,17 @@ export function List<T>({
   );
 }
 
-const Gap = (): ReactElement => <Stack style={styles.gap} />;
+type CellProps<T> = ListRenderItemInfo<T> & { renderItem: ListRenderItem<T>; columns: number };
+
+/** A FlatList asks for all its rows again whenever it measures or adds some. */
+const Cell = memo(function Cell<T>({ renderItem, columns, ...info }: CellProps<T>) {
+  if (columns === 1) return renderItem(info);
+  return <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(info)}</View>;
+}) as <T>(props: CellProps<T>) => ReactNode;
+
+const Gap = memo(function Gap() {
+  return <Stack style={styles.gap} />;
+});
 
 const styles = StyleSheet.create({
   content: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 8 },

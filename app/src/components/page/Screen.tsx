@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, FLOATING_TABS_HEIGHT, GAP, GUTTER, TARGET, WIDE } from '../../constants/shape';
+import { namePage } from '../../device/page';
 import { useFailedReads } from '../../hooks/useFailedReads';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
@@ -12,7 +13,7 @@ import { showMoment } from '../../utils/dates';
 import { ContentFrame } from './contentFrame';
 import { PullToRefresh } from './PullToRefresh';
 import { useSyncLine } from './SyncBanner';
-import { IconButton, Inline, Notice, NoticeLine, Stack, Txt, type NoticeProps } from '../UI';
+import { IconButton, Inline, Notice, NoticeLine, Stack, Txt, View, type NoticeProps } from '../UI';
 
 export interface ScreenFrame {
   title: string;
@@ -88,7 +89,10 @@ export function Screen({
   const focused = useIsFocused();
   const failedReads = useFailedReads();
   const syncLine = useSyncLine(needsConnection);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const pageName = `${title} – ${t('term.appName')}`;
+  useEffect(() => {
+    if (focused) namePage(pageName);
+  }, [focused, pageName]);
 
   const below = keyboardOpen ? 8 : insets.bottom + (inTabs ? FLOATING_TABS_HEIGHT - 8 : GAP);
   // The banner is at the bottom because at the top it would push the rows from under a finger.
@@ -117,7 +121,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      role={focused ? 'main' : undefined}
+      role="main"
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },

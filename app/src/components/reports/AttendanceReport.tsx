@@ -25,7 +25,7 @@ import { usePeriodPicker } from './PeriodPicker';
 import { ReportTable } from './ReportTable';
 import { Scroller } from '../page/Screen';
 import { Updated } from '../page/Updated';
-import { Button, Columns, EmptyState, Inline, SummaryCard, type EmptyProps } from '../UI';
+import { Button, Columns, EmptyState, Inline, Later, SummaryCard, type EmptyProps } from '../UI';
 
 interface Props {
   by: ReportKind;
@@ -113,7 +113,9 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
             order={orders[by]}
             onOrder={(order) => setOrders({ ...orders, [by]: order })}
           />
-          <RateBars tabled title={title} rows={bars} />
+          <Later>
+            <RateBars tabled title={title} rows={bars} />
+          </Later>
         </>
       )}
     </Scroller>

@@ -1,7 +1,7 @@
 import type { PersonMark } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Group, Pill, Skeleton, Stack, Tap, Txt } from '../UI';
+import { StyleSheet } from 'react-native';
+import { Button, Group, Pill, Skeleton, Stack, Tap, Txt, View } from '../UI';
 import { TARGET } from '../../constants/shape';
 import type { PagedReading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';

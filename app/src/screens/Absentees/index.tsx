@@ -2,13 +2,11 @@ import { ABSENCES_TO_FLAG, type Absentee } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
 import { List } from '../../components/page/List';
 import { Screen } from '../../components/page/Screen';
-import { Chips, Notice, SelectField } from '../../components/UI';
+import { Chips, Columns, Notice, SelectField } from '../../components/UI';
 import { useClasses } from '../../hooks/useClasses';
 import { useText } from '../../hooks/useText';
 import { useOutbox } from '../../state/outbox';
 import { isWaiting, type Entry } from '../../state/outbox/entries';
-import { showMoment } from '../../utils/dates';
-import { dotted } from '../../utils/wording';
 import { AbsenteeCard } from './AbsenteeCard';
 import { ContactDialog } from './ContactDialog';
 import { useAbsentees } from './useAbsentees';
@@ -25,23 +23,22 @@ export function AbsenteesScreen(): ReactElement {
   const classId = classes.some(({ id }) => id === chosen) ? chosen : '';
   const [atLeast, setAtLeast] = useState(ABSENCES_TO_FLAG);
   const [noting, setNoting] = useState<Absentee>();
-  const { readAt, ...reading } = useAbsentees(classId, atLeast);
+  const reading = useAbsentees(classId, atLeast);
   const hasUnsent = useOutbox(({ entries }) => entries.some(isWaitingSheet));
   return (
     <Screen
       list
       title={t('absent.title')}
-      subtitle={dotted(
+      subtitle={
         reading.data
           ? t('absent.people', { count: reading.data.length })
-          : t('absent.uncounted', { atLeast }),
-        !!readAt && t('absent.asOf', { time: showMoment(readAt) }),
-      )}
+          : t('absent.uncounted', { atLeast })
+      }
     >
       <List
         reading={reading}
         keyOf={({ personId }) => personId}
-        initialNumToRender={5}
+        rowHeight={200}
         empty={{
           icon: 'happy',
           title: t('absent.nobody', { atLeast }),
@@ -49,24 +46,26 @@ export function AbsenteesScreen(): ReactElement {
         }}
         header={
           <>
-            {classes.length > 1 && (
-              <SelectField
-                optional
-                label={t('absent.class')}
-                placeholder={t('absent.allClasses')}
-                options={classes}
-                value={classId}
-                onChange={setChosen}
+            <Columns>
+              {classes.length > 1 && (
+                <SelectField
+                  optional
+                  label={t('absent.class')}
+                  placeholder={t('absent.allClasses')}
+                  options={classes}
+                  value={classId}
+                  onChange={setChosen}
+                />
+              )}
+              <Chips
+                even
+                labelled
+                label={t('absent.length')}
+                options={LENGTHS}
+                value={atLeast}
+                onChange={setAtLeast}
               />
-            )}
-            <Chips
-              even
-              labelled
-              label={t('absent.length')}
-              options={LENGTHS}
-              value={atLeast}
-              onChange={setAtLeast}
-            />
+            </Columns>
             {hasUnsent && <Notice mood="warning" text={t('absent.unsent')} />}
           </>
         }

@@ -1,5 +1,4 @@
 import { ABSENCES_TO_FLAG, type Absentee } from '@sunday-school/core';
-import { useIsFetching, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRead, type Reading } from '../../hooks/useRead';
 import { useWaitingObservations } from '../../hooks/useWaitingObservations';
@@ -11,10 +10,7 @@ export interface ShownAbsentee extends Absentee {
 }
 
 /** The phone narrows the list itself, so that the filters work offline, and adds the contacts that wait. */
-export function useAbsentees(
-  classId: string,
-  atLeast: number,
-): Reading<ShownAbsentee[]> & { readAt?: number } {
+export function useAbsentees(classId: string, atLeast: number): Reading<ShownAbsentee[]> {
   const input = { query: { atLeast: Math.min(atLeast, ABSENCES_TO_FLAG) } };
   const reading = useRead('listAbsentees', input);
   const all = reading.data?.items;
@@ -32,9 +28,5 @@ export function useAbsentees(
         contact: mine ?? one.contact,
       };
     });
-
-  const queryKey = ['listAbsentees', input];
-  // Renders after every fetch, since one that brings the same list still makes it younger.
-  useIsFetching({ queryKey });
-  return { ...reading, data, readAt: useQueryClient().getQueryState(queryKey)?.dataUpdatedAt };
+  return { ...reading, data };
 }

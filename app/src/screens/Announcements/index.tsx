@@ -99,6 +99,7 @@ export function AnnouncementsScreen({
       <List
         reading={{ ...feed, data: feed.data && all }}
         keyOf={byId}
+        rowHeight={130}
         empty={{
           icon: 'megaphone',
           title: t('news.none'),

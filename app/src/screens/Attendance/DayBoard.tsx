@@ -20,6 +20,7 @@ import { useClassSearch } from '../../hooks/useClasses';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Reading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
+import { LAST_CHECK } from '../../state/registers';
 import { showDay } from '../../utils/dates';
 import { dotted } from '../../utils/wording';
 import { DayTally } from './DayTally';
@@ -58,7 +59,8 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
       pinned={<DayChips value={date} onChange={onDate} recent={recent} />}
     >
       <List
-        reading={{ ...classes, data: summaries && groups[filter] }}
+        reading={{ ...classes, data: summaries && groups[filter], queryKey: LAST_CHECK }}
+        rowHeight={110}
         keyOf={byId}
         narrowed={query !== ''}
         empty={

@@ -77,6 +77,7 @@ export function MoveStudentsScreen({
           data: students && byAge ? [...students].sort(oldestFirst) : students,
         }}
         keyOf={({ personId }) => personId}
+        rowHeight={100}
         header={
           <>
             <SelectField

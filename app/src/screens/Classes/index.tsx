@@ -34,6 +34,7 @@ export function ClassesScreen(): ReactElement {
       <List
         reading={{ ...inUse, data: found }}
         keyOf={byId}
+        rowHeight={100}
         narrowed={query !== ''}
         empty={noClasses}
         header={

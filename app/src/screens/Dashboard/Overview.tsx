@@ -1,5 +1,4 @@
 import { pool, type Dashboard, type Period, type ReportRow, type Unit } from '@sunday-school/core';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AbsenteeCount } from '../../components/reports/AbsenteeCount';
 import { RateBars } from '../../components/charts/RateBars';
@@ -8,7 +7,16 @@ import { Unanswered } from '../../components/page/Loaded';
 import { Updated } from '../../components/page/Updated';
 import { usePeriodPicker } from '../../components/reports/PeriodPicker';
 import { RateLine } from '../../components/charts/RateLine';
-import { Button, Card, Columns, EmptyState, Pill, SummaryCard, Txt } from '../../components/UI';
+import {
+  Button,
+  Card,
+  Columns,
+  EmptyState,
+  Later,
+  Pill,
+  SummaryCard,
+  Txt,
+} from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -73,20 +81,22 @@ function Figures({
           <RateBars title={t('report.byClass')} rows={withTags(byClass)} />
           {hasFewBars && <AbsenteeCount />}
         </>
-        <>
+        <Later>
           {!hasFewBars && <AbsenteeCount />}
           <RateTrend
             title={t('report.byDate')}
             points={byDate.filter(({ expected }) => expected > 0)}
           />
-        </>
+        </Later>
       </Columns>
-      <Card>
-        <Txt kind="strong" role="heading" aria-level={2}>
-          {t('report.top')}
-        </Txt>
-        <Ranking rows={withTags(top)} />
-      </Card>
+      <Later>
+        <Card>
+          <Txt kind="strong" role="heading" aria-level={2}>
+            {t('report.top')}
+          </Txt>
+          <Ranking rows={withTags(top)} />
+        </Card>
+      </Later>
     </>
   );
 }
@@ -114,13 +124,7 @@ function periodOf({ lessons, startDate }: Unit): Period {
 /** A period with its figures: those of a unit, or of all the user's classes. */
 export function Overview({ unit }: { unit?: Unit }): ReactElement {
   const [period, periodPicker] = usePeriodPicker('quarter', unit && periodOf(unit));
-  // Out of sight, it does not fetch at every save in the school.
-  const enabled = useIsFocused();
-  const dashboard = useRead(
-    'getDashboard',
-    { query: { ...period, unitId: unit?.id } },
-    { enabled },
-  );
+  const dashboard = useRead('getDashboard', { query: { ...period, unitId: unit?.id } });
   return (
     <>
       {periodPicker}

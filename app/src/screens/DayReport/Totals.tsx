@@ -1,7 +1,6 @@
 import { DAY_COLUMNS, type DayReport } from '@sunday-school/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, Inline, ProgressBar, Txt } from '../../components/UI';
+import { Card, Inline, ProgressBar, Txt, View } from '../../components/UI';
 import { RADIUS } from '../../constants/shape';
 import { useSchool } from '../../hooks/useAccount';
 import { paletteStyles } from '../../hooks/usePalette';

@@ -4,7 +4,7 @@ import { AbsenteeCount } from '../../components/reports/AbsenteeCount';
 import { DayDialog } from '../../components/sheets/DayChips';
 import { byId, List } from '../../components/page/List';
 import { Screen } from '../../components/page/Screen';
-import { IconButton, Notice, SectionTitle } from '../../components/UI';
+import { Columns, IconButton, Notice, SectionTitle, Stack } from '../../components/UI';
 import { useNoClassesPrompt } from '../../components/classes/useNoClassesPrompt';
 import { useSchool } from '../../hooks/useAccount';
 import { useDayReport } from '../../hooks/useDayReport';
@@ -52,7 +52,7 @@ export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>)
       <List
         reading={{ ...reading, data: reading.data && cards }}
         keyOf={byId}
-        initialNumToRender={2}
+        rowHeight={700}
         empty={report ? undefined : noClasses}
         header={
           report && (
@@ -65,11 +65,15 @@ export function DayReportScreen({ route: { params } }: ScreenProps<'DayReport'>)
                   onPress={() => openSheet(classId)}
                 />
               ))}
-              <Totals report={report} />
-              {!!unknown && <Notice mood="warning" icon="help-circle" text={unknown} />}
-              {report.classes.length === 1 && <AbsenteeCount />}
-              <Unreported report={report} onOpen={openSheet} />
-              <Leaders report={report} />
+              <Columns>
+                <Totals report={report} />
+                <Stack>
+                  {!!unknown && <Notice mood="warning" icon="help-circle" text={unknown} />}
+                  {report.classes.length === 1 && <AbsenteeCount />}
+                  <Unreported report={report} onOpen={openSheet} />
+                  <Leaders report={report} />
+                </Stack>
+              </Columns>
               {cards.length > 0 && <SectionTitle>{t('day.classes')}</SectionTitle>}
             </>
           )

@@ -45,7 +45,7 @@ export function FinanceScreen(): ReactElement {
         oneColumn
         reading={entries}
         keyOf={byId}
-        initialNumToRender={4}
+        rowHeight={180}
         empty={{ icon: 'wallet', title: t('finance.none'), action: { ...add, icon: 'add' } }}
         header={
           <>

@@ -136,6 +136,7 @@ export function ReviewRequestsScreen(): ReactElement {
       <List
         reading={requests}
         keyOf={byId}
+        rowHeight={400}
         windowSize={3}
         header={<Txt kind="small">{`${t('member.reviewText')} ${t('member.unverified')}`}</Txt>}
         empty={{ icon: 'checkmark-done', mood: 'success', title: t('member.noRequests') }}

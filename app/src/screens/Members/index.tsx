@@ -79,6 +79,7 @@ function MemberList({ status, counts, choice, onChoice }: ListProps): ReactEleme
         reading={members}
         keyOf={byId}
         windowSize={3}
+        rowHeight={pending ? 400 : undefined}
         narrowed={total > 0 && !!(q || role)}
         empty={{
           icon: 'mail-open',

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '../../../assets/splash.png';
 import { Chips, Stack, Txt } from '../../components/UI';
+import { namePage } from '../../device/page';
 import { useText } from '../../hooks/useText';
 import { currentLanguage, LANGUAGE_NAMES } from '../../i18n';
 import { prefer } from '../../state/preferences';
@@ -15,6 +16,7 @@ export function SignInScreen(): ReactElement {
   const server = useServer((choice) => choice.server);
   // The form is open for one server, so a link to another closes it.
   const [leaving, setLeaving] = useState<string>();
+  useEffect(() => namePage(t('term.appName')));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -8,7 +8,7 @@ import {
 } from '../../components/classes/ClassesField';
 import { FormScreen } from '../../components/page/FormScreen';
 import { LoadedScreen } from '../../components/page/Loaded';
-import { Button, Field, Inline, Notice } from '../../components/UI';
+import { Button, Field, Inline, Notice, useIsPainted } from '../../components/UI';
 import { MomentField } from '../../components/UI/DateField';
 import { useSend } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -67,6 +67,7 @@ function Builder({ title, classId, existing, original }: Props): ReactElement {
   });
   const questions = form.field('questions');
   questions.describe?.(t('test.questions'), showQuestions);
+  const drawn = useIsPainted() ? Infinity : 1;
   // A submission that comes in meanwhile must not take away the means to undo what it forbids.
   const [frozen] = useState(!!existing?.submissionCount);
   const reopens =
@@ -87,7 +88,7 @@ function Builder({ title, classId, existing, original }: Props): ReactElement {
       <MomentField label={t('test.closes')} {...form.field('closesAt')} />
       {reopens && hasKey(existing.questions) && <Notice mood="warning" text={t('test.keyShown')} />}
       {frozen && <Notice icon="lock-closed" text={t('test.frozen')} />}
-      {questions.value.map(({ id }, index) => (
+      {questions.value.slice(0, drawn).map(({ id }, index) => (
         <QuestionEditor
           key={id}
           form={form}

@@ -72,6 +72,7 @@ function Results({ test }: { test: Test }): ReactElement {
       <List
         reading={results}
         keyOf={({ personId }) => personId}
+        rowHeight={115}
         header={
           <>
             <TestCard test={test} />

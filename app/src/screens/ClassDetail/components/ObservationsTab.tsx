@@ -53,6 +53,7 @@ export function ObservationsTab({ of }: { of: SchoolClass }): ReactElement {
       <List
         reading={{ ...stored, data: shown }}
         keyOf={({ saveId }) => saveId}
+        rowHeight={130}
         // Writing works offline, so it does not wait for the earlier ones.
         header={<Button {...write} />}
         footer={

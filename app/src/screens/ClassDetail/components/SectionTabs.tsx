@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { Tap, Txt } from '../../../components/UI';
+import { Tap, Txt, View } from '../../../components/UI';
 import { DASHED, RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useText } from '../../../hooks/useText';
@@ -37,23 +37,23 @@ export function SectionTabs({ value, onChange }: Props): ReactElement {
       contentContainerStyle={styles.fill}
     >
       {CLASS_TABS.map((tab) => (
-        <Tap
-          key={tab}
-          role="radio"
-          aria-checked={tab === value}
-          onPress={() => onChange(tab)}
-          onLayout={tab === value ? reveal : undefined}
-          style={[styles.tab, { paddingHorizontal }, tab === value && styles.chosen]}
-        >
-          <Txt
-            kind="label"
-            tone={tab === value ? 'primary' : 'quiet'}
-            centred
-            style={{ fontSize, fontWeight: '500' }}
+        <View key={tab} onLayout={tab === value ? reveal : undefined} style={styles.fill}>
+          <Tap
+            role="radio"
+            aria-checked={tab === value}
+            onPress={() => onChange(tab)}
+            style={[styles.tab, { paddingHorizontal }, tab === value && styles.chosen]}
           >
-            {t(`class.${tab}`)}
-          </Txt>
-        </Tap>
+            <Txt
+              kind="label"
+              tone={tab === value ? 'primary' : 'quiet'}
+              centred
+              style={{ fontSize, fontWeight: '500' }}
+            >
+              {t(`class.${tab}`)}
+            </Txt>
+          </Tap>
+        </View>
       ))}
     </ScrollView>
   );

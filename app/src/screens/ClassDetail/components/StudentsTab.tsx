@@ -38,6 +38,7 @@ export function StudentsTab({ of: { id: classId, archived } }: { of: SchoolClass
       <List
         reading={{ ...students, data: showsFormer ? former : current }}
         keyOf={({ personId, since }) => personId + since}
+        rowHeight={95}
         empty={{ icon: 'people', title: t('class.noStudents'), action: enrol }}
         header={
           <>

@@ -44,8 +44,8 @@ interface Props {
 
 /** About what fits above a keyboard. Drawing more would only slow each key. */
 const FIRST_RESULTS = 5;
-/** What fits on a tall phone. */
-const FIRST_ROWS = 13;
+/** With its share of the chips and the dock. */
+const ROW_HEIGHT = 56;
 
 const byPerson = ({ personId }: RosterRow): string => personId;
 const nameOf = ({ fullName }: RosterRow): string => fullName;
@@ -167,7 +167,7 @@ export const Roster = memo(function Roster({
           flush
           ref={list}
           windowSize={3}
-          initialNumToRender={FIRST_ROWS}
+          rowHeight={ROW_HEIGHT}
           reading={readingOf(fitting as RosterRow[])}
           onViewableItemsChanged={sight.note}
           keyOf={byPerson}

@@ -1,8 +1,7 @@
 import { ABSENCES_TO_FLAG } from '@sunday-school/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { MarkDots } from '../../../components/sheets/MarkDots';
-import { Icon, Tap, Txt } from '../../../components/UI';
+import { Icon, Tap, Txt, View } from '../../../components/UI';
 import { RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useText } from '../../../hooks/useText';
