@@ -16,12 +16,10 @@ import { describePage } from './src/device/page';
 import { PaletteContext, paletteFor, useWantsDark } from './src/hooks/usePalette';
 import { LanguageContext, useLanguage } from './src/hooks/useText';
 import { Shell } from './src/navigation/Shell';
-import { prepareStages } from './src/navigation/WithStages';
 import { loadPreferences } from './src/state/preferences';
 import { resumeSession } from './src/state/session';
 
 void SplashScreen.preventAutoHideAsync();
-prepareStages();
 
 export default function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ [TITLE_FONT]: Fredoka_500Medium, ...Ionicons.font });

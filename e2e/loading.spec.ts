@@ -53,6 +53,28 @@ test('a visit to the first screen stores all the code that a sheet and a chart n
   await sees(page, 'Offline – 1 change pending');
 });
 
+test('a start from the stored app never says that it needs a connection', async ({
+  server,
+  phone,
+}) => {
+  const { secretary, klass } = await schoolWithSheet(server);
+  const page = await phone(secretary);
+  await readyForOffline(page, klass);
+  await page.addInitScript(() => {
+    window.shown = '';
+    new MutationObserver(() => (window.shown += document.body?.textContent)).observe(document, {
+      subtree: true,
+      childList: true,
+    });
+  });
+  await page.reload();
+  await expect(chart(page)).toBeVisible();
+  await expect(page).toHaveTitle(/^Hello, .* – Sunday School$/);
+  const shown = await page.evaluate(() => window.shown);
+  expect(shown).toContain('Juniors');
+  expect(shown).not.toContain('Connection needed');
+});
+
 test('the signed-in screens are fetched again after a failure, without a reload', async ({
   server,
   phone,
