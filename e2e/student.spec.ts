@@ -103,7 +103,10 @@ test('announcements are new until seen, for each user of a shared phone', async 
   await announce('Picnic');
   const ben = await school.admit('Ben', 'student');
   const page = await phone(ana, '/', SMALL);
+  await page.route('**/seen', (route) => route.abort(), { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/seen'));
   await tab(page, 'Announcements, 1 new').click();
+  await lost;
   await expect(tab(page, 'Announcements')).toBeVisible();
   await sees(page, 'New');
 

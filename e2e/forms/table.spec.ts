@@ -4,12 +4,14 @@ import { expect, test } from '../support/fixtures';
 import { button, confirm, dialog, text } from '../support/screen';
 import { doubleTap } from './doubleTap';
 import { lineOf } from './line';
-import { ROWS, STORE_NOTHING } from './rows';
+import { ROWS, STORE_NOTHING, UNPROMPTED } from './rows';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, serviceWorkers: 'block' };
 
 test('every form and action button has a row', () => {
-  const writes = Object.keys(routes).filter((name) => routes[name].method !== 'GET');
+  const writes = Object.keys(routes).filter(
+    (name) => routes[name].method !== 'GET' && !(name in UNPROMPTED),
+  );
   const missing = readdirSync('app/src', { recursive: true })
     .filter((file) => /^(screens|components|hooks\/useExits).*\.tsx?$/.test(file))
     .flatMap((file) => {

@@ -48,3 +48,8 @@ export const STORE_NOTHING = {
   'screens/People/index.tsx': 'exports',
   'screens/SignIn/ServerForm.tsx': 'chooses a server',
 };
+
+/** Writes that a screen makes by itself, with no form or button. */
+export const UNPROMPTED = {
+  markAnnouncementSeen: 'is repeated until it works, which student.spec.ts tries',
+};
