@@ -23,7 +23,7 @@ export interface ShownReport extends DayReport {
 const SLOW_MS = 2_000;
 
 /** The later of the server's report and the phone's own. Only the phone's has the saves that wait. */
-export function useDayReport(date: Day): Reading<ShownReport> {
+export function useDayReport(date: Day, { compares = true } = {}): Reading<ShownReport> {
   const client = useQueryClient();
   const input = { params: { date } };
   const { data: served, error, refetch } = useRead('getDayReport', input, { optional: true });
@@ -59,8 +59,9 @@ export function useDayReport(date: Day): Reading<ShownReport> {
   const isLater = Math.max(timeOf(LAST_CHECK), ...fetchedAt) > servedAt;
   const hasNews = fetchedAt.length > 0 && (waits || isLater);
   const held = useMemo(
-    () => hasNews && classes && heldReport(overlay, classes, (id) => registers.get(id), date),
-    [hasNews, overlay, classes, registers, date],
+    () =>
+      hasNews && classes && heldReport(overlay, classes, (id) => registers.get(id), date, compares),
+    [hasNews, overlay, classes, registers, date, compares],
   );
   // A report with gaps is shown only where the server's cannot stand in for it.
   if (!held || (!held.isWhole && isLive && !waits))

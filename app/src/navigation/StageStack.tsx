@@ -6,12 +6,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Role } from '@sunday-school/core';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
 import { usePalette } from '../hooks/usePalette';
 import { SignInScreen } from '../screens/SignIn';
-import type { ScreenName, StackRoutes } from '../types/routes';
+import { afterTimeout } from '../state/retrying';
+import type { ScreenName, ScreenSet, StackRoutes } from '../types/routes';
 import type { SignedInStage, Stage } from './linking';
 import { WithStages, type Stages } from './WithStages';
+
+/** By then the first screen is drawn, and the others are loaded while the user reads it. */
+const SETTLED_MS = 800;
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -25,7 +29,7 @@ interface Props {
 }
 
 interface ScreensProps extends Omit<Props, 'role'> {
-  screens: Record<string, ComponentType<never>>;
+  screens: ScreenSet;
   /** Without it, the address is left alone. */
   linking?: LinkingOptions<StackRoutes>;
 }
@@ -41,11 +45,11 @@ function Screens({ stage, fromStart, screens, linking }: ScreensProps): ReactEle
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
-        {Object.entries(screens).map(([name, component]) => (
+        {Object.entries(screens).map(([name, load]) => (
           <Stack.Screen
             key={name}
             name={name as ScreenName}
-            component={component as ComponentType}
+            getComponent={load as () => ComponentType}
           />
         ))}
       </Stack.Navigator>
@@ -60,10 +64,15 @@ function SignedInScreens({
   fromStart,
 }: Props & { stage: SignedInStage; stages: Stages }): ReactElement {
   const linking = useMemo(() => stages.linkingFor(stage), [stages, stage]);
-  return <Screens {...{ stage, fromStart, linking }} screens={stages.screensOf(stage, role)} />;
+  const screens = useMemo(() => stages.screensOf(stage, role), [stages, stage, role]);
+  useEffect(
+    () => afterTimeout(SETTLED_MS, () => Object.values(screens).forEach((load) => load())),
+    [screens],
+  );
+  return <Screens {...{ stage, fromStart, linking, screens }} />;
 }
 
 export function StageStack({ stage, ...rest }: Props): ReactElement {
-  if (stage === 'SignIn') return <Screens stage={stage} screens={{ SignIn: SignInScreen }} />;
+  if (stage === 'SignIn') return <Screens stage={stage} screens={{ SignIn: () => SignInScreen }} />;
   return <WithStages>{(stages) => <SignedInScreens {...{ stages, stage, ...rest }} />}</WithStages>;
 }

@@ -1,6 +1,6 @@
 // All that lies behind sign-in. On the web it is a part, which only `WithStages` may import.
 import { holds, type Role } from '@sunday-school/core';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Forbidden } from '../components/page/Loaded';
 import { Screen } from '../components/page/Screen';
 import { useText } from '../hooks/useText';
@@ -10,6 +10,7 @@ import { SchoolChoiceScreen } from '../screens/SchoolChoice';
 import { CreateSchoolScreen } from '../screens/SchoolChoice/CreateSchool';
 import { JoinSchoolScreen } from '../screens/SchoolChoice/JoinSchool';
 import { WaitingScreen } from '../screens/Waiting';
+import type { ScreenSet } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
 import type { SignedInStage } from './linking';
 import { MEMBER_SCREENS } from './screens';
@@ -24,22 +25,26 @@ function ForbiddenScreen(): ReactElement {
   );
 }
 
-export function screensOf(stage: SignedInStage, role?: Role): Record<string, ComponentType<never>> {
-  const Outbox = OutboxScreen;
-  const ways = { CreateSchool: CreateSchoolScreen, JoinSchool: JoinSchoolScreen, Outbox };
+export function screensOf(stage: SignedInStage, role?: Role): ScreenSet {
+  const Outbox = () => OutboxScreen;
+  const ways = {
+    CreateSchool: () => CreateSchoolScreen,
+    JoinSchool: () => JoinSchoolScreen,
+    Outbox,
+  };
   switch (stage) {
     case 'Connecting':
-      return { Connecting: ConnectingScreen };
+      return { Connecting: () => ConnectingScreen };
     case 'SchoolChoice':
-      return { SchoolChoice: SchoolChoiceScreen, ...ways };
+      return { SchoolChoice: () => SchoolChoiceScreen, ...ways };
     case 'Waiting':
-      return { Waiting: WaitingScreen, ...ways };
+      return { Waiting: () => WaitingScreen, ...ways };
     case 'Home': {
-      const allowed = Object.entries(MEMBER_SCREENS).map(([name, { who, component }]) => [
+      const allowed = Object.entries(MEMBER_SCREENS).map(([name, { who, load }]) => [
         name,
-        holds(role, who) ? component : ForbiddenScreen,
+        holds(role, who) ? load : () => ForbiddenScreen,
       ]);
-      return { Home: HomeTabs, Outbox, ...Object.fromEntries(allowed) };
+      return { Home: () => HomeTabs, Outbox, ...Object.fromEntries(allowed) };
     }
   }
 }

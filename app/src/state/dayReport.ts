@@ -22,12 +22,13 @@ const EVER = '';
 const hadEnded = ({ archived, archivedOn }: SchoolClass, date: Day): boolean =>
   archived && (!archivedOn || archivedOn < date);
 
-/** The day's report from what the phone holds, waiting saves included. */
+/** The day's report from what the phone holds, waiting saves included. It `compares` with the previous date. */
 export function heldReport(
   overlay: Overlay,
   classes: readonly SchoolClass[],
   registerOf: (classId: string) => HeldRegister | undefined,
   date: Day,
+  compares = true,
 ): HeldReport {
   const held = classes.map((one) => ({ ...one, register: registerOf(one.id) }));
   const onDay = held.map((one): ClassOnDay => {
@@ -35,6 +36,8 @@ export function heldReport(
       return { ...one, sheet: countedSheet(overlay, one.id, date) ?? 'unreported' };
     return { ...one, sheet: hadEnded(one, date) ? 'unreported' : 'unknown' };
   });
+  const knowsDay = onDay.every(({ sheet }) => sheet !== 'unknown');
+  if (!compares) return { report: reportDay(date, onDay, undefined), isWhole: knowsDay };
 
   const lastRoll = ({ id }: SchoolClass): Day =>
     overlay.datesOf(id).find((day) => day < date && overlay.sheetAt(id, day).takenAt !== null) ??
@@ -53,6 +56,6 @@ export function heldReport(
       : undefined;
   return {
     report: reportDay(date, onDay, previous),
-    isWhole: knowsBefore && onDay.every(({ sheet }) => sheet !== 'unknown'),
+    isWhole: knowsBefore && knowsDay,
   };
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Day } from '@sunday-school/core';
+import type { ComponentType } from 'react';
 
 export const CLASS_TABS = ['students', 'units', 'tests', 'observations', 'report'] as const;
 export type ClassTab = (typeof CLASS_TABS)[number];
@@ -75,3 +76,6 @@ export type ScreenName = keyof StackRoutes;
 export interface ScreenProps<Name extends ScreenName> {
   route: { params: StackRoutes[Name] };
 }
+
+/** How to load each of a stack's screens, by its name. */
+export type ScreenSet = Record<string, () => ComponentType<never>>;

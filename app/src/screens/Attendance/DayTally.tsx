@@ -8,7 +8,7 @@ import { showRate } from '../../utils/wording';
 /** The head of the day's report, so that the two never disagree. */
 export function DayTally({ date }: { date: Day }): ReactElement | null {
   const t = useText();
-  const totals = useDayReport(date).data?.totals;
+  const totals = useDayReport(date, { compares: false }).data?.totals;
   if (!totals || totals.rate === null) return null;
   return (
     <SummaryCard

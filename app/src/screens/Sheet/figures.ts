@@ -21,6 +21,8 @@ export function readFigures(
   view: SheetView,
   typed: SheetDraft['typed'] = {},
 ): Checked<Partial<Record<SheetFigure, number>>> {
+  // A sheet opens without building any schema.
+  if (Object.keys(typed).length === 0) return { value: {} };
   const count = typedCount(headCount);
   const stored = view.offeringCents;
   const offering = typedAmount(currentLanguage(), { currency: currency(), blank: 0, stored });
