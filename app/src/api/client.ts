@@ -52,7 +52,8 @@ export function wire(given: Partial<Wiring>): void {
 export const urlOf = (server: string, address: Address, params?: unknown): string =>
   `${server}/api${pathOf(address, params)}`;
 
-const http = axios.create({ timeout: SILENCE_MS, validateStatus: null });
+// The API uses no cookies, and axios would hold each request back until it had looked for one.
+const http = axios.create({ timeout: SILENCE_MS, validateStatus: null, withXSRFToken: false });
 
 /** Whether each server serves this app. One that was out of reach may have been upgraded since. */
 const fits = new Map<string, boolean>();

@@ -54,11 +54,14 @@ export function followChanges(
       for (let wait: number | undefined = 0; !signal.aborted && inForeground(); wait = undefined) {
         const news = await call('pollChanges', { query: { cursor, wait } }, { signal });
         const { changes } = news;
+        const refetch = (): Promise<unknown> =>
+          fetchAgain(
+            client,
+            ({ queryKey, state }) => state.status === 'error' || isStaleAfter(queryKey, changes),
+          );
+        // The feed begins by calling everything stale. The first screen is drawn before that.
+        const refetched = cursor ? refetch() : rest(BREATH_MS).then(refetch);
         cursor = news.cursor;
-        const refetched = fetchAgain(
-          client,
-          ({ queryKey, state }) => state.status === 'error' || isStaleAfter(queryKey, changes),
-        );
         if (wait === 0 || changes.some(({ topic }) => OF_REGISTERS.includes(topic))) {
           recheck();
           void refetched.then(lists.nudge);
