@@ -39,7 +39,7 @@ export function openSqlite(
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
     database.pragma('temp_store = MEMORY');
-    database.pragma('cache_size = -32000');
+    database.pragma('cache_size = -16000');
   } catch (error) {
     database.close();
     throw error;
