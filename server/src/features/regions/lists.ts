@@ -1,18 +1,19 @@
 import { offsetIn, type Language, type Regions } from '@sunday-school/core';
 import { InvalidInput } from '../../support/refusal';
+import { giveTurn } from '../../support/turns';
 
 const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
 /** ISO 4217's codes for "no currency" and for testing. */
 const NO_MONEY = ['XXX', 'XTS'];
 
-function currencyName(code: string, language: Language): string | undefined {
-  if (NO_MONEY.includes(code)) return undefined;
-  return new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' }).of(code);
+function currencyNames(language: Language): (code: string) => string | undefined {
+  const names = new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' });
+  return (code) => (NO_MONEY.includes(code) ? undefined : names.of(code));
 }
 
 /** A currency that has been replaced passes, since an old phone gives it when it creates a school. */
 export function requireRealCurrency(code: string | undefined): void {
-  if (code && !currencyName(code, 'en')) throw new InvalidInput({ currency: { key: 'currency' } });
+  if (code && !currencyNames('en')(code)) throw new InvalidInput({ currency: { key: 'currency' } });
 }
 
 const zoneNames = new Map<string, string>();
@@ -29,15 +30,17 @@ function zoneName(timeZone: string, language: Language, now: number): string {
 }
 
 /** Phones cannot list these themselves: Hermes has neither the lists nor the names. */
-export function listRegions(language: Language, now: number): Regions {
+export async function listRegions(language: Language, now: number): Promise<Regions> {
+  const timeZones = [];
+  for (const id of TIME_ZONES) {
+    timeZones.push({ id, name: zoneName(id, language, now), offset: offsetIn(id, now) });
+    await giveTurn();
+  }
+  const currencyName = currencyNames(language);
   return {
-    timeZones: TIME_ZONES.map((id) => ({
-      id,
-      name: zoneName(id, language, now),
-      offset: offsetIn(id, now),
-    })),
+    timeZones,
     currencies: Intl.supportedValuesOf('currency').flatMap((id) => {
-      const name = currencyName(id, language);
+      const name = currencyName(id);
       return name ? [{ id, name }] : [];
     }),
   };

@@ -3,5 +3,5 @@ import type { Feature } from '../feature';
 import { listRegions } from './lists';
 
 export const regions: Feature = ({ serve }) => {
-  serve(routes.listRegions, async ({ language, now }) => listRegions(language, now));
+  serve(routes.listRegions, ({ language, now }) => listRegions(language, now));
 };
