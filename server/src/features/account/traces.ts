@@ -27,10 +27,10 @@ export function clearingTraces({ db, connection }: Host): () => Promise<void> {
     try {
       for (const table of ['people', 'users'] as const)
         await connection.transact((trx) => rewriteTable(trx, table));
-      await sql`pragma user_version = ${sql.lit(count)}`.execute(db);
     } finally {
       restsUntil = began + REST_FACTOR * (performance.now() - began);
     }
     await connection.forgetDeleted?.();
+    await sql`pragma user_version = ${sql.lit(count)}`.execute(db);
   };
 }
