@@ -10,7 +10,8 @@ export function rateOf({ present, expected }: Tally): number {
   return expected === 0 ? 0 : present / expected;
 }
 
-export function withRate<T extends Tally>(tally: T): T & { rate: number } {
+/** The spread comes last, since on Node 20 each property after a leading one is slow. */
+export function withRate<T extends Tally & { rate?: never }>(tally: T): T & { rate: number } {
   return { rate: rateOf(tally), ...tally };
 }
 

@@ -55,7 +55,7 @@ export const absentees: Feature = ({ serve, db }) => {
     const students = [...new Set(asked.flatMap(({ enrolled }) => enrolled))];
     const runs = new Map<number, Run & Pick<Absentee, 'classes'>>();
     (await runsOf(db, caller.schoolKey, classes, students)).forEach((run, index) => {
-      if (run.absences >= atLeast) runs.set(students[index]!, { ...run, classes: [] });
+      if (run.absences >= atLeast) runs.set(students[index]!, { classes: [], ...run });
     });
     for (const { id, name, enrolled } of running)
       for (const key of enrolled) runs.get(key)?.classes.push({ id, name });
@@ -68,13 +68,10 @@ export const absentees: Feature = ({ serve, db }) => {
       .orderBy('key')
       .execute();
     const contacts = await latestContacts(db, runs.keys());
-    const items = people.map(({ key, ...person }) => {
-      const [run, contact] = [runs.get(key)!, contacts.get(key)];
-      return {
-        ...person,
-        ...run,
-        contact: contact && contact.date >= run.absentSince ? contact : null,
-      };
+    const items = people.map(({ key, personId, fullName, phone }) => {
+      const [run, latest] = [runs.get(key)!, contacts.get(key)];
+      const contact = latest && latest.date >= run.absentSince ? latest : null;
+      return { personId, fullName, phone, contact, ...run };
     });
     return wholeList(items.sort((a, b) => b.absences - a.absences));
   });
