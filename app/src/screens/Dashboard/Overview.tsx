@@ -2,7 +2,7 @@ import { pool, type Dashboard, type Period, type ReportRow, type Unit } from '@s
 import type { ReactElement } from 'react';
 import { AbsenteeCount } from '../../components/reports/AbsenteeCount';
 import { RateBars } from '../../components/charts/RateBars';
-import { RateTrend } from '../../components/charts/RateTrend';
+import { RateTrend } from './RateTrend';
 import { Unanswered } from '../../components/page/Loaded';
 import { Updated } from '../../components/page/Updated';
 import { usePeriodPicker } from '../../components/reports/PeriodPicker';

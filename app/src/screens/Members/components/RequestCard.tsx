@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Applicant } from '../../../components/requests/Applicant';
 import { ClassChoice } from '../../../components/requests/ClassChoice';
-import { LinkChoices } from '../../../components/requests/LinkChoices';
+import { LinkChoices } from './LinkChoices';
 import { useSuggestions } from '../../../components/requests/links';
 import { Button, Card, Inline } from '../../../components/UI';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';

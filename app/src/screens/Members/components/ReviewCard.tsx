@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { PeopleChooser } from '../../../components/people/PeopleChooser';
 import { Applicant } from '../../../components/requests/Applicant';
 import { ClassChoice } from '../../../components/requests/ClassChoice';
-import { LinkChoices } from '../../../components/requests/LinkChoices';
+import { LinkChoices } from './LinkChoices';
 import { proposedLink, useSuggestions } from '../../../components/requests/links';
 import { RightsNotice } from '../../../components/requests/RightsNotice';
 import { Button, Card, CheckRow, Dialog, Notice } from '../../../components/UI';

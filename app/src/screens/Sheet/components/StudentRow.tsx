@@ -1,6 +1,6 @@
 import { ABSENCES_TO_FLAG } from '@sunday-school/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { MarkDots } from '../../../components/sheets/MarkDots';
+import { MarkDots } from './MarkDots';
 import { Icon, Tap, Txt, View } from '../../../components/UI';
 import { RADIUS, TARGET } from '../../../constants/shape';
 import { paletteStyles } from '../../../hooks/usePalette';

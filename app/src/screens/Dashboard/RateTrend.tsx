@@ -6,8 +6,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
 import { showDay } from '../../utils/dates';
 import { showRate } from '../../utils/wording';
-import { Txt, View } from '../UI';
-import { ChartCard } from './ChartCard';
+import { Txt, View } from '../../components/UI';
+import { ChartCard } from '../../components/charts/ChartCard';
 
 type Point = Tally & { date: Day; rate: number };
 

@@ -1,12 +1,12 @@
 import { isCloseMatch, type MemberRecord, type Suggestions } from '@sunday-school/core';
 import { useState, type ReactElement } from 'react';
-import { explain } from '../../hooks/useAction';
-import type { Reading } from '../../hooks/useRead';
-import { useText } from '../../hooks/useText';
-import { MatchRows } from '../people/MatchRows';
-import { Button, CheckRow, Notice, Skeleton, Stack } from '../UI';
-import { AlikeNotice } from './AlikeNotice';
-import { newPersonFrom, type Link } from './links';
+import { explain } from '../../../hooks/useAction';
+import type { Reading } from '../../../hooks/useRead';
+import { useText } from '../../../hooks/useText';
+import { MatchRows } from '../../../components/people/MatchRows';
+import { Button, CheckRow, Notice, Skeleton, Stack } from '../../../components/UI';
+import { AlikeNotice } from '../../../components/requests/AlikeNotice';
+import { newPersonFrom, type Link } from '../../../components/requests/links';
 
 interface Props {
   request: MemberRecord;
