@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { usePalette } from '../../hooks/usePalette';
 import { useText } from '../../hooks/useText';
+import { withTags } from '../../utils/namesakes';
 import { showRate } from '../../utils/wording';
 import { Button, Inline, Txt, View } from '../UI';
 import { ChartCard } from './ChartCard';
@@ -86,7 +87,10 @@ export function RateBars({
   const t = useText();
   const [shown, setShown] = useState(BARS.atFirst);
   const ranked = useMemo(
-    () => rows.filter(({ expected }) => expected > 0).sort((a, b) => b.rate - a.rate),
+    () =>
+      withTags(rows)
+        .filter(({ expected }) => expected > 0)
+        .sort((a, b) => b.rate - a.rate),
     [rows],
   );
   return (

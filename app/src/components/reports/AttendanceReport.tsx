@@ -6,7 +6,6 @@ import { useAction } from '../../hooks/useAction';
 import { useRead } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { showPeriod } from '../../utils/dates';
-import { withTags } from '../../utils/namesakes';
 import {
   forPrint,
   forSpreadsheet,
@@ -49,7 +48,6 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
   const exports = { pdf: useAction(), csv: useAction() };
   const [{ data }, isOneClass] = [report, !!of];
   const table = useMemo(() => data && periodTable(data, by, isOneClass), [data, by, isOneClass]);
-  const bars = useMemo(() => withTags(data?.rows ?? []), [data]);
   const title = t(by === 'class' ? 'report.byClass' : 'report.byStudent');
 
   async function share(format: keyof typeof exports): Promise<void> {
@@ -114,7 +112,7 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
             onOrder={(order) => setOrders({ ...orders, [by]: order })}
           />
           <Later>
-            <RateBars tabled title={title} rows={bars} />
+            <RateBars tabled title={title} rows={data.rows} />
           </Later>
         </>
       )}

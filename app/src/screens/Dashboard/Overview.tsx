@@ -78,7 +78,7 @@ function Figures({
       {summary}
       <Columns>
         <>
-          <RateBars title={t('report.byClass')} rows={withTags(byClass)} />
+          <RateBars title={t('report.byClass')} rows={byClass} />
           {hasFewBars && <AbsenteeCount />}
         </>
         <Later>

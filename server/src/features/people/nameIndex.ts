@@ -13,7 +13,7 @@ export interface Listed extends Candidate {
 
 interface Held {
   revision: number | undefined;
-  index: NameIndex<Listed>;
+  index: Promise<NameIndex<Listed>>;
 }
 
 /** Of all schools together. A larger school is indexed for each request. */
@@ -28,7 +28,6 @@ function schoolsIn(db: Db): LRUCache<string, Held> {
     held.get(db) ??
     new LRUCache<string, Held>({
       maxSize: MOST_PEOPLE_HELD,
-      sizeCalculation: ({ index }) => index.items.length + 50,
       ttl: HELD_MS,
       ttlAutopurge: true,
     });
@@ -39,18 +38,7 @@ function schoolsIn(db: Db): LRUCache<string, Held> {
 export const byName = (a: Pick<Listed, 'nameKey' | 'key'>, b: Listed): number =>
   compareKeys(a.nameKey, b.nameKey) || a.key - b.key;
 
-/**
- * The names of a school's people, the archived last and the erased left out. Each call asks the
- * database when `people` last changed, so it is exact whichever process wrote. It is not for use
- * inside a write.
- */
-export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<NameIndex<Listed>> {
-  // The revision is read first: rows that are newer than it are only read once more.
-  const { rows } = await sql<{ revision: number }>`select revision from changes
-    where "schoolKey" = ${schoolKey} and topic = 'people' and scope = ''`.execute(db);
-  const revision = rows[0]?.revision;
-  const known = schoolsIn(db).get(schoolId);
-  if (known && known.revision === revision) return known.index;
+async function readNames(db: Db, schoolKey: number): Promise<NameIndex<Listed>> {
   const everyone = db
     .selectFrom('people')
     .select('key')
@@ -65,7 +53,33 @@ export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<
   people.sort((a, b) => a.archived - b.archived || byName(a, b));
   await giveTurn();
   const index = indexNames(people, ({ nameKey }) => nameKey);
-  schoolsIn(db).set(schoolId, { revision, index });
   await giveTurn();
   return index;
+}
+
+/**
+ * The names of a school's people, the archived last and the erased left out. Each call asks the
+ * database when `people` last changed, so it is exact whichever process wrote. It is not for use
+ * inside a write.
+ */
+export async function namesOf(db: Db, { schoolKey, schoolId }: Member): Promise<NameIndex<Listed>> {
+  // The revision is read first: rows that are newer than it are only read once more.
+  const { rows } = await sql<{ revision: number }>`select revision from changes
+    where "schoolKey" = ${schoolKey} and topic = 'people' and scope = ''`.execute(db);
+  const revision = rows[0]?.revision;
+  const schools = schoolsIn(db);
+  const known = schools.get(schoolId);
+  if (known && known.revision === revision) return known.index;
+  // A screen of requests asks several times at once, and all wait for one reading.
+  const entry = { revision, index: readNames(db, schoolKey) };
+  schools.set(schoolId, entry, { size: 1 });
+  try {
+    const index = await entry.index;
+    if (schools.peek(schoolId) === entry)
+      schools.set(schoolId, { ...entry }, { size: index.items.length + 50 });
+    return index;
+  } catch (error) {
+    schools.delete(schoolId);
+    throw error;
+  }
 }
