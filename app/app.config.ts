@@ -23,6 +23,9 @@ const supportedLocales = readdirSync(join(__dirname, '../core/src/languages')).f
   (file) => /(.+)\.json$/.exec(file)?.[1] ?? [],
 );
 
+/** Google Play takes an update only under a higher code. 1.2.3 gives 10203. */
+const versionCode = version.split('.').reduce((code, part) => code * 100 + Number(part), 0);
+
 const splash = { image: './assets/splash.png', imageWidth: 160 };
 
 const crashReports: ExpoConfig['plugins'] =
@@ -49,6 +52,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#f8f5f2' },
     // A cloud backup would carry the token and the children's names off the phone.
     allowBackup: false,
