@@ -33,7 +33,7 @@ export interface Cluster {
 }
 
 /** A PostgreSQL of its own, on loopback, in a temporary folder. */
-export async function startCluster(): Promise<Cluster> {
+export async function startCluster({ fsync = true } = {}): Promise<Cluster> {
   const folder = mkdtempSync(join(tmpdir(), 'sunday-school-postgres-'));
   const data = join(folder, 'data');
   const port = await freePort();
@@ -50,7 +50,7 @@ export async function startCluster(): Promise<Cluster> {
     ];
     execFileSync('env', command, { cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
   }
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 -c fsync=${fsync}`;
   const control = (action: string): void =>
     run('pg_ctl', action, '-m', 'immediate', '-l', join(folder, 'log'), '-o', options);
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');

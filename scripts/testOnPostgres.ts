@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { startCluster } from './postgres';
 
-const cluster = await startCluster();
+const cluster = await startCluster({ fsync: false });
 const command =
   process.argv[2] ?? 'npm run -s test:server -- server/ && npm run -s test:browser -- acceptance';
 const { status } = spawnSync(command, {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { checkHistory } from './checks';
 import { eachEntry, FIRST_SEED, on, useSimulation } from './simulate';
 
@@ -18,6 +18,7 @@ vi.mock('@sunday-school/core', async (original) => {
 });
 
 const { simulate } = useSimulation(checkHistory);
+afterAll(() => vi.doUnmock('@sunday-school/core'));
 afterEach(() => void Object.assign(broken, { merge: false, roster: false }));
 
 test(
@@ -44,7 +45,10 @@ test('it fails when a save does not tell its place in the queue', async () => {
   const unordered = on('sendQueue', (send, input) =>
     send(eachEntry(input, (entry) => ({ ...entry, sequence: undefined }))),
   );
-  await expect(simulate(200, unordered)).rejects.toThrow('a correction lost to an earlier save');
+  // Few histories show this, so the search starts at one that does.
+  await expect(simulate(200, unordered, { from: 145 })).rejects.toThrow(
+    'a correction lost to an earlier save',
+  );
 });
 
 test('it fails when any answer counts as the acknowledgement', async () => {
@@ -93,5 +97,5 @@ test('it fails when the feed does not tell of a lost class or a new role', async
     const { cursor, changes } = await send();
     return { cursor, changes: changes.filter(({ topic }) => topic === 'attendance') };
   });
-  await expect(simulate(100, deaf, () => 0)).rejects.toThrow(/may not see|an old role/);
+  await expect(simulate(100, deaf, { all: () => 0 })).rejects.toThrow(/may not see|an old role/);
 });

@@ -8,11 +8,11 @@ export const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 /** Gives each test a server. `simulate` plays histories on it, and adds up what their checks return. */
 export function useSimulation(usualCheck, options = {}) {
   const simulation = {
-    async simulate(count, tamper, all = usualCheck) {
+    async simulate(count, tamper, { all = usualCheck, from = FIRST_SEED } = {}) {
       const { world } = simulation;
       const empty = await world.backUp();
       let sum = 0;
-      for (let seed = FIRST_SEED; seed < FIRST_SEED + count; seed++) {
+      for (let seed = from; seed < from + count; seed++) {
         await world.setBack(empty);
         const check = { copies: checkCopies, all };
         sum += await playHistory(world, seed, check, { ...options, tamper }).catch((cause) =>
