@@ -19,3 +19,10 @@ export function launchOptions(): { executablePath?: string; args: string[] } {
     ],
   };
 }
+
+/** The same for Chromium's headless shell, which builds no window around each page. */
+export function shellOptions(): ReturnType<typeof launchOptions> {
+  const { executablePath, args } = launchOptions();
+  const shell = process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell');
+  return { executablePath: shell ?? executablePath, args };
+}

@@ -33,6 +33,14 @@ async function startServer() {
   };
 }
 
+/** Runs in the page. Playwright's `storageState` would start a second page to do this. */
+function storeOnFirstVisit([origin, values]) {
+  if (location.origin !== origin || sessionStorage.visited) return;
+  sessionStorage.visited = true;
+  for (const [name, value] of Object.entries(values))
+    if (value) localStorage.setItem(name, JSON.stringify(value));
+}
+
 export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern
@@ -50,24 +58,16 @@ export const test = base.extend({
     const crashes = [];
     await provide(async (user, path = '/', options = {}) => {
       const { origin = server.origin, stored, ...rest } = options;
-      const localStorage = Object.entries({
-        session: user && { token: user.token, account: user.user.id },
-        preferences: { offersInstall: false },
-        ...stored,
-      }).flatMap(([name, value]) => (value ? [{ name, value: JSON.stringify(value) }] : []));
-      const storageState = { cookies: [], origins: [{ origin, localStorage }] };
-      const context = await browser.newContext({
-        ...PHONE,
-        baseURL: origin,
-        storageState,
-        ...rest,
-      });
+      const context = await browser.newContext({ ...PHONE, baseURL: origin, ...rest });
       contexts.push(context);
       context.on('weberror', (error) => crashes.push(error.error().stack));
       if (process.env.JITTER_MS) await context.addInitScript(jitter, Number(process.env.JITTER_MS));
       // This keeps interception on from the start, so that a flow's own route misses no request.
       await context.route('**/never-requested', (route) => route.abort());
       const page = await context.newPage();
+      const session = user && { token: user.token, account: user.user.id };
+      const values = { session, preferences: { offersInstall: false }, ...stored };
+      await page.addInitScript(storeOnFirstVisit, [origin, values]);
       await tapDeliberately(page);
       // A flow may go to another address from a form that is filled in.
       page.on('dialog', (dialog) => dialog.accept());
