@@ -4,7 +4,7 @@ import { CrashGuard } from '../src/components/hosts/CrashGuard';
 import { DialogHost } from '../src/components/hosts/DialogHost';
 import { Button, Dialog } from '../src/components/UI';
 import { useAction } from '../src/hooks/useAction';
-import { launch, newSchool, press, sees, type } from './support/app';
+import { gone, launch, newSchool, press, sees, type } from './support/app';
 import { pickDate } from './support/native/datePicker';
 import { modals, pressBack } from './support/native/modal';
 import { openScreen } from './support/navigation';
@@ -118,6 +118,6 @@ if (Platform.OS === 'android') {
     await waitFor(() => expect(modals.shown).toEqual([]));
     await sees(/^No entries in this period/);
     pressBack();
-    await waitFor(() => expect(screen.queryByText(/^No entries in this period/)).toBeNull());
+    await gone(() => screen.queryAllByText(/^No entries in this period/));
   });
 }

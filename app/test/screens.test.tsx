@@ -7,9 +7,11 @@ import { presentIn } from '../../server/test/support/school';
 import { navigator } from '../src/navigation/StageStack';
 import { MEMBER_SCREENS } from '../src/navigation/screens';
 import { useOutbox } from '../src/state/outbox';
-import { launch, newSchool, press, sees, type } from './support/app';
+import { gone, launch, newSchool, press, sees, type } from './support/app';
+import { everyScreen } from './support/everyScreen';
 import { pickDate } from './support/native/datePicker';
 import { blockNotifications } from './support/native/notifications';
+import { openScreen } from './support/navigation';
 
 const today = () => new Date().toISOString().slice(0, 10);
 
@@ -114,37 +116,34 @@ test('a crash offers a way back, and leaves the queue alone', async () => {
   expect(await AsyncStorage.getItem(key)).toBe('not readable');
 });
 
-test('every screen of a secretary draws with its data', async () => {
-  const { school, klass, teacher } = await teacherWithClass();
-  const { secretary } = school;
-  const classId = klass.id;
-  await klass.mark(today(), klass.students);
-  const times = { opensAt: '2020-01-01T00:00:00Z', closesAt: '2120-01-01T00:00:00Z' };
-  const params = {
-    classId,
-    date: today(),
-    personId: klass.students[0],
-    unitId: (
-      await secretary.createUnit({
-        body: { classId, title: 'Acts', startDate: today(), lessonCount: 2 },
-      })
-    ).id,
-    testId: (
-      await secretary.createTest({
-        body: { classId, title: 'Quiz', ...times, questions: [{ kind: 'text', prompt: 'Why?' }] },
-      })
-    ).id,
-    membershipId: teacher.membership.id,
-  };
-  await launch(secretary);
-  await sees('Top 10 by attendance');
-  for (const name of Object.keys(MEMBER_SCREENS)) {
-    act(() => navigator.reset({ routes: [{ name, params }] }));
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
-    expect([
-      name,
-      screen.queryAllByRole('heading').length > 0,
-      screen.queryByText('Something went wrong'),
-    ]).toEqual([name, true, null]);
-  }
+describe('every screen', () => {
+  let tours;
+  beforeAll(async () => void (tours = await everyScreen()));
+
+  const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+  const shown = () => [
+    ...screen.queryAllByText(/./).map(textOf),
+    ...screen.queryAllByDisplayValue(/./).map(({ props }) => props.value),
+  ];
+
+  test('has a stop', () => {
+    const visited = Object.values(tours).flatMap(({ stops }) => stops.map(([name]) => name));
+    expect(Object.keys(MEMBER_SCREENS).filter((name) => !visited.includes(name))).toEqual([]);
+  });
+
+  test.each(['secretary', 'teacher', 'student'])('of a %s draws with its data', async (role) => {
+    const { user, stops } = tours[role];
+    await launch(user);
+    await openScreen('Home');
+    for (const [name, params, texts, prepare] of stops) {
+      act(() => navigator.reset({ routes: [{ name, params }] }));
+      await prepare?.();
+      await waitFor(() =>
+        expect({ [name]: shown() }).toEqual({ [name]: expect.arrayContaining(texts) }),
+      );
+      await gone(() => screen.queryAllByLabelText('Loading'));
+      expect([name, screen.queryAllByRole('heading').length > 0]).toEqual([name, true]);
+      expect([name, ...shown()]).not.toContain('Something went wrong');
+    }
+  });
 });

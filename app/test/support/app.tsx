@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { clientOver, throughSignInPage } from '../../../server/test/support/client';
 import { foundSchool } from '../../../server/test/support/school';
@@ -57,6 +57,8 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+/** It counts, since each failed try at an element would print the whole tree behind it. */
+export const gone = (findAll) => waitFor(() => expect(findAll().length).toBe(0));
 
 afterEach(async () => {
   await AsyncStorage.clear();
