@@ -88,7 +88,8 @@ test("a unit's progress reaches its students, and a done lesson is not dropped u
 }) => {
   const school = await server.school();
   const klass = await school.addClass('Juniors');
-  const student = await phone(await school.admit('Ana', 'student', { classIds: [klass.id] }));
+  const ana = await school.admit('Ana', 'student', { classIds: [klass.id] });
+  const student = await phone(ana, `/my-classes/${klass.id}`);
   const page = await phone(school.secretary, `/classes/${klass.id}?tab=units`);
   await button(page, 'Add unit').click();
   await field(page, 'Title').fill('Acts');
