@@ -26,7 +26,7 @@ function ForbiddenScreen(): ReactElement {
 }
 
 export function screensOf(stage: SignedInStage, role?: Role): ScreenSet {
-  const Outbox = () => OutboxScreen;
+  const Outbox: ScreenSet[string] = () => OutboxScreen;
   const ways = {
     CreateSchool: () => CreateSchoolScreen,
     JoinSchool: () => JoinSchoolScreen,
