@@ -113,7 +113,12 @@ export async function tourOf(server) {
       },
     });
   await submit(test, 0);
-  const closed = await anotherTest('The road to Jericho');
+  const closed = await anotherTest('The road to Jericho', {
+    questions: [
+      { ...questions[0], prompt: 'Who stopped to help?', options: ['A Samaritan', 'A priest'] },
+      { kind: 'text', prompt: 'Whom can you help this week?' },
+    ],
+  });
   await secretary.publishTest({ params: closed });
   await submit(closed, 1);
   await secretary.closeTest({ params: closed });
