@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, shellOptions } from '../scripts/programs';
 
@@ -11,7 +12,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: '100%',
+  // A percentage would also count the cores that a container may not use.
+  workers: Math.min(availableParallelism(), 6),
   timeout: 180_000,
   expect: { timeout },
   reporter: 'list',
