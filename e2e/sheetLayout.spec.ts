@@ -86,7 +86,7 @@ for (const [locale, colorScheme] of Object.entries(LOOKS)) {
       for (const notice of [
         /erase what waits|apagar o que/,
         /disagreed|divergência/,
-        /Lesson 1/,
+        /(Lesson|Lição) 1/,
         /not saved yet|não salva/,
       ])
         await expect(dialog(page)).toContainText(notice);
