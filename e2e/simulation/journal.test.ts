@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand';
 import { Failure } from '../../app/src/api/failure';
-import { createLock } from '../../app/src/kv/turns';
+import { createLock } from '../../app/src/kv/lock';
 import { ME } from '../../app/src/state/cache';
 import { openCopy } from '../../app/src/state/copy';
 import { EMPTY_OUTBOX } from '../../app/src/state/outbox';

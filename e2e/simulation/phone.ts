@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { Failure, readReply } from '../../app/src/api/failure';
-import { createLock } from '../../app/src/kv/turns';
+import { createLock } from '../../app/src/kv/lock';
 import { openTab, storageOver } from './tab';
 
 const JSON_TYPE = 'application/json';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { Failure, readReply } from '../../app/src/api/failure';
-import { createLock } from '../../app/src/kv/turns';
+import { createLock } from '../../app/src/kv/lock';
 import { saveOf, withMarks } from '../../app/src/state/sheetDraft';
 import { TODAY, useWorld } from '../../server/test/support/world';
 import { openTab, replyOf, storageOver } from './tab';

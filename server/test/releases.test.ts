@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
-import { createLock } from '../../app/src/kv/turns';
+import { createLock } from '../../app/src/kv/lock';
 import { createJournal } from '../../app/src/state/outbox/journal';
 import { createQueue } from '../../app/src/state/outbox/queue';
 import { createSender } from '../../app/src/state/outbox/sender';

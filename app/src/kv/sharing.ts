@@ -1,4 +1,4 @@
-import { createLock } from './turns';
+import { createLock } from './lock';
 
 export const lock = createLock();
 

@@ -1,4 +1,4 @@
-import type { Lock } from './turns';
+import type { Lock } from './lock';
 
 /** Tabs share one storage, so they share the locks too. */
 export const lock: Lock = async (name, work) => navigator.locks.request(name, work);

@@ -102,16 +102,16 @@ function createCache(
   let open = true;
   let isSwept = false;
   let adopting = false;
-  let turns: Promise<unknown> = earlier;
+  let diskWork: Promise<unknown> = earlier;
 
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = turns.then(work);
-    turns = turn.catch(() => undefined);
-    return turn;
+  function serially<T>(work: () => Promise<T>): Promise<T> {
+    const result = diskWork.then(work);
+    diskWork = result.catch(() => undefined);
+    return result;
   }
 
   const pay = (name: string): void =>
-    void inTurn(async () => {
+    void serially(async () => {
       const text = owed.get(name);
       if (text === undefined) return;
       await (text === null ? storage.remove(name) : storage.write(name, text));
@@ -119,7 +119,7 @@ function createCache(
     }).catch(() => undefined);
 
   const sweep = (): void =>
-    void inTurn(async () => {
+    void serially(async () => {
       if (isSwept || !open) return;
       await storage.removeMany((await storage.keys(prefix)).filter((name) => !onDisk.has(name)));
       isSwept = true;
@@ -204,7 +204,7 @@ function createCache(
     standing,
     // What release 0.1.0 kept names none.
     epoch: user && (user.epoch ?? ''),
-    flushed: () => turns,
+    flushed: () => diskWork,
     refill() {
       sweep();
       for (const name of owed.keys()) pay(name);
@@ -213,7 +213,7 @@ function createCache(
         if (query?.state.data !== undefined && !onDisk.has(name)) keep(query as Query);
       }
       madeWay.clear();
-      return turns;
+      return diskWork;
     },
     makingRoom: (write) =>
       write().catch(async () => {
@@ -224,7 +224,7 @@ function createCache(
             drop(name);
             madeWay.add(name);
           }
-          await turns;
+          await diskWork;
           if (
             await write().then(
               () => true,
@@ -240,7 +240,7 @@ function createCache(
       void client.resetQueries({ predicate });
     },
     reread: (name, wanted) =>
-      inTurn(async () => {
+      serially(async () => {
         const { size, kept } = await readKept(storage, name);
         // What this tab has yet to store is later than what it has just read.
         if (open && kept?.standing === standing && !owed.has(name) && wanted(kept))
@@ -249,13 +249,13 @@ function createCache(
       }),
     succeed(me) {
       close();
-      const cache = createCache(disk, me, [], turns);
+      const cache = createCache(disk, me, [], diskWork);
       cache.client.setQueryData(ME, me);
       return cache;
     },
     wipe() {
       close();
-      return inTurn(async () => storage.removeMany(await storage.keys(prefix)));
+      return serially(async () => storage.removeMany(await storage.keys(prefix)));
     },
   };
 }

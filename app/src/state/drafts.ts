@@ -1,6 +1,6 @@
 import { create, type StoreApi } from 'zustand';
 import { parseJson } from '../kv/json';
-import { createLock } from '../kv/turns';
+import { createLock } from '../kv/lock';
 import type { Parts } from './parts';
 import { carriedOver, type SheetDraft } from './sheetDraft';
 
@@ -73,7 +73,7 @@ export async function openDrafts(
 
   const show = (id: string, draft: unknown): void =>
     shown.setState((state) => ({ drafts: { ...state.drafts, [id]: current(id, draft) } }));
-  const inTurn = createLock();
+  const serially = createLock();
   /** The drafts whose latest edit is not in storage yet. */
   const owed = new Map<string, unknown>();
 
@@ -96,10 +96,10 @@ export async function openDrafts(
       const draft = epoch && isSheetDraft(id, given) ? { ...given, epoch } : given;
       show(id, draft);
       owed.set(id, draft);
-      void inTurn(prefix, write);
+      void serially(prefix, write);
     },
     reread: (key) =>
-      inTurn(prefix, async () => {
+      serially(prefix, async () => {
         const [id, draft] = await read(key);
         if (!owed.has(id)) show(id, draft);
       }),

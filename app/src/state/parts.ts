@@ -1,6 +1,6 @@
 import type { Call } from '../api/client';
 import type { Storage } from '../kv';
-import type { Lock } from '../kv/turns';
+import type { Lock } from '../kv/lock';
 import type { After } from './retrying';
 
 /** All that the phone's copy of the school touches outside itself, so that a test can be the phone. */

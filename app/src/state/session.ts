@@ -7,7 +7,7 @@ import { reportError } from '../device/crashReports';
 import { translate } from '../i18n';
 import { readJson, removeAll, storage, writeJson } from '../kv';
 import { onOutsideChange } from '../kv/sharing';
-import { createLock } from '../kv/turns';
+import { createLock } from '../kv/lock';
 import { isTrusted } from '../utils/links';
 import {
   accountOf,
@@ -49,7 +49,7 @@ export const useSession = create<{ session?: Session; failed: boolean | 'ended' 
   failed: false,
 }));
 
-const inTurn = createLock();
+const serially = createLock();
 const current = (): Session | undefined => useSession.getState().session;
 const userOf = ({ cache }: Session): Me | undefined => cache.client.getQueryData(ME);
 
@@ -128,7 +128,7 @@ async function readCredentials(): Promise<Credentials | undefined> {
 
 /** Makes the session the one that storage holds: at start, and when another tab changes it. */
 export function resumeSession(): Promise<void> {
-  return inTurn('session', async () => {
+  return serially('session', async () => {
     await giveUnownedToPreset().catch(reportError);
     const stored = await readCredentials();
     const isOther = stored?.token !== current()?.token;
@@ -163,7 +163,7 @@ async function forgetUser({ server, account }: Session, me: Me | undefined): Pro
 
 /** The server has ended this token. Of an erased account, the phone then keeps nothing. */
 function end(token: string, isErased: boolean): Promise<void> {
-  return inTurn('session', async () => {
+  return serially('session', async () => {
     const session = current();
     if (token !== session?.token) return;
     const me = userOf(session);

@@ -9,7 +9,7 @@ import {
   returnAddress,
 } from '../device/signInWindow';
 import { readJson, removeAll, writeJson } from '../kv';
-import { createLock } from '../kv/turns';
+import { createLock } from '../kv/lock';
 import { queryOf } from '../utils/links';
 import { useInvitation } from './invitation';
 import { useServer } from './server';
@@ -28,7 +28,7 @@ export const useSignIn = create<{ steps: number; otherIssuer: boolean }>(() => (
   otherIssuer: false,
 }));
 
-const inTurn = createLock();
+const serially = createLock();
 
 /** Shows the screen as busy while `work` runs, and as failed if it throws. */
 async function step(work: () => Promise<void>): Promise<void> {
@@ -46,7 +46,7 @@ export const isSignInAnswer = (url: string): boolean => url.startsWith(`${return
 /** Android hands the same answer over twice: to the call that opened the browser, and as a link. */
 export function finishSignIn(url: string): Promise<void> {
   return step(() =>
-    inTurn('finish', async () => {
+    serially('finish', async () => {
       if (useSession.getState().session) return;
       const answer = queryOf(url);
       const trip = await readJson<Trip>(PREFIX + answer.get('state'));

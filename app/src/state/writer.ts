@@ -58,7 +58,7 @@ export function createWriter(
   /** Whether a register may be old. */
   let due = false;
 
-  const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
+  const serially = <T>(work: () => Promise<T>): Promise<T> =>
     // The next turn may be another tab's, so the disk must be current by then.
     parts.lock(`${queuePrefix(parts.account)}send`, () =>
       work().finally(() => cacheNow().flushed()),
@@ -148,7 +148,7 @@ export function createWriter(
 
   const loop = keepTrying(
     () =>
-      inTurn(async () => {
+      serially(async () => {
         const { signal } = (fetching = new AbortController());
         const { entries, failure } = await sendAll();
         // Where no answer comes, a fetch would only hold up the next try.
@@ -176,7 +176,7 @@ export function createWriter(
     recheck,
     async drain() {
       fetching.abort();
-      const { failure } = await inTurn(sendAll);
+      const { failure } = await serially(sendAll);
       // The loop takes up the fetch again, and what is left.
       loop.nudge();
       return !failure;

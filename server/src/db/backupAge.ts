@@ -7,8 +7,10 @@ const LONGEST_PAUSE = 8 * DAY;
 
 /** Whether the clock went on from here on two more days, without turning back. */
 function keptOn(steps: number[]): boolean {
-  const turn = steps.findIndex((step) => step < 0);
-  return steps.slice(0, turn < 0 ? undefined : turn).filter((step) => step >= DAY).length >= 2;
+  const setBack = steps.findIndex((step) => step < 0);
+  return (
+    steps.slice(0, setBack < 0 ? undefined : setBack).filter((step) => step >= DAY).length >= 2
+  );
 }
 
 /**

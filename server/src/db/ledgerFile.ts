@@ -92,7 +92,7 @@ export function keepingLedger(connection: Connection, place: Place): Connection 
       throw error;
     });
 
-  const inTurn = (work: () => Promise<void>): Promise<void> => (last = last.then(work, work));
+  const serially = (work: () => Promise<void>): Promise<void> => (last = last.then(work, work));
 
   async function catchUp(): Promise<void> {
     if (performance.now() - failedAt > PAUSE_MS && (await isLedgerBehind(connection.db)))
@@ -101,12 +101,12 @@ export function keepingLedger(connection: Connection, place: Place): Connection 
 
   return {
     ...connection,
-    copyLedger: () => inTurn(copy),
+    copyLedger: () => serially(copy),
     async transact(work) {
       const [result, hasNews] = await connection.transact(
         async (db, announce) => [await work(db, announce), await isLedgerBehind(db)] as const,
       );
-      if (hasNews) await inTurn(catchUp).catch(() => undefined);
+      if (hasNews) await serially(catchUp).catch(() => undefined);
       return result;
     },
   };

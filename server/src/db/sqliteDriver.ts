@@ -10,7 +10,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { giveTurn } from '../support/turns';
+import { yieldThread } from '../support/thread';
 
 /** Longer statements carry lists that will not come again. */
 const LONGEST_CACHED_SQL = 4_000;
@@ -90,9 +90,9 @@ class SharedDriver extends SoleDriver {
     const session: Session = {
       isWriter: false,
       executeQuery: async (query) => {
-        await giveTurn();
+        await yieldThread();
         if (!session.isWriter) {
-          if (isRead(query)) return this.#read<never>(query).finally(giveTurn);
+          if (isRead(query)) return this.#read<never>(query).finally(yieldThread);
           await super.acquireConnection();
           session.isWriter = true;
         }

@@ -8,7 +8,7 @@ import type { Connection } from '../db/connection';
 import { writeToSchool } from '../db/write';
 import type { Host } from '../features/feature';
 import { Refusal } from '../support/refusal';
-import { lanes } from '../support/turns';
+import { lanes } from '../support/thread';
 
 /*
  * The gate sees a request begin, and much can happen before it ends: its body may be slow, or it
@@ -43,7 +43,7 @@ export function createGuard({
   const locksRows = connection.engine === 'postgres';
   // Waiting for their school's lock in the database, its writes could take every connection.
   const schools = lanes<number>();
-  const inTurn: typeof schools.run = locksRows ? schools.run : (_, work) => work();
+  const serially: typeof schools.run = locksRows ? schools.run : (_, work) => work();
 
   function visitOf(caller: Caller): Visit {
     const visit = visits.get(caller);
@@ -73,7 +73,7 @@ export function createGuard({
     const visit = visitOf(caller);
     try {
       const through = account ? connectionOf(account) : connection;
-      const result = await inTurn(who.schoolKey, () =>
+      const result = await serially(who.schoolKey, () =>
         writeToSchool(through, who.schoolKey, clock(), async (tx) => {
           if (member) await requireSameStanding(tx.db, member, locksRows);
           return isLimited ? withinAllowance(tx, visit.route, work) : work(tx);

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { LIMITS } from '@sunday-school/core';
 import workerpool, { type Pool } from 'workerpool';
-import { lanes } from './turns';
+import { lanes } from './thread';
 
 /*
  * Workers are processes. A thread that runs out of memory inside one large allocation takes the

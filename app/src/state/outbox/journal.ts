@@ -37,7 +37,7 @@ export function createJournal(
   const list = (): Promise<Filed[]> => listRecords(parts);
   const remove = (records: Filed[]): Promise<void> =>
     storage.removeMany(records.map(({ key }) => key));
-  const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
+  const serially = <T>(work: () => Promise<T>): Promise<T> =>
     parts.lock(journalPrefix(account), work);
   const dayOf = (time: number): number => Math.floor(time / DAY);
 
@@ -56,7 +56,7 @@ export function createJournal(
   return {
     list,
     keep: (entries, epoch) =>
-      inTurn(async () => {
+      serially(async () => {
         const all = await list();
         const records = all.filter((record) => record.epoch === epoch);
         const kept = new Set(records.map(({ saveId }) => saveId));
@@ -82,7 +82,7 @@ export function createJournal(
       }),
 
     requeue: (epoch) =>
-      inTurn(async () => {
+      serially(async () => {
         const forgotten = (await list()).filter((record) => record.epoch !== epoch);
         const count = forgotten.length;
         for (const record of forgotten) {
@@ -102,7 +102,7 @@ export function createJournal(
       }),
 
     takeOver: (entries) =>
-      inTurn(async () => {
+      serially(async () => {
         let last = await lastOrder(await list());
         for (const { key, parked, ...entry } of entries) {
           // Another tab may have been first.
@@ -114,7 +114,7 @@ export function createJournal(
       }),
 
     amend: (classId, change) =>
-      inTurn(async () => {
+      serially(async () => {
         const keys = (await list()).flatMap((one) => (one.classId === classId ? one.key : []));
         const texts = await storage.readMany(keys);
         for (const [index, key] of keys.entries()) {
@@ -126,7 +126,7 @@ export function createJournal(
         }
       }),
 
-    drop: (which) => inTurn(async () => remove((await list()).filter(which))),
+    drop: (which) => serially(async () => remove((await list()).filter(which))),
 
     isOld: ({ phoneDay, serverDay }) =>
       Math.abs(dayOf(now()) - phoneDay) > JOURNAL_DAYS &&

@@ -1,6 +1,6 @@
 import type { Me } from '@sunday-school/core';
 import { Failure } from '../../api/failure';
-import { createLock } from '../../kv/turns';
+import { createLock } from '../../kv/lock';
 import { ME, StorageFull, type ServerCache } from '../cache';
 import type { Parts } from '../parts';
 import { heldRegister, isRollTaker } from '../registers';
@@ -82,7 +82,7 @@ export function createRecovery(
   /** For each parked entry, the people with whom it was last tried, so that it is not tried for ever. */
   const tried = new Map<string, string>();
   const unrecorded = new Set<TakeBack>();
-  const inTurn = createLock();
+  const serially = createLock();
 
   async function askServer(signal?: AbortSignal): Promise<Me> {
     const me = await call('getMe', undefined, { signal });
@@ -116,7 +116,7 @@ export function createRecovery(
   }
 
   const recordAll = (): Promise<void> =>
-    inTurn('record', async () => {
+    serially('record', async () => {
       for (const takeBack of unrecorded) {
         const { receipt, ...made } = takeBack;
         const { of } = made.change;

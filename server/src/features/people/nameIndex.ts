@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { keyIn, keysInPieces } from '../../db/sql';
-import { giveTurn } from '../../support/turns';
+import { yieldThread } from '../../support/thread';
 
 export interface Listed extends Candidate {
   key: number;
@@ -51,9 +51,9 @@ async function readNames(db: Db, schoolKey: number): Promise<NameIndex<Listed>> 
   for (const keys of await keysInPieces(everyone))
     people.push(...(await listed.where(keyIn('key', keys)).execute()));
   people.sort((a, b) => a.archived - b.archived || byName(a, b));
-  await giveTurn();
+  await yieldThread();
   const index = indexNames(people, ({ nameKey }) => nameKey);
-  await giveTurn();
+  await yieldThread();
   return index;
 }
 

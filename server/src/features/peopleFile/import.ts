@@ -3,7 +3,7 @@ import type { Member } from '../../access/gate';
 import type { Db } from '../../db/schema';
 import { firstTime } from '../../db/write';
 import { Refusal } from '../../support/refusal';
-import { lanes } from '../../support/turns';
+import { lanes } from '../../support/thread';
 import { inWorker, Overrun } from '../../support/worker';
 import type { Host } from '../feature';
 import type { ImportRequest } from './prepare';

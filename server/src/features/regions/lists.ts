@@ -1,6 +1,6 @@
 import { offsetIn, type Language, type Regions } from '@sunday-school/core';
 import { InvalidInput } from '../../support/refusal';
-import { giveTurn } from '../../support/turns';
+import { yieldThread } from '../../support/thread';
 
 const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
 /** ISO 4217's codes for "no currency" and for testing. */
@@ -34,7 +34,7 @@ export async function listRegions(language: Language, now: number): Promise<Regi
   const timeZones = [];
   for (const id of TIME_ZONES) {
     timeZones.push({ id, name: zoneName(id, language, now), offset: offsetIn(id, now) });
-    await giveTurn();
+    await yieldThread();
   }
   const currencyName = currencyNames(language);
   return {

@@ -11,7 +11,7 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { inOrderOf, keyIn, keysInPieces } from '../../db/sql';
-import { giveTurn } from '../../support/turns';
+import { yieldThread } from '../../support/thread';
 import { countSheets, drainPeople, noCounts, PACKED_SHEETS } from '../rolls/packed';
 import type { Coverage } from './coverage';
 import { stretches } from './stretches';
@@ -103,7 +103,7 @@ export async function reportByStudent(db: Db, coverage: Coverage): Promise<Perio
     for (const [key, tally] of people) addTally(marks, key, tally);
     for (const key of new Set([...enrolled, ...people.keys()]))
       classNames.set(key, [...(classNames.get(key) ?? []), name]);
-    await giveTurn();
+    await yieldThread();
   }
   const pieces = await keysInPieces(
     db

@@ -15,7 +15,7 @@ import {
 import { ownClass } from '../../access/classes';
 import type { Db } from '../../db/schema';
 import { keyIn } from '../../db/sql';
-import { giveTurn } from '../../support/turns';
+import { yieldThread } from '../../support/thread';
 import { readRoll } from '../rolls/packed';
 import { loadStudents } from '../attendance/sheets';
 import type { Feature } from '../feature';
@@ -62,7 +62,7 @@ async function readRollBook(db: Db, classKey: number, period: Period): Promise<R
         lines.set(personKey, line);
       }
       dates.push(withRate({ ...sheet, taken: takenAt !== null }));
-      await giveTurn();
+      await yieldThread();
     }
   }
 

@@ -2,7 +2,7 @@
 
 const SLICE_MS = 8;
 
-/** Since when the thread has been held, as far as `giveTurn` has seen. */
+/** Since when the thread has been held, as far as `yieldThread` has seen. */
 let heldSince: number | undefined;
 
 function hold(): void {
@@ -14,7 +14,7 @@ function hold(): void {
  * Lets other requests run if the thread has been held for some milliseconds, and otherwise costs
  * nothing. Every query does so already, so long work only has to come in short steps.
  */
-export async function giveTurn(): Promise<void> {
+export async function yieldThread(): Promise<void> {
   if (heldSince === undefined) return hold();
   if (performance.now() - heldSince < SLICE_MS) return;
   heldSince = undefined;

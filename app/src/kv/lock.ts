@@ -4,11 +4,11 @@ export type Lock = <T>(name: string, work: () => Promise<T>) => Promise<T>;
 export function createLock(): Lock {
   const tails = new Map<string, Promise<unknown>>();
   return (name, work) => {
-    const turn = (tails.get(name) ?? Promise.resolve()).then(work);
+    const result = (tails.get(name) ?? Promise.resolve()).then(work);
     tails.set(
       name,
-      turn.catch(() => undefined),
+      result.catch(() => undefined),
     );
-    return turn;
+    return result;
   };
 }
