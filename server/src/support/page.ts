@@ -36,6 +36,7 @@ const STYLE = new Markup(`
 body { margin: 0; background: var(--background); color: var(--text);
   font: 1rem/1.4 -apple-system, "Segoe UI", Roboto, sans-serif }
 main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1.5rem; overflow-wrap: anywhere }
+main:has(ul) { max-width: 45rem }
 h1 { font: 2rem Fredoka, ui-rounded, system-ui; color: var(--primary); text-align: center }
 h2 { margin: 0; font-size: 1.5rem }
 h3 { margin: 1.5rem 0 .5rem; font-size: 1.125rem }
