@@ -49,7 +49,7 @@ test('a workbook comes in tab by tab, and goes out as a CSV', async ({ server, p
   await row(page, 'Read this tab').last().click();
   await chip(page, /^Day first/).click();
   await go(page, 'Continue');
-  await sees(page, 'Classes that will be created: Juniores');
+  await sees(page, 'Class that will be created: Juniores');
   await sees(page, 'Tabs that are not read: Antigos');
   await sees(page, /Nov 2, 2015/);
   await go(page, 'Import: add 1');

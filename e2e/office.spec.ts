@@ -28,7 +28,7 @@ test("times are shown and typed in the school's zone, named where the phone's di
   await klass.save('2021-01-07', { visitors: 1, updatedAt: '2021-01-07T05:30:00Z' });
   const west = { ...SMALL, timezoneId: 'America/Los_Angeles' };
   const page = await phone(secretary, `${sheetPath(klass, '2021-01-07')}/history`, west);
-  await sees(page, /^Jan 7, 2021, 12:30 AM \(New York time\)/);
+  await sees(page, /^Jan 7, 2021, 12:30\sAM \(New York time\)/);
 
   await page.goto('/announce');
   await field(page, 'Title').fill('Picnic');
@@ -37,7 +37,7 @@ test("times are shown and typed in the school's zone, named where the phone's di
   await sees(page, 'New York time');
   await field(page, 'Send on').fill('2100-03-14');
   await page.locator('input[type=time]').fill('02:30');
-  await sees(page, /skip this time. It counts as 3:30 AM/);
+  await sees(page, /skip this time. It counts as 3:30\sAM/);
   await button(page, 'Schedule').click();
   await expect
     .poll(() => scheduled(secretary))
@@ -46,7 +46,7 @@ test("times are shown and typed in the school's zone, named where the phone's di
     ...SMALL,
     timezoneId: 'America/Toronto',
   });
-  await sees(home, /scheduled for Mar 14, 2100, 3:30 AM$/);
+  await sees(home, /scheduled for Mar 14, 2100, 3:30\sAM$/);
 });
 
 test('a teacher is offered to cancel only their own, and can keep it', async ({

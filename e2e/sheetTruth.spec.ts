@@ -398,7 +398,9 @@ test.describe('a wrong sheet', () => {
     const page = await phone(school.secretary, sheetPath(klass), SMALL_PHONE);
     await readyForOffline(page, youth);
     await move(page, { className: 'Youth' });
-    await expect(dialog(page)).toContainText(/not students of Youth.*: Ben Okafor\./);
+    await expect(dialog(page)).toContainText(
+      /Ben Okafor is marked present and is not a student of Youth/,
+    );
     await photograph(page, 'move');
     await confirm(page, 'Move');
     await sees(page, /^Youth already has a sheet/);

@@ -18,6 +18,7 @@ export interface PeriodLine {
 
 /** A period's report as the screen, the PDF and the CSV all give it. */
 export interface PeriodTable {
+  by: ReportKind;
   /** Over the name and, where lines have them, the classes. */
   headings: string[];
   columns: readonly DayColumn[];
@@ -31,6 +32,12 @@ const COLUMNS: Record<ReportKind, DayColumn[]> = {
   class: ['rate', ...DAY_COLUMNS.filter((column) => column !== 'rate')],
   student: ['rate', 'present', 'absent'],
 };
+
+/** A class's line counts people and a student's counts marks, which Portuguese words apart. */
+export const titleOf = ({ by }: PeriodTable, column: DayColumn): string =>
+  by === 'student' && (column === 'present' || column === 'absent')
+    ? t(`report.marks_${column}`)
+    : labelOf(column);
 
 type Counted = Omit<PeriodReport, 'rows'>;
 
@@ -65,6 +72,7 @@ export function periodTable(
       t(by === 'class' ? 'class.one' : 'term.student'),
       ...(showsClasses ? [t('class.one')] : []),
     ],
+    by,
     columns: COLUMNS[by],
     lines: withTags(report.rows).map((row) => ({
       id: row.id,
@@ -116,7 +124,7 @@ export function forPrint(table: PeriodTable, order: Order, currency: string): Pr
     ...showFigures(table, line, currency),
   ];
   return {
-    columns: [...table.headings, ...table.columns.map(labelOf)],
+    columns: [...table.headings, ...table.columns.map((column) => titleOf(table, column))],
     wordColumns: table.headings.length,
     rows: inOrder(table.lines, order).map(cells),
     totals: [cells(table.total)],
@@ -140,7 +148,7 @@ export function forSpreadsheet(
     return column === 'rate' ? Math.round(value * 10_000) / 100 : value;
   }
   return [
-    [...headings, ...columns.map((column) => labelOf(column) + (units[column] ?? ''))],
+    [...headings, ...columns.map((column) => titleOf(table, column) + (units[column] ?? ''))],
     ...[...inOrder(lines, order), total].map((line) => [
       ...wordsOf(line),
       ...columns.map((column) => cell(column, line.figures[column])),

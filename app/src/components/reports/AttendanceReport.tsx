@@ -53,7 +53,7 @@ export function AttendanceReport({ by, of, controls, action }: Props): ReactElem
   async function share(format: keyof typeof exports): Promise<void> {
     // A file cannot say that it is out of date, so it is made from a new answer.
     const fresh = periodTable(await call('getAttendanceReport', input), by, isOneClass);
-    const name = `attendance-by-${by}-${period.from}-${period.to}.${format}`;
+    const name = `${t(`fileName.attendanceBy_${by}`)}-${period.from}-${period.to}.${format}`;
     if (format === 'csv')
       return shareCsv(name, reportCsv(forSpreadsheet(fresh, orders[by], currency)));
     const page = reportPage({

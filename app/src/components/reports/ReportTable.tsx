@@ -6,12 +6,12 @@ import { useText } from '../../hooks/useText';
 import {
   inOrder,
   showFigures,
+  titleOf,
   type Order,
   type PeriodLine,
   type PeriodTable,
   type ReportKind,
 } from '../../utils/periodTable';
-import { labelOf } from '../../utils/reportColumns';
 import { EmptyState, SearchField, Txt } from '../UI';
 import { Table, type TableColumn, type TableRow } from '../UI/Table';
 
@@ -76,7 +76,7 @@ export function ReportTable({ title, by, table, order, onOrder }: Props): ReactE
           label={title}
           columns={[
             heading('name', table.headings[0] ?? ''),
-            ...table.columns.map((column) => heading(column, labelOf(column))),
+            ...table.columns.map((column) => heading(column, titleOf(table, column))),
           ]}
           rows={rows}
           totals={rows.length === all.length ? [total] : undefined}

@@ -99,7 +99,7 @@ export function DayBoard({ classes, date, onDate }: Props): ReactElement {
                 label={t('common.filter')}
                 options={(['all', 'untaken', 'taken'] as const).map((value) => ({
                   value,
-                  label: t(`sheet.${value}`),
+                  label: t(value === 'all' ? 'sheet.allClasses' : `sheet.${value}`),
                   count: groups[value].length,
                 }))}
                 value={filter}

@@ -35,7 +35,9 @@ export function ShareDock({ report }: { report: ShownReport }): ReactElement {
           label={t('day.pdf')}
           busy={printing.busy}
           onPress={() =>
-            printing.run(() => sharePdf(`report-${report.date}.pdf`, asPage(report, school)))
+            printing.run(() =>
+              sharePdf(`${t('fileName.dayReport')}-${report.date}.pdf`, asPage(report, school)),
+            )
           }
         />
       </Inline>

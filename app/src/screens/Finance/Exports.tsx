@@ -18,7 +18,7 @@ export function Exports({ period }: { period: Period }): ReactElement {
 
   async function share(format: keyof typeof exports): Promise<void> {
     const statement = await fetchStatement(period);
-    const name = `cash-flow-${period.from}-${period.to}.${format}`;
+    const name = `${t('fileName.cashFlow')}-${period.from}-${period.to}.${format}`;
     if (format === 'csv') return shareCsv(name, statementCsv(statement, currency));
     const subtitle = dotted(schoolName, showPeriod(period));
     return sharePdf(name, statementPage(statement, subtitle, currency));

@@ -66,7 +66,7 @@ export function DoubtsStep(review: Review): ReactElement {
       header={
         all.length > 0 && (
           <>
-            <Txt>{t('import.doubtsIntro')}</Txt>
+            <Txt>{t('import.doubtsIntro', { count: all.length })}</Txt>
             {all.length > 1 && (
               <Chips
                 label={t('import.forAll')}

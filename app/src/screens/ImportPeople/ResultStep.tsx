@@ -98,7 +98,13 @@ export function ResultStep(review: Review): ReactElement {
       header={
         <>
           {newClasses.length > 0 && (
-            <Notice icon="school" text={t('import.newClasses', { names: showSome(newClasses) })} />
+            <Notice
+              icon="school"
+              text={t('import.newClasses', {
+                count: newClasses.length,
+                names: showSome(newClasses),
+              })}
+            />
           )}
           {unread.length > 0 && (
             <Notice text={t('import.unreadTabs', { names: showSome(unread) })} />

@@ -15,16 +15,11 @@ function Changes({ person, preview }: { person: string; preview: RelinkPreview }
   return (
     <>
       {FATES.map((fate) => {
-        const names = tests
-          .filter((test) => test.fate === fate)
-          .map(({ title, className }) => `${title} (${className})`)
-          .join(', ');
+        const fated = tests.filter((test) => test.fate === fate);
+        const names = fated.map(({ title, className }) => `${title} (${className})`).join(', ');
         const mood = fate === 'moved' ? 'primary' : 'warning';
-        return (
-          !!names && (
-            <Notice key={fate} mood={mood} text={t(`member.${fate}Tests`, { person, names })} />
-          )
-        );
+        const text = t(`member.${fate}Tests`, { count: fated.length, person, names });
+        return fated.length > 0 && <Notice key={fate} mood={mood} text={text} />;
       })}
       {restores && (
         <Notice mood="warning" icon="archive" text={t('member.relinkRestores', { person })} />

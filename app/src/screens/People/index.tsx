@@ -81,7 +81,7 @@ export function PeopleScreen(): ReactElement {
   async function exportPeople(): Promise<void> {
     // Reading the answer as text takes off the mark by which Excel knows UTF-8.
     await shareCsv(
-      `people-${today}.csv`,
+      `${t('fileName.people')}-${today}.csv`,
       (await call('exportPeople')).replace(/^\ufeff?/, '\ufeff'),
     );
   }

@@ -35,10 +35,13 @@ export function RollBookView({ of, controls, action }: Props): ReactElement {
   async function print(): Promise<void> {
     // Paper cannot say that it is out of date, so it is printed from a new answer.
     const page = rollBookPage(await call('getRollBook', input), period, owner);
-    await sharePdf(`register-${period.from}-${period.to}.pdf`, page);
+    await sharePdf(`${t('fileName.register')}-${period.from}-${period.to}.pdf`, page);
   }
   const printBlank = (): Promise<void> =>
-    sharePdf(`register-blank-${today}.pdf`, blankPage(students ?? [], today, owner));
+    sharePdf(
+      `${t('fileName.blankRegister')}-${today}.pdf`,
+      blankPage(students ?? [], today, owner),
+    );
 
   return (
     <List

@@ -107,7 +107,9 @@ export function AddStudent({ className, view, typed, onClose, onChosen }: Props)
         hint={t('sheet.joinsOnSave')}
         error={tried && problems?.body ? wordProblem(problems.body) : undefined}
       />
-      {similar.length > 0 && <Txt kind="label">{t('sheet.isItOneOf')}</Txt>}
+      {similar.length > 0 && (
+        <Txt kind="label">{t('sheet.isItOneOf', { count: similar.length })}</Txt>
+      )}
       {similar.map((person) => (
         <ItemCard
           key={person.personId}

@@ -56,7 +56,7 @@ export function EventCard({
               key={value}
               kind="small"
               tone="text"
-            >{`${showValue({ field: 'present' }, value, currency)}: ${names.join(', ')}`}</Txt>
+            >{`${t(value ? 'sheet.present' : 'sheet.absent')}: ${names.join(', ')}`}</Txt>
           )
         );
       })}

@@ -127,7 +127,11 @@ export function MoveSheet({ from, view, onClose, onMoved }: Props): ReactElement
       {lost.length > 0 && (
         <Notice
           mood="warning"
-          text={t('sheet.outsiders', { name: className, names: lost.join(', ') })}
+          text={t('sheet.outsiders', {
+            count: lost.length,
+            name: className,
+            names: lost.join(', '),
+          })}
         />
       )}
     </Dialog>
