@@ -109,3 +109,19 @@ test("a class's tabs fit a small phone, and its students fill a laptop", async (
     expect(await linesOf(page.getByRole('radio'))).toBe(1);
   }
 });
+
+test("turning the phone leaves a row's dialog as it was", async ({ server, phone }) => {
+  const school = await server.school();
+  for (const name of ['Ana Souza', 'Ben Okafor']) await school.apply(name, 'student');
+  const page = await phone(school.secretary, '/review-requests');
+  const searches = page.getByRole('button', { name: /somebody else/ });
+  await searches.first().click();
+  const search = page.getByRole('dialog').getByRole('textbox');
+  await search.fill('Sara');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('dialog').getByRole('radio', { name: /^Sara/ })).toBeVisible();
+  await expect(search).toHaveValue('Sara');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect.poll(() => linesOf(searches)).toBe(1);
+  await expect(searches).toHaveCount(2);
+});

@@ -11,6 +11,7 @@ import { COLUMN, GUTTER, LEAST_CARD_WIDTH, WIDE } from '../../constants/shape';
 import type { PagedReading } from '../../hooks/useRead';
 import { useText } from '../../hooks/useText';
 import { useWideRoom } from '../../hooks/useWideRoom';
+import { useDialogs } from '../../state/dialogs';
 import { ContentFrame } from './contentFrame';
 import { Unanswered } from './Loaded';
 import { PullToRefresh } from './PullToRefresh';
@@ -45,6 +46,13 @@ const ABOVE = 120;
 
 export const byId = ({ id }: { id: string }): string => id;
 
+/** Other columns make a new list, which would close a row's dialog. So a turned phone waits for that. */
+function useColumns(wanted: number): number {
+  const [columns, setColumns] = useState(wanted);
+  if (useDialogs(({ stack }) => wanted !== columns && stack.length === 0)) setColumns(wanted);
+  return columns;
+}
+
 /** A list of any length, with its loading, failed and empty states. It fetches more as it is scrolled. */
 export function List<T>({
   reading,
@@ -64,7 +72,7 @@ export function List<T>({
   const { paddingBottom, wide, refreshes } = useContext(ContentFrame);
   const { height, fontScale } = useWindowDimensions();
   const fitting = Math.floor(useWideRoom() / (LEAST_CARD_WIDTH * fontScale));
-  const columns = wide && !oneColumn ? Math.max(1, fitting) : 1;
+  const columns = useColumns(wide && !oneColumn ? Math.max(1, fitting) : 1);
   const { data, more } = reading;
   const header =
     repeatsAction && data?.length && empty?.action ? <Button {...empty.action} /> : given;

@@ -5,7 +5,7 @@ import { Forbidden, Loaded } from '../../components/page/Loaded';
 import { Screen } from '../../components/page/Screen';
 import { ClassAttendanceCard } from '../../components/reports/ClassAttendanceCard';
 import { DatedMarks, MARKS_PER_PAGE } from '../../components/reports/DatedMarks';
-import { Button, SectionTitle } from '../../components/UI';
+import { Button, Columns, SectionTitle, Stack } from '../../components/UI';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useText } from '../../hooks/useText';
@@ -25,11 +25,13 @@ function MarksAndUnits({ attendance }: { attendance: ClassAttendance }): ReactEl
     { enabled: enrolled },
   );
   return (
-    <>
-      <ClassAttendanceCard attendance={attendance} />
-      {expected > 0 && <DatedMarks marks={marks} />}
+    <Columns>
+      <>
+        <ClassAttendanceCard attendance={attendance} />
+        {expected > 0 && <DatedMarks marks={marks} />}
+      </>
       {enrolled && !!units.data?.length && (
-        <>
+        <Stack>
           <SectionTitle>{t('class.units')}</SectionTitle>
           {units.data.map((unit) => (
             <UnitProgress
@@ -39,9 +41,9 @@ function MarksAndUnits({ attendance }: { attendance: ClassAttendance }): ReactEl
             />
           ))}
           {units.more && <Button kind="bare" label={t('common.showMore')} onPress={units.more} />}
-        </>
+        </Stack>
       )}
-    </>
+    </Columns>
   );
 }
 
@@ -51,7 +53,7 @@ export function MyClassScreen({ route: { params } }: ScreenProps<'MyClass'>): Re
   const classes = useRead('getMyAttendance');
   const attendance = classes.data?.items.find(({ classId }) => classId === params.classId);
   return (
-    <Screen title={t('student.myClass')}>
+    <Screen wide title={t('student.myClass')}>
       <Loaded reading={classes}>
         {() => (attendance ? <MarksAndUnits attendance={attendance} /> : <Forbidden />)}
       </Loaded>
