@@ -1,12 +1,11 @@
 import type { MemberRecord } from '@sunday-school/core';
-import { useState, type ReactElement } from 'react';
-import { PeopleChooser } from '../../../components/people/PeopleChooser';
+import type { ReactElement } from 'react';
 import { Applicant } from '../../../components/requests/Applicant';
 import { ClassChoice } from '../../../components/requests/ClassChoice';
 import { LinkChoices } from './LinkChoices';
 import { proposedLink, useSuggestions } from '../../../components/requests/links';
 import { RightsNotice } from '../../../components/requests/RightsNotice';
-import { Button, Card, CheckRow, Dialog, Notice } from '../../../components/UI';
+import { Button, Card, CheckRow, Notice } from '../../../components/UI';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { describeLink, type Choice } from '../choice';
@@ -17,12 +16,12 @@ interface Props {
   ticked?: Choice;
   obstacle?: string;
   onChange(ticked?: Choice): void;
+  onSearch(choice: Choice): void;
 }
 
-export function ReviewCard({ request, ticked, obstacle, onChange }: Props): ReactElement {
+export function ReviewCard({ request, ticked, obstacle, onChange, onSearch }: Props): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
-  const [searching, setSearching] = useState(false);
   const suggestions = useSuggestions(request);
   const { data: shown, error } = suggestions;
   const { id, role, displayName: name } = request;
@@ -42,7 +41,7 @@ export function ReviewCard({ request, ticked, obstacle, onChange }: Props): Reac
         icon="search"
         label={t('member.somebodyElse')}
         name={`${t('member.somebodyElse')}: ${name}`}
-        onPress={() => setSearching(true)}
+        onPress={() => onSearch(choice)}
       />
       {role === 'teacher' && (
         <ClassChoice
@@ -70,17 +69,6 @@ export function ReviewCard({ request, ticked, obstacle, onChange }: Props): Reac
         />
       ) : (
         !!obstacle && <Notice mood="warning" text={obstacle} />
-      )}
-      {searching && (
-        <Dialog title={t('member.whoIs', { name })} onClose={() => setSearching(false)}>
-          <PeopleChooser
-            chosenId={link?.person?.id}
-            onChoose={(person) => {
-              onChange({ ...choice, link: { person } });
-              setSearching(false);
-            }}
-          />
-        </Dialog>
       )}
     </Card>
   );
