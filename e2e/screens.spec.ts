@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
+import { dialog } from './support/screen';
 import { noteWork, settled } from './support/settled';
 import { tourOf } from './support/tour';
 
@@ -11,10 +12,18 @@ const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 const BROKEN_TEXT = /Something went wrong|Algo deu errado|^[a-z]+\.\w+$|undefined|NaN|\{\{/;
 
-const SETTINGS = {
-  light: { colorScheme: 'light' },
-  narrow: { colorScheme: 'light', locale: 'pt-BR', viewport: { width: 320, height: 640 } },
-  wide: { colorScheme: 'dark', locale: 'pt-BR', viewport: { width: 1280, height: 800 } },
+const PHONE = { width: 390, height: 844 };
+
+/** A stop is opened in the first look of its language, and changed to the second where it stands. */
+const LOOKS = {
+  'en-US': {
+    light: { colorScheme: 'light', viewport: PHONE, rules: WCAG },
+    dark: { colorScheme: 'dark', viewport: PHONE, rules: COLOUR_RULES },
+  },
+  'pt-BR': {
+    narrow: { colorScheme: 'light', viewport: { width: 320, height: 640 }, rules: WCAG },
+    wide: { colorScheme: 'dark', viewport: { width: 1280, height: 800 }, rules: WCAG },
+  },
 };
 
 /** Texts that stick out of the window, other than in something that scrolls sideways. */
@@ -37,35 +46,44 @@ async function violations(runOnly) {
   );
 }
 
-const photograph = (page, setting, name) =>
-  folder && page.screenshot({ path: `${folder}/${setting}/${name}.png` });
-
-/** Only the colours differ, so the stop is not visited again. */
-async function checkInTheDark(page, name) {
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.waitForFunction(() => document.documentElement.style.colorScheme !== 'light');
-  await settled(page);
-  await photograph(page, 'dark', name);
-  expect.soft(await page.evaluate(violations, COLOUR_RULES), `${name}, dark`).toEqual([]);
+async function changeTo(page, { colorScheme, viewport }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
 }
 
-for (const [setting, options] of Object.entries(SETTINGS)) {
-  test(`every screen is accessible and unclipped: ${setting}`, async ({ phone, server }) => {
+async function check(page, name, { colorScheme, rules }) {
+  // The server's own pages follow the scheme without a script.
+  await page.waitForFunction(
+    (scheme) => ['', scheme].includes(document.documentElement.style.colorScheme),
+    colorScheme,
+  );
+  await settled(page);
+  if (folder) await page.screenshot({ path: `${folder}/${name}.png` });
+  expect.soft(await page.evaluate(violations, rules), name).toEqual([]);
+  expect.soft(await page.evaluate(clipped), name).toEqual([]);
+  await expect.soft(page.getByText(BROKEN_TEXT), name).toHaveCount(0);
+}
+
+for (const [locale, looks] of Object.entries(LOOKS)) {
+  const [first, second] = Object.keys(looks);
+  test(`every screen is accessible and unclipped: ${first} and ${second}`, async ({
+    phone,
+    server,
+  }) => {
     test.setTimeout(900_000);
     for (const [user, stops] of await tourOf(server)) {
-      const page = await phone(user, 'about:blank', options);
+      const page = await phone(user, 'about:blank', { locale });
       await page.addInitScript(noteWork);
       for (const [name, path, act] of stops) {
-        await page.emulateMedia({ colorScheme: options.colorScheme });
+        await changeTo(page, looks[first]);
         await page.goto(path);
-        await settled(page);
-        if (act) await act(page).then(() => settled(page));
-        await photograph(page, setting, name);
+        if (act) await settled(page).then(() => act(page));
         await page.evaluate(AXE);
-        expect.soft(await page.evaluate(violations, WCAG), name).toEqual([]);
-        expect.soft(await page.evaluate(clipped), name).toEqual([]);
-        await expect.soft(page.getByText(BROKEN_TEXT), name).toHaveCount(0);
-        if (setting === 'light') await checkInTheDark(page, name);
+        await check(page, `${first}/${name}`, looks[first]);
+        const dialogs = await dialog(page).count();
+        await changeTo(page, looks[second]);
+        await check(page, `${second}/${name}`, looks[second]);
+        expect.soft(await dialog(page).count(), `${name} keeps its dialog`).toBe(dialogs);
       }
     }
   });

@@ -33,10 +33,12 @@ async function unfinished() {
   const until = performance.now() + 2000;
   for (let calm = 0; calm < 3;) {
     await new Promise(requestAnimationFrame);
+    const moving = document.getAnimations().filter(ends);
+    for (const animation of moving) animation.finish();
     const work = [
       ...window.work.values(),
       ...(document.fonts.status === 'loading' ? ['a font'] : []),
-      ...(document.getAnimations().some(ends) ? ['an animation'] : []),
+      ...(moving.length > 0 ? ['an animation'] : []),
     ];
     if (work.length > 0 && performance.now() > until) return work;
     calm = work.length > 0 ? 0 : calm + 1;
