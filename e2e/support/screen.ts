@@ -41,9 +41,11 @@ export async function throughSignIn(page, email, name) {
 
 /** Waits until the app itself and the registers of these classes are stored for use offline. */
 export async function readyForOffline(page, ...classes) {
+  // A page that opens just as the worker starts is left without a controller, though the next has one.
+  const workerState = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
+  await expect.poll(() => page.evaluate(workerState)).toBe('activated');
   await page.waitForFunction(
     (ids) =>
-      navigator.serviceWorker.controller &&
       ['directory', ...ids].every((id) =>
         Object.keys(localStorage).some((key) => /register|directory/.test(key) && key.includes(id)),
       ),
