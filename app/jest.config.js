@@ -24,6 +24,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
+  maxWorkers: '100%',
   testTimeout: 120_000,
   // The app keeps timers for as long as it runs.
   forceExit: true,
