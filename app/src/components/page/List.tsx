@@ -1,4 +1,4 @@
-import { memo, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   StyleSheet,
