@@ -229,7 +229,7 @@ test('a relink says first which tests follow the account', async ({ server, phon
   await card(page, 'Link to another person').click();
   await field(page, 'Search everyone').fill('daniela');
   await chip(page, /^Daniela Costa/).click();
-  await sees(dialog(page), /move to Daniela Costa with their scores: Quiz \(Juniors\)/);
+  await sees(dialog(page), /moves to Daniela Costa with its score: Quiz \(Juniors\)/);
   await confirm(page, 'Link');
   await expect(card(page, /Daniela Costa.*Linked person/)).toBeVisible();
   const { items } = await school.secretary.listTestResults({ params });
