@@ -2,12 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../api/client';
 import { byId, List } from '../../components/page/List';
-import { PeopleChooser } from '../../components/people/PeopleChooser';
 import { askBeforeKeeping, isOnePerson, linkFields } from '../../components/requests/links';
 import { RejectDialog } from '../../components/requests/RejectDialog';
 import { useClasslessQuestion } from '../../components/requests/useClasslessQuestion';
 import { Screen } from '../../components/page/Screen';
-import { Button, Dialog, Inline, Notice, Txt } from '../../components/UI';
+import { Button, Inline, Notice, Txt } from '../../components/UI';
 import { CalledOff, explain, useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePages } from '../../hooks/useRead';
@@ -30,7 +29,6 @@ export function ReviewRequestsScreen(): ReactElement {
   const [made] = useState(() => new Map<string, string | null>());
   const [failures, setFailures] = useState<string[]>([]);
   const [rejecting, setRejecting] = useState(false);
-  const [searching, setSearching] = useState<Choice>();
   const waiting = new Set(requests.data?.map(byId));
   const chosen = ticked.filter(({ request }) => waiting.has(request.id));
   const obstacles = new Map(
@@ -148,24 +146,9 @@ export function ReviewRequestsScreen(): ReactElement {
             ticked={chosen.find(({ request }) => request.id === item.id)}
             obstacle={obstacles.get(item.id)}
             onChange={(one) => tick(item.id, one)}
-            onSearch={setSearching}
           />
         )}
       />
-      {searching && waiting.has(searching.request.id) && (
-        <Dialog
-          title={t('member.whoIs', { name: searching.request.displayName })}
-          onClose={() => setSearching(undefined)}
-        >
-          <PeopleChooser
-            chosenId={searching.link?.person?.id}
-            onChoose={(person) => {
-              tick(searching.request.id, { ...searching, link: { person } });
-              setSearching(undefined);
-            }}
-          />
-        </Dialog>
-      )}
       {rejecting && (
         <RejectDialog
           title={t('member.rejectCount', { count })}

@@ -1,11 +1,12 @@
 import type { MemberRecord } from '@sunday-school/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PeopleChooser } from '../../../components/people/PeopleChooser';
 import { Applicant } from '../../../components/requests/Applicant';
 import { ClassChoice } from '../../../components/requests/ClassChoice';
 import { LinkChoices } from './LinkChoices';
 import { proposedLink, useSuggestions } from '../../../components/requests/links';
 import { RightsNotice } from '../../../components/requests/RightsNotice';
-import { Button, Card, CheckRow, Notice } from '../../../components/UI';
+import { Button, Card, CheckRow, Dialog, Notice } from '../../../components/UI';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useText } from '../../../hooks/useText';
 import { describeLink, type Choice } from '../choice';
@@ -16,12 +17,12 @@ interface Props {
   ticked?: Choice;
   obstacle?: string;
   onChange(ticked?: Choice): void;
-  onSearch(choice: Choice): void;
 }
 
-export function ReviewCard({ request, ticked, obstacle, onChange, onSearch }: Props): ReactElement {
+export function ReviewCard({ request, ticked, obstacle, onChange }: Props): ReactElement {
   const t = useText();
   const navigation = useStackNavigation();
+  const [searching, setSearching] = useState(false);
   const suggestions = useSuggestions(request);
   const { data: shown, error } = suggestions;
   const { id, role, displayName: name } = request;
@@ -41,7 +42,7 @@ export function ReviewCard({ request, ticked, obstacle, onChange, onSearch }: Pr
         icon="search"
         label={t('member.somebodyElse')}
         name={`${t('member.somebodyElse')}: ${name}`}
-        onPress={() => onSearch(choice)}
+        onPress={() => setSearching(true)}
       />
       {role === 'teacher' && (
         <ClassChoice
@@ -69,6 +70,17 @@ export function ReviewCard({ request, ticked, obstacle, onChange, onSearch }: Pr
         />
       ) : (
         !!obstacle && <Notice mood="warning" text={obstacle} />
+      )}
+      {searching && (
+        <Dialog title={t('member.whoIs', { name })} onClose={() => setSearching(false)}>
+          <PeopleChooser
+            chosenId={link?.person?.id}
+            onChoose={(person) => {
+              onChange({ ...choice, link: { person } });
+              setSearching(false);
+            }}
+          />
+        </Dialog>
       )}
     </Card>
   );
